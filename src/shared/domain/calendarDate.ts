@@ -1,0 +1,65 @@
+/** A calendar date as `YYYY-MM-DD`. It has no time zone, and its text order is its date order. */
+export type IsoDate = string;
+
+/** An instant as UTC ISO 8601 with milliseconds. Its text order is its time order. */
+export type IsoDateTime = string;
+
+/** A wall-clock time as `HH:mm`. */
+export type ClockTime = string;
+
+/** An inclusive range of calendar dates. */
+export interface DateRange {
+  firstDate: IsoDate;
+  lastDate: IsoDate;
+}
+
+const MILLISECONDS_PER_DAY = 86_400_000;
+
+/** Returns UTC midnight of `date`. UTC has no clock changes, so every day is equally long. */
+export function getUtcMidnight(date: IsoDate): number {
+  return Date.parse(`${date}T00:00:00Z`);
+}
+
+function formatUtcDate(timestamp: number): IsoDate {
+  return new Date(timestamp).toISOString().slice(0, 10);
+}
+
+export function addCalendarDays(date: IsoDate, dayCount: number): IsoDate {
+  return formatUtcDate(getUtcMidnight(date) + dayCount * MILLISECONDS_PER_DAY);
+}
+
+/** Returns `toDate − fromDate` in whole days. */
+export function countDaysBetween(fromDate: IsoDate, toDate: IsoDate): number {
+  return (getUtcMidnight(toDate) - getUtcMidnight(fromDate)) / MILLISECONDS_PER_DAY;
+}
+
+/** Returns the calendar date of `instant` in the phone's time zone. */
+export function getLocalDate(instant: Date): IsoDate {
+  return formatUtcDate(Date.UTC(instant.getFullYear(), instant.getMonth(), instant.getDate()));
+}
+
+/** Returns the instant at which the phone's clock reads `time` on `date`. */
+export function getLocalInstant(date: IsoDate, time: ClockTime): Date {
+  const utcInstant = new Date(`${date}T${time}:00Z`);
+  return new Date(
+    utcInstant.getUTCFullYear(),
+    utcInstant.getUTCMonth(),
+    utcInstant.getUTCDate(),
+    utcInstant.getUTCHours(),
+    utcInstant.getUTCMinutes(),
+  );
+}
+
+/** Returns the wall-clock time of `instant` in the phone's time zone. */
+export function getLocalTime(instant: Date): ClockTime {
+  return [instant.getHours(), instant.getMinutes()].map((part) => String(part).padStart(2, '0')).join(':');
+}
+
+export function isDateInRange(date: IsoDate, range: DateRange): boolean {
+  return date >= range.firstDate && date <= range.lastDate;
+}
+
+export function clampDate(date: IsoDate, range: DateRange): IsoDate {
+  if (date < range.firstDate) return range.firstDate;
+  return date > range.lastDate ? range.lastDate : date;
+}

@@ -1,0 +1,28 @@
+import { z } from 'zod';
+import { formatDateRange } from '@/src/shared/formatting/dates';
+import { formatCount, formatInteger } from '@/src/shared/formatting/numbers';
+import { isDateInRange, type IsoDate } from './calendarDate';
+import { getRecordDateRange } from './gestation';
+import { countCharacters, sanitizeText } from './text';
+
+/** Returns a rule that refuses text over `maxLength` code points and never truncates it. */
+export function createTextSchema(maxLength: number): z.ZodString {
+  return z
+    .string()
+    .overwrite(sanitizeText)
+    .superRefine((text, context) => {
+      const excessCount = countCharacters(text) - maxLength;
+      if (excessCount <= 0) return;
+      context.addIssue(
+        `${formatCount(excessCount, 'character')} too long. The limit is ${formatInteger(maxLength)}.`,
+      );
+    });
+}
+
+/** Returns the rule for a record's date. `storedDate` stays valid after a due date change moves the range. */
+export function createRecordDateSchema(dueDate: IsoDate, storedDate?: IsoDate): z.ZodString {
+  const range = getRecordDateRange(dueDate);
+  return z.string().refine((date) => date === storedDate || isDateInRange(date, range), {
+    error: `Choose a date ${formatDateRange(range)}.`,
+  });
+}

@@ -1,0 +1,18 @@
+export type SqlValue = string | number | null;
+
+export interface SqlConnection {
+  /** The database file's path, as `ATTACH` takes it. */
+  readonly path: string;
+  /** Runs one or more statements that have no parameters. */
+  executeScript(source: string): Promise<void>;
+  runStatement(source: string, parameters?: SqlValue[]): Promise<void>;
+  selectRows<Row>(source: string, parameters?: SqlValue[]): Promise<Row[]>;
+  close(): Promise<void>;
+}
+
+export interface Sqlite {
+  /** Opens the database `name`, creating it if it is missing. */
+  openDatabase(name: string): Promise<SqlConnection>;
+  /** Rejects if the database `name` is missing or open. */
+  deleteDatabase(name: string): Promise<void>;
+}

@@ -1,0 +1,94 @@
+import type { SqlConnection } from '@/src/shared/services/Sqlite';
+import { runTransaction } from './sql';
+
+/**
+ * Migration N is at index N − 1, and `user_version` counts the applied ones. A released migration never changes.
+ * Columns have the names of the record fields, so a row is a record.
+ */
+const MIGRATIONS = [
+  `CREATE TABLE pregnancy (
+     id TEXT PRIMARY KEY NOT NULL,
+     dueDate TEXT NOT NULL,
+     basis TEXT NOT NULL,
+     lmpDate TEXT,
+     endDate TEXT,
+     outcome TEXT,
+     createdAt TEXT NOT NULL,
+     updatedAt TEXT NOT NULL
+   );
+   CREATE UNIQUE INDEX pregnancy_single_row ON pregnancy ((1));
+
+   CREATE TABLE diary_entry (
+     id TEXT PRIMARY KEY NOT NULL,
+     date TEXT NOT NULL,
+     title TEXT NOT NULL,
+     body TEXT NOT NULL,
+     createdAt TEXT NOT NULL,
+     updatedAt TEXT NOT NULL
+   );
+   CREATE INDEX diary_entry_by_date ON diary_entry (date, createdAt);
+
+   CREATE TABLE diary_photo (
+     id TEXT PRIMARY KEY NOT NULL,
+     entryId TEXT NOT NULL REFERENCES diary_entry (id) ON DELETE CASCADE,
+     kind TEXT NOT NULL,
+     fileName TEXT NOT NULL,
+     width INTEGER NOT NULL,
+     height INTEGER NOT NULL,
+     "order" INTEGER NOT NULL
+   );
+   CREATE INDEX diary_photo_by_entry ON diary_photo (entryId, "order");
+
+   CREATE TABLE diary_draft (
+     id TEXT PRIMARY KEY NOT NULL,
+     content TEXT NOT NULL,
+     updatedAt TEXT NOT NULL
+   );
+
+   CREATE TABLE weight_record (
+     id TEXT PRIMARY KEY NOT NULL,
+     subject TEXT NOT NULL,
+     date TEXT NOT NULL,
+     value REAL NOT NULL,
+     note TEXT NOT NULL,
+     createdAt TEXT NOT NULL,
+     updatedAt TEXT NOT NULL
+   );
+   CREATE INDEX weight_record_by_date ON weight_record (subject, date, createdAt);
+
+   CREATE TABLE clinic_appointment (
+     id TEXT PRIMARY KEY NOT NULL,
+     date TEXT NOT NULL,
+     time TEXT,
+     title TEXT NOT NULL,
+     note TEXT NOT NULL,
+     createdAt TEXT NOT NULL,
+     updatedAt TEXT NOT NULL
+   );
+
+   CREATE TABLE settings (
+     key TEXT PRIMARY KEY NOT NULL,
+     value TEXT NOT NULL
+   );`,
+];
+
+export class NewerDatabaseError extends Error {
+  override name = 'NewerDatabaseError';
+}
+
+/** Applies each missing migration in its own transaction. Writes nothing to a database from a newer app. */
+export async function migrateDatabase(database: SqlConnection): Promise<void> {
+  const [row] = await database.selectRows<{ user_version: number }>('PRAGMA user_version');
+  const storedVersion = row?.user_version ?? 0;
+  if (storedVersion > MIGRATIONS.length) {
+    throw new NewerDatabaseError(
+      `user_version ${storedVersion} exceeds supported version ${MIGRATIONS.length}`,
+    );
+  }
+  for (const [index, migration] of MIGRATIONS.entries()) {
+    if (index < storedVersion) continue;
+    await runTransaction(database, () =>
+      database.executeScript(`${migration} PRAGMA user_version = ${index + 1};`),
+    );
+  }
+}

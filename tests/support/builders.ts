@@ -1,0 +1,70 @@
+import { EMPTY_RECORD_SET } from '@/src/shared/domain/recordSet';
+
+const TIMESTAMPS = { createdAt: '2025-06-01T08:00:00.000Z', updatedAt: '2025-06-01T08:00:00.000Z' };
+
+let idCount = 0;
+
+function createId() {
+  idCount += 1;
+  return `00000000-0000-4000-8000-${String(idCount).padStart(12, '0')}`;
+}
+
+/** Due 2025-10-10, so day 0 is 2025-01-03. */
+export function buildPregnancy(overrides = {}) {
+  return {
+    id: createId(),
+    dueDate: '2025-10-10',
+    basis: 'dueDate',
+    lmpDate: null,
+    endDate: null,
+    outcome: null,
+    ...TIMESTAMPS,
+    ...overrides,
+  };
+}
+
+export function buildDiaryEntry(overrides = {}) {
+  return {
+    id: createId(),
+    date: '2025-06-23',
+    title: 'A title',
+    body: 'A note',
+    ...TIMESTAMPS,
+    ...overrides,
+  };
+}
+
+/** `overrides` must hold `entryId`. */
+export function buildDiaryPhoto(overrides) {
+  const id = createId();
+  return { id, kind: 'other', fileName: `${id}.jpg`, width: 1600, height: 1200, order: 0, ...overrides };
+}
+
+export function buildWeightRecord(overrides = {}) {
+  return {
+    id: createId(),
+    subject: 'mother',
+    date: '2025-06-23',
+    value: 60,
+    note: '',
+    ...TIMESTAMPS,
+    ...overrides,
+  };
+}
+
+export function buildAppointment(overrides = {}) {
+  return {
+    id: createId(),
+    date: '2025-07-04',
+    time: null,
+    title: 'Midwife',
+    note: '',
+    ...TIMESTAMPS,
+    ...overrides,
+  };
+}
+
+/** A pregnancy with no other records. */
+export function buildRecordSet(overrides = {}) {
+  return { ...EMPTY_RECORD_SET, pregnancy: buildPregnancy(), ...overrides };
+}
