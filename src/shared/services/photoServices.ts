@@ -32,3 +32,9 @@ export interface PhotoResizer {
 export interface SystemSettings {
   openSettings(): Promise<void>;
 }
+
+export interface PhotoServices {
+  photoPicker: PhotoPicker;
+  photoResizer: PhotoResizer;
+  systemSettings: SystemSettings;
+}

@@ -28,3 +28,10 @@ export interface ShareSheet {
 export interface ImageCache {
   clearCache(): Promise<void>;
 }
+
+export interface TransferServices {
+  documentPicker: DocumentPicker;
+  directoryPicker: DirectoryPicker;
+  shareSheet: ShareSheet;
+  imageCache: ImageCache;
+}

@@ -1,0 +1,20 @@
+import type { ReactElement } from 'react';
+import { Pressable, StyleSheet } from 'react-native';
+import { useTheme } from '@/src/shared/theme/useTheme';
+
+interface BackdropProps {
+  onPress: () => void;
+}
+
+/** Hidden from screen readers, which use the modal's own close control. */
+export function Backdrop({ onPress }: BackdropProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <Pressable
+      aria-hidden
+      tabIndex={-1}
+      onPress={() => onPress()}
+      style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
+    />
+  );
+}

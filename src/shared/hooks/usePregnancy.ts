@@ -1,0 +1,41 @@
+import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
+import { createContext } from 'react';
+import { v4 as createUuid } from 'uuid';
+import type { Pregnancy } from '@/src/shared/domain/records';
+import { useServices } from '@/src/shared/services/AppServices';
+import { useRequiredContext } from '@/src/shared/services/useRequiredContext';
+import { selectPregnancy, upsertPregnancy } from '@/src/shared/storage/pregnancyRepository';
+import { useStorageMutation, useStorageQuery } from './useStorage';
+
+export const PREGNANCY_KEY = ['pregnancy'];
+
+export const PregnancyContext = createContext<Pregnancy | null>(null);
+
+/** The data is null before Setup. */
+export function usePregnancyQuery(): UseQueryResult<Pregnancy | null> {
+  return useStorageQuery(PREGNANCY_KEY, selectPregnancy);
+}
+
+/** Returns the pregnancy on a screen that exists only after Setup. */
+export function usePregnancy(): Pregnancy {
+  return useRequiredContext(PregnancyContext, 'PregnancyContext');
+}
+
+/** Creates the pregnancy or changes its due date. A null `lmpDate` keeps the stored last period. */
+export function useSaveDating(): UseMutationResult<
+  void,
+  Error,
+  Pick<Pregnancy, 'dueDate' | 'basis' | 'lmpDate'>
+> {
+  const { clock } = useServices();
+  return useStorageMutation([PREGNANCY_KEY], async (database, dating) => {
+    const now = clock.getNow().toISOString();
+    const stored = await selectPregnancy(database);
+    await upsertPregnancy(database, {
+      ...(stored ?? { id: createUuid(), endDate: null, outcome: null, createdAt: now }),
+      ...dating,
+      lmpDate: dating.lmpDate ?? stored?.lmpDate ?? null,
+      updatedAt: now,
+    });
+  });
+}

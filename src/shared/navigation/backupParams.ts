@@ -1,0 +1,3 @@
+export type BackupParams = {
+  Restore: undefined;
+};

@@ -1,0 +1,7 @@
+import type { IsoDate } from '@/src/shared/domain/calendarDate';
+import type { WeightSubject } from '@/src/shared/domain/records';
+
+export type WeightParams = {
+  WeightEditor: { subject: WeightSubject; weightId?: string; date?: IsoDate };
+  Units: undefined;
+};

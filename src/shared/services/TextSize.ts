@@ -1,0 +1,6 @@
+/** The system's text size setting. */
+export interface TextSize {
+  getFontScale: () => number;
+  /** Returns the unsubscribe function. */
+  subscribe: (listener: () => void) => () => void;
+}

@@ -1,0 +1,17 @@
+import { createContext } from 'react';
+import { useRequiredContext } from '@/src/shared/services/useRequiredContext';
+import type { Palette } from './palette';
+
+export interface Theme {
+  colors: Palette;
+  isDark: boolean;
+  fontScale: number;
+  /** True when text is so large that side-by-side content must stack. */
+  isLargeText: boolean;
+}
+
+export const ThemeContext = createContext<Theme | null>(null);
+
+export function useTheme(): Theme {
+  return useRequiredContext(ThemeContext, 'ThemeContext');
+}
