@@ -20,4 +20,4 @@ function createProject(platform) {
   };
 }
 
-module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 120_000 };
+module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 240_000 };

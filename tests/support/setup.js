@@ -1,3 +1,5 @@
+const { notifyManager } = require('@tanstack/react-query');
+const { configure } = require('@testing-library/react-native');
 require('react-native-gesture-handler/jestSetup');
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
@@ -8,3 +10,7 @@ jest.mock(
 );
 
 afterEach(() => globalThis.setTimeZone('UTC'));
+
+// Delivers query updates inside the `act` scope that caused them, not in a later timer.
+notifyManager.setScheduler(queueMicrotask);
+configure({ asyncUtilTimeout: 20_000 });

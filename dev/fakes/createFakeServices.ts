@@ -1,0 +1,54 @@
+import type { AppServices } from '@/src/shared/services/AppServices';
+import type { Clock } from '@/src/shared/services/Clock';
+import { createFakeCrashServices, type FakeCrashServices } from './fakeCrashServices';
+import { createFakeDisk, type FakeDisk } from './FakeDisk';
+import { createFakeFileSystem, type FakeFileSystem } from './fakeFileSystem';
+import { createFakePhotoServices, type FakePhotoServices } from './fakePhotoServices';
+import { FakeDatePicker, FakeTimePicker } from './fakePickers';
+import { createFakeSqlite, type FakeSqlite } from './fakeSqlite';
+import { createFakeTransferServices, type FakeTransferServices } from './fakeTransferServices';
+import { loadSqlJs } from './loadSqlJs';
+
+export interface FakeClock extends Clock {
+  /** Moves the clock to `instant`, from which it keeps running. */
+  setNow(instant: Date): void;
+}
+
+export type FakeServices = AppServices &
+  FakePhotoServices &
+  FakeTransferServices &
+  FakeCrashServices & { clock: FakeClock; disk: FakeDisk; fileSystem: FakeFileSystem; sqlite: FakeSqlite };
+
+interface FakeServicesOptions {
+  fontScale?: number;
+  fileSystemOptions?: Parameters<typeof createFakeFileSystem>[1];
+  sqliteOptions?: Parameters<typeof createFakeSqlite>[2];
+}
+
+function createFakeClock(): FakeClock {
+  let offsetMs = 0;
+  return {
+    getNow: () => new Date(Date.now() + offsetMs),
+    setNow(instant) {
+      offsetMs = instant.getTime() - Date.now();
+    },
+  };
+}
+
+/** In-memory services for the preview and the tests. */
+export async function createFakeServices(options: FakeServicesOptions = {}): Promise<FakeServices> {
+  const disk = createFakeDisk();
+  const fileSystem = createFakeFileSystem(disk, options.fileSystemOptions);
+  return {
+    ...createFakePhotoServices(fileSystem),
+    ...createFakeTransferServices(fileSystem),
+    ...createFakeCrashServices(),
+    disk,
+    fileSystem,
+    sqlite: createFakeSqlite(await loadSqlJs(), disk, options.sqliteOptions),
+    clock: createFakeClock(),
+    textSize: { getFontScale: () => options.fontScale ?? 1, subscribe: () => () => undefined },
+    DatePicker: FakeDatePicker,
+    TimePicker: FakeTimePicker,
+  };
+}

@@ -1,0 +1,19 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import { expect, test } from '@playwright/test';
+import { SCREEN_STATES } from './states';
+import { openPreview } from './support/preview';
+
+for (const { name, options, prepare } of SCREEN_STATES) {
+  test(`axe finds nothing serious in ${name}`, async ({ page }) => {
+    await page.emulateMedia({ reducedMotion: 'reduce' });
+    await openPreview(page, options);
+    await prepare?.(page);
+
+    const { violations } = await new AxeBuilder({ page }).analyze();
+
+    const findings = violations
+      .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+      .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
+    expect(findings).toEqual([]);
+  });
+}

@@ -1,0 +1,56 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import type { ReactElement } from 'react';
+import { LaunchScreen } from '@/src/screens/LaunchScreen';
+import { SetupScreen } from '@/src/screens/SetupScreen';
+import { PregnancyContext, usePregnancyQuery } from '@/src/shared/hooks/usePregnancy';
+import { useSettingsQuery } from '@/src/shared/hooks/useSettings';
+import { useTheme } from '@/src/shared/theme/useTheme';
+import { backupRoutes, restoreRoutes } from './routes/backupRoutes';
+import { diaryRoutes } from './routes/diaryRoutes';
+import { pregnancyRoutes } from './routes/pregnancyRoutes';
+import { RootStack } from './routes/RootStack';
+import { weightRoutes } from './routes/weightRoutes';
+import { ScreenFrame } from './ScreenFrame';
+import { TabNavigator } from './TabNavigator';
+
+export function RootNavigator(): ReactElement {
+  const { colors, isDark } = useTheme();
+  const { data: pregnancy, error: pregnancyError, refetch: refetchPregnancy } = usePregnancyQuery();
+  const { isLoadingError, isPending, error: settingsError, refetch: refetchSettings } = useSettingsQuery();
+
+  if (pregnancy === undefined || isPending || isLoadingError) {
+    return (
+      <LaunchScreen
+        error={pregnancyError ?? settingsError}
+        onRetry={() => void Promise.all([refetchPregnancy(), refetchSettings()])}
+      />
+    );
+  }
+
+  const baseTheme = isDark ? DarkTheme : DefaultTheme;
+  const navigationTheme = { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
+  return (
+    <PregnancyContext value={pregnancy}>
+      <NavigationContainer theme={navigationTheme} onReady={hideSplashScreen}>
+        <RootStack.Navigator
+          screenOptions={{ headerShown: false }}
+          screenLayout={({ children }) => <ScreenFrame>{children}</ScreenFrame>}
+        >
+          {pregnancy ? (
+            <>
+              <RootStack.Screen name="Tabs" component={TabNavigator} />
+              {pregnancyRoutes}
+              {diaryRoutes}
+              {weightRoutes}
+              {backupRoutes}
+            </>
+          ) : (
+            <RootStack.Screen name="Setup" component={SetupScreen} />
+          )}
+          {restoreRoutes}
+        </RootStack.Navigator>
+      </NavigationContainer>
+    </PregnancyContext>
+  );
+}

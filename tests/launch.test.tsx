@@ -1,0 +1,48 @@
+import { screen } from '@testing-library/react-native';
+import { EMPTY_RECORD_SET } from '@/src/shared/domain/recordSet';
+import { DATABASE_NAME } from '@/src/shared/storage/openStorage';
+import { createSeededServices, launchApp, pressButton, renderApp } from './support/renderApp';
+
+function failOperations(services, pattern) {
+  services.disk.beforeOperation = ({ description }) => {
+    if (pattern.test(description)) throw new Error('SQLITE_IOERR');
+  };
+}
+
+it('opens Today when a pregnancy is stored', async () => {
+  await renderApp();
+
+  expect(screen.getByRole('heading', { name: 'Today' })).toBeOnTheScreen();
+});
+
+it('shows no tabs before Setup', async () => {
+  await renderApp({ records: EMPTY_RECORD_SET });
+
+  expect(screen.queryByRole('tab')).toBeNull();
+});
+
+describe.each([
+  ['opening the database', /^openDatabase/],
+  ['reading the pregnancy', /FROM pregnancy/],
+])('when %s fails', (_step, pattern) => {
+  it('shows an error, and Today after a successful retry', async () => {
+    const services = await createSeededServices();
+    failOperations(services, pattern);
+    await launchApp(services);
+    expect(screen.getByRole('heading', { name: 'Your records didn’t open' })).toBeOnTheScreen();
+
+    services.disk.beforeOperation = () => undefined;
+    await pressButton('Retry');
+
+    expect(await screen.findByRole('heading', { name: 'Today' })).toBeOnTheScreen();
+  });
+});
+
+it('asks for an update when the database is from a newer version', async () => {
+  const services = await createSeededServices();
+  await (await services.sqlite.openDatabase(DATABASE_NAME)).executeScript('PRAGMA user_version = 99');
+
+  await launchApp(services);
+
+  expect(screen.getByRole('heading', { name: 'Please update Tenmoon' })).toBeOnTheScreen();
+});

@@ -1,0 +1,68 @@
+import { fireEvent, fireEventAsync, render, screen } from '@testing-library/react-native';
+import { createFakeServices } from '@/dev/fakes/createFakeServices';
+import { App } from '@/src/app/App';
+import { getLocalInstant } from '@/src/shared/domain/calendarDate';
+import { DATABASE_NAME, openMigratedDatabase } from '@/src/shared/storage/openStorage';
+import { selectRecordSet } from '@/src/shared/storage/recordSetRepository';
+import { useDialogStore } from '@/src/shared/stores/dialogStore';
+import { hideToast } from '@/src/shared/stores/toastStore';
+import { buildRecordSet } from './builders';
+import { seedStorage } from './testStorage';
+
+/** Returns fakes that hold `records`, with the clock at noon of `today`. */
+export async function createSeededServices({ today = '2025-06-25', records = buildRecordSet() } = {}) {
+  const services = await createFakeServices();
+  services.clock.setNow(getLocalInstant(today, '12:00'));
+  await seedStorage(services, records);
+  return services;
+}
+
+/** Starts the app as a new process would, and waits for its first screen. */
+export async function launchApp(services) {
+  services.sqlite.simulateProcessKill();
+  hideToast();
+  useDialogStore.setState({ dialog: null });
+  render(<App services={services} />);
+  await screen.findAllByRole('heading');
+}
+
+export async function renderApp(options) {
+  const services = await createSeededServices(options);
+  await launchApp(services);
+  return services;
+}
+
+export async function restartApp(services) {
+  screen.unmount();
+  await launchApp(services);
+}
+
+export async function readStoredRecords(services) {
+  const database = await openMigratedDatabase(services.sqlite, DATABASE_NAME);
+  const records = await selectRecordSet(database);
+  await database.close();
+  return records;
+}
+
+export async function pressControl(role, name) {
+  await fireEventAsync.press(await screen.findByRole(role, { name, disabled: false }));
+}
+
+export function pressButton(name) {
+  return pressControl('button', name);
+}
+
+export function openTab(name) {
+  return pressControl('tab', name);
+}
+
+export async function typeText(label, text) {
+  await fireEventAsync.changeText(await screen.findByLabelText(label), text);
+}
+
+/** Presses the button `name`, which opens a date or time picker, and confirms `value` in it. */
+export async function pickValue(name, value) {
+  await pressButton(name);
+  fireEvent(await screen.findByLabelText('Picker value'), 'change', { target: { value } });
+  await pressButton('Done');
+}
