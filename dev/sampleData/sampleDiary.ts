@@ -1,11 +1,40 @@
+import { v4 as createUuid } from 'uuid';
+import { addCalendarDays } from '@/src/shared/domain/calendarDate';
+import { getGestationalAge } from '@/src/shared/domain/gestation';
+import type { DiaryEntry, DiaryPhoto } from '@/src/shared/domain/records';
 import type { RecordSet } from '@/src/shared/domain/recordSet';
 import type { FileSystem } from '@/src/shared/services/FileSystem';
+import { createPhotoFileName, getPhotoUri } from '@/src/shared/storage/photoFiles';
+import { buildSampleTimestamps, SAMPLE_DUE_DATE } from './sampleDates';
+import { SAMPLE_ENTRIES, type SampleEntry } from './sampleEntries';
+import { getSamplePhoto } from './samplePhotos';
 
-/** Writes the photo files and returns their records. `scale` is 1 for `sample` and 10 for `large`. */
+async function createSampleEntry(
+  fileSystem: FileSystem,
+  [originalDate, title, body, scenes]: SampleEntry,
+  dayOffset: number,
+): Promise<{ entry: DiaryEntry; photos: DiaryPhoto[] }> {
+  const date = addCalendarDays(originalDate, dayOffset);
+  const entry = { id: createUuid(), date, title, body, ...buildSampleTimestamps(date) };
+  const { week } = getGestationalAge(SAMPLE_DUE_DATE, originalDate);
+  const images = await Promise.all(scenes.map((sceneName) => getSamplePhoto(sceneName, week)));
+  const photos = images.map(({ bytes, ...fields }, order) => {
+    const fileName = createPhotoFileName();
+    fileSystem.writeFile(getPhotoUri(fileSystem, fileName), bytes);
+    return { id: createUuid(), entryId: entry.id, fileName, order, ...fields };
+  });
+  return { entry, photos };
+}
+
+/** Writes the photo files and returns their records. Each entry is repeated on `scale` consecutive days. */
 export async function createSampleDiary(
   fileSystem: FileSystem,
   scale: number,
 ): Promise<Pick<RecordSet, 'entries' | 'photos'>> {
-  void [fileSystem, scale];
-  return { entries: [], photos: [] };
+  const results = await Promise.all(
+    SAMPLE_ENTRIES.flatMap((sampleEntry) =>
+      Array.from({ length: scale }, (_value, index) => createSampleEntry(fileSystem, sampleEntry, -index)),
+    ),
+  );
+  return { entries: results.map(({ entry }) => entry), photos: results.flatMap(({ photos }) => photos) };
 }
