@@ -1,10 +1,52 @@
-import type { WeightRecord } from '@/src/shared/domain/records';
+import { v4 as createUuid } from 'uuid';
+import { getDateOfGestDay } from '@/src/shared/domain/gestation';
+import { roundToDecimals } from '@/src/shared/domain/measures';
+import type { WeightRecord, WeightSubject } from '@/src/shared/domain/records';
 import type { Preferences } from '@/src/shared/domain/settings';
+import { buildSampleTimestamps, SAMPLE_DUE_DATE } from './sampleDates';
 
 export const SAMPLE_PREFERENCES: Partial<Preferences> = { heightCm: 166, prePregnancyWeightKg: 59 };
 
+const RECORD_COUNT = 60;
+const FIRST_GEST_DAY = 36;
+const LAST_GEST_DAY = 171;
+
+const SCANS = [
+  { gestDay: 113, value: 150, note: 'Private scan' },
+  { gestDay: 143, value: 358, note: 'Anatomy scan' },
+  { gestDay: 157, value: 507, note: 'Second look at the heart, all fine' },
+  { gestDay: 171, value: 702, note: 'Growth scan' },
+];
+
+/** Keyed by the record's offset from the latest one. */
+const MOTHER_NOTES: Record<number, string> = {
+  0: 'At the clinic',
+  3: 'After breakfast',
+  9: 'New scales',
+  30: 'Appetite is back',
+};
+
+function buildWeight(subject: WeightSubject, gestDay: number, value: number, note = ''): WeightRecord {
+  const date = getDateOfGestDay(SAMPLE_DUE_DATE, gestDay);
+  return { id: createUuid(), subject, date, value, note, ...buildSampleTimestamps(date) };
+}
+
+/** Nearly level through the first trimester, then about 0.4 kg a week, with a daily fluctuation. */
+function estimateMotherWeight(gestDay: number): number {
+  const trend = 59.2 + (gestDay - FIRST_GEST_DAY) * 0.014 + Math.max(gestDay - 91, 0) * 0.046;
+  return trend + 0.12 * Math.sin(gestDay * 0.9) + 0.1 * Math.sin(gestDay * 0.23);
+}
+
 /** `scale` is 1 for `sample` and 10 for `large`. */
 export function buildSampleWeights(scale: number): WeightRecord[] {
-  void scale;
-  return [];
+  const motherCount = RECORD_COUNT * scale - SCANS.length;
+  const motherWeights = Array.from({ length: motherCount }, (_, offset) => {
+    const gestDay = LAST_GEST_DAY - (offset * (LAST_GEST_DAY - FIRST_GEST_DAY)) / (motherCount - 1);
+    const value = roundToDecimals(estimateMotherWeight(gestDay), 1);
+    return buildWeight('mother', Math.round(gestDay), value, MOTHER_NOTES[offset]);
+  });
+  return [
+    ...motherWeights,
+    ...SCANS.map(({ gestDay, value, note }) => buildWeight('baby', gestDay, value, note)),
+  ];
 }
