@@ -1,3 +1,4 @@
+import { concatenateBytes } from '@/src/shared/backup/zip/bytes';
 import type { FileSystem } from '@/src/shared/services/FileSystem';
 import { createDiskFullError, type FakeDisk } from './FakeDisk';
 
@@ -17,16 +18,6 @@ interface FakeFileSystemOptions {
 
 function getParentUri(uri: string): string {
   return uri.slice(0, uri.lastIndexOf('/'));
-}
-
-function concatenateChunks(chunks: Uint8Array[]): Uint8Array {
-  const bytes = new Uint8Array(chunks.reduce((byteCount, chunk) => byteCount + chunk.length, 0));
-  let offset = 0;
-  for (const chunk of chunks) {
-    bytes.set(chunk, offset);
-    offset += chunk.length;
-  }
-  return bytes;
 }
 
 /** An in-memory file system that fails wherever expo-file-system does. */
@@ -153,7 +144,7 @@ export function createFakeFileSystem(disk: FakeDisk, options: FakeFileSystemOpti
           chunks.push(new Uint8Array(bytes));
         },
         close() {
-          if (files.has(uri)) setFile(uri, concatenateChunks(chunks));
+          if (files.has(uri)) setFile(uri, concatenateBytes(chunks));
         },
       };
     },

@@ -1,0 +1,7 @@
+import type { Clock } from '@/src/shared/services/Clock';
+import type { AppStorage, StorageServices } from '@/src/shared/storage/openStorage';
+
+export interface BackupContext extends StorageServices {
+  storage: AppStorage;
+  clock: Clock;
+}

@@ -1,0 +1,7 @@
+/** The content of a file to export. */
+export interface ArchiveLayout {
+  /** Text by ZIP entry name, in the order of writing. Photos follow it. */
+  textEntries: Record<string, string>;
+  /** A photo's ZIP entry name is this prefix followed by its `fileName`. */
+  photoNamePrefix: string;
+}

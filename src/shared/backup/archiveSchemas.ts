@@ -1,0 +1,81 @@
+import { z } from 'zod';
+import type { IsoDateTime } from '@/src/shared/domain/calendarDate';
+import { groupPhotosByEntry } from '@/src/shared/domain/mergeDiary';
+import {
+  clinicAppointmentSchema,
+  diaryEntrySchema,
+  diaryPhotoSchema,
+  MAX_PHOTOS_PER_ENTRY,
+  pregnancySchema,
+  weightRecordSchema,
+} from '@/src/shared/domain/records';
+import { preferencesSchema } from '@/src/shared/domain/settings';
+import { ArchiveError } from './errors';
+
+export const FORMAT_IDENTIFIER = 'pregcal-backup';
+export const FORMAT_VERSION = 1;
+
+export const exportedAtSchema = diaryEntrySchema.shape.createdAt;
+
+function createTableSchema<Row extends z.ZodType<{ id: string }>>(rowSchema: Row): z.ZodArray<Row> {
+  return z.array(rowSchema).refine((rows) => new Set(rows.map((row) => row.id)).size === rows.length, {
+    error: 'id must be unique',
+  });
+}
+
+/** The records of either file type. An EPUB has only `pregnancy`, `entries` and `photos`. */
+export const archiveRecordsSchema = z
+  .object({
+    pregnancy: pregnancySchema.refine(({ dueDate }) => dueDate >= '1900' && dueDate < '3000', {
+      error: 'dueDate must be within the years 1900–2999',
+    }),
+    entries: createTableSchema(diaryEntrySchema),
+    photos: createTableSchema(diaryPhotoSchema),
+    weights: createTableSchema(weightRecordSchema).default([]),
+    appointments: createTableSchema(clinicAppointmentSchema).default([]),
+    settings: preferencesSchema.partial().default({}),
+  })
+  .refine(
+    ({ entries, photos }) => {
+      const entryIds = new Set(entries.map((entry) => entry.id));
+      return [...groupPhotosByEntry(photos)].every(
+        ([entryId, entryPhotos]) => entryIds.has(entryId) && entryPhotos.length <= MAX_PHOTOS_PER_ENTRY,
+      );
+    },
+    { error: `entryId must name an entry with at most ${MAX_PHOTOS_PER_ENTRY} photos` },
+  );
+
+export type ArchiveRecords = z.infer<typeof archiveRecordsSchema>;
+
+export type ArchiveType = 'fullBackup' | 'epub';
+
+export interface ArchiveContent {
+  type: ArchiveType;
+  exportedAt: IsoDateTime;
+  records: ArchiveRecords;
+}
+
+export interface ParsedArchive extends ArchiveContent {
+  /** A photo's ZIP entry name is this prefix followed by its `fileName`. */
+  photoNamePrefix: string;
+}
+
+/** Returns the content of the ZIP entry `name` as text. */
+export type EntryTextReader = (name: string) => Promise<string>;
+
+/** Returns the result of `parse`, and reports any syntax or schema error that it throws as a damaged file. */
+export function parseOrReject<Value>(description: string, parse: () => Value): Value {
+  try {
+    return parse();
+  } catch (error) {
+    throw new ArchiveError('damaged', `Invalid ${description}: ${String(error)}`);
+  }
+}
+
+/** Call this before reading any other field, because a newer version may have changed them all. */
+export function assertSupportedVersion(value: unknown): void {
+  const version = parseOrReject('version', () => z.int().positive().parse(value));
+  if (version > FORMAT_VERSION) {
+    throw new ArchiveError('newerVersion', `version ${version} exceeds supported version ${FORMAT_VERSION}`);
+  }
+}

@@ -1,0 +1,29 @@
+const NON_XML_CHARACTER = /[^\t\n\r\x20-\uFFFD]/g;
+const XML_ENTITIES: Record<string, string> = { '&': '&amp;', '<': '&lt;', '>': '&gt;', '"': '&quot;' };
+
+/** XML that is already escaped. Only `xml` creates it. */
+export interface Markup {
+  readonly source: string;
+}
+
+type MarkupValue = string | number | Markup | null | MarkupValue[];
+
+function serializeValue(value: MarkupValue): string {
+  if (value === null) return '';
+  if (Array.isArray(value)) return value.map(serializeValue).join('\n');
+  if (typeof value === 'object') return value.source;
+  return String(value)
+    .replace(NON_XML_CHARACTER, '')
+    .replace(/[&<>"]/g, (character) => XML_ENTITIES[character] ?? character);
+}
+
+/** A template tag that escapes every interpolated string, so that no text can become markup. */
+export function xml(literals: TemplateStringsArray, ...values: MarkupValue[]): Markup {
+  return {
+    source: literals.map((literal, index) => literal + serializeValue(values[index] ?? null)).join(''),
+  };
+}
+
+export function serializeDocument(root: Markup): string {
+  return `<?xml version="1.0" encoding="UTF-8"?>\n${root.source}\n`;
+}

@@ -1,0 +1,150 @@
+import { getPhotoUri } from '@/src/shared/storage/photoFiles';
+import {
+  buildFullRecordSet,
+  createArchiveBytes,
+  createBackupContext,
+  createTaskControl,
+  EXPORTED_AT,
+  readEntryText,
+  unzipBytes,
+} from '@/tests/support/archives';
+import { buildDiaryEntry, buildDiaryPhoto, buildRecordSet } from '@/tests/support/builders';
+import { InsufficientSpaceError, TaskCanceledError } from './errors';
+import { exportArchive } from './exportArchive';
+
+function listCacheUris({ fileSystem }) {
+  return [...fileSystem.files.keys()].filter((uri) => uri.startsWith(fileSystem.cacheDirectoryUri));
+}
+
+function buildRecordsWithPhotos(photoCount) {
+  const entries = Array.from({ length: photoCount }, () => buildDiaryEntry());
+  return buildRecordSet({ entries, photos: entries.map(({ id }) => buildDiaryPhoto({ entryId: id })) });
+}
+
+it('holds a manifest, the data and each photo', async () => {
+  const records = buildFullRecordSet();
+
+  const files = await unzipBytes(await createArchiveBytes(records));
+
+  expect(Object.keys(files)).toEqual([
+    'manifest.json',
+    'data.json',
+    ...records.photos.map((photo) => `photos/${photo.fileName}`),
+  ]);
+});
+
+it('writes the format, version, time and counts to the manifest', async () => {
+  const bytes = await createArchiveBytes(buildFullRecordSet());
+
+  expect(JSON.parse(await readEntryText(bytes, 'manifest.json'))).toEqual({
+    format: 'pregcal-backup',
+    version: 1,
+    exportedAt: EXPORTED_AT,
+    counts: { entries: 2, photos: 3, weights: 1, appointments: 1 },
+  });
+});
+
+it('leaves device state out of the data', async () => {
+  const settings = { heightCm: 165, lastBackupAt: EXPORTED_AT, calendarScrollAnchor: '2025-06-01' };
+
+  const bytes = await createArchiveBytes(buildRecordSet({ settings }));
+
+  expect(JSON.parse(await readEntryText(bytes, 'data.json')).settings).toEqual({ heightCm: 165 });
+});
+
+it.each([
+  ['fullBackup', 'Tenmoon-backup-2025-06-24-233005.pregbackup'],
+  ['epub', 'Tenmoon-diary-2025-06-24.epub'],
+])('names a %s by the local date', async (type, expectedName) => {
+  setTimeZone('Pacific/Honolulu');
+
+  const file = await exportArchive(
+    await createBackupContext(buildFullRecordSet()),
+    type,
+    createTaskControl(),
+  );
+
+  expect(file.fileName).toBe(expectedName);
+});
+
+it('leaves out a photo whose file is missing, with its row and count', async () => {
+  const records = buildFullRecordSet();
+  const context = await createBackupContext(records);
+  context.fileSystem.deletePath(getPhotoUri(context.fileSystem, records.photos[0].fileName));
+
+  const file = await exportArchive(context, 'fullBackup', createTaskControl());
+
+  const bytes = await context.fileSystem.readFile(file.uri);
+  expect(file.missingPhotoCount).toBe(1);
+  expect(JSON.parse(await readEntryText(bytes, 'manifest.json')).counts.photos).toBe(2);
+  expect(JSON.parse(await readEntryText(bytes, 'data.json')).photos).toEqual(records.photos.slice(1));
+});
+
+it.each([
+  ['photoTooLarge', 1, 20_000_001],
+  ['fileTooLarge', 100, 20_000_000],
+  ['tooManyEntries', 19_999, 1],
+])('refuses to write a file that restore would reject as %s', async (reason, photoCount, photoByteCount) => {
+  const context = await createBackupContext(buildRecordsWithPhotos(photoCount));
+  context.fileSystem.getFileSize = () => photoByteCount;
+
+  await expect(exportArchive(context, 'fullBackup', createTaskControl())).rejects.toMatchObject({ reason });
+});
+
+it('refuses to write more than 64 MB of JSON', async () => {
+  const context = await createBackupContext(buildRecordSet());
+  const records = buildRecordSet({ entries: [buildDiaryEntry({ body: 'a'.repeat(64e6) })] });
+  context.storage.runOperation = async () => records;
+
+  const result = exportArchive(context, 'fullBackup', createTaskControl());
+
+  await expect(result).rejects.toMatchObject({ reason: 'textTooLarge' });
+});
+
+it('checks the free space before writing', async () => {
+  const context = await createBackupContext(buildFullRecordSet());
+  context.disk.availableByteCount = 1000;
+
+  await expect(exportArchive(context, 'epub', createTaskControl())).rejects.toThrow(InsufficientSpaceError);
+});
+
+it('reports rising progress up to 1', async () => {
+  const fractions = [];
+  const control = createTaskControl({ onProgress: (fraction) => fractions.push(fraction) });
+
+  await exportArchive(await createBackupContext(buildFullRecordSet()), 'fullBackup', control);
+
+  expect(fractions).toEqual([...new Set(fractions)].sort());
+  expect([fractions.length, fractions[0], fractions.at(-1)]).toEqual([6, 0, 1]);
+});
+
+it('deletes the partial file after a cancel', async () => {
+  const context = await createBackupContext(buildFullRecordSet());
+  const controller = new AbortController();
+  const control = { signal: controller.signal, onProgress: (fraction) => fraction > 0 && controller.abort() };
+
+  await expect(exportArchive(context, 'fullBackup', control)).rejects.toThrow(TaskCanceledError);
+
+  expect(listCacheUris(context)).toEqual([]);
+});
+
+it.each(['readFile', 'appendBytes'])('deletes the partial file after %s fails', async (method) => {
+  const context = await createBackupContext(buildFullRecordSet());
+  context.disk.beforeOperation = ({ description }) => {
+    if (description.startsWith(method)) throw new Error('injected failure');
+  };
+
+  await expect(exportArchive(context, 'fullBackup', createTaskControl())).rejects.toThrow('injected failure');
+
+  expect(listCacheUris(context)).toEqual([]);
+});
+
+it('writes each photo before reading the next', async () => {
+  const context = await createBackupContext(buildRecordsWithPhotos(2));
+  const methods = [];
+  context.disk.beforeOperation = ({ description }) => methods.push(description.split(' ')[0]);
+
+  await exportArchive(context, 'fullBackup', createTaskControl());
+
+  expect(methods.slice(-4)).toEqual(['readFile', 'appendBytes', 'readFile', 'appendBytes']);
+});

@@ -1,0 +1,224 @@
+import { getPhotoUri } from '@/src/shared/storage/photoFiles';
+import {
+  AWKWARD_TEXT,
+  buildFullRecordSet,
+  createArchiveBytes,
+  createBackupContext,
+  createTaskControl,
+  editEntryJson,
+  exportBytes,
+  EXPORTED_AT,
+  listDocumentUris,
+  MERGE,
+  readSnapshot,
+  REPLACE,
+  restoreBytes,
+  stageBytes,
+} from '@/tests/support/archives';
+import { buildDiaryEntry, buildDiaryPhoto, buildPregnancy, buildRecordSet } from '@/tests/support/builders';
+import { TaskCanceledError } from './errors';
+import { restoreArchive } from './restoreArchive';
+import { previewRestore } from './restorePlan';
+
+/** Restores a file of `sourceRecords` onto a phone that holds `phoneRecords`, and returns all three states. */
+async function transferRecords({ sourceRecords, phoneRecords, type = 'fullBackup', choice = REPLACE }) {
+  const source = await createBackupContext(sourceRecords);
+  const phone = await createBackupContext(phoneRecords);
+  const before = await readSnapshot(phone);
+  await restoreBytes(phone, await exportBytes(source, type), choice);
+  return { source: await readSnapshot(source), before, after: await readSnapshot(phone), phone };
+}
+
+describe('a full backup', () => {
+  it('replaces every record and photo, the ending included, and sets lastBackupAt', async () => {
+    const pregnancy = buildPregnancy({ outcome: 'ended', endDate: '2025-06-24' });
+
+    const { source, after } = await transferRecords({
+      sourceRecords: buildFullRecordSet({ pregnancy }),
+      phoneRecords: buildFullRecordSet({ settings: { heightCm: 170 } }),
+    });
+
+    expect(after).toEqual({ ...source, settings: { weightUnit: 'lb', lastBackupAt: EXPORTED_AT } });
+  });
+
+  it('leaves only the restored photo files', async () => {
+    const { phone } = await transferRecords({
+      sourceRecords: buildFullRecordSet(),
+      phoneRecords: buildFullRecordSet(),
+    });
+
+    expect(listDocumentUris(phone)).toHaveLength(3);
+  });
+
+  it('does not set lastBackupAt when merged', async () => {
+    const { after } = await transferRecords({ sourceRecords: buildFullRecordSet(), choice: MERGE });
+
+    expect(after.settings).toEqual({ weightUnit: 'lb' });
+  });
+
+  it('restores a due date that is years in the past', async () => {
+    const pregnancy = buildPregnancy({ dueDate: '2014-02-01' });
+
+    const { after } = await transferRecords({ sourceRecords: buildRecordSet({ pregnancy }) });
+
+    expect(after.pregnancy.dueDate).toBe('2014-02-01');
+  });
+
+  it('restores without the optional fields', async () => {
+    const withoutFields = await editEntryJson(
+      await createArchiveBytes(buildFullRecordSet()),
+      'data.json',
+      (data) => {
+        delete data.appointments;
+        delete data.settings;
+        delete data.pregnancy.endDate;
+        delete data.pregnancy.outcome;
+        delete data.weights[0].createdAt;
+        delete data.weights[0].updatedAt;
+      },
+    );
+    const bytes = await editEntryJson(
+      withoutFields,
+      'manifest.json',
+      ({ counts }) => delete counts.appointments,
+    );
+    const phone = await createBackupContext();
+
+    await restoreBytes(phone, bytes);
+
+    expect(await readSnapshot(phone)).toMatchObject({
+      pregnancy: { dueDate: '2025-10-10', outcome: null },
+      weights: [{ value: 61.5, updatedAt: '1970-01-01T00:00:00.000Z' }],
+      appointments: [],
+    });
+  });
+});
+
+describe('an EPUB', () => {
+  it('replaces only the diary', async () => {
+    const { source, before, after } = await transferRecords({
+      type: 'epub',
+      sourceRecords: buildFullRecordSet({ pregnancy: buildPregnancy({ dueDate: '2025-11-11' }) }),
+      phoneRecords: buildFullRecordSet(),
+    });
+
+    expect(after).toEqual({ ...before, entries: source.entries, photos: source.photos });
+  });
+
+  it("keeps the phone's pregnancy when merged", async () => {
+    const { before, after } = await transferRecords({
+      type: 'epub',
+      choice: MERGE,
+      sourceRecords: buildFullRecordSet({ pregnancy: buildPregnancy({ dueDate: '2025-11-11' }) }),
+      phoneRecords: buildRecordSet(),
+    });
+
+    expect(after.pregnancy).toEqual(before.pregnancy);
+  });
+
+  it('restores the pregnancy and its outcome to a phone that has none', async () => {
+    const pregnancy = buildPregnancy({ outcome: 'birth', endDate: '2025-10-03' });
+
+    const { after } = await transferRecords({
+      type: 'epub',
+      sourceRecords: buildFullRecordSet({ pregnancy }),
+    });
+
+    expect(after.pregnancy).toEqual(pregnancy);
+  });
+});
+
+describe.each(['fullBackup', 'epub'])('either type (%s)', (type) => {
+  it('keeps text exactly', async () => {
+    const entries = [
+      buildDiaryEntry({ title: ` '); -- &amp; `, body: `${AWKWARD_TEXT}${'👶"'.repeat(20_000)}` }),
+    ];
+
+    const { after } = await transferRecords({ type, sourceRecords: buildRecordSet({ entries }) });
+
+    expect(after.entries).toEqual(entries);
+  });
+
+  it('changes nothing when merged a second time', async () => {
+    const entry = buildDiaryEntry();
+    const buildDiary = () => ({
+      entries: [entry],
+      photos: [0, 1, 2, 3].map((order) => buildDiaryPhoto({ entryId: entry.id, order })),
+    });
+    const bytes = await createArchiveBytes(buildFullRecordSet(buildDiary()), type);
+    const phone = await createBackupContext(buildFullRecordSet(buildDiary()));
+    await restoreBytes(phone, bytes, MERGE);
+    const expectedState = [await readSnapshot(phone), listDocumentUris(phone)];
+
+    await restoreBytes(phone, bytes, MERGE);
+
+    expect([await readSnapshot(phone), listDocumentUris(phone)]).toEqual(expectedState);
+  });
+});
+
+it('brings back a photo whose file is missing on the phone when merging', async () => {
+  const records = buildFullRecordSet();
+  const phone = await createBackupContext(records);
+  const expectedSnapshot = await readSnapshot(phone);
+  const bytes = await exportBytes(phone);
+  phone.fileSystem.deletePath(getPhotoUri(phone.fileSystem, records.photos[0].fileName));
+
+  await restoreBytes(phone, bytes, MERGE);
+
+  expect(await readSnapshot(phone)).toEqual(expectedSnapshot);
+});
+
+it('keeps a draft and its photo', async () => {
+  const phone = await createBackupContext(buildRecordSet());
+  const photoUri = getPhotoUri(phone.fileSystem, 'draft.jpg');
+  phone.fileSystem.writeFile(photoUri, new Uint8Array([1]));
+  await phone.storage.runOperation((database) =>
+    database.runStatement(
+      `INSERT INTO diary_draft VALUES ('new', '{"photos":[{"fileName":"draft.jpg"}]}', '')`,
+    ),
+  );
+
+  await restoreBytes(phone, await createArchiveBytes(buildRecordSet()));
+
+  expect(listDocumentUris(phone)).toEqual([photoUri]);
+});
+
+it('keeps the old records and leaves no new file after a cancel', async () => {
+  const phone = await createBackupContext(buildFullRecordSet());
+  const expectedState = [await readSnapshot(phone), listDocumentUris(phone)];
+  const archive = await stageBytes(phone, await createArchiveBytes(buildFullRecordSet()));
+  const controller = new AbortController();
+  const control = createTaskControl({ signal: controller.signal, onProgress: () => controller.abort() });
+
+  await expect(restoreArchive(phone, archive, REPLACE, control)).rejects.toThrow(TaskCanceledError);
+
+  expect([await readSnapshot(phone), listDocumentUris(phone)]).toEqual(expectedState);
+});
+
+describe('the preview of Replace all', () => {
+  const archive = { type: 'fullBackup', exportedAt: EXPORTED_AT, records: buildFullRecordSet() };
+
+  it('counts the records that only the phone has', () => {
+    const phone = buildFullRecordSet();
+    phone.entries.push(archive.records.entries[0]);
+
+    expect(previewRestore(phone, archive).lostCounts).toEqual({
+      entries: 2,
+      photos: 3,
+      weights: 1,
+      appointments: 1,
+    });
+  });
+
+  it('counts only the diary for an EPUB', () => {
+    const { lostCounts } = previewRestore(buildFullRecordSet(), { ...archive, type: 'epub' });
+
+    expect(lostCounts).toEqual({ entries: 2, photos: 3, weights: 0, appointments: 0 });
+  });
+
+  it('counts the records that were edited after the backup', () => {
+    const entries = [{ ...archive.records.entries[0], updatedAt: '2025-07-01T00:00:00.000Z' }];
+
+    expect(previewRestore({ ...archive.records, entries }, archive).revertedCount).toBe(1);
+  });
+});

@@ -1,0 +1,193 @@
+import {
+  buildFullRecordSet,
+  createArchiveBytes,
+  createBackupContext,
+  editEntryJson,
+  editEntryText,
+  listDocumentUris,
+  PICKED_URI,
+  readSnapshot,
+  restoreBytes,
+  stageBytes,
+  unzipBytes,
+  zipFiles,
+} from '@/tests/support/archives';
+import { InsufficientSpaceError, TaskCanceledError } from './errors';
+
+const OPF_NAME = 'EPUB/package.opf';
+const records = buildFullRecordSet();
+const photoName = `photos/${records.photos[0].fileName}`;
+let backup;
+let epub;
+
+beforeAll(async () => {
+  backup = await createArchiveBytes(records);
+  epub = await createArchiveBytes(records, 'epub');
+});
+
+async function restoreToSnapshot(bytes) {
+  const context = await createBackupContext();
+  await restoreBytes(context, bytes);
+  return readSnapshot(context);
+}
+
+async function renameEntries(bytes, getName, options) {
+  const files = Object.entries(await unzipBytes(bytes));
+  return zipFiles(Object.fromEntries(files.map(([name, content]) => [getName(name), content])), options);
+}
+
+async function zipLikeFinder(bytes) {
+  const files = Object.entries(await unzipBytes(bytes)).flatMap(([name, content]) => [
+    [`バックアップ 2/${name}`, content],
+    [`__MACOSX/バックアップ 2/${name.replace(/[^/]+$/, '._$&')}`, 'resource fork'],
+  ]);
+  return zipFiles(Object.fromEntries(files.reverse()), { compression: 'DEFLATE', streamFiles: true });
+}
+
+function flipByteOf(bytes, text) {
+  const damagedBytes = bytes.slice();
+  damagedBytes[Buffer.from(bytes).lastIndexOf(text) + 1] ^= 8;
+  return damagedBytes;
+}
+
+/** Overwrites the uncompressed size in the central directory header of the entry `name`. */
+function declareSize(bytes, name, byteCount) {
+  const buffer = Buffer.from(bytes);
+  buffer.writeUInt32LE(byteCount, buffer.lastIndexOf(name) - 46 + 24);
+  return new Uint8Array(buffer);
+}
+
+function declareEntryCount(bytes, entryCount) {
+  const buffer = Buffer.from(bytes);
+  buffer.writeUInt16LE(entryCount, buffer.length - 12);
+  return new Uint8Array(buffer);
+}
+
+async function removeEntry(bytes, name) {
+  const files = await unzipBytes(bytes);
+  delete files[name];
+  return zipFiles(files);
+}
+
+const editData = (mutate) => editEntryJson(backup, 'data.json', mutate);
+const editManifest = (fields) =>
+  editEntryJson(backup, 'manifest.json', (json) => Object.assign(json, fields));
+const editOpf = (pattern, text) => editEntryText(epub, OPF_NAME, (opf) => opf.replace(pattern, text));
+
+describe('restores like the original', () => {
+  it.each([
+    ['deflated', () => renameEntries(backup, (name) => name, { compression: 'DEFLATE' })],
+    ['zipped again by Finder', () => zipLikeFinder(backup)],
+    ['with backslashes', () => renameEntries(backup, (name) => `x/${name}`.replaceAll('/', '\\'))],
+    ['with an archive comment', () => renameEntries(backup, (name) => name, { comment: 'Sent by mail' })],
+    ['with a byte order mark', () => editEntryText(backup, 'data.json', (text) => `\uFEFF${text}`)],
+    ['with CRLF', () => editEntryText(backup, 'data.json', (text) => text.replaceAll('\n', '\r\n'))],
+  ])('a backup %s', async (_, createBytes) => {
+    expect(await restoreToSnapshot(await createBytes())).toEqual(await restoreToSnapshot(backup));
+  });
+
+  it.each([
+    ['zipped again by Finder', () => zipLikeFinder(epub)],
+    ['with an indented OPF', () => editOpf(/>([^<]+)</g, '>\r\n    $1\r\n  <')],
+    ['with hard-wrapped metadata', () => editOpf(/(?<=pregcal:entries">.{30})/, '\n    ')],
+    ['with literal quotes', () => editOpf(/&quot;/g, '"')],
+    ['with numeric references', () => editOpf(/&quot;/g, '&#34;')],
+    ['with single-quoted attributes', () => editOpf(/="([^"]*)"/g, " = '$1'")],
+    ['with a namespace prefix', () => editOpf(/<(\/?)(package|metadata|meta)\b/g, '<$1opf:$2')],
+  ])('an EPUB %s', async (_, createBytes) => {
+    expect(await restoreToSnapshot(await createBytes())).toEqual(await restoreToSnapshot(epub));
+  });
+});
+
+describe('rejects and changes nothing', () => {
+  it.each([
+    ['a text file', 'unrecognized', () => new TextEncoder().encode('A shopping list')],
+    ['an empty file', 'unrecognized', () => new Uint8Array()],
+    ['another ZIP', 'unrecognized', () => zipFiles({ 'notes.txt': 'hello' })],
+    ['another format', 'unrecognized', () => editManifest({ format: 'other' })],
+    ['another book', 'otherBook', () => editOpf(/<meta property="pregcal.*\n/g, '')],
+    ['a newer backup', 'newerVersion', () => editManifest({ version: 2, counts: 'changed' })],
+    ['a newer EPUB', 'newerVersion', () => editOpf('version">1<', 'version">2<')],
+    ['a version that is text', 'damaged', () => editManifest({ version: 'one' })],
+    ['a truncated file', 'damaged', () => backup.slice(0, -30)],
+    ['a flipped byte in a weight', 'damaged', () => flipByteOf(backup, '61.5')],
+    ['a flipped byte in a photo', 'damaged', () => flipByteOf(backup, Buffer.from([0xff, 0xd8, 0xff]))],
+    ['a flipped byte in a chapter', 'damaged', () => flipByteOf(epub, 'Kicks</h2>')],
+    ['a lowered entry count', 'damaged', () => declareEntryCount(backup, 4)],
+    ['missing data', 'damaged', () => removeEntry(backup, 'data.json')],
+    ['malformed JSON', 'damaged', () => editEntryText(backup, 'data.json', (text) => text.slice(0, -1))],
+    [
+      'invalid UTF-8',
+      'damaged',
+      () =>
+        editEntryText(backup, 'data.json', (text) => Buffer.from(text.replace('Kicks', 'Café'), 'latin1')),
+    ],
+    ['a count that differs', 'damaged', () => editData((data) => data.weights.pop())],
+    ['an impossible date', 'damaged', () => editData((data) => (data.entries[0].date = '2025-02-30'))],
+    ['a due date in 9999', 'damaged', () => editData((data) => (data.pregnancy.dueDate = '9999-12-31'))],
+    ['a duplicate id', 'damaged', () => editData((data) => (data.photos[1].id = data.photos[0].id))],
+    ['a photo without an entry', 'damaged', () => editData((data) => (data.photos[0].entryId = 'none'))],
+    ['a missing photo', 'missingPhoto', () => removeEntry(backup, photoName)],
+    ['a photo over 20 MB', 'photoTooLarge', () => declareSize(backup, photoName, 20_000_001)],
+    ['JSON over 64 MB', 'textTooLarge', () => declareSize(backup, 'data.json', 64_000_001)],
+    ['an OPF over 64 MB', 'textTooLarge', () => declareSize(epub, OPF_NAME, 64_000_001)],
+    ['content over 2 GB', 'fileTooLarge', () => declareSize(backup, photoName, 2e9)],
+    ['over 20,000 entries', 'tooManyEntries', () => declareEntryCount(backup, 20_001)],
+  ])('%s as %s', async (_, reason, createBytes) => {
+    const context = await createBackupContext(buildFullRecordSet());
+    const expectedState = [await readSnapshot(context), listDocumentUris(context)];
+
+    await expect(stageBytes(context, await createBytes())).rejects.toMatchObject({ reason });
+
+    expect([await readSnapshot(context), listDocumentUris(context)]).toEqual(expectedState);
+  });
+});
+
+it('rejects a file over 2 GB without reading it', async () => {
+  const context = await createBackupContext();
+  context.fileSystem.getFileSize = () => 2e9 + 1;
+  context.disk.beforeOperation = jest.fn();
+
+  await expect(stageBytes(context, backup)).rejects.toMatchObject({ reason: 'fileTooLarge' });
+
+  expect(context.disk.beforeOperation.mock.calls).toEqual([
+    [{ description: `openForReading ${PICKED_URI}`, isWrite: false }],
+  ]);
+});
+
+it('stops inflating an entry at its declared size', async () => {
+  const files = { ...(await unzipBytes(backup)), [photoName]: new Uint8Array(1e6) };
+  const bytes = declareSize(await zipFiles(files, { compression: 'DEFLATE' }), photoName, 100);
+
+  await expect(stageBytes(await createBackupContext(), bytes)).rejects.toThrow('exceeds maxByteCount 100');
+});
+
+it('never uses a name from the archive as a path', async () => {
+  const edited = await editData((data) => (data.photos[0].fileName = '../tenmoon.db'));
+  const bytes = await renameEntries(edited, (name) => (name === photoName ? 'photos\\..\\tenmoon.db' : name));
+  const context = await createBackupContext();
+
+  await restoreBytes(context, bytes);
+
+  const expectedUri = expect.stringMatching(/^file:\/\/\/documents\/photos\/[\da-f-]{36}\.jpg$/);
+  expect(listDocumentUris(context)).toEqual([expectedUri, expectedUri, expectedUri]);
+});
+
+it('checks the free space before extracting', async () => {
+  const context = await createBackupContext();
+  context.disk.availableByteCount = 1000;
+
+  await expect(stageBytes(context, backup)).rejects.toThrow(InsufficientSpaceError);
+});
+
+it('deletes the extracted photos after a cancel', async () => {
+  const context = await createBackupContext();
+  const controller = new AbortController();
+  const onProgress = () => listDocumentUris(context).length > 0 && controller.abort();
+
+  await expect(stageBytes(context, backup, { signal: controller.signal, onProgress })).rejects.toThrow(
+    TaskCanceledError,
+  );
+
+  expect(listDocumentUris(context)).toEqual([]);
+});

@@ -1,0 +1,16 @@
+import { crc32 } from 'node:zlib';
+import fc from 'fast-check';
+import { calculateCrc32 } from './crc32';
+
+it('returns the standard check value', () => {
+  expect(calculateCrc32(new TextEncoder().encode('123456789'))).toBe(0xcbf43926);
+});
+
+it('agrees with zlib at every length', () => {
+  fc.assert(
+    fc.property(fc.uint8Array({ maxLength: 300, size: 'max' }), (bytes) => {
+      expect(calculateCrc32(bytes)).toBe(crc32(bytes));
+    }),
+    { seed: 1 },
+  );
+});

@@ -1,0 +1,145 @@
+import fc from 'fast-check';
+import {
+  buildAppointment,
+  buildDiaryEntry,
+  buildDiaryPhoto,
+  buildPregnancy,
+  buildRecordSet,
+  buildWeightRecord,
+} from '@/tests/support/builders';
+import { hasPregnancyConflict, mergeRecords } from './mergeRecords';
+import { weightRecordSchema } from './records';
+
+const LATER = '2025-07-01T00:00:00.000Z';
+const entry = buildDiaryEntry();
+
+function mergeFields(phoneFields, incomingFields, pregnancySource = 'backup') {
+  const options = { pregnancySource, now: LATER, createId: () => 'overflow' };
+  return mergeRecords(buildRecordSet(phoneFields), buildRecordSet(incomingFields), options);
+}
+
+/** Returns `entry` with one photo for each character of `photoIds`. */
+function buildDiary(photoIds, entryFields = {}, photoFields = {}) {
+  return {
+    entries: [{ ...entry, ...entryFields }],
+    photos: [...photoIds].map((id, order) =>
+      buildDiaryPhoto({ id, entryId: entry.id, order, ...photoFields }),
+    ),
+  };
+}
+
+function getPhotoIds(records, entryId = entry.id) {
+  const photos = records.photos.filter((photo) => photo.entryId === entryId);
+  return photos.map((photo) => photo.id).join('');
+}
+
+describe.each([
+  ['entries', buildDiaryEntry()],
+  ['weights', buildWeightRecord()],
+  ['appointments', buildAppointment()],
+])('%s', (table, row) => {
+  const mergeRows = (phoneRow, incomingRow) =>
+    mergeFields({ [table]: [phoneRow] }, { [table]: [incomingRow] })[table];
+  const newerRow = { ...row, date: '2025-01-05', updatedAt: LATER };
+
+  it('keeps records with different ids', () => {
+    expect(mergeRows(row, { ...row, id: 'other' })).toEqual([row, { ...row, id: 'other' }]);
+  });
+
+  it("takes the backup's newer record", () => {
+    expect(mergeRows(row, newerRow)).toEqual([newerRow]);
+  });
+
+  it("keeps the phone's newer record", () => {
+    expect(mergeRows(newerRow, row)).toEqual([newerRow]);
+  });
+
+  it("keeps the phone's record on a tie", () => {
+    expect(mergeRows(row, { ...row, date: '2025-01-05' })).toEqual([row]);
+  });
+});
+
+it("keeps the phone's weight over one without updatedAt", () => {
+  const weight = buildWeightRecord();
+  const incomingWeight = weightRecordSchema.parse({ ...weight, value: 70, updatedAt: undefined });
+
+  expect(mergeFields({ weights: [weight] }, { weights: [incomingWeight] }).weights).toEqual([weight]);
+});
+
+it("keeps the phone's settings and fills in missing ones", () => {
+  const { settings } = mergeFields(
+    { settings: { weightUnit: 'kg' } },
+    { settings: { weightUnit: 'lb', heightCm: 165 } },
+  );
+
+  expect(settings).toEqual({ weightUnit: 'kg', heightCm: 165 });
+});
+
+describe('photos', () => {
+  it('keeps a photo that the newer entry lacks', () => {
+    expect(getPhotoIds(mergeFields(buildDiary('ab'), buildDiary('b', { updatedAt: LATER })))).toBe('ba');
+  });
+
+  it('adds a photo of the older entry', () => {
+    expect(getPhotoIds(mergeFields(buildDiary('a', { updatedAt: LATER }), buildDiary('ba')))).toBe('ab');
+  });
+
+  it("takes the newer entry's photo kind and keeps the phone's file", () => {
+    const { photos } = mergeFields(
+      buildDiary('a', {}, { fileName: 'phone.jpg' }),
+      buildDiary('a', { updatedAt: LATER }, { kind: 'belly' }),
+    );
+
+    expect(photos).toMatchObject([{ kind: 'belly', fileName: 'phone.jpg' }]);
+  });
+
+  it('puts those beyond six into a new entry on the same date', () => {
+    const merged = mergeFields(buildDiary('abcd'), buildDiary('efgh'));
+
+    expect([getPhotoIds(merged), getPhotoIds(merged, 'overflow')]).toEqual(['abcdef', 'gh']);
+    expect(merged.entries[1]).toMatchObject({ id: 'overflow', date: '2025-06-23', body: '' });
+  });
+
+  it('keeps each photo once, and a second merge changes nothing', () => {
+    const photoIds = fc.shuffledSubarray([...'abcdefghij'], { maxLength: 6 });
+    const property = fc.property(photoIds, photoIds, fc.boolean(), (phoneIds, incomingIds, isNewer) => {
+      const incoming = { pregnancy: null, ...buildDiary(incomingIds, isNewer ? { updatedAt: LATER } : {}) };
+
+      const merged = mergeFields(buildDiary(phoneIds), incoming);
+
+      expect(merged.photos.map(({ id }) => id).sort()).toEqual(
+        [...new Set([...phoneIds, ...incomingIds])].sort(),
+      );
+      expect(mergeFields(merged, incoming)).toEqual(merged);
+    });
+    fc.assert(property, { seed: 1 });
+  });
+});
+
+describe('the pregnancy', () => {
+  const phone = buildPregnancy();
+
+  it('takes a newer ending of the same pregnancy', () => {
+    const pregnancy = { ...phone, outcome: 'ended', endDate: '2025-06-30', updatedAt: LATER };
+
+    expect(mergeFields({ pregnancy: phone }, { pregnancy }, 'phone').pregnancy).toEqual(pregnancy);
+  });
+
+  it.each([
+    ['phone', '2025-10-10'],
+    ['backup', '2025-11-11'],
+  ])('follows the choice of %s in a conflict', (source, expectedDueDate) => {
+    const pregnancy = buildPregnancy({ dueDate: '2025-11-11' });
+
+    expect(mergeFields({ pregnancy: phone }, { pregnancy }, source).pregnancy.dueDate).toBe(expectedDueDate);
+  });
+
+  it.each([
+    ['another id and due date', { dueDate: '2025-11-11' }, true],
+    ['another id and outcome', { outcome: 'birth', endDate: '2025-10-03' }, true],
+    ['only another id', {}, false],
+    ['the same id', { id: phone.id, dueDate: '2025-11-11' }, false],
+  ])('with %s', (_, fields, expectedConflict) => {
+    expect(hasPregnancyConflict(phone, buildPregnancy(fields))).toBe(expectedConflict);
+  });
+});
