@@ -127,7 +127,7 @@ export function createFakeFileSystem(disk: FakeDisk, options: FakeFileSystemOpti
         readBytes(offset, length) {
           beginOperation('readBytes', uri);
           if (offset < 0 || length < 0) throw new Error(`EINVAL: offset ${offset}, length ${length}`);
-          return bytes.slice(offset, offset + length);
+          return new Uint8Array(bytes.subarray(offset, offset + length));
         },
         close: () => undefined,
       };

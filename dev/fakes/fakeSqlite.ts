@@ -117,8 +117,11 @@ export function createFakeSqlite(
     },
     simulateProcessKill() {
       openConnections.clear();
-      // `export` closes and reopens the database, which rolls back and detaches.
-      for (const database of databases.values()) database.export();
+      for (const database of databases.values()) {
+        if (isInTransaction(database)) database.exec('ROLLBACK');
+        // `export` closes and reopens the database, which detaches every other one.
+        database.export();
+      }
     },
   };
 }

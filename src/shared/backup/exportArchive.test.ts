@@ -85,7 +85,8 @@ it.each([
   ['fileTooLarge', 100, 20_000_000],
   ['tooManyEntries', 19_999, 1],
 ])('refuses to write a file that restore would reject as %s', async (reason, photoCount, photoByteCount) => {
-  const context = await createBackupContext(buildRecordsWithPhotos(photoCount));
+  const context = await createBackupContext();
+  context.storage.runOperation = async () => buildRecordsWithPhotos(photoCount);
   context.fileSystem.getFileSize = () => photoByteCount;
 
   await expect(exportArchive(context, 'fullBackup', createTaskControl())).rejects.toMatchObject({ reason });

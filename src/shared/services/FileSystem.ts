@@ -1,5 +1,5 @@
 export interface FileReadHandle {
-  /** Returns fewer than `length` bytes at the end of the file. */
+  /** Returns a new array, with fewer than `length` bytes at the end of the file. */
   readBytes(offset: number, length: number): Uint8Array;
   close(): void;
 }

@@ -1,5 +1,5 @@
 import { crc32 } from 'node:zlib';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { calculateCrc32 } from './crc32';
 
 it('returns the standard check value', () => {

@@ -13,6 +13,7 @@ export interface ZipEntry {
   /** The declared uncompressed size. */
   byteCount: number;
   compressedByteCount: number;
+  isCompressed: boolean;
   crc32: number;
   localHeaderOffset: number;
   centralHeader: Uint8Array;
@@ -59,6 +60,7 @@ function parseCentralHeader(bytes: Uint8Array): ZipEntry {
     name: decodeEntryName(bytes.subarray(CENTRAL_HEADER.length, nameEnd)),
     byteCount: view.getUint32(CENTRAL_HEADER.size, true),
     compressedByteCount: view.getUint32(CENTRAL_HEADER.compressedSize, true),
+    isCompressed: view.getUint16(CENTRAL_HEADER.method, true) !== 0,
     crc32: view.getUint32(CENTRAL_HEADER.crc32, true),
     localHeaderOffset: view.getUint32(CENTRAL_HEADER.localHeaderOffset, true),
     centralHeader: bytes.subarray(0, headerLength),

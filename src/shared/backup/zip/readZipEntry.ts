@@ -14,17 +14,20 @@ declare module 'jszip' {
   }
 }
 
-/** Returns the local header, name, extra field and compressed data of `entry`. */
-function readLocalRecord(handle: FileReadHandle, entry: ZipEntry): Uint8Array {
-  const header = createDataView(readExactBytes(handle, entry.localHeaderOffset, LOCAL_HEADER.length));
-  const nameEnd = LOCAL_HEADER.length + header.getUint16(LOCAL_HEADER.nameLength, true);
-  const dataOffset = nameEnd + header.getUint16(LOCAL_HEADER.extraLength, true);
-  const record = readExactBytes(handle, entry.localHeaderOffset, dataOffset + entry.compressedByteCount);
+/** Returns the local header of `entry`, with its name and extra field. The entry's data follows it. */
+function readLocalHeader(handle: FileReadHandle, { name, localHeaderOffset }: ZipEntry): Uint8Array {
+  const view = createDataView(readExactBytes(handle, localHeaderOffset, LOCAL_HEADER.length));
+  const nameEnd = LOCAL_HEADER.length + view.getUint16(LOCAL_HEADER.nameLength, true);
+  const header = readExactBytes(
+    handle,
+    localHeaderOffset,
+    nameEnd + view.getUint16(LOCAL_HEADER.extraLength, true),
+  );
   // No checksum covers a name, so its two copies check each other.
-  if (decodeEntryName(record.subarray(LOCAL_HEADER.length, nameEnd)) !== entry.name) {
-    throw new ArchiveError('damaged', `Local and central names differ at offset ${entry.localHeaderOffset}`);
+  if (decodeEntryName(header.subarray(LOCAL_HEADER.length, nameEnd)) !== name) {
+    throw new ArchiveError('damaged', `Local and central names differ at offset ${localHeaderOffset}`);
   }
-  return record;
+  return header;
 }
 
 function createSingleEntryZip(localRecord: Uint8Array, entry: ZipEntry): Uint8Array {
@@ -62,13 +65,26 @@ async function extractSingleEntry(zipBytes: Uint8Array, maxByteCount: number): P
   return concatenateBytes(chunks);
 }
 
+async function inflateEntry(entry: ZipEntry, localHeader: Uint8Array, data: Uint8Array): Promise<Uint8Array> {
+  try {
+    const zipBytes = createSingleEntryZip(concatenateBytes([localHeader, data]), entry);
+    return await extractSingleEntry(zipBytes, entry.byteCount);
+  } catch (error) {
+    throw new ArchiveError('damaged', `Entry at offset ${entry.localHeaderOffset}: ${String(error)}`);
+  }
+}
+
 /** Returns the content of `entry` after checking its size and CRC. Only this entry is held in memory. */
 export async function readZipEntry(handle: FileReadHandle, entry: ZipEntry): Promise<Uint8Array> {
   assertWithinLimit('textTooLarge', Math.max(entry.byteCount, entry.compressedByteCount));
-  const zipBytes = createSingleEntryZip(readLocalRecord(handle, entry), entry);
-  const bytes = await extractSingleEntry(zipBytes, entry.byteCount).catch((error: unknown) => {
-    throw new ArchiveError('damaged', `Entry at offset ${entry.localHeaderOffset}: ${String(error)}`);
-  });
+  const localHeader = readLocalHeader(handle, entry);
+  const data = readExactBytes(
+    handle,
+    entry.localHeaderOffset + localHeader.length,
+    entry.compressedByteCount,
+  );
+  // Uncompressed data is already the content. jszip would loop over each byte, at three times the CRC's cost.
+  const bytes = entry.isCompressed ? await inflateEntry(entry, localHeader, data) : data;
   if (bytes.length !== entry.byteCount || calculateCrc32(bytes) !== entry.crc32) {
     throw new ArchiveError('damaged', `Size or CRC mismatch at offset ${entry.localHeaderOffset}`);
   }

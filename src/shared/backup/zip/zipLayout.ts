@@ -5,6 +5,7 @@ export const LOCAL_HEADER = { signature: 0x04034b50, length: 30, nameLength: 26,
 export const CENTRAL_HEADER = {
   signature: 0x02014b50,
   length: 46,
+  method: 10,
   crc32: 16,
   compressedSize: 20,
   size: 24,
