@@ -1,18 +1,53 @@
+import { v4 as createUuid } from 'uuid';
 import type { FileSystem } from '@/src/shared/services/FileSystem';
 import type { TransferServices } from '@/src/shared/services/transferServices';
 
 export interface FakeTransferServices extends TransferServices {
-  /** The content of each shared file, by URI. */
+  /** The content of each shared file, by file name. */
   sharedFiles: Map<string, Uint8Array>;
+  /** The content of the directory that the directory picker returns, by file name. */
+  savedFiles: Map<string, Uint8Array>;
+  /** Each pick takes the first of these. With none left, the document picker is canceled. */
+  documentsToPick: Uint8Array[];
+}
+
+function getFileName(uri: string): string {
+  return uri.slice(uri.lastIndexOf('/') + 1);
 }
 
 export function createFakeTransferServices(fileSystem: FileSystem): FakeTransferServices {
   const sharedFiles = new Map<string, Uint8Array>();
+  const savedFiles = new Map<string, Uint8Array>();
+  const documentsToPick: Uint8Array[] = [];
+
+  async function pickDocument(): Promise<string | null> {
+    const bytes = documentsToPick.shift();
+    if (!bytes) return null;
+    const uri = `${fileSystem.cacheDirectoryUri}/DocumentPicker/${createUuid()}`;
+    fileSystem.createDirectory(`${fileSystem.cacheDirectoryUri}/DocumentPicker`);
+    fileSystem.writeFile(uri, bytes);
+    return uri;
+  }
+
+  async function copyFile(sourceUri: string): Promise<number> {
+    const fileName = getFileName(sourceUri);
+    if (savedFiles.has(fileName)) throw new Error(`EEXIST: ${fileName} already exists`);
+    const bytes = await fileSystem.readFile(sourceUri);
+    savedFiles.set(fileName, bytes);
+    return bytes.length;
+  }
+
+  async function shareFile(uri: string): Promise<void> {
+    sharedFiles.set(getFileName(uri), await fileSystem.readFile(uri));
+  }
+
   return {
     sharedFiles,
-    documentPicker: { pickDocument: async () => null },
-    directoryPicker: { pickDirectory: async () => null },
-    shareSheet: { shareFile: async (uri) => void sharedFiles.set(uri, await fileSystem.readFile(uri)) },
+    savedFiles,
+    documentsToPick,
+    documentPicker: { pickDocument },
+    directoryPicker: { pickDirectory: async () => ({ copyFile }) },
+    shareSheet: { shareFile },
     imageCache: { clearCache: async () => undefined },
   };
 }

@@ -5,6 +5,14 @@ import { chooseFiles, downloadFile } from './browserFiles';
 export function createBrowserTransferServices({ fileSystem }: FakeServices): Partial<TransferServices> {
   return {
     documentPicker: { pickDocument: async () => (await chooseFiles(fileSystem, {}))[0] ?? null },
+    directoryPicker: {
+      pickDirectory: async () => ({
+        async copyFile(sourceUri) {
+          await downloadFile(fileSystem, sourceUri);
+          return fileSystem.getFileSize(sourceUri);
+        },
+      }),
+    },
     shareSheet: { shareFile: (uri) => downloadFile(fileSystem, uri) },
   };
 }

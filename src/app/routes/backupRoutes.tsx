@@ -1,5 +1,17 @@
+import { DeleteAllScreen } from '@/src/screens/DeleteAllScreen';
+import { EpubExportScreen } from '@/src/screens/EpubExportScreen';
+import { FullBackupScreen } from '@/src/screens/FullBackupScreen';
+import { RestoreScreen } from '@/src/screens/RestoreScreen';
+import { RootStack } from './RootStack';
+
 /** Routes that need a pregnancy. */
-export const backupRoutes = <></>;
+export const backupRoutes = (
+  <>
+    <RootStack.Screen name="EpubExport" component={EpubExportScreen} />
+    <RootStack.Screen name="FullBackup" component={FullBackupScreen} />
+    <RootStack.Screen name="DeleteAll" component={DeleteAllScreen} />
+  </>
+);
 
 /** Routes that stay mounted when the pregnancy is created or deleted. */
-export const restoreRoutes = <></>;
+export const restoreRoutes = <RootStack.Screen name="Restore" component={RestoreScreen} />;

@@ -26,3 +26,8 @@ export class InsufficientSpaceError extends Error {
 export class TaskCanceledError extends Error {
   override name = 'TaskCanceledError';
 }
+
+/** The picked directory did not receive a complete copy. */
+export class CopyFailedError extends Error {
+  override name = 'CopyFailedError';
+}

@@ -1,6 +1,5 @@
 import { v4 as createUuid } from 'uuid';
 import { getLocalDate, getLocalTime, type IsoDateTime } from '@/src/shared/domain/calendarDate';
-import { countRecords, type RecordCounts } from '@/src/shared/domain/recordCounts';
 import type { DiaryPhoto } from '@/src/shared/domain/records';
 import type { FileSystem } from '@/src/shared/services/FileSystem';
 import { getPhotoUri } from '@/src/shared/storage/photoFiles';
@@ -19,15 +18,12 @@ import { calculateZipByteCount, writeZip, type ZipSource } from './zip/writeZip'
 const LAYOUT_BUILDERS = { fullBackup: buildFullBackup, epub: buildEpub };
 
 export interface ExportedFile {
-  type: ArchiveType;
   /** Holds only this file, so a later export cannot overwrite it while another app reads it. */
   directoryUri: string;
   fileName: string;
   uri: string;
   byteCount: number;
   exportedAt: IsoDateTime;
-  /** Counts of the phone's records, without the photos that were left out. */
-  counts: RecordCounts;
   /** Photos left out because their file is missing. */
   missingPhotoCount: number;
 }
@@ -98,13 +94,11 @@ export async function exportArchive(
   const directoryUri = `${getExportDirectoryUri(fileSystem)}/${createUuid()}`;
   const fileName = formatFileName(type, now);
   const file: ExportedFile = {
-    type,
     directoryUri,
     fileName,
     uri: `${directoryUri}/${fileName}`,
     byteCount,
     exportedAt: now.toISOString(),
-    counts: countRecords(records),
     missingPhotoCount: storedRecords.photos.length - photos.length,
   };
   try {

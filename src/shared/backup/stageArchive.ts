@@ -26,6 +26,7 @@ async function extractArchive(
   control: TaskControl,
 ): Promise<ArchiveContent> {
   const { fileSystem } = services;
+  reportProgress(control, 0);
   const entries = readZipDirectory(handle, fileByteCount);
   const { photoNamePrefix, ...content } = await parseArchive(handle, entries);
 

@@ -1,3 +1,7 @@
 export type BackupParams = {
+  EpubExport: undefined;
+  /** `isSaveOnly` hides Share: Delete all empties the cache, from which a shared file may still be read. */
+  FullBackup: { isSaveOnly: boolean } | undefined;
   Restore: undefined;
+  DeleteAll: undefined;
 };

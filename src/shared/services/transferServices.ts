@@ -1,11 +1,13 @@
 export interface DocumentPicker {
-  /** Returns the URI of the picker's copy in the cache directory, or null on cancel. */
+  /** Returns the URI of a temporary copy, which the caller deletes, or null on cancel. */
   pickDocument(): Promise<string | null>;
 }
 
 export interface PickedDirectory {
-  listFileNames(): string[];
-  /** Copies the file `sourceUri` here under its own name, and returns the size of the copy in bytes. */
+  /**
+   * Copies the file `sourceUri` here under its own name, and returns the size of the copy in bytes. Rejects if
+   * that name exists.
+   */
   copyFile(sourceUri: string): Promise<number>;
 }
 

@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { ListRow } from '@/src/components/lists/ListRow';
+import { formatLastBackup } from '@/src/shared/formatting/backupText';
+import { useIsBackupOverdue } from '@/src/shared/hooks/useBackupStatus';
+import { useSettings } from '@/src/shared/hooks/useSettings';
+import { useToday } from '@/src/shared/hooks/useToday';
+import { useRootNavigation } from '@/src/shared/navigation/useRootNavigation';
+import { RowCard } from './RowCard';
+
+/** Renders nothing unless a backup is overdue. */
+export function BackupReminderCard(): ReactElement | null {
+  const navigation = useRootNavigation();
+  const isOverdue = useIsBackupOverdue();
+  const { lastBackupAt } = useSettings();
+  const today = useToday();
+  if (!isOverdue) return null;
+  return (
+    <RowCard>
+      <ListRow
+        icon="shield-check-outline"
+        title="Keep a copy of your records"
+        subtitle={formatLastBackup(lastBackupAt, today)}
+        onPress={() => navigation.navigate('FullBackup')}
+      />
+    </RowCard>
+  );
+}

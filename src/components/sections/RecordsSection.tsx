@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { RowCard } from '@/src/components/cards/RowCard';
+import { SectionHeading } from '@/src/components/headers/SectionHeading';
+import { ListRow } from '@/src/components/lists/ListRow';
+import { formatLastBackup } from '@/src/shared/formatting/backupText';
+import { useSettings } from '@/src/shared/hooks/useSettings';
+import { useToday } from '@/src/shared/hooks/useToday';
+import { useRootNavigation } from '@/src/shared/navigation/useRootNavigation';
+
+export function RecordsSection(): ReactElement {
+  const navigation = useRootNavigation();
+  const { lastBackupAt } = useSettings();
+  const today = useToday();
+  return (
+    <>
+      <SectionHeading title="Your records" />
+      <RowCard>
+        <ListRow
+          icon="book-open-page-variant-outline"
+          title="Export diary as EPUB"
+          subtitle="An e-book to read anywhere"
+          onPress={() => navigation.navigate('EpubExport')}
+        />
+        <ListRow
+          icon="shield-check-outline"
+          title="Full backup"
+          subtitle={formatLastBackup(lastBackupAt, today)}
+          onPress={() => navigation.navigate('FullBackup')}
+        />
+        <ListRow
+          icon="backup-restore"
+          title="Restore from a file"
+          subtitle="A backup or a diary e-book"
+          onPress={() => navigation.navigate('Restore')}
+        />
+      </RowCard>
+      <RowCard>
+        <ListRow
+          icon="trash-can-outline"
+          iconColor="danger"
+          titleColor="danger"
+          title="Delete all data"
+          onPress={() => navigation.navigate('DeleteAll')}
+        />
+      </RowCard>
+    </>
+  );
+}

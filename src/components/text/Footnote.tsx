@@ -1,0 +1,15 @@
+import type { ReactElement } from 'react';
+import { AppText } from './AppText';
+
+interface FootnoteProps {
+  text: string;
+}
+
+/** A centered line that explains the button above it. */
+export function Footnote({ text }: FootnoteProps): ReactElement {
+  return (
+    <AppText variant="caption" color="textSecondary" align="center">
+      {text}
+    </AppText>
+  );
+}

@@ -1,0 +1,80 @@
+import type { ReactElement } from 'react';
+import { Button } from '@/src/components/buttons/Button';
+import { ExportedFileCard } from '@/src/components/cards/ExportedFileCard';
+import { IntroCard } from '@/src/components/cards/IntroCard';
+import { RecordCountTiles } from '@/src/components/cards/RecordCountTiles';
+import { ScreenHeader } from '@/src/components/headers/ScreenHeader';
+import { BookCoverPreview } from '@/src/components/illustrations/BookCoverPreview';
+import { IconMedallion } from '@/src/components/illustrations/IconMedallion';
+import { ScrollContent } from '@/src/components/layout/ScrollContent';
+import { ExportFailureView } from '@/src/components/sections/ExportFailureView';
+import { QueryFallback } from '@/src/components/sections/QueryFallback';
+import { StatusView } from '@/src/components/sections/StatusView';
+import { TaskProgressView } from '@/src/components/sections/TaskProgressView';
+import { TaskResultView } from '@/src/components/sections/TaskResultView';
+import { Footnote } from '@/src/components/text/Footnote';
+import { useRecordCounts } from '@/src/shared/hooks/useBackupStatus';
+import { useEpubExport } from '@/src/shared/hooks/useExport';
+import type { RootScreenProps } from '@/src/shared/navigation/routeParams';
+
+export function EpubExportScreen({ navigation }: RootScreenProps<'EpubExport'>): ReactElement {
+  const counts = useRecordCounts();
+  const task = useEpubExport();
+
+  function renderBody(): ReactElement {
+    if (task.percent !== null) {
+      return <TaskProgressView title="Making your book" percent={task.percent} onCancel={task.cancel} />;
+    }
+    if (task.error) return <ExportFailureView error={task.error} onRetry={task.reset} />;
+    if (task.result) {
+      return (
+        <TaskResultView
+          outcome="success"
+          title="Your book is ready"
+          message="It opens in any e-book reader, on a phone or a computer."
+        >
+          <ExportedFileCard file={task.result} />
+          <Button label="Done" onPress={() => navigation.goBack()} />
+          <Button label="Share again" variant="text" onPress={task.start} />
+        </TaskResultView>
+      );
+    }
+    if (!counts.data) return <QueryFallback query={counts} />;
+    if (counts.data.entries === 0) {
+      return (
+        <StatusView
+          illustration={<IconMedallion icon="book-open-blank-variant-outline" />}
+          title="Nothing to export yet"
+          message="The book is made from your diary, and your diary has no entries."
+        >
+          <Button label="Open the diary" onPress={() => navigation.popTo('Tabs', { screen: 'Diary' })} />
+        </StatusView>
+      );
+    }
+    return (
+      <ScrollContent>
+        <IntroCard
+          illustration={<BookCoverPreview />}
+          title="Your diary as a book"
+          message="A chapter for each month, with your words and photos."
+        >
+          <RecordCountTiles counts={counts.data} type="epub" />
+        </IntroCard>
+        <Button
+          label="Make and share the book"
+          icon="export-variant"
+          isBusy={task.isRunning}
+          onPress={task.start}
+        />
+        <Footnote text="It holds your diary and your pregnancy’s dates, and no weights or appointments. Anyone with the file can read it." />
+      </ScrollContent>
+    );
+  }
+
+  return (
+    <>
+      <ScreenHeader title="Export diary" exit="back" />
+      {renderBody()}
+    </>
+  );
+}

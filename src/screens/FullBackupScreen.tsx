@@ -1,0 +1,93 @@
+import type { ReactElement } from 'react';
+import { Button } from '@/src/components/buttons/Button';
+import { ExportedFileCard } from '@/src/components/cards/ExportedFileCard';
+import { IntroCard } from '@/src/components/cards/IntroCard';
+import { RecordCountTiles } from '@/src/components/cards/RecordCountTiles';
+import { ScreenHeader } from '@/src/components/headers/ScreenHeader';
+import { IconMedallion } from '@/src/components/illustrations/IconMedallion';
+import { ScrollContent } from '@/src/components/layout/ScrollContent';
+import { ExportFailureView } from '@/src/components/sections/ExportFailureView';
+import { QueryFallback } from '@/src/components/sections/QueryFallback';
+import { TaskProgressView } from '@/src/components/sections/TaskProgressView';
+import { TaskResultView } from '@/src/components/sections/TaskResultView';
+import { Footnote } from '@/src/components/text/Footnote';
+import { formatLastBackup } from '@/src/shared/formatting/backupText';
+import { useRecordCounts } from '@/src/shared/hooks/useBackupStatus';
+import { useFullBackup } from '@/src/shared/hooks/useExport';
+import { useSettings } from '@/src/shared/hooks/useSettings';
+import { useToday } from '@/src/shared/hooks/useToday';
+import type { RootScreenProps } from '@/src/shared/navigation/routeParams';
+
+export function FullBackupScreen({ navigation, route }: RootScreenProps<'FullBackup'>): ReactElement {
+  const counts = useRecordCounts();
+  const task = useFullBackup();
+  const lastBackup = formatLastBackup(useSettings().lastBackupAt, useToday());
+  const file = task.result;
+
+  function renderBody(): ReactElement {
+    if (task.percent !== null) {
+      return <TaskProgressView title="Making your backup" percent={task.percent} onCancel={task.cancel} />;
+    }
+    if (task.error) return <ExportFailureView error={task.error} onRetry={task.reset} />;
+    if (file && task.isConfirmed) {
+      return (
+        <TaskResultView
+          outcome="success"
+          title="Backup saved"
+          message="Keep a copy off this phone, such as on a computer."
+        >
+          <ExportedFileCard file={file} />
+          <Button label="Done" onPress={() => navigation.goBack()} />
+        </TaskResultView>
+      );
+    }
+    if (file) {
+      return (
+        <TaskResultView
+          outcome="question"
+          title="Was the file saved?"
+          message="Tenmoon can’t see whether it reached the place you chose."
+        >
+          <ExportedFileCard file={file} />
+          <Button label="Yes, it’s saved" onPress={() => task.confirmBackup(file)} />
+          <Button label="No, try again" variant="secondary" onPress={task.reset} />
+        </TaskResultView>
+      );
+    }
+    if (!counts.data) return <QueryFallback query={counts} />;
+    return (
+      <ScrollContent>
+        <IntroCard
+          illustration={<IconMedallion icon="shield-check-outline" />}
+          title="All in one file"
+          message={lastBackup}
+        >
+          <RecordCountTiles counts={counts.data} type="fullBackup" />
+        </IntroCard>
+        <Button
+          label="Save to Files"
+          icon="folder-outline"
+          isDisabled={task.isRunning}
+          onPress={() => task.start('files')}
+        />
+        {!route.params?.isSaveOnly && (
+          <Button
+            label="Share"
+            icon="export-variant"
+            variant="secondary"
+            isDisabled={task.isRunning}
+            onPress={() => task.start('share')}
+          />
+        )}
+        <Footnote text="It holds your dates and settings too. The file is not encrypted, so keep it somewhere private." />
+      </ScrollContent>
+    );
+  }
+
+  return (
+    <>
+      <ScreenHeader title="Full backup" exit="back" />
+      {renderBody()}
+    </>
+  );
+}

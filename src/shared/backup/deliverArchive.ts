@@ -1,0 +1,45 @@
+import type { PickedDirectory, ShareOptions, ShareSheet } from '@/src/shared/services/transferServices';
+import type { ArchiveType } from './archiveSchemas';
+import type { BackupContext } from './BackupContext';
+import { EPUB_MIME_TYPE } from './epub/epubNames';
+import { CopyFailedError } from './errors';
+import { deleteExportedFile, exportArchive, type ExportedFile } from './exportArchive';
+import type { TaskControl } from './taskControl';
+
+/** Android's storage providers would append `.zip` to the name of an `application/zip` file. */
+const SHARE_OPTIONS: Record<ArchiveType, ShareOptions> = {
+  fullBackup: { mimeType: 'application/octet-stream', uti: 'public.data' },
+  epub: { mimeType: EPUB_MIME_TYPE, uti: 'org.idpf.epub-container' },
+};
+
+/** The file stays in the cache until the next launch, because the receiving app may read it later. */
+export async function shareArchive(
+  context: BackupContext,
+  shareSheet: ShareSheet,
+  type: ArchiveType,
+  control: TaskControl,
+): Promise<ExportedFile> {
+  const file = await exportArchive(context, type, control);
+  await shareSheet.shareFile(file.uri, SHARE_OPTIONS[type]);
+  return file;
+}
+
+/** Resolves only if `directory` holds a copy of the full size. */
+export async function saveFullBackup(
+  context: BackupContext,
+  directory: PickedDirectory,
+  control: TaskControl,
+): Promise<ExportedFile> {
+  const file = await exportArchive(context, 'fullBackup', control);
+  try {
+    const copiedByteCount = await directory.copyFile(file.uri).catch((error: unknown) => {
+      throw new CopyFailedError(String(error));
+    });
+    if (copiedByteCount !== file.byteCount) {
+      throw new CopyFailedError(`Copied ${copiedByteCount} of ${file.byteCount} bytes`);
+    }
+    return file;
+  } finally {
+    await deleteExportedFile(context.fileSystem, file);
+  }
+}

@@ -1,0 +1,30 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useCallback } from 'react';
+import type { RecordCounts } from '@/src/shared/domain/recordCounts';
+import { selectIsBackupOverdue, selectRecordCounts } from '@/src/shared/storage/backupRepository';
+import { useSettings } from './useSettings';
+import { useStorage, useStorageQuery } from './useStorage';
+import { useToday } from './useToday';
+
+/** Every kind of record changes the counts, so they are read for each screen and not cached. */
+export function useRecordCounts(): UseQueryResult<RecordCounts> {
+  const storage = useStorage();
+  return useQuery({
+    queryKey: ['recordCounts'],
+    queryFn: () => storage.runOperation(selectRecordCounts),
+    staleTime: 0,
+    gcTime: 0,
+  });
+}
+
+/** Checks again whenever the screen gains focus, since records change only on other screens. */
+export function useIsBackupOverdue(): boolean {
+  const { lastBackupAt } = useSettings();
+  const today = useToday();
+  const { data, refetch } = useStorageQuery(['isBackupOverdue', lastBackupAt, today], (database) =>
+    selectIsBackupOverdue(database, lastBackupAt, today),
+  );
+  useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]));
+  return data ?? false;
+}
