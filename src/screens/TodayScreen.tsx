@@ -1,6 +1,65 @@
 import type { ReactElement } from 'react';
+import { v4 as createUuid } from 'uuid';
+import { IconButton } from '@/src/components/buttons/IconButton';
+import { CountdownCard } from '@/src/components/cards/CountdownCard';
+import { LatestRecordsCard } from '@/src/components/cards/LatestRecordsCard';
+import { NextAppointmentCard } from '@/src/components/cards/NextAppointmentCard';
+import { OutcomeCard } from '@/src/components/cards/OutcomeCard';
+import { RowCard } from '@/src/components/cards/RowCard';
 import { ScreenHeader } from '@/src/components/headers/ScreenHeader';
+import { ScrollContent } from '@/src/components/layout/ScrollContent';
+import { ListRow } from '@/src/components/lists/ListRow';
+import { EARLY_TERM_WEEK, getGestationalAge } from '@/src/shared/domain/gestation';
+import { formatLongDate } from '@/src/shared/formatting/dates';
+import { usePregnancy } from '@/src/shared/hooks/usePregnancy';
+import { useToday } from '@/src/shared/hooks/useToday';
+import { useRootNavigation } from '@/src/shared/navigation/useRootNavigation';
 
 export function TodayScreen(): ReactElement {
-  return <ScreenHeader title="Today" />;
+  const navigation = useRootNavigation();
+  const { dueDate, endDate, outcome } = usePregnancy();
+  const today = useToday();
+  const isBirthOffered = outcome === null && getGestationalAge(dueDate, today).week >= EARLY_TERM_WEEK;
+
+  function openCalendarAtToday(): void {
+    navigation.navigate('Tabs', { screen: 'Calendar', params: { todayRequestId: createUuid() } });
+  }
+
+  return (
+    <>
+      <ScreenHeader
+        title="Today"
+        overline={formatLongDate(today)}
+        actions={
+          <>
+            <IconButton
+              icon="stethoscope"
+              label="Clinic visit"
+              onPress={() => navigation.navigate('ClinicVisit')}
+            />
+            <IconButton icon="cog-outline" label="Settings" onPress={() => navigation.navigate('Settings')} />
+          </>
+        }
+      />
+      <ScrollContent>
+        {endDate === null ? (
+          <CountdownCard onOpenCalendar={openCalendarAtToday} />
+        ) : (
+          <OutcomeCard endDate={endDate} />
+        )}
+        {isBirthOffered && (
+          <RowCard>
+            <ListRow
+              icon="baby-face-outline"
+              title="Baby has arrived"
+              subtitle="When the day comes, record it here"
+              onPress={() => navigation.navigate('Birth')}
+            />
+          </RowCard>
+        )}
+        {outcome !== 'ended' && <LatestRecordsCard />}
+        <NextAppointmentCard />
+      </ScrollContent>
+    </>
+  );
 }

@@ -1,5 +1,5 @@
 import type { ReactElement, Ref } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { getFontStyle, type TextVariant } from '@/src/shared/theme/typography';
 import { useTheme } from '@/src/shared/theme/useTheme';
 
@@ -21,8 +21,12 @@ export function AppTextInput({ variant = 'body', style, ...inputProps }: AppText
       placeholderTextColor={colors.textSecondary}
       cursorColor={colors.accent}
       selectionColor={colors.decorative}
-      style={[font, multilineStyle, { color: colors.textPrimary }, style]}
+      style={[font, multilineStyle, { color: colors.textPrimary }, styles.input, style]}
       {...inputProps}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  input: { outlineStyle: 'solid', outlineWidth: 0 },
+});

@@ -15,12 +15,21 @@ function buildLitPath(month: number): string {
   return `M0 -10 A10 10 0 0 1 0 10 A${Math.abs(terminatorX)} 10 0 0 ${terminatorX < 0 ? 1 : 0} 0 -10Z`;
 }
 
-export function Moon({ month, size }: MoonProps): ReactElement {
+/** A moon of radius 10 at the origin of the surrounding `Svg`. */
+export function MoonShape({ month }: Pick<MoonProps, 'month'>): ReactElement {
   const { colors } = useTheme();
   return (
-    <Svg aria-hidden width={size} height={size} viewBox="-10 -10 20 20">
+    <>
       <Circle r={10} fill={colors.progressTrack} />
       {month > 0 && <Path d={buildLitPath(month)} fill={colors.accent} />}
+    </>
+  );
+}
+
+export function Moon({ month, size }: MoonProps): ReactElement {
+  return (
+    <Svg aria-hidden width={size} height={size} viewBox="-10 -10 20 20">
+      <MoonShape month={month} />
     </Svg>
   );
 }

@@ -14,12 +14,11 @@ interface CrashReport extends AppInfo {
 
 /** A stack starts with the message, which can hold record content and lines that look like frames. */
 function parseStackFrames({ stack = '', message }: Error): string[] {
-  const messageIndex = stack.indexOf(message);
-  if (messageIndex === -1) return [];
-  return stack
-    .slice(messageIndex + message.length)
-    .split('\n')
-    .slice(1)
+  const lines = stack.split('\n');
+  const headerLineCount = message.split('\n').length;
+  if (!lines.slice(0, headerLineCount).join('\n').endsWith(message)) return [];
+  return lines
+    .slice(headerLineCount)
     .map((line) => FRAME_PATTERN.exec(line))
     .filter((match) => match !== null)
     .map(([, name = 'anonymous', file, position]) => `${name} (${file}${position})`)

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { formatDateRange } from '@/src/shared/formatting/dates';
 import { formatCount, formatInteger } from '@/src/shared/formatting/numbers';
-import { isDateInRange, type IsoDate } from './calendarDate';
+import { isDateInRange, type DateRange, type IsoDate } from './calendarDate';
 import { getRecordDateRange } from './gestation';
 import { countCharacters, sanitizeText } from './text';
 
@@ -19,10 +19,13 @@ export function createTextSchema(maxLength: number): z.ZodString {
     });
 }
 
-/** Returns the rule for a record's date. `storedDate` stays valid after a due date change moves the range. */
-export function createRecordDateSchema(dueDate: IsoDate, storedDate?: IsoDate): z.ZodString {
-  const range = getRecordDateRange(dueDate);
+/** `storedDate` stays valid even outside `range`, which a due date change can move. */
+export function createDateSchema(range: DateRange, storedDate?: IsoDate): z.ZodString {
   return z.string().refine((date) => date === storedDate || isDateInRange(date, range), {
     error: `Choose a date ${formatDateRange(range)}.`,
   });
+}
+
+export function createRecordDateSchema(dueDate: IsoDate, storedDate?: IsoDate): z.ZodString {
+  return createDateSchema(getRecordDateRange(dueDate), storedDate);
 }

@@ -1,9 +1,10 @@
-import { addCalendarDays, countDaysBetween, type DateRange, type IsoDate } from './calendarDate';
+import { addCalendarDays, clampDate, countDaysBetween, type DateRange, type IsoDate } from './calendarDate';
 
 export const DAYS_PER_WEEK = 7;
 export const WEEKS_PER_MONTH = 4;
 export const DAYS_PER_MONTH = DAYS_PER_WEEK * WEEKS_PER_MONTH;
 export const MONTH_COUNT = 10;
+export const MONTH_NUMBERS = Array.from({ length: MONTH_COUNT }, (_value, index) => index + 1);
 export const DUE_GEST_DAY = 280;
 export const LAST_CALENDAR_GEST_DAY = 300;
 export const SECOND_TRIMESTER_WEEK = 14;
@@ -78,4 +79,10 @@ export function getRecordDateRange(dueDate: IsoDate): DateRange {
     firstDate: getDateOfGestDay(dueDate, FIRST_RECORD_GEST_DAY),
     lastDate: getDateOfGestDay(dueDate, LAST_RECORD_GEST_DAY),
   };
+}
+
+/** Returns the dates that can be picked for a birth or an ending: the record range, up to today. */
+export function getEndDateRange(dueDate: IsoDate, today: IsoDate): DateRange {
+  const recordRange = getRecordDateRange(dueDate);
+  return { ...recordRange, lastDate: clampDate(today, recordRange) };
 }

@@ -70,8 +70,12 @@ export function formatMonthWeekRange(month: number): string {
   return `Weeks ${firstWeek}–${firstWeek + WEEKS_PER_MONTH - 1}`;
 }
 
-export function formatTrimester(week: number): string {
-  return TRIMESTER_LABELS[getTrimester(week)];
+/** "Month 7 · 2nd trimester", or "Month 10 / past due" once the due date has passed. */
+export function formatMonthAndTrimester(timeline: PregnancyTimeline, date: IsoDate): string {
+  const { week, month, daysToDue } = getGestationalAge(timeline.dueDate, date);
+  return daysToDue < 0
+    ? `Month ${month} / past due`
+    : `Month ${month} · ${TRIMESTER_LABELS[getTrimester(week)]}`;
 }
 
 /** "107 days to go", "Due today" or "3 days past due" */

@@ -1,6 +1,7 @@
 import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
 import { createContext } from 'react';
 import { v4 as createUuid } from 'uuid';
+import type { Dating } from '@/src/shared/domain/dating';
 import type { Pregnancy } from '@/src/shared/domain/records';
 import { useServices } from '@/src/shared/services/AppServices';
 import { useRequiredContext } from '@/src/shared/services/useRequiredContext';
@@ -22,11 +23,7 @@ export function usePregnancy(): Pregnancy {
 }
 
 /** Creates the pregnancy or changes its due date. A null `lmpDate` keeps the stored last period. */
-export function useSaveDating(): UseMutationResult<
-  void,
-  Error,
-  Pick<Pregnancy, 'dueDate' | 'basis' | 'lmpDate'>
-> {
+export function useSaveDating(): UseMutationResult<void, Error, Dating> {
   const { clock } = useServices();
   return useStorageMutation([PREGNANCY_KEY], async (database, dating) => {
     const now = clock.getNow().toISOString();

@@ -7,8 +7,8 @@ import type { WeightParams } from './weightParams';
 
 export type TabParams = {
   Today: undefined;
-  /** Each new params object makes the Calendar jump to today. */
-  Calendar: { jumpTo: 'today' } | undefined;
+  /** Each new `todayRequestId` makes the Calendar jump to today. */
+  Calendar: { todayRequestId: string } | undefined;
   Diary: undefined;
   Weights: undefined;
 };
@@ -21,6 +21,7 @@ export type RootStackParams = DiaryParams &
     Day: { date: IsoDate };
     CountingGuide: undefined;
     ClinicVisit: undefined;
+    Appointments: undefined;
     AppointmentEditor: { appointmentId?: string; date?: IsoDate };
     Settings: undefined;
     DueDate: undefined;

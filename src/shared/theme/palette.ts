@@ -14,7 +14,7 @@ export const LIGHT_PALETTE = {
   successTint: '#E0F1E9',
   highlightTint: '#FFF0CC',
   danger: '#B3261E',
-  scrim: '#2B0D1299',
+  scrim: '#2B0D1273',
   shadow: '#5E1F2614',
   photoBackdrop: '#141215',
   onPhotoBackdrop: '#FCE9E8',

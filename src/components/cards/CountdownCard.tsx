@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '@/src/components/buttons/Button';
+import { GestationProgressBar } from '@/src/components/illustrations/GestationProgressBar';
+import { MonthProgressIndicator } from '@/src/components/illustrations/MonthProgressIndicator';
+import { Row } from '@/src/components/layout/Row';
+import { GestationSummary } from '@/src/components/sections/GestationSummary';
+import { AppText } from '@/src/components/text/AppText';
+import { DUE_GEST_DAY, getGestationalAge } from '@/src/shared/domain/gestation';
+import { formatMonthDay } from '@/src/shared/formatting/dates';
+import { formatCountdown } from '@/src/shared/formatting/gestationLabels';
+import { capitalizeText, joinDetails } from '@/src/shared/formatting/text';
+import { usePregnancy } from '@/src/shared/hooks/usePregnancy';
+import { useToday } from '@/src/shared/hooks/useToday';
+import { SPACING } from '@/src/shared/theme/metrics';
+import { Card } from './Card';
+
+interface CountdownCardProps {
+  onOpenCalendar: () => void;
+}
+
+export function CountdownCard({ onOpenCalendar }: CountdownCardProps): ReactElement {
+  const { dueDate } = usePregnancy();
+  const { gestDay, month, daysToDue } = getGestationalAge(dueDate, useToday());
+  const dayText = gestDay >= 0 && daysToDue >= 0 && `day ${gestDay} of ${DUE_GEST_DAY}`;
+  return (
+    <Card style={styles.card}>
+      <GestationSummary />
+      <View style={styles.progress}>
+        <MonthProgressIndicator currentMonth={month} />
+        <GestationProgressBar gestDay={gestDay} />
+        <Row style={styles.countdown}>
+          <AppText variant="heading">{formatCountdown(daysToDue)}</AppText>
+          <AppText variant="caption" color="textSecondary">
+            {capitalizeText(joinDetails(dayText, `due ${formatMonthDay(dueDate)}`))}
+          </AppText>
+        </Row>
+      </View>
+      <Button
+        label="See today in the calendar"
+        icon="calendar-today"
+        variant="secondary"
+        isCompact
+        onPress={onOpenCalendar}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: 20 },
+  progress: { gap: 10 },
+  countdown: { justifyContent: 'space-between', alignItems: 'baseline', rowGap: SPACING.xxs },
+});

@@ -1,0 +1,105 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { PressableView } from '@/src/components/buttons/PressableView';
+import { PhotoThumbnail } from '@/src/components/photos/PhotoThumbnail';
+import { AppText } from '@/src/components/text/AppText';
+import { formatDiaryTitle } from '@/src/shared/formatting/diaryLabels';
+import { formatWeekLabel } from '@/src/shared/formatting/gestationLabels';
+import { formatWeight } from '@/src/shared/formatting/weights';
+import { useLatestDiarySummary } from '@/src/shared/hooks/useDiary';
+import { usePregnancy } from '@/src/shared/hooks/usePregnancy';
+import { useSettings } from '@/src/shared/hooks/useSettings';
+import { useLatestWeight } from '@/src/shared/hooks/useWeights';
+import { useRootNavigation } from '@/src/shared/navigation/useRootNavigation';
+import { MIN_TOUCH_SIZE, SPACING } from '@/src/shared/theme/metrics';
+import { useTheme } from '@/src/shared/theme/useTheme';
+import { Card } from './Card';
+
+/** The window width, at normal text size, from which the entry and the weight fit side by side. */
+const MIN_WIDTH_FOR_ROW = 350;
+
+function LatestEntry(): ReactElement {
+  const navigation = useRootNavigation();
+  const pregnancy = usePregnancy();
+  const { data: entry, isPending } = useLatestDiarySummary();
+  const caption = entry ? `Latest entry · ${formatWeekLabel(pregnancy, entry.date)}` : 'Diary';
+  const title = entry ? formatDiaryTitle(entry) : 'Write your first entry';
+  return (
+    <PressableView
+      aria-label={`${caption}, ${title}`}
+      onPress={() =>
+        entry
+          ? navigation.navigate('DiaryEntry', { entryId: entry.id })
+          : navigation.navigate('DiaryEditor', {})
+      }
+      style={styles.entry}
+    >
+      <PhotoThumbnail fileName={entry?.thumbnailFileName ?? null} size={64} />
+      <View style={styles.entryText}>
+        <AppText variant="caption" color="textSecondary">
+          {caption}
+        </AppText>
+        <AppText variant="label" numberOfLines={2}>
+          {!isPending && title}
+        </AppText>
+      </View>
+    </PressableView>
+  );
+}
+
+/** Her own latest weight, or the baby's while she has logged none. */
+function LatestWeight(): ReactElement {
+  const navigation = useRootNavigation();
+  const { weightUnit } = useSettings();
+  const motherQuery = useLatestWeight('mother');
+  const babyQuery = useLatestWeight('baby');
+  const weight = motherQuery.data ?? babyQuery.data;
+  const caption = weight?.subject === 'baby' ? 'Baby' : 'Weight';
+  const value = weight ? formatWeight(weight, weightUnit) : 'Add';
+  return (
+    <PressableView
+      aria-label={`${caption}, ${value}`}
+      onPress={() =>
+        weight
+          ? navigation.navigate('Tabs', { screen: 'Weights' })
+          : navigation.navigate('WeightEditor', { subject: 'mother' })
+      }
+      style={styles.weight}
+    >
+      <AppText variant="caption" color="textSecondary">
+        {caption}
+      </AppText>
+      <AppText variant="heading" color={weight ? 'textPrimary' : 'accent'}>
+        {(weight || !babyQuery.isPending) && value}
+      </AppText>
+    </PressableView>
+  );
+}
+
+export function LatestRecordsCard(): ReactElement {
+  const { colors, fontScale } = useTheme();
+  const isRow = useWindowDimensions().width / fontScale >= MIN_WIDTH_FOR_ROW;
+  return (
+    <Card style={[styles.card, isRow && styles.row]}>
+      <View style={isRow && styles.entryText}>
+        <LatestEntry />
+      </View>
+      <View style={[styles.divider, { backgroundColor: colors.surfaceTint }]} />
+      <LatestWeight />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: SPACING.md },
+  row: { flexDirection: 'row' },
+  entry: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  entryText: { flex: 1 },
+  divider: { minWidth: 1, minHeight: 1 },
+  weight: {
+    minWidth: 64,
+    minHeight: MIN_TOUCH_SIZE,
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.xs,
+  },
+});

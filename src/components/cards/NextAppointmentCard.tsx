@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { AppointmentRow } from '@/src/components/lists/AppointmentRow';
+import { ListRow } from '@/src/components/lists/ListRow';
+import { useAppointmentRecords } from '@/src/shared/hooks/useAppointmentRecords';
+import { useToday } from '@/src/shared/hooks/useToday';
+import { useRootNavigation } from '@/src/shared/navigation/useRootNavigation';
+import { RowCard } from './RowCard';
+
+export function NextAppointmentCard(): ReactElement | null {
+  const navigation = useRootNavigation();
+  const today = useToday();
+  const { data: appointments } = useAppointmentRecords();
+  if (!appointments) return null;
+
+  const nextAppointment = appointments.find(({ date }) => date >= today);
+  return (
+    <RowCard>
+      {nextAppointment ? (
+        <AppointmentRow appointment={nextAppointment} />
+      ) : (
+        <ListRow
+          icon="calendar-plus"
+          iconColor="success"
+          title="Add an appointment"
+          subtitle="Keep the date and your questions"
+          onPress={() => navigation.navigate('AppointmentEditor', {})}
+        />
+      )}
+    </RowCard>
+  );
+}

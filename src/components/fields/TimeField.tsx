@@ -1,0 +1,50 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { IconButton } from '@/src/components/buttons/IconButton';
+import type { ClockTime } from '@/src/shared/domain/calendarDate';
+import { formatTime } from '@/src/shared/formatting/dates';
+import { useServices } from '@/src/shared/services/AppServices';
+import { SPACING } from '@/src/shared/theme/metrics';
+import { PickerField } from './PickerField';
+
+const SUGGESTED_TIME = '10:00';
+
+interface TimeFieldProps {
+  value: ClockTime | null;
+  onChange: (time: ClockTime | null) => void;
+}
+
+export function TimeField({ value, onChange }: TimeFieldProps): ReactElement {
+  const { TimePicker } = useServices();
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  return (
+    <View style={styles.row}>
+      <View style={styles.field}>
+        <PickerField
+          label="Time (optional)"
+          valueText={value && formatTime(value)}
+          placeholder="Add a time"
+          icon="clock-edit-outline"
+          onPress={() => setIsPickerOpen(true)}
+        />
+      </View>
+      {value !== null && <IconButton icon="close" label="Remove the time" onPress={() => onChange(null)} />}
+      {isPickerOpen && (
+        <TimePicker
+          title="Time"
+          initialValue={value ?? SUGGESTED_TIME}
+          onConfirm={(time) => {
+            setIsPickerOpen(false);
+            onChange(time);
+          }}
+          onDismiss={() => setIsPickerOpen(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  field: { flex: 1 },
+});

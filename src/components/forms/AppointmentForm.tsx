@@ -1,0 +1,113 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState, type ReactElement } from 'react';
+import { useController, useForm, useFormState } from 'react-hook-form';
+import { v4 as createUuid } from 'uuid';
+import { Button } from '@/src/components/buttons/Button';
+import { Card } from '@/src/components/cards/Card';
+import { RecordDateField } from '@/src/components/fields/RecordDateField';
+import { SaveError } from '@/src/components/fields/SaveError';
+import { TextField } from '@/src/components/fields/TextField';
+import { TimeField } from '@/src/components/fields/TimeField';
+import { ScreenHeader } from '@/src/components/headers/ScreenHeader';
+import { ScrollContent } from '@/src/components/layout/ScrollContent';
+import { Divider } from '@/src/components/lists/Divider';
+import {
+  createAppointmentSchema,
+  MAX_APPOINTMENT_NOTE_LENGTH,
+  MAX_APPOINTMENT_TITLE_LENGTH,
+  type AppointmentValues,
+} from '@/src/shared/domain/appointmentForm';
+import type { IsoDate } from '@/src/shared/domain/calendarDate';
+import type { ClinicAppointment } from '@/src/shared/domain/records';
+import { DEFAULT_APPOINTMENT_TITLE } from '@/src/shared/formatting/appointments';
+import { useRemoveAppointment, useSaveAppointment } from '@/src/shared/hooks/useAppointmentRecords';
+import { useDiscardGuard } from '@/src/shared/hooks/useDiscardGuard';
+import { usePregnancy } from '@/src/shared/hooks/usePregnancy';
+import { useServices } from '@/src/shared/services/AppServices';
+
+interface AppointmentFormProps {
+  /** The appointment to edit, read once at mount. Undefined adds one on `defaultDate`. */
+  initialAppointment: ClinicAppointment | undefined;
+  defaultDate: IsoDate;
+}
+
+export function AppointmentForm({ initialAppointment, defaultDate }: AppointmentFormProps): ReactElement {
+  const { clock } = useServices();
+  const { dueDate } = usePregnancy();
+  const [stored] = useState(initialAppointment);
+  const [id] = useState(() => stored?.id ?? createUuid());
+  const saveAppointment = useSaveAppointment();
+  const removeAppointment = useRemoveAppointment();
+  const { control, handleSubmit } = useForm<AppointmentValues>({
+    mode: 'onChange',
+    resolver: zodResolver(createAppointmentSchema(dueDate, stored?.date)),
+    defaultValues: stored ?? { date: defaultDate, time: null, title: '', note: '' },
+  });
+  const date = useController({ control, name: 'date' });
+  const time = useController({ control, name: 'time' });
+  const title = useController({ control, name: 'title' });
+  const note = useController({ control, name: 'note' });
+  const closeScreen = useDiscardGuard(useFormState({ control }).isDirty);
+
+  const submitForm = handleSubmit((values) => {
+    const now = clock.getNow().toISOString();
+    const appointment = { ...values, id, createdAt: stored?.createdAt ?? now, updatedAt: now };
+    saveAppointment.mutate(appointment, { onSuccess: closeScreen });
+  });
+
+  return (
+    <>
+      <ScreenHeader
+        title={stored ? 'Appointment' : 'New appointment'}
+        exit="close"
+        actions={
+          <Button
+            label="Save"
+            isCompact
+            isBusy={saveAppointment.isPending}
+            onPress={() => void submitForm()}
+          />
+        }
+      />
+      <ScrollContent>
+        <SaveError isVisible={saveAppointment.isError || removeAppointment.isError} />
+        <Card>
+          <RecordDateField
+            value={date.field.value}
+            onChange={date.field.onChange}
+            error={date.fieldState.error?.message}
+          />
+          <Divider />
+          <TimeField value={time.field.value} onChange={time.field.onChange} />
+        </Card>
+        <Card>
+          <TextField
+            label="Title"
+            placeholder={DEFAULT_APPOINTMENT_TITLE}
+            characterLimit={MAX_APPOINTMENT_TITLE_LENGTH}
+            value={title.field.value}
+            onChangeText={title.field.onChange}
+            error={title.fieldState.error?.message}
+          />
+          <TextField
+            label="Questions and notes"
+            placeholder="What would you like to ask?"
+            multiline
+            characterLimit={MAX_APPOINTMENT_NOTE_LENGTH}
+            value={note.field.value}
+            onChangeText={note.field.onChange}
+            error={note.fieldState.error?.message}
+          />
+        </Card>
+        {stored && (
+          <Button
+            label="Delete appointment"
+            variant="dangerText"
+            isBusy={removeAppointment.isPending}
+            onPress={() => removeAppointment.mutate(stored, { onSuccess: closeScreen })}
+          />
+        )}
+      </ScrollContent>
+    </>
+  );
+}

@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { getProgressFraction } from '@/src/shared/domain/gestation';
+import { RADIUS } from '@/src/shared/theme/metrics';
+import { useTheme } from '@/src/shared/theme/useTheme';
+
+interface GestationProgressBarProps {
+  gestDay: number;
+}
+
+export function GestationProgressBar({ gestDay }: GestationProgressBarProps): ReactElement {
+  const { colors } = useTheme();
+  const percentage = 100 * getProgressFraction(gestDay);
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label="Progress to your due date"
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={Math.floor(percentage)}
+      style={[styles.track, { backgroundColor: colors.surfaceTint }]}
+    >
+      <View style={[styles.fill, { width: `${percentage}%`, backgroundColor: colors.accent }]} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { height: 12, borderRadius: RADIUS.round, overflow: 'hidden' },
+  fill: { height: '100%', borderRadius: RADIUS.round },
+});

@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '@/src/components/buttons/Button';
+import { AppText } from '@/src/components/text/AppText';
+import { LAST_CALENDAR_GEST_DAY } from '@/src/shared/domain/gestation';
+import { useRootNavigation } from '@/src/shared/navigation/useRootNavigation';
+import { SPACING } from '@/src/shared/theme/metrics';
+
+interface CalendarBoundaryProps {
+  position: 'start' | 'end';
+  height: number;
+}
+
+/** Fills the space that lets the first and the last row reach the center. */
+export function CalendarBoundary({ position, height }: CalendarBoundaryProps): ReactElement {
+  const navigation = useRootNavigation();
+  return (
+    <View style={[styles.boundary, { height }]}>
+      <AppText variant="caption" color="textSecondary" align="center" maxScale={1.3}>
+        {position === 'start'
+          ? 'The calendar starts at day 0.'
+          : `The calendar ends at day ${LAST_CALENDAR_GEST_DAY}.`}
+      </AppText>
+      {position === 'start' && (
+        <Button
+          label="How weeks are counted"
+          variant="text"
+          isCompact
+          onPress={() => navigation.navigate('CountingGuide')}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  boundary: { justifyContent: 'center', overflow: 'hidden', paddingHorizontal: SPACING.lg },
+});

@@ -1,0 +1,115 @@
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { FlatList, StyleSheet, useWindowDimensions, type ListRenderItemInfo } from 'react-native';
+import { clampDate, type IsoDate } from '@/src/shared/domain/calendarDate';
+import { buildCalendarItems, type CalendarItem } from '@/src/shared/domain/calendarItems';
+import type { DayMarks } from '@/src/shared/domain/dayMarks';
+import { getCalendarRange } from '@/src/shared/domain/gestation';
+import { usePregnancy } from '@/src/shared/hooks/usePregnancy';
+import { useToday } from '@/src/shared/hooks/useToday';
+import { RADIUS, SPACING } from '@/src/shared/theme/metrics';
+import { useTheme } from '@/src/shared/theme/useTheme';
+import { CalendarBoundary } from './CalendarBoundary';
+import { CalendarHeaderRow } from './CalendarHeaderRow';
+import { getCalendarRowHeight } from './calendarMetrics';
+import { CalendarRow } from './CalendarRow';
+
+/** The list's share of the window height, used until the list is measured. */
+const ESTIMATED_HEIGHT_SHARE = 0.7;
+
+export interface CalendarTarget {
+  /** A date outside the list centers the nearest end. */
+  date: IsoDate;
+  /** Null centers the row without flashing it. */
+  flashId: number | null;
+}
+
+interface CalendarListProps {
+  /** The row that stays centered when the list's height changes. Null leaves the scroll position alone. */
+  target: CalendarTarget | null;
+  marksByDate: Map<IsoDate, DayMarks>;
+  onPressDate: (date: IsoDate) => void;
+  onCenterDateChange: (date: IsoDate) => void;
+}
+
+/** Half a list of space before and after the rows makes `index × rowHeight` the offset that centers a row. */
+export function CalendarList({
+  target,
+  marksByDate,
+  onPressDate,
+  onCenterDateChange,
+}: CalendarListProps): ReactElement {
+  const theme = useTheme();
+  const pregnancy = usePregnancy();
+  const today = useToday();
+  const window = useWindowDimensions();
+  const list = useRef<FlatList<CalendarItem>>(null);
+  const [listHeight, setListHeight] = useState(window.height * ESTIMATED_HEIGHT_SHARE);
+  const [hasContent, setHasContent] = useState(false);
+
+  const items = buildCalendarItems(pregnancy);
+  const rowHeight = getCalendarRowHeight(theme);
+  const boundaryHeight = Math.max(Math.round((listHeight - rowHeight) / 2), 0);
+  const targetDate = target && clampDate(target.date, getCalendarRange(pregnancy.dueDate));
+  const targetIndex = items.findIndex((item) => item.key === targetDate);
+  const [initialScrollIndex] = useState(Math.max(targetIndex - Math.ceil(boundaryHeight / rowHeight), 0));
+
+  useEffect(() => {
+    if (target === null) return;
+    list.current?.scrollToIndex({ index: targetIndex, viewOffset: boundaryHeight, animated: false });
+  }, [target, targetIndex, boundaryHeight, rowHeight, hasContent]);
+
+  function reportCenterDate(scrollOffset: number): void {
+    const centerIndex = Math.max(Math.round(scrollOffset / rowHeight), 0);
+    const centerDay = items.slice(centerIndex).find((item) => item.type === 'day');
+    if (centerDay) onCenterDateChange(centerDay.key);
+  }
+
+  function renderItem({ item }: ListRenderItemInfo<CalendarItem>): ReactElement {
+    if (item.type === 'header') return <CalendarHeaderRow period={item.period} />;
+    return (
+      <CalendarRow
+        date={item.key}
+        isToday={item.key === today}
+        marks={marksByDate.get(item.key)}
+        flashId={item.key === target?.date ? target.flashId : null}
+        onPress={onPressDate}
+      />
+    );
+  }
+
+  return (
+    <FlatList
+      ref={list}
+      testID="calendar-list"
+      data={items}
+      renderItem={renderItem}
+      getItemLayout={(_items, index) => ({
+        index,
+        length: rowHeight,
+        offset: boundaryHeight + index * rowHeight,
+      })}
+      initialScrollIndex={initialScrollIndex}
+      initialNumToRender={Math.ceil(listHeight / rowHeight) + 2}
+      windowSize={5}
+      scrollEventThrottle={16}
+      ListHeaderComponent={<CalendarBoundary position="start" height={boundaryHeight} />}
+      ListFooterComponent={<CalendarBoundary position="end" height={boundaryHeight} />}
+      onLayout={(event) => {
+        // A hidden tab can report a height of 0.
+        if (event.nativeEvent.layout.height > 0) setListHeight(event.nativeEvent.layout.height);
+      }}
+      onContentSizeChange={() => setHasContent(true)}
+      onScroll={(event) => reportCenterDate(event.nativeEvent.contentOffset.y)}
+      style={[styles.list, { backgroundColor: theme.colors.surface }]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  list: {
+    flex: 1,
+    marginTop: SPACING.sm,
+    borderTopLeftRadius: RADIUS.card,
+    borderTopRightRadius: RADIUS.card,
+  },
+});

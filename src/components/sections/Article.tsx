@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '@/src/components/cards/Card';
+import { ScrollContent } from '@/src/components/layout/ScrollContent';
+import { AppText } from '@/src/components/text/AppText';
+import { Icon, type IconName } from '@/src/components/text/Icon';
+import { SPACING } from '@/src/shared/theme/metrics';
+
+export interface ArticleTopic {
+  icon: IconName;
+  heading: string;
+  body: string;
+}
+
+interface ArticleProps {
+  introduction: string;
+  topics: ArticleTopic[];
+}
+
+/** The body of a screen that only explains: an introduction, then one card a topic. */
+export function Article({ introduction, topics }: ArticleProps): ReactElement {
+  return (
+    <ScrollContent>
+      {/* Focusable, so that a hardware keyboard can scroll a screen that has no control. */}
+      <View tabIndex={0} style={styles.introduction}>
+        <AppText color="textSecondary">{introduction}</AppText>
+      </View>
+      {topics.map(({ icon, heading, body }) => (
+        <Card key={heading} style={styles.card}>
+          <View style={styles.headingRow}>
+            <Icon name={icon} />
+            <AppText role="heading" variant="heading" style={styles.heading}>
+              {heading}
+            </AppText>
+          </View>
+          <AppText>{body}</AppText>
+        </Card>
+      ))}
+    </ScrollContent>
+  );
+}
+
+const styles = StyleSheet.create({
+  introduction: { padding: SPACING.xs },
+  card: { gap: SPACING.sm },
+  headingRow: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  heading: { flex: 1 },
+});

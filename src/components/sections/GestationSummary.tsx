@@ -1,0 +1,97 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { SizeCircle } from '@/src/components/illustrations/SizeCircle';
+import { getSizeComparison } from '@/src/components/illustrations/sizeComparisons';
+import { Row } from '@/src/components/layout/Row';
+import { AppText } from '@/src/components/text/AppText';
+import { Badge } from '@/src/components/text/Badge';
+import { getFetalLength, LAST_FETAL_LENGTH_WEEK } from '@/src/shared/domain/fetalLength';
+import { getCalendarRange, getGestationalAge } from '@/src/shared/domain/gestation';
+import type { WeightUnit } from '@/src/shared/domain/settings';
+import { formatFullDate } from '@/src/shared/formatting/dates';
+import { formatMonthAndTrimester, formatSpokenWeekLabel } from '@/src/shared/formatting/gestationLabels';
+import { formatLength } from '@/src/shared/formatting/measures';
+import { formatCount, formatInteger, pluralizeNoun } from '@/src/shared/formatting/numbers';
+import { usePregnancy } from '@/src/shared/hooks/usePregnancy';
+import { useSettings } from '@/src/shared/hooks/useSettings';
+import { useToday } from '@/src/shared/hooks/useToday';
+import { SPACING } from '@/src/shared/theme/metrics';
+import { useTheme } from '@/src/shared/theme/useTheme';
+
+const CIRCLE_SHARE_OF_WIDTH = 0.3;
+const MEASUREMENT_LABELS = { crownRump: 'head to bottom', crownHeel: 'head to heel' };
+
+function formatSizeSentence(week: number, unit: WeightUnit): string {
+  const length = getFetalLength(Math.min(week, LAST_FETAL_LENGTH_WEEK));
+  const comparison = getSizeComparison(week);
+  if (!length || !comparison)
+    return 'Weeks are counted from your last period. Size comparisons begin in week 4.';
+  const opening = week > LAST_FETAL_LENGTH_WEEK ? `At ${LAST_FETAL_LENGTH_WEEK} weeks, about` : 'About';
+  return `${opening} ${formatLength(length.lengthCm, unit)} ${MEASUREMENT_LABELS[length.measurement]}, the size of ${comparison.objectName}`;
+}
+
+interface SummaryLayoutProps {
+  image?: number;
+  caption: string;
+  children: ReactElement | ReactElement[];
+}
+
+function SummaryLayout({ image, caption, children }: SummaryLayoutProps): ReactElement {
+  const { isLargeText } = useTheme();
+  const { width } = useWindowDimensions();
+  return (
+    <>
+      <View style={[styles.summary, isLargeText && styles.stackedSummary]}>
+        <SizeCircle image={image} size={Math.round(width * CIRCLE_SHARE_OF_WIDTH)} />
+        <View style={!isLargeText && styles.text}>{children}</View>
+      </View>
+      <AppText variant="caption" color="textSecondary">
+        {caption}
+      </AppText>
+    </>
+  );
+}
+
+/** Today's week and day beside the baby's size, or what stands in for them outside days 0–300. */
+export function GestationSummary(): ReactElement {
+  const pregnancy = usePregnancy();
+  const today = useToday();
+  const { weightUnit } = useSettings();
+  const { week, dayOfWeek } = getGestationalAge(pregnancy.dueDate, today);
+  const { firstDate, lastDate } = getCalendarRange(pregnancy.dueDate);
+
+  if (today < firstDate) {
+    return (
+      <SummaryLayout caption={`Counting starts on ${formatFullDate(firstDate)}.`}>
+        <AppText variant="title">Before pregnancy</AppText>
+      </SummaryLayout>
+    );
+  }
+  if (today > lastDate) {
+    return (
+      <SummaryLayout caption="You can record a birth, change the due date or stop counting in Settings.">
+        <AppText variant="title">Past your due date</AppText>
+      </SummaryLayout>
+    );
+  }
+  return (
+    <SummaryLayout image={getSizeComparison(week)?.image} caption={formatSizeSentence(week, weightUnit)}>
+      <Row>
+        <Badge label={formatMonthAndTrimester(pregnancy, today)} />
+      </Row>
+      <View accessible role="heading" aria-label={formatSpokenWeekLabel(pregnancy, today)}>
+        <AppText variant="display">
+          {formatInteger(week)}
+          <AppText variant="heading">{` ${pluralizeNoun(week, 'week')}`}</AppText>
+        </AppText>
+        <AppText variant="heading">{`+ ${formatCount(dayOfWeek, 'day')}`}</AppText>
+      </View>
+    </SummaryLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
+  stackedSummary: { flexDirection: 'column', alignItems: 'stretch' },
+  text: { flex: 1 },
+});

@@ -1,0 +1,73 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Row } from '@/src/components/layout/Row';
+import { AppText } from '@/src/components/text/AppText';
+import { isDateInRange, type IsoDate } from '@/src/shared/domain/calendarDate';
+import { getJumpDate, type CalendarJump } from '@/src/shared/domain/calendarJump';
+import { getCalendarRange } from '@/src/shared/domain/gestation';
+import { formatFullDate, formatRelativeDate } from '@/src/shared/formatting/dates';
+import { formatWeekAndMonth } from '@/src/shared/formatting/gestationLabels';
+import { formatCount } from '@/src/shared/formatting/numbers';
+import { capitalizeText, joinDetails } from '@/src/shared/formatting/text';
+import { useAnnouncement } from '@/src/shared/hooks/useAnnouncement';
+import { usePregnancy } from '@/src/shared/hooks/usePregnancy';
+import { useToday } from '@/src/shared/hooks/useToday';
+import { RADIUS, SPACING } from '@/src/shared/theme/metrics';
+import { useTheme } from '@/src/shared/theme/useTheme';
+
+const MAX_SCALE = 1.3;
+
+function formatQuestion(jump: CalendarJump, today: IsoDate): string {
+  switch (jump.type) {
+    case 'date':
+      return capitalizeText(formatRelativeDate(jump.date, today));
+    case 'week':
+      return `Week ${jump.week} begins`;
+    case 'month':
+      return `Month ${jump.month} begins`;
+    case 'fromDue':
+      if (jump.weekCount === 0) return 'Your due date';
+      return `${formatCount(jump.weekCount, 'week')} ${jump.direction} your due date`;
+  }
+}
+
+interface JumpAnswerProps {
+  jump: CalendarJump;
+}
+
+export function JumpAnswer({ jump }: JumpAnswerProps): ReactElement {
+  const { colors } = useTheme();
+  const pregnancy = usePregnancy();
+  const question = formatQuestion(jump, useToday());
+  const date = getJumpDate(pregnancy.dueDate, jump);
+  const weekAndMonth = formatWeekAndMonth(pregnancy, date);
+  const outsideNote =
+    !isDateInRange(date, getCalendarRange(pregnancy.dueDate)) && 'This date is outside the calendar.';
+  useAnnouncement(joinDetails(question, formatFullDate(date), weekAndMonth, outsideNote));
+
+  return (
+    <View style={[styles.answer, { backgroundColor: colors.highlightTint }]}>
+      <AppText variant="caption" color="textSecondary" maxScale={MAX_SCALE}>
+        {question}
+      </AppText>
+      <Row style={styles.result}>
+        <AppText variant="heading" maxScale={MAX_SCALE}>
+          {formatFullDate(date)}
+        </AppText>
+        <AppText variant="label" maxScale={MAX_SCALE}>
+          {weekAndMonth}
+        </AppText>
+      </Row>
+      {outsideNote && (
+        <AppText variant="caption" color="textSecondary" maxScale={MAX_SCALE}>
+          {outsideNote}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  answer: { paddingHorizontal: 14, paddingVertical: 10, gap: SPACING.xxs, borderRadius: RADIUS.card },
+  result: { justifyContent: 'space-between', alignItems: 'baseline', rowGap: 0 },
+});

@@ -1,0 +1,83 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Chip } from '@/src/components/buttons/Chip';
+import { AppText } from '@/src/components/text/AppText';
+import { getDefaultJump, getJumpDate, type CalendarJump } from '@/src/shared/domain/calendarJump';
+import { usePregnancy } from '@/src/shared/hooks/usePregnancy';
+import { useToday } from '@/src/shared/hooks/useToday';
+import { useServices } from '@/src/shared/services/AppServices';
+import { useTheme } from '@/src/shared/theme/useTheme';
+import { JumpAnswer } from './JumpAnswer';
+import { JumpControls } from './JumpControls';
+
+/** The window width, at normal text size, from which the word "Jump" fits beside the chips. */
+const MIN_WIDTH_FOR_CAPTION = 360;
+
+const JUMP_CHIPS = [
+  { type: 'date', label: 'Date' },
+  { type: 'week', label: 'Week' },
+  { type: 'month', label: 'Month' },
+  { type: 'fromDue', label: 'From due' },
+] as const;
+
+interface JumpBarProps {
+  /** Null while no jump is open. */
+  jump: CalendarJump | null;
+  onChange: (jump: CalendarJump | null) => void;
+}
+
+export function JumpBar({ jump, onChange }: JumpBarProps): ReactElement {
+  const { DatePicker } = useServices();
+  const { fontScale } = useTheme();
+  const { width } = useWindowDimensions();
+  const { dueDate, outcome } = usePregnancy();
+  const today = useToday();
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const chips = JUMP_CHIPS.filter(({ type }) => type !== 'fromDue' || outcome !== 'ended');
+
+  function toggleJump(type: CalendarJump['type']): void {
+    if (type === 'date') setIsPickerOpen(true);
+    else onChange(type === jump?.type ? null : getDefaultJump(type, dueDate, today));
+  }
+
+  return (
+    <>
+      <View role="toolbar" aria-label="Jump" style={styles.chips}>
+        {width / fontScale >= MIN_WIDTH_FOR_CAPTION && (
+          <AppText variant="caption" color="textSecondary" style={styles.caption}>
+            Jump
+          </AppText>
+        )}
+        {chips.map(({ type, label }) => (
+          <Chip
+            key={type}
+            label={label}
+            aria-expanded={type === jump?.type}
+            isActive={type === jump?.type}
+            onPress={() => toggleJump(type)}
+            style={styles.chip}
+          />
+        ))}
+      </View>
+      {jump && <JumpControls jump={jump} onChange={onChange} />}
+      {jump && <JumpAnswer jump={jump} />}
+      {isPickerOpen && (
+        <DatePicker
+          title="Jump to a date"
+          initialValue={jump ? getJumpDate(dueDate, jump) : today}
+          onConfirm={(date) => {
+            setIsPickerOpen(false);
+            onChange({ type: 'date', date });
+          }}
+          onDismiss={() => setIsPickerOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
+  caption: { paddingLeft: 4, paddingRight: 2 },
+  chip: { flexGrow: 1, paddingHorizontal: 6 },
+});

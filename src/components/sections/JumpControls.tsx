@@ -1,0 +1,84 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Chip } from '@/src/components/buttons/Chip';
+import { SegmentedControl } from '@/src/components/buttons/SegmentedControl';
+import { Stepper } from '@/src/components/buttons/Stepper';
+import { StepperField } from '@/src/components/fields/StepperField';
+import { Row } from '@/src/components/layout/Row';
+import { LAST_JUMP_WEEK, type CalendarJump } from '@/src/shared/domain/calendarJump';
+import { MONTH_NUMBERS } from '@/src/shared/domain/gestation';
+import { formatInteger } from '@/src/shared/formatting/numbers';
+import { SPACING } from '@/src/shared/theme/metrics';
+
+const MAX_WEEKS_FROM_DUE = 40;
+
+const DIRECTION_OPTIONS = [
+  { value: 'before', label: 'before' },
+  { value: 'after', label: 'after' },
+] as const;
+
+interface JumpControlsProps {
+  jump: CalendarJump;
+  onChange: (jump: CalendarJump) => void;
+}
+
+/** The controls that adjust the open jump. A date jump has none: its chip reopens the picker. */
+export function JumpControls({ jump, onChange }: JumpControlsProps): ReactElement | null {
+  switch (jump.type) {
+    case 'date':
+      return null;
+    case 'week':
+      return (
+        <StepperField
+          label="Start of week"
+          unitName="weeks"
+          min={0}
+          max={LAST_JUMP_WEEK}
+          value={jump.week}
+          onChange={(week) => onChange({ ...jump, week })}
+        />
+      );
+    case 'month':
+      return (
+        <View role="radiogroup" aria-label="Pregnancy month" style={styles.months}>
+          {MONTH_NUMBERS.map((month) => (
+            <Chip
+              key={month}
+              role="radio"
+              aria-label={`Month ${month}`}
+              aria-checked={month === jump.month}
+              label={formatInteger(month)}
+              isActive={month === jump.month}
+              onPress={() => onChange({ ...jump, month })}
+              style={styles.month}
+            />
+          ))}
+        </View>
+      );
+    case 'fromDue':
+      return (
+        <Row>
+          <Stepper
+            unitName="weeks"
+            min={0}
+            max={MAX_WEEKS_FROM_DUE}
+            value={jump.weekCount}
+            onChange={(weekCount) => onChange({ ...jump, weekCount })}
+          />
+          <SegmentedControl
+            label="Direction from your due date"
+            options={DIRECTION_OPTIONS}
+            value={jump.direction}
+            onChange={(direction) => onChange({ ...jump, direction })}
+            style={styles.direction}
+          />
+        </Row>
+      );
+  }
+}
+
+const styles = StyleSheet.create({
+  months: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs },
+  month: { flexBasis: '17%', flexGrow: 1, paddingHorizontal: 0 },
+  direction: { flexGrow: 1, flexBasis: 140 },
+});

@@ -1,0 +1,75 @@
+import type { ReactElement } from 'react';
+import { Button } from '@/src/components/buttons/Button';
+import { RowCard } from '@/src/components/cards/RowCard';
+import { ScreenHeader } from '@/src/components/headers/ScreenHeader';
+import { SectionHeading } from '@/src/components/headers/SectionHeading';
+import { IconMedallion } from '@/src/components/illustrations/IconMedallion';
+import { ScrollContent } from '@/src/components/layout/ScrollContent';
+import { AppointmentRow } from '@/src/components/lists/AppointmentRow';
+import { QueryFallback } from '@/src/components/sections/QueryFallback';
+import { StatusView } from '@/src/components/sections/StatusView';
+import type { ClinicAppointment } from '@/src/shared/domain/records';
+import { useAppointmentRecords } from '@/src/shared/hooks/useAppointmentRecords';
+import { useToday } from '@/src/shared/hooks/useToday';
+import type { RootScreenProps } from '@/src/shared/navigation/routeParams';
+
+interface AppointmentGroupProps {
+  title: string;
+  appointments: ClinicAppointment[];
+}
+
+function AppointmentGroup({ title, appointments }: AppointmentGroupProps): ReactElement | null {
+  if (appointments.length === 0) return null;
+  return (
+    <>
+      <SectionHeading title={title} />
+      <RowCard>
+        {appointments.map((appointment) => (
+          <AppointmentRow key={appointment.id} appointment={appointment} />
+        ))}
+      </RowCard>
+    </>
+  );
+}
+
+export function AppointmentsScreen({ navigation }: RootScreenProps<'Appointments'>): ReactElement {
+  const today = useToday();
+  const query = useAppointmentRecords();
+  const appointments = query.data;
+  return (
+    <>
+      <ScreenHeader
+        title="Appointments"
+        exit="back"
+        actions={
+          <Button
+            label="Add"
+            icon="plus"
+            isCompact
+            onPress={() => navigation.navigate('AppointmentEditor', {})}
+          />
+        }
+      />
+      {!appointments && <QueryFallback query={query} />}
+      {appointments?.length === 0 && (
+        <StatusView
+          illustration={<IconMedallion icon="calendar-clock-outline" tone="success" />}
+          title="No appointments"
+          message="Add one to see it on your calendar, with the questions you want to ask."
+        />
+      )}
+      {appointments && appointments.length > 0 && (
+        <ScrollContent>
+          <AppointmentGroup
+            title="Coming up"
+            appointments={appointments.filter(({ date }) => date >= today)}
+          />
+          <AppointmentGroup
+            title="Earlier"
+            appointments={appointments.filter(({ date }) => date < today).reverse()}
+          />
+        </ScrollContent>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,97 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useController, useForm, useFormState } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { z } from 'zod';
+import { Button } from '@/src/components/buttons/Button';
+import { Card } from '@/src/components/cards/Card';
+import { DateField } from '@/src/components/fields/DateField';
+import { MeasureField } from '@/src/components/fields/MeasureField';
+import { SaveError } from '@/src/components/fields/SaveError';
+import { ScreenHeader } from '@/src/components/headers/ScreenHeader';
+import { Emblem } from '@/src/components/illustrations/Emblem';
+import { ScrollContent } from '@/src/components/layout/ScrollContent';
+import { AppText } from '@/src/components/text/AppText';
+import { Badge } from '@/src/components/text/Badge';
+import { createDateSchema } from '@/src/shared/domain/formRules';
+import { getEndDateRange } from '@/src/shared/domain/gestation';
+import { createOptionalMeasureSchema, EMPTY_MEASURE_INPUT } from '@/src/shared/domain/measureInput';
+import { WEIGHT_MEASURES } from '@/src/shared/domain/measures';
+import { formatWeekLabel } from '@/src/shared/formatting/gestationLabels';
+import { useDiscardGuard } from '@/src/shared/hooks/useDiscardGuard';
+import { usePregnancy } from '@/src/shared/hooks/usePregnancy';
+import { useSaveOutcome } from '@/src/shared/hooks/useSaveOutcome';
+import { useSettings } from '@/src/shared/hooks/useSettings';
+import { useToday } from '@/src/shared/hooks/useToday';
+import { SPACING } from '@/src/shared/theme/metrics';
+
+export function BirthScreen(): ReactElement {
+  const { dueDate, endDate: storedDate } = usePregnancy();
+  const range = getEndDateRange(dueDate, useToday());
+  const measure = WEIGHT_MEASURES.baby[useSettings().weightUnit];
+  const saveOutcome = useSaveOutcome();
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(
+      z.object({
+        endDate: createDateSchema(range, storedDate ?? undefined),
+        birthWeightGrams: createOptionalMeasureSchema(measure),
+      }),
+    ),
+    defaultValues: { endDate: storedDate ?? range.lastDate, birthWeightGrams: EMPTY_MEASURE_INPUT },
+  });
+  const date = useController({ control, name: 'endDate' });
+  const weight = useController({ control, name: 'birthWeightGrams' });
+  const { isDirty, isSubmitting } = useFormState({ control });
+  const closeScreen = useDiscardGuard(isDirty);
+
+  const submitForm = handleSubmit((values) =>
+    saveOutcome.mutate({ outcome: 'birth', ...values }, { onSuccess: closeScreen }),
+  );
+
+  return (
+    <>
+      <ScreenHeader title="Baby has arrived" exit="back" />
+      <ScrollContent>
+        <View style={styles.introduction}>
+          <Emblem size={132} />
+          <AppText color="textSecondary" align="center">
+            The countdown stops on this day. Your diary and weights stay, and you can keep adding to them.
+          </AppText>
+        </View>
+        <Card>
+          <DateField
+            label="Date of birth"
+            value={date.field.value}
+            onChange={date.field.onChange}
+            range={range}
+            error={date.fieldState.error?.message}
+            accessory={
+              <Badge label={formatWeekLabel({ dueDate, endDate: null, outcome: null }, date.field.value)} />
+            }
+          />
+        </Card>
+        {storedDate === null && (
+          <Card>
+            <MeasureField
+              label="Birth weight (optional)"
+              measure={measure}
+              value={weight.field.value}
+              onChange={weight.field.onChange}
+              error={weight.fieldState.error?.message}
+            />
+          </Card>
+        )}
+        <SaveError isVisible={saveOutcome.isError} />
+        <Button
+          label="Save"
+          isBusy={isSubmitting || saveOutcome.isPending}
+          onPress={() => void submitForm()}
+        />
+      </ScrollContent>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  introduction: { alignItems: 'center', gap: SPACING.md, padding: SPACING.sm },
+});

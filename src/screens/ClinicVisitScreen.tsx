@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ClinicWeekCard } from '@/src/components/cards/ClinicWeekCard';
+import { LatestWeightCard } from '@/src/components/cards/LatestWeightCard';
+import { QuestionsCard } from '@/src/components/cards/QuestionsCard';
+import { ReturnDatesCard } from '@/src/components/cards/ReturnDatesCard';
+import { StatisticCard } from '@/src/components/cards/StatisticCard';
+import { ScreenHeader } from '@/src/components/headers/ScreenHeader';
+import { ScrollContent } from '@/src/components/layout/ScrollContent';
+import { countDaysBetween } from '@/src/shared/domain/calendarDate';
+import { formatFullDate, formatMonthDay } from '@/src/shared/formatting/dates';
+import { formatCountdown } from '@/src/shared/formatting/gestationLabels';
+import { usePregnancy } from '@/src/shared/hooks/usePregnancy';
+import { useToday } from '@/src/shared/hooks/useToday';
+import { SPACING } from '@/src/shared/theme/metrics';
+
+/** Others read this screen, so it shows nothing from the diary. */
+export function ClinicVisitScreen(): ReactElement {
+  const { dueDate, lmpDate, basis, outcome } = usePregnancy();
+  const today = useToday();
+  return (
+    <>
+      <ScreenHeader title="Clinic visit" exit="close" />
+      <ScrollContent>
+        <ClinicWeekCard />
+        <View style={styles.statistics}>
+          {outcome !== 'ended' && (
+            <StatisticCard
+              label="Due date"
+              value={formatMonthDay(dueDate)}
+              detail={
+                outcome === null ? formatCountdown(countDaysBetween(today, dueDate)) : formatFullDate(dueDate)
+              }
+            />
+          )}
+          {lmpDate && (
+            <StatisticCard
+              label="Last period"
+              value={formatMonthDay(lmpDate)}
+              detail={basis === 'lmp' && outcome === null ? 'Basis of the due date' : formatFullDate(lmpDate)}
+            />
+          )}
+        </View>
+        <View style={styles.statistics}>
+          <LatestWeightCard subject="mother" />
+          {outcome !== 'ended' && <LatestWeightCard subject="baby" />}
+        </View>
+        <QuestionsCard />
+        <ReturnDatesCard />
+      </ScrollContent>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  statistics: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
+});

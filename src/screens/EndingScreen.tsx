@@ -1,0 +1,66 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button } from '@/src/components/buttons/Button';
+import { Card } from '@/src/components/cards/Card';
+import { DateField } from '@/src/components/fields/DateField';
+import { SaveError } from '@/src/components/fields/SaveError';
+import { ScreenHeader } from '@/src/components/headers/ScreenHeader';
+import { IconMedallion } from '@/src/components/illustrations/IconMedallion';
+import { ScrollContent } from '@/src/components/layout/ScrollContent';
+import { AppText } from '@/src/components/text/AppText';
+import { createDateSchema } from '@/src/shared/domain/formRules';
+import { getEndDateRange } from '@/src/shared/domain/gestation';
+import { usePregnancy } from '@/src/shared/hooks/usePregnancy';
+import { useSaveOutcome } from '@/src/shared/hooks/useSaveOutcome';
+import { useToday } from '@/src/shared/hooks/useToday';
+import type { RootScreenProps } from '@/src/shared/navigation/routeParams';
+import { SPACING } from '@/src/shared/theme/metrics';
+
+export function EndingScreen({ navigation }: RootScreenProps<'Ending'>): ReactElement {
+  const range = getEndDateRange(usePregnancy().dueDate, useToday());
+  const [endDate, setEndDate] = useState(range.lastDate);
+  const saveOutcome = useSaveOutcome();
+  const dateError = createDateSchema(range).safeParse(endDate).error?.issues[0]?.message;
+
+  function saveEnding(): void {
+    if (dateError) return;
+    saveOutcome.mutate(
+      { outcome: 'ended', endDate },
+      { onSuccess: () => navigation.popTo('Tabs', { screen: 'Today' }) },
+    );
+  }
+
+  return (
+    <>
+      <ScreenHeader title="End this pregnancy" exit="back" />
+      <ScrollContent>
+        <Card style={styles.message}>
+          <IconMedallion icon="moon-waning-crescent" />
+          <AppText role="heading" variant="heading" align="center">
+            You don’t need to say why
+          </AppText>
+          <AppText color="textSecondary" align="center">
+            Tenmoon will stop counting and put away the weekly updates. Everything you wrote and every photo
+            stays, for whenever you want it. You can undo this in Settings.
+          </AppText>
+        </Card>
+        <Card>
+          <DateField
+            label="Last day to count"
+            value={endDate}
+            onChange={setEndDate}
+            range={range}
+            error={dateError}
+          />
+        </Card>
+        <SaveError isVisible={saveOutcome.isError} />
+        <Button label="Stop counting" isBusy={saveOutcome.isPending} onPress={saveEnding} />
+        <Button label="Not now" variant="text" onPress={() => navigation.goBack()} />
+      </ScrollContent>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  message: { alignItems: 'center', padding: SPACING.xl },
+});

@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { RowCard } from '@/src/components/cards/RowCard';
+import { ScreenHeader } from '@/src/components/headers/ScreenHeader';
+import { SectionHeading } from '@/src/components/headers/SectionHeading';
+import { MATERNITY_MARK_NOTICE } from '@/src/components/illustrations/MaternityMark';
+import { ScrollContent } from '@/src/components/layout/ScrollContent';
+import { ListRow } from '@/src/components/lists/ListRow';
+import { BrandSection } from '@/src/components/sections/BrandSection';
+import { OutcomeSection } from '@/src/components/sections/OutcomeSection';
+import { AppText } from '@/src/components/text/AppText';
+import { formatFullDate } from '@/src/shared/formatting/dates';
+import { WEIGHT_UNIT_LABELS } from '@/src/shared/formatting/measures';
+import { usePregnancy } from '@/src/shared/hooks/usePregnancy';
+import { useSettings } from '@/src/shared/hooks/useSettings';
+import type { RootScreenProps } from '@/src/shared/navigation/routeParams';
+import { useServices } from '@/src/shared/services/AppServices';
+
+export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>): ReactElement {
+  const { appInfo } = useServices();
+  const { dueDate } = usePregnancy();
+  const { weightUnit } = useSettings();
+  return (
+    <>
+      <ScreenHeader title="Settings" exit="back" />
+      <ScrollContent>
+        <RowCard>
+          <ListRow
+            icon="calendar-heart"
+            title="Due date"
+            subtitle={formatFullDate(dueDate)}
+            onPress={() => navigation.navigate('DueDate')}
+          />
+          <ListRow
+            icon="ruler"
+            title="Units"
+            subtitle={WEIGHT_UNIT_LABELS[weightUnit]}
+            onPress={() => navigation.navigate('Units')}
+          />
+        </RowCard>
+        <OutcomeSection />
+        <SectionHeading title="About" />
+        <RowCard>
+          <ListRow icon="lock-outline" title="Privacy" onPress={() => navigation.navigate('Privacy')} />
+          <ListRow icon="book-open-outline" title="Sources" onPress={() => navigation.navigate('Sources')} />
+          <ListRow icon="license" title="Licenses" onPress={() => navigation.navigate('Licenses')} />
+        </RowCard>
+        <BrandSection markSize={104}>
+          <AppText variant="caption" color="textSecondary" align="center">
+            {MATERNITY_MARK_NOTICE}
+          </AppText>
+          <AppText variant="caption" color="textSecondary">{`Version ${appInfo.appVersion}`}</AppText>
+        </BrandSection>
+      </ScrollContent>
+    </>
+  );
+}

@@ -1,0 +1,18 @@
+import type { IsoDate } from './calendarDate';
+import { getDateOfGestDay, LAST_CALENDAR_GEST_DAY } from './gestation';
+import { groupByPeriod, type PregnancyPeriod, type PregnancyTimeline } from './pregnancyPeriod';
+
+/** A day's `key` is its date. */
+export type CalendarItem =
+  { type: 'header'; key: string; period: PregnancyPeriod } | { type: 'day'; key: IsoDate };
+
+/** Returns days 0–300, with a header before each period. */
+export function buildCalendarItems(timeline: PregnancyTimeline): CalendarItem[] {
+  const days = Array.from({ length: LAST_CALENDAR_GEST_DAY + 1 }, (_value, gestDay) => ({
+    date: getDateOfGestDay(timeline.dueDate, gestDay),
+  }));
+  return groupByPeriod(timeline, days).flatMap(({ key, period, items }): CalendarItem[] => [
+    { type: 'header', key, period },
+    ...items.map(({ date }) => ({ type: 'day' as const, key: date })),
+  ]);
+}

@@ -1,0 +1,32 @@
+import { useEffect, useRef, useState } from 'react';
+import type { IsoDate } from '@/src/shared/domain/calendarDate';
+import { useSaveSettings, useSettings } from './useSettings';
+import { useToday } from './useToday';
+
+const SAVE_DELAY_MS = 400;
+
+interface ScrollAnchor {
+  /** The stored anchor at mount, or today. */
+  openingDate: IsoDate;
+  /** Stores `date` once scrolling has paused. */
+  saveAnchor: (date: IsoDate) => void;
+}
+
+export function useScrollAnchor(): ScrollAnchor {
+  const today = useToday();
+  const { calendarScrollAnchor } = useSettings();
+  const { mutate: saveSettings } = useSaveSettings();
+  const [openingDate] = useState(calendarScrollAnchor ?? today);
+  const timeout = useRef<ReturnType<typeof setTimeout>>(undefined);
+
+  useEffect(() => () => clearTimeout(timeout.current), []);
+
+  function saveAnchor(date: IsoDate): void {
+    clearTimeout(timeout.current);
+    // Resting on today stores no anchor, so that the Calendar opens at tomorrow's row tomorrow.
+    const anchor = date === today ? null : date;
+    timeout.current = setTimeout(() => saveSettings({ calendarScrollAnchor: anchor }), SAVE_DELAY_MS);
+  }
+
+  return { openingDate, saveAnchor };
+}
