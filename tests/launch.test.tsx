@@ -1,13 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { EMPTY_RECORD_SET } from '@/src/shared/domain/recordSet';
 import { DATABASE_NAME } from '@/src/shared/storage/openStorage';
-import { createSeededServices, launchApp, pressButton, renderApp } from './support/renderApp';
-
-function failOperations(services, pattern) {
-  services.disk.beforeOperation = ({ description }) => {
-    if (pattern.test(description)) throw new Error('SQLITE_IOERR');
-  };
-}
+import { createSeededServices, failOperations, launchApp, pressButton, renderApp } from './support/renderApp';
 
 it('opens Today when a pregnancy is stored', async () => {
   await renderApp();

@@ -7,6 +7,7 @@ import { ScrollContent } from '@/src/components/layout/ScrollContent';
 import { ListRow } from '@/src/components/lists/ListRow';
 import { BrandSection } from '@/src/components/sections/BrandSection';
 import { OutcomeSection } from '@/src/components/sections/OutcomeSection';
+import { RecordsSection } from '@/src/components/sections/RecordsSection';
 import { AppText } from '@/src/components/text/AppText';
 import { formatFullDate } from '@/src/shared/formatting/dates';
 import { WEIGHT_UNIT_LABELS } from '@/src/shared/formatting/measures';
@@ -37,6 +38,7 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>): Rea
             onPress={() => navigation.navigate('Units')}
           />
         </RowCard>
+        <RecordsSection />
         <OutcomeSection />
         <SectionHeading title="About" />
         <RowCard>

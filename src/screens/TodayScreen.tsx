@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { v4 as createUuid } from 'uuid';
 import { IconButton } from '@/src/components/buttons/IconButton';
+import { BackupReminderCard } from '@/src/components/cards/BackupReminderCard';
 import { CountdownCard } from '@/src/components/cards/CountdownCard';
 import { LatestRecordsCard } from '@/src/components/cards/LatestRecordsCard';
 import { NextAppointmentCard } from '@/src/components/cards/NextAppointmentCard';
@@ -59,6 +60,7 @@ export function TodayScreen(): ReactElement {
         )}
         {outcome !== 'ended' && <LatestRecordsCard />}
         <NextAppointmentCard />
+        <BackupReminderCard />
       </ScrollContent>
     </>
   );

@@ -1,5 +1,6 @@
 import { fireEvent, fireEventAsync, render, screen } from '@testing-library/react-native';
 import { createFakeServices } from '@/dev/fakes/createFakeServices';
+import { createDiskFullError } from '@/dev/fakes/FakeDisk';
 import { App } from '@/src/app/App';
 import { getLocalInstant } from '@/src/shared/domain/calendarDate';
 import { DATABASE_NAME, openMigratedDatabase } from '@/src/shared/storage/openStorage';
@@ -19,6 +20,8 @@ export async function createSeededServices({ today = '2025-06-25', records = bui
 
 /** Starts the app as a new process would, and waits for its first screen. */
 export async function launchApp(services) {
+  // The app runs on real timers, so navigators and lists update between steps, outside any `act` scope.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   services.sqlite.simulateProcessKill();
   hideToast();
   useDialogStore.setState({ dialog: null });
@@ -35,6 +38,13 @@ export async function renderApp(options) {
 export async function restartApp(services) {
   screen.unmount();
   await launchApp(services);
+}
+
+/** Makes every later file or database operation whose description matches `pattern` fail. */
+export function failOperations(services, pattern) {
+  services.disk.beforeOperation = ({ description }) => {
+    if (pattern.test(description)) throw createDiskFullError();
+  };
 }
 
 export async function readStoredRecords(services) {

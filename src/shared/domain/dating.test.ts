@@ -1,0 +1,38 @@
+import { DEFAULT_DATING_INPUT, resolveDating } from './dating';
+
+function resolveMethod(method, date, overrides = {}) {
+  return resolveDating(
+    { ...DEFAULT_DATING_INPUT, method, dates: { [method]: date }, ...overrides },
+    '2025-05-01',
+  );
+}
+
+it.each(['2025-04-01', '2026-02-25'])('accepts the boundary due date %s', (date) => {
+  expect(resolveMethod('dueDate', date).dating.dueDate).toBe(date);
+});
+
+it.each(['2025-03-31', '2026-02-26'])('refuses the due date %s, one day outside the range', (date) => {
+  expect(resolveMethod('dueDate', date).dating).toBeNull();
+});
+
+it('refuses a future last period even though its due date is in range', () => {
+  expect(resolveMethod('lmp', '2025-05-02').error).toBe(
+    'That date is in the future. For your last period, choose a date between Jun 25, 2024 and May 1, 2025.',
+  );
+});
+
+it('accepts a planned transfer', () => {
+  expect(resolveMethod('transfer', '2025-05-10').dating.dueDate).toBe('2026-01-26');
+});
+
+it.each([
+  [3, '2025-10-12'],
+  [5, '2025-10-10'],
+  [6, '2025-10-09'],
+])('dates a day-%i transfer on 2025-01-22 to %s', (embryoAgeDays, expected) => {
+  expect(resolveMethod('transfer', '2025-01-22', { embryoAgeDays }).dating.dueDate).toBe(expected);
+});
+
+it('moves the due date earlier for a short cycle', () => {
+  expect(resolveMethod('cycle', '2025-01-03', { cycleLengthDays: 24 }).dating.dueDate).toBe('2025-10-06');
+});

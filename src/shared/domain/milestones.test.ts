@@ -1,0 +1,42 @@
+import { buildPregnancy } from '@/tests/support/builders';
+import { getMilestonesIncluding, getMilestoneStartingOn } from './milestones';
+
+it.each([
+  ['2025-01-17', 'Conception, about'],
+  ['2025-03-21', 'Nuchal scan window'],
+  ['2025-04-11', '2nd trimester'],
+  ['2025-05-09', 'Anatomy scan window'],
+  ['2025-06-20', 'Glucose test window'],
+  ['2025-07-18', '3rd trimester'],
+  ['2025-09-12', 'Group B strep window'],
+  ['2025-09-19', 'Early term'],
+  ['2025-10-03', 'Full term'],
+  ['2025-10-17', 'Late term'],
+  ['2025-10-24', 'Post term'],
+])('starts a milestone on %s: %s', (date, expected) => {
+  expect(getMilestoneStartingOn(buildPregnancy(), date).title).toBe(expected);
+});
+
+it('moves with the due date', () => {
+  expect(getMilestoneStartingOn(buildPregnancy({ dueDate: '2025-10-15' }), '2025-07-23').title).toBe(
+    '3rd trimester',
+  );
+});
+
+it('includes 13w6d in the nuchal scan window', () => {
+  expect(getMilestonesIncluding(buildPregnancy(), '2025-04-10')).toMatchObject([
+    { title: 'Nuchal scan window' },
+  ]);
+});
+
+it('has none after a birth', () => {
+  expect(
+    getMilestonesIncluding(buildPregnancy({ outcome: 'birth', endDate: '2025-10-03' }), '2025-10-17'),
+  ).toEqual([]);
+});
+
+it('has none on any date after an ending is recorded', () => {
+  expect(
+    getMilestonesIncluding(buildPregnancy({ outcome: 'ended', endDate: '2025-06-25' }), '2025-04-11'),
+  ).toEqual([]);
+});

@@ -1,0 +1,126 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { buildAppointment, buildRecordSet } from './support/builders';
+import {
+  failOperations,
+  pickValue,
+  pressButton,
+  readStoredRecords,
+  renderApp,
+  typeText,
+} from './support/renderApp';
+
+const appointment = buildAppointment({ date: '2025-07-04', time: '10:30', title: 'Midwife' });
+
+async function openStoredAppointment() {
+  const services = await renderApp({ records: buildRecordSet({ appointments: [appointment] }) });
+  await pressButton(/^Midwife/);
+  return services;
+}
+
+async function saveAndReadAppointments(services) {
+  await pressButton('Save');
+  await screen.findByRole('heading', { name: 'Today' });
+  return (await readStoredRecords(services)).appointments;
+}
+
+it('adds an appointment', async () => {
+  const services = await renderApp();
+
+  await pressButton(/^Add an appointment/);
+  await pickValue(/^Date/, '2025-07-04');
+  await pickValue(/^Time/, '08:15');
+  await typeText('Title', 'Glucose test');
+  await typeText('Questions and notes', 'Fast first?\n<3 & 👶');
+
+  expect(await saveAndReadAppointments(services)).toMatchObject([
+    { date: '2025-07-04', time: '08:15', title: 'Glucose test', note: 'Fast first?\n<3 & 👶' },
+  ]);
+});
+
+it('shows the next appointment on Today', async () => {
+  const appointments = ['2025-06-24', '2025-08-01', '2025-07-04'].map((date) => buildAppointment({ date }));
+  await renderApp({ records: buildRecordSet({ appointments }) });
+
+  expect(
+    await screen.findByRole('button', { name: 'Midwife, In 9 days · Fri, Jul 4 · 26w0d' }),
+  ).toBeOnTheScreen();
+});
+
+it('removes the time of an appointment', async () => {
+  const services = await openStoredAppointment();
+
+  await pressButton('Remove the time');
+
+  expect(await saveAndReadAppointments(services)).toMatchObject([
+    { id: appointment.id, time: null, createdAt: appointment.createdAt },
+  ]);
+});
+
+it('refuses a title over 80 characters without cutting it', async () => {
+  const services = await openStoredAppointment();
+
+  await typeText('Title', '👶'.repeat(81));
+  await pressButton('Save');
+
+  expect(await screen.findByText('1 character too long. The limit is 80.')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('👶'.repeat(81));
+  expect((await readStoredRecords(services)).appointments).toEqual([appointment]);
+});
+
+it('keeps her text when the save fails', async () => {
+  const services = await openStoredAppointment();
+  await typeText('Questions and notes', 'Can I fly?');
+  failOperations(services, /INSERT/);
+
+  await pressButton('Save');
+
+  expect(await screen.findByText(/couldn’t be saved/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Questions and notes')).toHaveDisplayValue('Can I fly?');
+});
+
+it('asks before discarding changes', async () => {
+  await openStoredAppointment();
+  await typeText('Title', 'Scan');
+
+  await pressButton('Close');
+  await pressButton('Keep editing');
+
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('Scan');
+});
+
+it('deletes an appointment', async () => {
+  const services = await openStoredAppointment();
+
+  await pressButton('Delete appointment');
+
+  expect(await screen.findByRole('button', { name: /^Add an appointment/ })).toBeOnTheScreen();
+  expect((await readStoredRecords(services)).appointments).toEqual([]);
+});
+
+it('restores a deleted appointment on Undo', async () => {
+  const services = await openStoredAppointment();
+  await pressButton('Delete appointment');
+  await screen.findByRole('heading', { name: 'Today' });
+
+  await pressButton('Undo');
+
+  await waitFor(async () => expect((await readStoredRecords(services)).appointments).toEqual([appointment]));
+  expect(await screen.findByRole('button', { name: /^Midwife/ })).toBeOnTheScreen();
+});
+
+it('keeps an appointment outside the record range editable', async () => {
+  const services = await renderApp({
+    records: buildRecordSet({ appointments: [{ ...appointment, date: '2024-11-01' }] }),
+  });
+  await pressButton('Clinic visit');
+  await pressButton('All appointments');
+  await pressButton(/^Midwife/);
+
+  await typeText('Title', 'Check-up');
+  await pressButton('Save');
+
+  await screen.findByRole('heading', { name: 'Earlier' });
+  expect((await readStoredRecords(services)).appointments).toMatchObject([
+    { date: '2024-11-01', title: 'Check-up' },
+  ]);
+});

@@ -1,0 +1,56 @@
+import { screen } from '@testing-library/react-native';
+import { buildAppointment, buildDiaryEntry, buildRecordSet, buildWeightRecord } from './support/builders';
+import { openTab, pressButton, renderApp } from './support/renderApp';
+
+const date = '2025-06-23';
+const records = buildRecordSet({
+  entries: [buildDiaryEntry({ date, title: 'Morning' }), buildDiaryEntry({ date, title: 'Evening' })],
+  weights: [
+    buildWeightRecord({ date, value: 64.8 }),
+    buildWeightRecord({ date, subject: 'baby', value: 702 }),
+  ],
+  appointments: [buildAppointment({ date, title: 'Growth scan' })],
+});
+
+async function openDay(rowName) {
+  await renderApp({ records });
+  await openTab('Calendar');
+  await pressButton(rowName);
+}
+
+it('marks a row that has records', async () => {
+  await renderApp({ records });
+
+  await openTab('Calendar');
+
+  const name = 'Mon, Jun 23, 24 weeks 3 days, month 7, Growth scan, diary entry, weight';
+  expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
+});
+
+it('lists every record of the day', async () => {
+  await openDay(/^Mon, Jun 23/);
+
+  for (const name of [
+    /^Morning/,
+    /^Evening/,
+    '64.8 kg, Mother',
+    '702 g, Baby, estimated',
+    'Growth scan, Appointment',
+  ]) {
+    expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
+  }
+});
+
+it('shows the test window that includes the day', async () => {
+  await openDay(/^Tue, Jun 24/);
+
+  expect(screen.getByText('Usually weeks 24–28. It varies by country.')).toBeOnTheScreen();
+});
+
+it.each(['Add appointment'])('starts "%s" on that day', async (name) => {
+  await openDay(/^Tue, Jun 24/);
+
+  await pressButton(name);
+
+  expect(await screen.findByRole('button', { name: 'Date, Tue, Jun 24, 2025' })).toBeOnTheScreen();
+});

@@ -1,0 +1,80 @@
+import { act, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+import { buildDiaryEntry, buildDiaryPhoto, buildRecordSet, buildWeightRecord } from './support/builders';
+import { createSeededServices, launchApp, renderApp } from './support/renderApp';
+
+it.each([
+  ['2024-12-28', 'Before pregnancy', 0],
+  ['2025-05-23', '140 days to go', 50],
+  ['2025-10-10', 'Due today', 100],
+  ['2025-10-11', '1 day past due', 100],
+  ['2025-11-15', '36 days past due', 100],
+])('on %s says "%s" at %i percent', async (today, expectedText, expectedPercentage) => {
+  await renderApp({ today });
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  expect(screen.getByRole('progressbar')).toHaveAccessibilityValue({ now: expectedPercentage });
+});
+
+it('shows the length and a size comparison', async () => {
+  await renderApp();
+
+  expect(screen.getByText('About 30 cm head to heel, the size of an ear of corn')).toBeOnTheScreen();
+});
+
+it('shows the length in inches when the unit is pounds', async () => {
+  await renderApp({ records: buildRecordSet({ settings: { weightUnit: 'lb' } }) });
+
+  expect(screen.getByText(/^About 11.8 in/)).toBeOnTheScreen();
+});
+
+it('shows no size before week 4', async () => {
+  await renderApp({ today: '2025-01-30' });
+
+  expect(screen.getByText(/Size comparisons begin in week 4/)).toBeOnTheScreen();
+});
+
+it('advances at midnight', async () => {
+  const services = await createSeededServices();
+  let now = new Date(2025, 4, 1, 23, 59, 59, 900);
+  services.clock.getNow = () => now;
+  await launchApp(services);
+  expect(screen.getByText('162 days to go')).toBeOnTheScreen();
+
+  now = new Date(2025, 4, 2, 0, 0, 0);
+
+  expect(await screen.findByText('161 days to go')).toBeOnTheScreen();
+});
+
+it('advances on resume', async () => {
+  const services = await renderApp({ today: '2025-05-01' });
+
+  services.clock.setNow(new Date(2025, 9, 5, 18));
+  act(() => {
+    for (const [eventName, listener] of AppState.addEventListener.mock.calls) {
+      if (eventName === 'change') listener('active');
+    }
+  });
+
+  expect(screen.getByText('5 days to go')).toBeOnTheScreen();
+});
+
+it('shows the entry with the latest date', async () => {
+  const latestEntry = buildDiaryEntry({ date: '2025-06-23', title: 'She waved' });
+  const entries = [latestEntry, buildDiaryEntry({ date: '2025-05-01' })];
+  await renderApp({
+    records: buildRecordSet({ entries, photos: [buildDiaryPhoto({ entryId: latestEntry.id })] }),
+  });
+
+  expect(await screen.findByRole('button', { name: 'Latest entry · 24w3d, She waved' })).toBeOnTheScreen();
+});
+
+it('shows the weight with the latest date', async () => {
+  const weights = [
+    buildWeightRecord({ date: '2025-06-23', value: 64.8 }),
+    buildWeightRecord({ date: '2025-05-01' }),
+  ];
+  await renderApp({ records: buildRecordSet({ weights }) });
+
+  expect(await screen.findByRole('button', { name: 'Weight, 64.8 kg' })).toBeOnTheScreen();
+});
