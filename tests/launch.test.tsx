@@ -1,6 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { EMPTY_RECORD_SET } from '@/src/shared/domain/recordSet';
 import { DATABASE_NAME } from '@/src/shared/storage/openStorage';
+import { getPhotoUri } from '@/src/shared/storage/photoFiles';
 import { createSeededServices, failOperations, launchApp, pressButton, renderApp } from './support/renderApp';
 
 it('opens Today when a pregnancy is stored', async () => {
@@ -39,4 +40,14 @@ it('asks for an update when the database is from a newer version', async () => {
   await launchApp(services);
 
   expect(screen.getByRole('heading', { name: 'Please update Tenmoon' })).toBeOnTheScreen();
+});
+
+it('deletes a photo file that nothing references', async () => {
+  const services = await createSeededServices();
+  const uri = getPhotoUri(services.fileSystem, 'orphan.jpg');
+  services.fileSystem.writeFile(uri, new Uint8Array(1));
+
+  await launchApp(services);
+
+  await waitFor(() => expect(services.fileSystem.hasPath(uri)).toBe(false));
 });

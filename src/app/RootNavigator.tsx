@@ -5,6 +5,9 @@ import { LaunchScreen } from '@/src/screens/LaunchScreen';
 import { SetupScreen } from '@/src/screens/SetupScreen';
 import { PregnancyContext, usePregnancyQuery } from '@/src/shared/hooks/usePregnancy';
 import { useSettingsQuery } from '@/src/shared/hooks/useSettings';
+import { useStorage } from '@/src/shared/hooks/useStorage';
+import { useServices } from '@/src/shared/services/AppServices';
+import { cleanUpAtLaunch } from '@/src/shared/storage/cleanUpAtLaunch';
 import { useTheme } from '@/src/shared/theme/useTheme';
 import { backupRoutes, restoreRoutes } from './routes/backupRoutes';
 import { diaryRoutes } from './routes/diaryRoutes';
@@ -15,6 +18,8 @@ import { ScreenFrame } from './ScreenFrame';
 import { TabNavigator } from './TabNavigator';
 
 export function RootNavigator(): ReactElement {
+  const services = useServices();
+  const storage = useStorage();
   const { colors, isDark } = useTheme();
   const { data: pregnancy, error: pregnancyError, refetch: refetchPregnancy } = usePregnancyQuery();
   const { isLoadingError, isPending, error: settingsError, refetch: refetchSettings } = useSettingsQuery();
@@ -28,11 +33,17 @@ export function RootNavigator(): ReactElement {
     );
   }
 
+  function finishLaunch(): void {
+    hideSplashScreen();
+    // Queued behind the first screen's reads, and ahead of anything that she can start.
+    void cleanUpAtLaunch(storage, services);
+  }
+
   const baseTheme = isDark ? DarkTheme : DefaultTheme;
   const navigationTheme = { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
   return (
     <PregnancyContext value={pregnancy}>
-      <NavigationContainer theme={navigationTheme} onReady={hideSplashScreen}>
+      <NavigationContainer theme={navigationTheme} onReady={finishLaunch}>
         <RootStack.Navigator
           screenOptions={{ headerShown: false }}
           screenLayout={({ children }) => <ScreenFrame>{children}</ScreenFrame>}
