@@ -1,0 +1,32 @@
+import type { ReferenceBand } from './referenceBands';
+
+/** The 10th, 50th and 90th percentiles in grams. WHO fetal growth charts, Kiserud et al., PLOS Medicine 2017. */
+export const FETAL_WEIGHT_BAND: ReferenceBand = [
+  { week: 14, low: 78, median: 90, high: 104 },
+  { week: 15, low: 99, median: 114, high: 132 },
+  { week: 16, low: 124, median: 144, high: 166 },
+  { week: 17, low: 155, median: 179, high: 207 },
+  { week: 18, low: 192, median: 222, high: 255 },
+  { week: 19, low: 235, median: 272, high: 313 },
+  { week: 20, low: 286, median: 330, high: 380 },
+  { week: 21, low: 345, median: 398, high: 458 },
+  { week: 22, low: 412, median: 476, high: 548 },
+  { week: 23, low: 489, median: 565, high: 650 },
+  { week: 24, low: 576, median: 665, high: 765 },
+  { week: 25, low: 673, median: 778, high: 894 },
+  { week: 26, low: 780, median: 902, high: 1038 },
+  { week: 27, low: 898, median: 1039, high: 1196 },
+  { week: 28, low: 1026, median: 1189, high: 1368 },
+  { week: 29, low: 1165, median: 1350, high: 1554 },
+  { week: 30, low: 1313, median: 1523, high: 1753 },
+  { week: 31, low: 1470, median: 1707, high: 1964 },
+  { week: 32, low: 1635, median: 1901, high: 2187 },
+  { week: 33, low: 1807, median: 2103, high: 2419 },
+  { week: 34, low: 1985, median: 2312, high: 2659 },
+  { week: 35, low: 2167, median: 2527, high: 2904 },
+  { week: 36, low: 2352, median: 2745, high: 3153 },
+  { week: 37, low: 2537, median: 2966, high: 3403 },
+  { week: 38, low: 2723, median: 3186, high: 3652 },
+  { week: 39, low: 2905, median: 3403, high: 3897 },
+  { week: 40, low: 3084, median: 3617, high: 4135 },
+];

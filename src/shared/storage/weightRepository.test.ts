@@ -1,0 +1,27 @@
+import { buildRecordSet, buildWeightRecord } from '@/tests/support/builders';
+import { createTestStorage } from '@/tests/support/testStorage';
+import { selectLatestWeight, selectWeights } from './weightRepository';
+
+const WEIGHTS = [
+  buildWeightRecord({ value: 63, date: '2025-06-23', createdAt: '2025-06-23T20:00:00.000Z' }),
+  buildWeightRecord({ value: 62, date: '2025-06-23', createdAt: '2025-06-23T08:00:00.000Z' }),
+  buildWeightRecord({ value: 61, date: '2025-03-01', createdAt: '2025-06-24T08:00:00.000Z' }),
+  buildWeightRecord({ value: 702, date: '2025-06-25', subject: 'baby' }),
+];
+
+async function runQuery(selectData, weights = WEIGHTS) {
+  const { storage } = await createTestStorage(buildRecordSet({ weights }));
+  return storage.runOperation((database) => selectData(database, 'mother'));
+}
+
+it('sorts one subject by date, then by creation', async () => {
+  expect((await runQuery(selectWeights)).map(({ value }) => value)).toEqual([61, 62, 63]);
+});
+
+it('selects the last record of the latest date', async () => {
+  expect(await runQuery(selectLatestWeight)).toMatchObject({ value: 63 });
+});
+
+it('selects null when the subject has no records', async () => {
+  expect(await runQuery(selectLatestWeight, [])).toBeNull();
+});
