@@ -33,8 +33,8 @@ function buildWeight(subject: WeightSubject, gestDay: number, value: number, not
 
 /** Nearly level through the first trimester, then about 0.4 kg a week, with a daily fluctuation. */
 function estimateMotherWeight(gestDay: number): number {
-  const trend = 59.2 + (gestDay - FIRST_GEST_DAY) * 0.014 + Math.max(gestDay - 91, 0) * 0.046;
-  return trend + 0.12 * Math.sin(gestDay * 0.9) + 0.1 * Math.sin(gestDay * 0.23);
+  const trend = 59.2 + (gestDay - FIRST_GEST_DAY) * 0.014 + Math.max(gestDay - 91, 0) * 0.045;
+  return trend + 0.05 * Math.sin(gestDay * 0.7) + 0.14 * Math.sin(gestDay * 0.19);
 }
 
 /** `scale` is 1 for `sample` and 10 for `large`. */

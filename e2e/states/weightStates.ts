@@ -1,1 +1,191 @@
-export const WEIGHT_STATES = [];
+import { addCalendarDays } from '@/src/shared/domain/calendarDate';
+import { failOperations, openTab, pressButton, pressControl } from '../support/preview';
+import { storeWeightRecords } from '../support/storedRecords';
+
+const SAMPLE = { scenario: 'sample' };
+const EMPTY = { scenario: 'empty' };
+const POUNDS = { weightUnit: 'lb' };
+const PRE_PREGNANCY = { heightCm: 166, prePregnancyWeightKg: 59 };
+const LONG_NOTE = 'Weighed at the clinic in boots and a coat, straight after lunch. '.repeat(3);
+
+/** Each point is `[gestDay, value, note]`. */
+function buildWeights(subject, points) {
+  return points.map(([gestDay, value, note = '']) => ({
+    subject,
+    date: addCalendarDays('2025-01-03', gestDay),
+    value,
+    note,
+  }));
+}
+
+const FEW_WEIGHTS = buildWeights('mother', [
+  [56, 59.2],
+  [77, 60],
+  [98, 60.2],
+  [119, 61.6],
+  [140, 63.5],
+  [171, 64.8, 'At the clinic'],
+]);
+const DAILY_WEIGHTS = buildWeights(
+  'mother',
+  Array.from({ length: 300 }, (_, day) => [day, 59 + (day / 80) ** 2 + Math.sin(day * 1.7) / 4]),
+);
+
+function switchToBaby(page) {
+  return pressControl(page, 'radio', 'Baby');
+}
+
+function openEditor(page) {
+  return pressButton(page, 'Add');
+}
+
+function openLatestWeight(page) {
+  return page
+    .getByRole('button', { name: /June 23/ })
+    .first()
+    .click();
+}
+
+function openPrePregnancy(page) {
+  return pressButton(page, /usual range.+/i);
+}
+
+function touchGraph(page) {
+  return page.getByRole('img', { name: /^Graph/ }).click({ position: { x: 150, y: 100 } });
+}
+
+function submitText(label, text) {
+  return async (page) => {
+    await page.getByRole('textbox', { name: label }).fill(text);
+    await pressButton(page, 'Save');
+  };
+}
+
+/** Stores `records`, opens the Weights tab, and runs `steps`. */
+function buildState(name, options, records, ...steps) {
+  return {
+    name: `weights-${name}`,
+    options,
+    async prepare(page) {
+      if (records) await storeWeightRecords(page, records);
+      await openTab(page, 'Weights');
+      for (const step of steps) await step(page);
+    },
+  };
+}
+
+function buildMotherState(name, points, options = EMPTY) {
+  return buildState(name, options, { weights: buildWeights('mother', points), settings: PRE_PREGNANCY });
+}
+
+function buildBabyState(name, points, options = EMPTY) {
+  return buildState(name, options, { weights: buildWeights('baby', points) }, switchToBaby);
+}
+
+const AFTER_TERM = { ...SAMPLE, today: '2025-10-20' };
+const BIRTH = {
+  outcome: 'birth',
+  endDate: '2025-10-03',
+  weights: buildWeights('baby', [
+    [224, 1950],
+    [273, 3310],
+  ]),
+};
+const LOSS = { outcome: 'ended', endDate: '2025-06-24' };
+
+export const WEIGHT_STATES = [
+  buildState('mother', SAMPLE, null),
+  buildState('baby', SAMPLE, null, switchToBaby),
+  buildState('mother-pounds', SAMPLE, { settings: POUNDS }),
+  buildState('baby-pounds', SAMPLE, { settings: POUNDS }, switchToBaby),
+  buildState('mother-empty', EMPTY, null),
+  buildState('baby-empty', EMPTY, null, switchToBaby),
+  buildState('band-offer', EMPTY, { weights: FEW_WEIGHTS }),
+  buildState('band-hidden', SAMPLE, null, (page) => pressButton(page, 'Hide usual range')),
+  buildState('point-selected', EMPTY, { weights: FEW_WEIGHTS, settings: PRE_PREGNANCY }, touchGraph),
+  buildMotherState('one-point', [[173, 64.8]]),
+  buildState('equal-values', EMPTY, {
+    weights: buildWeights('mother', [
+      [140, 60],
+      [154, 60],
+      [168, 60],
+    ]),
+  }),
+  buildMotherState('two-on-one-day', [
+    [150, 63],
+    [171, 64.1],
+    [171, 64.9, LONG_NOTE],
+  ]),
+  buildState(
+    '300-points',
+    { ...EMPTY, today: '2025-10-29' },
+    { weights: DAILY_WEIGHTS, settings: PRE_PREGNANCY },
+  ),
+  buildMotherState(
+    'outside-pregnancy',
+    [
+      [-14, 59],
+      [140, 63.5],
+      [280, 73],
+      [325, 66.4],
+    ],
+    { ...EMPTY, today: '2025-11-29' },
+  ),
+  buildBabyState(
+    'baby-early',
+    [
+      [84, 58],
+      [105, 110],
+    ],
+    { ...EMPTY, today: '2025-04-20' },
+  ),
+  buildBabyState(
+    'baby-early-viewed-late',
+    [
+      [113, 150],
+      [143, 358],
+    ],
+    { ...EMPTY, today: '2025-10-01' },
+  ),
+  buildState('after-birth', AFTER_TERM, BIRTH, switchToBaby),
+  buildState('after-birth-pounds', AFTER_TERM, { ...BIRTH, settings: POUNDS }, switchToBaby),
+  buildState('after-loss', SAMPLE, LOSS),
+  buildState('after-loss-empty', EMPTY, LOSS),
+  {
+    name: 'weights-load-error',
+    options: EMPTY,
+    async prepare(page) {
+      await failOperations(page, /FROM weight_record/);
+      await openTab(page, 'Weights');
+    },
+  },
+  buildState('editor-new', SAMPLE, null, openEditor),
+  buildState('editor-edit', SAMPLE, null, openLatestWeight),
+  buildState('editor-ounces', SAMPLE, { settings: POUNDS }, switchToBaby, openLatestWeight),
+  buildState('editor-range-error', EMPTY, null, openEditor, submitText('Your weight', '250')),
+  buildState(
+    'editor-long-note',
+    SAMPLE,
+    null,
+    openLatestWeight,
+    submitText('Note', `${LONG_NOTE} And more.`),
+  ),
+  buildState(
+    'editor-save-error',
+    EMPTY,
+    null,
+    openEditor,
+    (page) => failOperations(page, /INSERT/),
+    submitText('Your weight', '64.8'),
+  ),
+  buildState('deleted', SAMPLE, null, openLatestWeight, (page) => pressButton(page, 'Delete weight')),
+  buildState('pre-pregnancy', SAMPLE, null, openPrePregnancy),
+  buildState(
+    'pre-pregnancy-error',
+    EMPTY,
+    { weights: FEW_WEIGHTS, settings: POUNDS },
+    openPrePregnancy,
+    submitText('Feet', '5'),
+  ),
+  buildState('units', EMPTY, null, (page) => pressButton(page, /^Units/)),
+];

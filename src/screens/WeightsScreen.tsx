@@ -1,6 +1,44 @@
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
+import { Button } from '@/src/components/buttons/Button';
+import { WeightSubjectSwitch } from '@/src/components/buttons/WeightSubjectSwitch';
 import { ScreenHeader } from '@/src/components/headers/ScreenHeader';
+import { WeightList } from '@/src/components/lists/WeightList';
+import { QueryFallback } from '@/src/components/sections/QueryFallback';
+import { WeightsEmptyView } from '@/src/components/sections/WeightsEmptyView';
+import type { WeightSubject } from '@/src/shared/domain/records';
+import { usePregnancy } from '@/src/shared/hooks/usePregnancy';
+import { useLatestWeight, useWeights } from '@/src/shared/hooks/useWeights';
+import { useRootNavigation } from '@/src/shared/navigation/useRootNavigation';
+import { subscribeToSavedWeights } from '@/src/shared/stores/savedWeightStore';
 
 export function WeightsScreen(): ReactElement {
-  return <ScreenHeader title="Weights" />;
+  const navigation = useRootNavigation();
+  const { outcome } = usePregnancy();
+  const { data: latestBabyWeight, isError: isBabyWeightUnknown } = useLatestWeight('baby');
+  const [chosenSubject, setChosenSubject] = useState<WeightSubject>('mother');
+  useEffect(() => subscribeToSavedWeights(setChosenSubject), []);
+
+  // After a loss, the switch remains only to reach stored records.
+  const hasSwitch = outcome !== 'ended' || Boolean(latestBabyWeight) || isBabyWeightUnknown;
+  const subject = hasSwitch ? chosenSubject : 'mother';
+  const weightsQuery = useWeights(subject);
+  const weights = weightsQuery.data;
+
+  function openEditor(): void {
+    navigation.navigate('WeightEditor', { subject });
+  }
+
+  return (
+    <>
+      <ScreenHeader
+        title="Weights"
+        actions={<Button label="Add" icon="plus" isCompact onPress={openEditor} />}
+      >
+        {hasSwitch && <WeightSubjectSwitch value={subject} onChange={setChosenSubject} />}
+      </ScreenHeader>
+      {!weights && <QueryFallback query={weightsQuery} />}
+      {weights?.length === 0 && <WeightsEmptyView subject={subject} onAdd={openEditor} />}
+      {weights && weights.length > 0 && <WeightList key={subject} weights={weights} />}
+    </>
+  );
 }

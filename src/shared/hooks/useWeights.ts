@@ -7,6 +7,7 @@ import {
   upsertWeight,
 } from '@/src/shared/storage/weightRepository';
 import { useStorageMutation, useStorageQuery } from './useStorage';
+import { useUndoableDelete } from './useUndoableDelete';
 
 /** The prefix of every query that reads `weight_record`. */
 export const WEIGHTS_KEY = ['weights'];
@@ -26,7 +27,11 @@ export function useSaveWeight(): UseMutationResult<void, Error, WeightRecord> {
   return useStorageMutation([WEIGHTS_KEY], upsertWeight);
 }
 
-/** The mutation takes the record's id. */
-export function useDeleteWeight(): UseMutationResult<void, Error, string> {
-  return useStorageMutation([WEIGHTS_KEY], deleteWeight);
+export function useDeleteWeight(): UseMutationResult<void, Error, WeightRecord> {
+  return useUndoableDelete({
+    queryKey: WEIGHTS_KEY,
+    deleteRow: deleteWeight,
+    upsertRow: upsertWeight,
+    message: 'Weight deleted',
+  });
 }

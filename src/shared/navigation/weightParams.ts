@@ -4,4 +4,5 @@ import type { WeightSubject } from '@/src/shared/domain/records';
 export type WeightParams = {
   WeightEditor: { subject: WeightSubject; weightId?: string; date?: IsoDate };
   Units: undefined;
+  PrePregnancy: undefined;
 };

@@ -1,0 +1,73 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { BandLegend } from '@/src/components/charts/BandLegend';
+import { WeightChart } from '@/src/components/charts/WeightChart';
+import { WeightHeadline } from '@/src/components/sections/WeightHeadline';
+import { WEIGHT_MEASURES } from '@/src/shared/domain/measures';
+import type { WeightRecord } from '@/src/shared/domain/records';
+import { buildWeightChartData, getVisibleBand } from '@/src/shared/domain/weightChart';
+import { formatMonthDay } from '@/src/shared/formatting/dates';
+import { formatWeekLabel } from '@/src/shared/formatting/gestationLabels';
+import { joinDetails } from '@/src/shared/formatting/text';
+import { formatWeightChartSummary } from '@/src/shared/formatting/weightChartSummary';
+import { formatWeight } from '@/src/shared/formatting/weights';
+import { usePregnancy } from '@/src/shared/hooks/usePregnancy';
+import { useSettings } from '@/src/shared/hooks/useSettings';
+import { useToday } from '@/src/shared/hooks/useToday';
+import { SPACING } from '@/src/shared/theme/metrics';
+import { Card } from './Card';
+
+const CARD_PADDING = SPACING.lg;
+
+interface WeightChartCardProps {
+  /** One subject's records, sorted by date. */
+  weights: WeightRecord[];
+  width: number;
+}
+
+export function WeightChartCard({ weights, width }: WeightChartCardProps): ReactElement | null {
+  const timeline = usePregnancy();
+  const settings = useSettings();
+  const today = useToday();
+  const [first, latest] = [weights[0], weights.at(-1)];
+  if (!first || !latest) return null;
+
+  const { subject } = latest;
+  const { weightUnit } = settings;
+  const band = getVisibleBand(subject, timeline, settings);
+  const measure = WEIGHT_MEASURES[subject][weightUnit];
+  return (
+    <Card style={styles.card}>
+      <WeightHeadline first={first} latest={latest} />
+      <WeightChart
+        data={buildWeightChartData({ weights, measure, band, timeline, today })}
+        width={width - 2 * CARD_PADDING}
+        summary={formatWeightChartSummary({
+          first,
+          latest,
+          weightCount: weights.length,
+          band,
+          timeline,
+          weightUnit,
+        })}
+        formatPointLabel={(weight) =>
+          joinDetails(
+            formatWeight(weight, weightUnit),
+            formatMonthDay(weight.date),
+            formatWeekLabel(timeline, weight.date),
+          )
+        }
+      />
+      {timeline.outcome !== 'ended' && <BandLegend subject={subject} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    gap: SPACING.sm,
+    paddingHorizontal: CARD_PADDING,
+    paddingVertical: SPACING.md,
+    marginBottom: SPACING.md,
+  },
+});

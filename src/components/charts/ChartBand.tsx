@@ -1,0 +1,47 @@
+import { useId, type ReactElement } from 'react';
+import { ClipPath, Defs, G, Path, Rect } from 'react-native-svg';
+import type { ReferenceBand } from '@/src/shared/domain/referenceBands';
+import { useTheme } from '@/src/shared/theme/useTheme';
+import { buildLinePath, type ChartGeometry } from './chartGeometry';
+
+export const BAND_OPACITY = 0.18;
+export const MEDIAN_DASHES = '4 4';
+
+interface ChartBandProps {
+  band: ReferenceBand;
+  geometry: ChartGeometry;
+}
+
+/** The usual range and its median, cut off where they leave the plot. */
+export function ChartBand({ band, geometry }: ChartBandProps): ReactElement {
+  const { colors } = useTheme();
+  const clipId = useId();
+  const { plot, getX, getY } = geometry;
+  const upperEdge = band.map(({ week, high }) => ({ x: getX(week), y: getY(high) }));
+  const lowerEdge = band.map(({ week, low }) => ({ x: getX(week), y: getY(low) })).reverse();
+  const medianLine = band.flatMap(({ week, median }) => (median ? { x: getX(week), y: getY(median) } : []));
+  return (
+    <>
+      <Defs>
+        <ClipPath id={clipId}>
+          <Rect x={plot.left} y={plot.top} width={plot.right - plot.left} height={plot.bottom - plot.top} />
+        </ClipPath>
+      </Defs>
+      <G testID="chart-band" clipPath={`url(#${clipId})`}>
+        <Path
+          d={`${buildLinePath([...upperEdge, ...lowerEdge])}Z`}
+          fill={colors.success}
+          fillOpacity={BAND_OPACITY}
+        />
+        {medianLine.length > 0 && (
+          <Path
+            d={buildLinePath(medianLine)}
+            fill="none"
+            stroke={colors.success}
+            strokeDasharray={MEDIAN_DASHES}
+          />
+        )}
+      </G>
+    </>
+  );
+}

@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button } from '@/src/components/buttons/Button';
+import { SaveError } from '@/src/components/fields/SaveError';
+import { SPACING } from '@/src/shared/theme/metrics';
+import { useTheme } from '@/src/shared/theme/useTheme';
+
+interface SaveFooterProps {
+  onSave: () => void;
+  isBusy: boolean;
+  isError: boolean;
+}
+
+/** A Save button that stays above the keyboard, within reach of a thumb. The iOS decimal keypad has no return key. */
+export function SaveFooter({ onSave, isBusy, isError }: SaveFooterProps): ReactElement {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  return (
+    <KeyboardStickyView offset={{ opened: insets.bottom }}>
+      <View
+        style={[
+          styles.footer,
+          { backgroundColor: colors.background, paddingBottom: insets.bottom + SPACING.sm },
+        ]}
+      >
+        <SaveError isVisible={isError} />
+        <Button label="Save" isBusy={isBusy} onPress={onSave} />
+      </View>
+    </KeyboardStickyView>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
+});

@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/src/components/text/AppText';
+import type { WeightRecord } from '@/src/shared/domain/records';
+import { formatLongDate, formatShortDate } from '@/src/shared/formatting/dates';
+import { formatSpokenWeekLabel, formatWeekLabel } from '@/src/shared/formatting/gestationLabels';
+import { joinDetails } from '@/src/shared/formatting/text';
+import { formatWeight } from '@/src/shared/formatting/weights';
+import { usePregnancy } from '@/src/shared/hooks/usePregnancy';
+import { useSettings } from '@/src/shared/hooks/useSettings';
+import { useRootNavigation } from '@/src/shared/navigation/useRootNavigation';
+import { RADIUS, SPACING } from '@/src/shared/theme/metrics';
+import { useTheme } from '@/src/shared/theme/useTheme';
+import { Divider } from './Divider';
+import { ListRow } from './ListRow';
+
+interface WeightListItemProps {
+  weight: WeightRecord;
+  isFirst: boolean;
+  isLast: boolean;
+}
+
+/** One slice of a card, since a virtualized list cannot wrap its rows in a `RowCard`. */
+export function WeightListItem({ weight, isFirst, isLast }: WeightListItemProps): ReactElement {
+  const navigation = useRootNavigation();
+  const pregnancy = usePregnancy();
+  const { weightUnit } = useSettings();
+  const { colors, isLargeText } = useTheme();
+  const { id, subject, date, note } = weight;
+  const weightText = formatWeight(weight, weightUnit);
+  const dateText = formatShortDate(date);
+  const spokenParts = [weightText, formatLongDate(date), formatSpokenWeekLabel(pregnancy, date), note];
+  return (
+    <View
+      style={[
+        styles.item,
+        { backgroundColor: colors.surface },
+        isFirst && styles.first,
+        isLast && styles.last,
+      ]}
+    >
+      {!isFirst && <Divider />}
+      <ListRow
+        title={isLargeText ? weightText : dateText}
+        subtitle={joinDetails(isLargeText && dateText, formatWeekLabel(pregnancy, date), note)}
+        trailing={isLargeText ? undefined : <AppText variant="heading">{weightText}</AppText>}
+        accessibilityLabel={spokenParts.filter(Boolean).join(', ')}
+        onPress={() => navigation.navigate('WeightEditor', { subject, weightId: id })}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  item: { paddingHorizontal: SPACING.lg },
+  first: { borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
+  last: { borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
+});

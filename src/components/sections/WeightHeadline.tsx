@@ -1,0 +1,71 @@
+import { Fragment, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Row } from '@/src/components/layout/Row';
+import { AppText } from '@/src/components/text/AppText';
+import { convertToAmount, WEIGHT_MEASURES } from '@/src/shared/domain/measures';
+import type { PregnancyTimeline } from '@/src/shared/domain/pregnancyPeriod';
+import type { WeightRecord } from '@/src/shared/domain/records';
+import { formatSpokenWeekLabel, formatWeekLabel } from '@/src/shared/formatting/gestationLabels';
+import { getAmountParts } from '@/src/shared/formatting/measures';
+import { formatWeight, formatWeightChange, isEstimatedWeight } from '@/src/shared/formatting/weights';
+import { usePregnancy } from '@/src/shared/hooks/usePregnancy';
+import { useSettings } from '@/src/shared/hooks/useSettings';
+import { SPACING } from '@/src/shared/theme/metrics';
+import { useTheme } from '@/src/shared/theme/useTheme';
+
+interface WeightHeadlineProps {
+  first: WeightRecord;
+  latest: WeightRecord;
+}
+
+function getCaption(timeline: PregnancyTimeline, first: WeightRecord, latest: WeightRecord): string {
+  if (latest.subject === 'mother') return first === latest ? 'first entry' : 'since first entry';
+  if (isEstimatedWeight(timeline, latest)) return 'latest estimate';
+  return latest.date === timeline.endDate ? 'birth weight' : 'latest weight';
+}
+
+/** The latest weight, beside the mother's change since her first entry, or else its week. */
+export function WeightHeadline({ first, latest }: WeightHeadlineProps): ReactElement {
+  const pregnancy = usePregnancy();
+  const { weightUnit } = useSettings();
+  const { isLargeText } = useTheme();
+  const measure = WEIGHT_MEASURES[latest.subject][weightUnit];
+  const parts = getAmountParts(measure, convertToAmount(measure, latest.value));
+  const hasChange = latest.subject === 'mother' && first !== latest;
+  const changeText = hasChange ? formatWeightChange(first, latest, weightUnit) : null;
+  const caption = getCaption(pregnancy, first, latest);
+  const spokenDetail = changeText ?? formatSpokenWeekLabel(pregnancy, latest.date);
+  return (
+    <Row
+      accessible
+      role="group"
+      aria-label={`${formatWeight(latest, weightUnit)}, ${spokenDetail}, ${caption}`}
+      style={styles.row}
+    >
+      <View style={styles.amount}>
+        {parts.map(({ numberText, unit }, index) => (
+          <Fragment key={unit}>
+            <AppText variant={index === 0 ? 'display' : 'title'}>{numberText}</AppText>
+            <AppText variant="heading" maxScale={1.2}>
+              {unit}
+            </AppText>
+          </Fragment>
+        ))}
+      </View>
+      <View style={!isLargeText && styles.trailingDetail}>
+        <AppText variant="heading" color="accent">
+          {changeText ?? formatWeekLabel(pregnancy, latest.date)}
+        </AppText>
+        <AppText variant="caption" color="textSecondary">
+          {caption}
+        </AppText>
+      </View>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { justifyContent: 'space-between', rowGap: 0 },
+  amount: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.xs },
+  trailingDetail: { flexGrow: 1, alignItems: 'flex-end' },
+});
