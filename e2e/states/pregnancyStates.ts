@@ -135,5 +135,6 @@ export const PREGNANCY_STATES = [
   { name: 'birth', options: AT_TERM, prepare: chainSteps(/^Baby has arrived/) },
   { name: 'ending', options: SAMPLE, prepare: chainSteps('Settings', /^End this pregnancy/) },
   { name: 'privacy', options: EMPTY, prepare: chainSteps('Settings', 'Privacy') },
+  { name: 'licenses', options: EMPTY, prepare: chainSteps('Settings', 'Licenses', /babel.runtime/) },
   { name: 'sources', options: EMPTY, prepare: chainSteps('Settings', 'Sources') },
 ];

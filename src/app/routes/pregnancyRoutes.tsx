@@ -6,6 +6,7 @@ import { CountingGuideScreen } from '@/src/screens/CountingGuideScreen';
 import { DayScreen } from '@/src/screens/DayScreen';
 import { DueDateScreen } from '@/src/screens/DueDateScreen';
 import { EndingScreen } from '@/src/screens/EndingScreen';
+import { LicensesScreen } from '@/src/screens/LicensesScreen';
 import { PrivacyScreen } from '@/src/screens/PrivacyScreen';
 import { SettingsScreen } from '@/src/screens/SettingsScreen';
 import { SourcesScreen } from '@/src/screens/SourcesScreen';
@@ -24,5 +25,6 @@ export const pregnancyRoutes = (
     <RootStack.Screen name="Ending" component={EndingScreen} />
     <RootStack.Screen name="Privacy" component={PrivacyScreen} />
     <RootStack.Screen name="Sources" component={SourcesScreen} />
+    <RootStack.Screen name="Licenses" component={LicensesScreen} />
   </>
 );

@@ -1,0 +1,32 @@
+import { screen } from '@testing-library/react-native';
+import { pressButton, renderApp } from './support/renderApp';
+
+beforeEach(async () => {
+  await renderApp();
+  await pressButton('Settings');
+});
+
+it('shows the notice of the mark and the version', () => {
+  expect(screen.getByText('The emblem is Tenmoon’s own.')).toBeOnTheScreen();
+  expect(screen.getByText('Version 1.0.0')).toBeOnTheScreen();
+});
+
+it('says that exported files are not encrypted', async () => {
+  await pressButton('Privacy');
+
+  expect(screen.getByText(/are not encrypted/)).toBeOnTheScreen();
+});
+
+it('names the source of the growth band', async () => {
+  await pressButton('Sources');
+
+  expect(screen.getByText(/Kiserud/)).toBeOnTheScreen();
+});
+
+it('shows the full text of a license', async () => {
+  await pressButton('Licenses');
+
+  await pressButton('Show the license of @babel/runtime');
+
+  expect(screen.getByText(/Permission is hereby granted/)).toBeOnTheScreen();
+});
