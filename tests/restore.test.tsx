@@ -1,0 +1,193 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { EMPTY_RECORD_SET } from '@/src/shared/domain/recordSet';
+import { openStorage } from '@/src/shared/storage/openStorage';
+import { buildFullRecordSet, createArchiveBytes, editEntryJson, readSnapshot } from './support/archives';
+import {
+  chooseFile,
+  deleteAllData,
+  findHeading,
+  listFileUris,
+  openSettingsRow,
+  pauseFileSystem,
+} from './support/backupFlows';
+import { buildDiaryEntry, buildPregnancy } from './support/builders';
+import { pressButton, pressControl, readStoredRecords, renderApp } from './support/renderApp';
+
+async function readPhone(services) {
+  return readSnapshot({ ...services, storage: await openStorage(services) });
+}
+
+async function replaceAllFromSetup(services, bytes) {
+  await pressButton('Restore from a backup');
+  await chooseFile(services, bytes);
+  await pressButton('Replace all');
+  await pressButton('Done');
+  await findHeading('Today');
+}
+
+/** Picks `bytes` on a phone that has records of its own. */
+async function chooseFileFromSettings(bytes, records = buildFullRecordSet()) {
+  const services = await renderApp({ records });
+  await openSettingsRow(/^Restore from a file/);
+  await chooseFile(services, bytes);
+  return services;
+}
+
+it('acceptance check 10: three entries return from an EPUB with their photos', async () => {
+  const records = buildFullRecordSet();
+  records.entries.push(buildDiaryEntry());
+  const services = await renderApp({ records });
+  const { entries, photos } = await readPhone(services);
+  await openSettingsRow(/^Export diary as EPUB/);
+  await pressButton('Make and share the book');
+  await pressButton('Done');
+  await deleteAllData();
+
+  await replaceAllFromSetup(services, [...services.sharedFiles.values()][0]);
+
+  expect(entries).toHaveLength(3);
+  expect(await readPhone(services)).toMatchObject({ entries, photos });
+});
+
+it('acceptance check 11: a renamed text file is rejected and changes nothing', async () => {
+  const records = buildFullRecordSet();
+
+  const services = await chooseFileFromSettings(new TextEncoder().encode('A shopping list'), records);
+
+  expect(await findHeading('This file is not a backup from the app')).toBeOnTheScreen();
+  expect(await readStoredRecords(services)).toEqual(records);
+});
+
+it('acceptance check 12: everything returns from a full backup', async () => {
+  const services = await renderApp({ records: buildFullRecordSet() });
+  const expectedSnapshot = await readPhone(services);
+  await openSettingsRow(/^Full backup/);
+  await pressButton('Save to Files');
+  await pressButton('Done');
+  await deleteAllData();
+
+  await replaceAllFromSetup(services, [...services.savedFiles.values()][0]);
+
+  expect(await readPhone(services)).toMatchObject(expectedSnapshot);
+});
+
+it('opens a backup from Setup years later', async () => {
+  const services = await renderApp({ today: '2031-01-01', records: EMPTY_RECORD_SET });
+
+  await replaceAllFromSetup(services, await createArchiveBytes(buildFullRecordSet()));
+
+  expect((await readStoredRecords(services)).pregnancy.dueDate).toBe('2025-10-10');
+});
+
+it('names the cause of a rejection', async () => {
+  await chooseFileFromSettings((await createArchiveBytes(buildFullRecordSet())).slice(0, 500));
+
+  expect(await screen.findByText(/^It is damaged or incomplete/)).toBeOnTheScreen();
+});
+
+it('asks for an update for a newer version', async () => {
+  const bytes = await createArchiveBytes(buildFullRecordSet());
+
+  await chooseFileFromSettings(await editEntryJson(bytes, 'manifest.json', (json) => (json.version = 2)));
+
+  expect(await findHeading('Please update Tenmoon')).toBeOnTheScreen();
+});
+
+it('has its own message for too little space', async () => {
+  const services = await renderApp();
+  services.disk.availableByteCount = 1e6;
+  await openSettingsRow(/^Restore from a file/);
+
+  await chooseFile(services, await createArchiveBytes(buildFullRecordSet()));
+
+  expect(await findHeading('Not enough space')).toBeOnTheScreen();
+});
+
+describe('the preview', () => {
+  it('shows the counts and the ending', async () => {
+    const pregnancy = buildPregnancy({ outcome: 'ended', endDate: '2025-06-24' });
+
+    await chooseFileFromSettings(await createArchiveBytes(buildFullRecordSet({ pregnancy })));
+
+    expect(await screen.findByText('Made Jun 25, 2025 · ended Jun 24, 2025')).toBeOnTheScreen();
+    for (const name of ['2 entries', '3 photos', '1 weight', '1 appointment']) {
+      expect(screen.getByLabelText(name)).toBeOnTheScreen();
+    }
+  });
+
+  it('says what Replace all would lose', async () => {
+    await chooseFileFromSettings(await createArchiveBytes(buildFullRecordSet()));
+
+    const expectedText = 'Removes 2 entries, 3 photos, 1 weight and 1 appointment that only this phone has.';
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('says that an EPUB replaces only the diary', async () => {
+    await chooseFileFromSettings(await createArchiveBytes(buildFullRecordSet(), 'epub'));
+
+    expect(
+      await screen.findByText(/^Replaces only the diary.*Removes 2 entries and 3 photos/),
+    ).toBeOnTheScreen();
+  });
+
+  it('leaves no temporary file after Cancel', async () => {
+    const services = await chooseFileFromSettings(await createArchiveBytes(buildFullRecordSet()));
+    await findHeading('Restore this backup?');
+
+    await pressButton('Cancel');
+
+    await waitFor(() => expect(listFileUris(services)).toHaveLength(3));
+  });
+});
+
+it('replaces records only after a second confirmation', async () => {
+  const [phoneRecords, backupRecords] = [buildFullRecordSet(), buildFullRecordSet()];
+  const services = await chooseFileFromSettings(await createArchiveBytes(backupRecords), phoneRecords);
+  await pressButton('Replace all');
+  expect(await readStoredRecords(services)).toEqual(phoneRecords);
+
+  await pressButton('Replace');
+
+  await findHeading('Restore complete');
+  expect((await readStoredRecords(services)).entries).toEqual(backupRecords.entries);
+});
+
+describe('Merge with another due date', () => {
+  async function openConflict() {
+    const records = buildFullRecordSet({ pregnancy: buildPregnancy({ dueDate: '2025-11-11' }) });
+    return chooseFileFromSettings(await createArchiveBytes(records));
+  }
+
+  async function mergeRecords(services) {
+    await pressButton('Merge');
+    await findHeading('Restore complete');
+    return readStoredRecords(services);
+  }
+
+  it("preselects the backup's", async () => {
+    expect((await mergeRecords(await openConflict())).pregnancy.dueDate).toBe('2025-11-11');
+  });
+
+  it("keeps the phone's if she chooses it", async () => {
+    const services = await openConflict();
+
+    await pressControl('radio', 'This phone’s');
+
+    expect((await mergeRecords(services)).pregnancy.dueDate).toBe('2025-10-10');
+  });
+});
+
+it('changes nothing after Cancel while restoring', async () => {
+  const records = buildFullRecordSet();
+  const services = await chooseFileFromSettings(await createArchiveBytes(buildFullRecordSet()), records);
+  await findHeading('Restore this backup?');
+  const resume = pauseFileSystem(services, 'moveFile');
+  await pressButton('Merge');
+  await screen.findByRole('progressbar', { name: 'Restoring' });
+
+  await pressButton('Cancel');
+  resume();
+
+  await findHeading('Bring your records back');
+  expect(await readStoredRecords(services)).toEqual(records);
+});
