@@ -188,6 +188,6 @@ it('changes nothing after Cancel while restoring', async () => {
   await pressButton('Cancel');
   resume();
 
-  await findHeading('Bring your records back');
+  await findHeading('Get your records back');
   expect(await readStoredRecords(services)).toEqual(records);
 });

@@ -73,7 +73,7 @@ export const BACKUP_STATES = [
     scenario: 'sample',
     fault: 'disk-full',
   }),
-  defineState('restore', RESTORE_ROW, [], 'Bring your records back'),
+  defineState('restore', RESTORE_ROW, [], 'Get your records back'),
   defineState('restore-preview-conflict', RESTORE_ROW, [chooseBackup], 'Restore this backup?'),
   defineState('restore-preview-epub', RESTORE_ROW, [createChooseStep(EPUB_PATH)], 'Restore this diary?'),
   defineState(

@@ -31,7 +31,7 @@ export function EpubExportScreen({ navigation }: RootScreenProps<'EpubExport'>):
         <TaskResultView
           outcome="success"
           title="Your book is ready"
-          message="It opens in any e-book reader, on a phone or a computer."
+          message="Open it in an e-book reader on any phone or computer."
         >
           <ExportedFileCard file={task.result} />
           <Button label="Done" onPress={() => navigation.goBack()} />
@@ -66,7 +66,7 @@ export function EpubExportScreen({ navigation }: RootScreenProps<'EpubExport'>):
           isBusy={task.isRunning}
           onPress={task.start}
         />
-        <Footnote text="It holds your diary and your pregnancy’s dates, and no weights or appointments. Anyone with the file can read it." />
+        <Footnote text="It holds your diary and dates, but no weights or appointments. Anyone with the file can read it." />
       </ScrollContent>
     );
   }

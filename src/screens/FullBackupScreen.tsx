@@ -34,7 +34,7 @@ export function FullBackupScreen({ navigation, route }: RootScreenProps<'FullBac
         <TaskResultView
           outcome="success"
           title="Backup saved"
-          message="Keep a copy off this phone, such as on a computer."
+          message="Keep a copy away from this phone too, such as on a computer."
         >
           <ExportedFileCard file={file} />
           <Button label="Done" onPress={() => navigation.goBack()} />

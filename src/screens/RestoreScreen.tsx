@@ -54,8 +54,8 @@ export function RestoreScreen({ navigation }: RootScreenProps<'Restore'>): React
       <ScrollContent>
         <IntroCard
           illustration={<IconMedallion icon="backup-restore" />}
-          title="Bring your records back"
-          message="You see what the file holds before anything changes."
+          title="Get your records back"
+          message="Nothing changes until you have seen what the file holds."
         />
         <RowCard>
           <ListRow

@@ -30,7 +30,7 @@ export function RestoreSuccessView({ archive }: RestoreSuccessViewProps): ReactE
     <TaskResultView
       outcome="success"
       title="Restore complete"
-      message={`This phone now has ${records} from the file.`}
+      message={`Everything in the file is on this phone: ${records}.`}
     >
       <Button label="Done" onPress={() => navigation.reset(TODAY_STATE)} />
     </TaskResultView>

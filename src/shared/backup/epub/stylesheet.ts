@@ -32,7 +32,7 @@ article h2 { margin: 0.25em 0 0; font-size: 1.5em; }
 .line { white-space: pre-wrap; overflow-wrap: break-word; }
 
 figure { margin: 1.6em 0 0; text-align: center; break-inside: avoid; page-break-inside: avoid; }
-figure img { max-height: 80vh; border-radius: 0.4em; }
+figure img { max-height: 70vh; border-radius: 0.4em; }
 figcaption { margin-top: 0.3em; }
 
 @media (prefers-color-scheme: dark) {
