@@ -1,8 +1,10 @@
 import { execFileSync } from 'node:child_process';
+import { readFileSync } from 'node:fs';
 import { expect, test } from '@playwright/test';
 import { buildUpload, chooseFile, downloadBackup, downloadEpub, waitForHeading } from './support/backupFlows';
 import { openPreview, pressButton } from './support/preview';
 
+const FIXTURE_PATH = 'tests/fixtures/version1/backup.pregbackup';
 const EPUBCHECK_PATH = process.env.EPUBCHECK_PATH ?? '/usr/share/java/epubcheck.jar';
 
 /** Returns every stored row, with each photo's SHA-256 in place of its file name. */
@@ -40,9 +42,9 @@ async function deleteAllData(page) {
   expect(Object.values(await readStoredData(page)).flat()).toEqual([]);
 }
 
-async function restoreFromSetup(page, path) {
+async function restoreFromSetup(page, file) {
   await pressButton(page, 'Restore from a backup');
-  await chooseFile(page, path);
+  await chooseFile(page, file);
   await pressButton(page, 'Replace all');
   await pressButton(page, 'Done');
   await waitForHeading(page, 'Today');
@@ -86,6 +88,14 @@ test('acceptance check 12: everything returns from a downloaded backup', async (
   expect(await readStoredData(page)).toEqual(expectedData);
 });
 
+test('a backup that was renamed to .zip restores', async ({ page }) => {
+  await openPreview(page);
+
+  await restoreFromSetup(page, { ...buildUpload(readFileSync(FIXTURE_PATH)), name: 'x.pregbackup.zip' });
+
+  expect((await readStoredData(page)).diary_entry).toHaveLength(3);
+});
+
 test('unzip accepts both files', async ({ page }) => {
   await openSampleSettings(page);
 
@@ -101,7 +111,7 @@ test('epubcheck accepts a book with plain text', async ({ page }) => {
 
 test('epubcheck accepts a book with markup, emoji, control characters and a birth', async ({ page }) => {
   await openPreview(page);
-  await restoreFromSetup(page, 'tests/fixtures/version1/backup.pregbackup');
+  await restoreFromSetup(page, FIXTURE_PATH);
   await pressButton(page, 'Settings');
 
   expect(runEpubcheck(await downloadEpub(page))).toContain('No errors or warnings detected');
