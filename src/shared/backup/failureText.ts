@@ -3,7 +3,7 @@ import { formatInteger } from '@/src/shared/formatting/numbers';
 import { ArchiveError, CopyFailedError, InsufficientSpaceError, type ArchiveErrorReason } from './errors';
 import { ARCHIVE_LIMITS } from './limits';
 
-export interface FailureText {
+interface FailureText {
   title: string;
   message: string;
 }
