@@ -1,17 +1,82 @@
+import { v4 as createUuid } from 'uuid';
 import type { FileSystem } from '@/src/shared/services/FileSystem';
-import type { PhotoServices } from '@/src/shared/services/photoServices';
+import type { ImageSize, PhotoServices, PhotoSource } from '@/src/shared/services/photoServices';
+import { getPickerDirectoryUri, getResizerDirectoryUri } from '@/src/shared/storage/photoCache';
 
-export type FakePhotoServices = PhotoServices;
+/** The content of a fake image file, which is JSON. */
+export interface FakeImage extends ImageSize {
+  /** Identifies the picture. Resizing keeps it. */
+  subject?: string;
+  /** Resizing removes it. */
+  location?: string;
+  quality?: number;
+}
+
+/** What the person holding the phone does. Tests replace these fields. */
+export interface FakePhotoState {
+  /** The result of the next pick. Empty cancels it. */
+  selection: FakeImage[];
+  /** What Android delivers at the next launch. */
+  pendingSelection: FakeImage[];
+  deniedSources: PhotoSource[];
+  settingsOpenCount: number;
+}
+
+export interface FakePhotoServices extends PhotoServices {
+  photoState: FakePhotoState;
+}
+
+/** Writes `bytes` to a new file in `directoryUri`, and returns its URI. */
+export function writeCachedImage(fileSystem: FileSystem, directoryUri: string, bytes: Uint8Array): string {
+  const uri = `${directoryUri}/${createUuid()}.jpg`;
+  fileSystem.createDirectory(directoryUri);
+  fileSystem.writeFile(uri, bytes);
+  return uri;
+}
+
+export async function readFakeImage(fileSystem: FileSystem, uri: string): Promise<FakeImage> {
+  const image = JSON.parse(new TextDecoder().decode(await fileSystem.readFile(uri))) as FakeImage;
+  if (!(image.width > 0 && image.height > 0)) throw new Error(`${uri} is not an image`);
+  return image;
+}
 
 export function createFakePhotoServices(fileSystem: FileSystem): FakePhotoServices {
+  const state: FakePhotoState = { selection: [], pendingSelection: [], deniedSources: [], settingsOpenCount: 0 };
+
+  function writeImage(image: FakeImage, directoryUri = getPickerDirectoryUri(fileSystem)): string {
+    return writeCachedImage(fileSystem, directoryUri, new TextEncoder().encode(JSON.stringify(image)));
+  }
+
   return {
-    photoPicker: { pickPhotos: async () => ({ status: 'canceled' }), getPendingPhotoUris: async () => [] },
+    photoState: state,
+    photoPicker: {
+      async pickPhotos(source, selectionLimit) {
+        if (state.deniedSources.includes(source)) return { status: 'denied' };
+        const images = state.selection.slice(0, source === 'camera' ? 1 : selectionLimit);
+        state.selection = [];
+        if (images.length === 0) return { status: 'canceled' };
+        return { status: 'picked', uris: images.map((image) => writeImage(image)) };
+      },
+      getPendingPhotoUris: async () => state.pendingSelection.splice(0).map((image) => writeImage(image)),
+    },
     photoResizer: {
       async decodeImage(uri) {
-        await fileSystem.readFile(uri);
-        throw new Error(`${uri} is not an image`);
+        const { width, height, subject } = await readFakeImage(fileSystem, uri);
+        return {
+          width,
+          height,
+          saveJpeg: async (size, quality) => ({
+            ...size,
+            uri: writeImage({ ...size, subject, quality }, getResizerDirectoryUri(fileSystem)),
+          }),
+          release: () => undefined,
+        };
       },
     },
-    systemSettings: { openSettings: async () => undefined },
+    systemSettings: {
+      async openSettings() {
+        state.settingsOpenCount += 1;
+      },
+    },
   };
 }

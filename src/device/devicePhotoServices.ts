@@ -1,42 +1,83 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
-import * as ImagePicker from 'expo-image-picker';
+import {
+  getPendingResultAsync,
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+  type ImagePickerOptions,
+  type ImagePickerResult,
+} from 'expo-image-picker';
 import { openSettings } from 'expo-linking';
-import type { PhotoServices } from '@/src/shared/services/photoServices';
+import type { DecodedImage, PhotoPickResult, PhotoServices } from '@/src/shared/services/photoServices';
+
+/** At quality 1 the picker copies the file without compressing it again. */
+const PICKER_OPTIONS: ImagePickerOptions = { mediaTypes: ['images'], quality: 1 };
+
+/** Android 9 and earlier also ask for storage access when the camera opens, and reject with this code. */
+const PERMISSION_REJECTED_CODE = 'ERR_USER_REJECTED_PERMISSIONS';
+
+function convertPickerResult(result: ImagePickerResult): PhotoPickResult {
+  return result.canceled ? { status: 'canceled' } : { status: 'picked', uris: result.assets.map(({ uri }) => uri) };
+}
+
+async function takePhoto(): Promise<PhotoPickResult> {
+  if (!(await requestCameraPermissionsAsync()).granted) return { status: 'denied' };
+  try {
+    return convertPickerResult(await launchCameraAsync(PICKER_OPTIONS));
+  } catch (error) {
+    if ((error as { code?: string }).code === PERMISSION_REJECTED_CODE) return { status: 'denied' };
+    throw error;
+  }
+}
+
+/** Both systems run the library picker in another process, so it needs no permission. */
+async function choosePhotos(selectionLimit: number): Promise<PhotoPickResult> {
+  return convertPickerResult(
+    await launchImageLibraryAsync({
+      ...PICKER_OPTIONS,
+      allowsMultipleSelection: true,
+      orderedSelection: true,
+      selectionLimit,
+    }),
+  );
+}
+
+async function getPendingPhotoUris(): Promise<string[]> {
+  const result = await getPendingResultAsync();
+  return result && 'assets' in result ? (result.assets ?? []).map(({ uri }) => uri) : [];
+}
+
+/** Both platforms apply the EXIF orientation while loading, and encode from a bitmap, which has no metadata. */
+async function decodeImage(uri: string): Promise<DecodedImage> {
+  const context = ImageManipulator.manipulate(uri);
+  const original = await context.renderAsync().catch((error: unknown) => {
+    context.release();
+    throw error;
+  });
+  return {
+    width: original.width,
+    height: original.height,
+    async saveJpeg(size, quality) {
+      // Both edges are given: a derived edge is truncated on Android, and fractional on iOS.
+      const resized = await context.resize(size).renderAsync();
+      try {
+        return await resized.saveAsync({ format: SaveFormat.JPEG, compress: quality });
+      } finally {
+        resized.release();
+      }
+    },
+    release() {
+      original.release();
+      context.release();
+    },
+  };
+}
 
 export const devicePhotoServices: PhotoServices = {
   photoPicker: {
-    async pickPhotos(source, selectionLimit) {
-      if (source === 'camera' && !(await ImagePicker.requestCameraPermissionsAsync()).granted) {
-        return { status: 'denied' };
-      }
-      const result = await (source === 'camera'
-        ? ImagePicker.launchCameraAsync()
-        : ImagePicker.launchImageLibraryAsync({ allowsMultipleSelection: true, selectionLimit }));
-      if (result.canceled) return { status: 'canceled' };
-      return { status: 'picked', uris: result.assets.map((asset) => asset.uri) };
-    },
-    async getPendingPhotoUris() {
-      const result = await ImagePicker.getPendingResultAsync();
-      return result && 'assets' in result ? (result.assets ?? []).map((asset) => asset.uri) : [];
-    },
+    pickPhotos: (source, selectionLimit) => (source === 'camera' ? takePhoto() : choosePhotos(selectionLimit)),
+    getPendingPhotoUris,
   },
-  photoResizer: {
-    async decodeImage(uri) {
-      const context = ImageManipulator.manipulate(uri);
-      const image = await context.renderAsync();
-      return {
-        width: image.width,
-        height: image.height,
-        async saveJpeg(resize, quality) {
-          const output = resize ? await context.resize(resize).renderAsync() : image;
-          return output.saveAsync({ format: SaveFormat.JPEG, compress: quality });
-        },
-        release() {
-          image.release();
-          context.release();
-        },
-      };
-    },
-  },
+  photoResizer: { decodeImage },
   systemSettings: { openSettings },
 };

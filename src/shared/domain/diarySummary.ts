@@ -1,5 +1,8 @@
 import type { DiaryEntry } from './records';
 
+/** In code points. */
+export const EXCERPT_LENGTH = 160;
+
 /** What a list shows of an entry. */
 export interface DiarySummary extends Pick<DiaryEntry, 'id' | 'date' | 'title'> {
   /** A short part of the text, on one line. */

@@ -1,6 +1,20 @@
 import type { IsoDate } from '@/src/shared/domain/calendarDate';
+import type { PhotoFilter } from '@/src/shared/domain/diaryPhotos';
+import type { PhotoKind } from '@/src/shared/domain/records';
 
 export type DiaryParams = {
   DiaryEntry: { entryId: string };
-  DiaryEditor: { entryId?: string; date?: IsoDate };
+  DiaryEditor: {
+    /** A stored entry or a draft. Without it, the editor opens a new entry. */
+    entryId?: string;
+    /** The date of a new entry. */
+    date?: IsoDate;
+    /** The type that added photos start with. */
+    photoKind?: PhotoKind;
+    /** Photos that were picked before the app was killed. The editor adds them when it opens. */
+    recoveredUris?: string[];
+  };
+  /** `photoId` is the first page shown. */
+  PhotoViewer: { photoId: string; filter: PhotoFilter };
+  BellyComparison: undefined;
 };

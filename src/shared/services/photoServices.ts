@@ -1,10 +1,11 @@
 export type PhotoSource = 'camera' | 'library';
 
-/** `uris` are the picker's copies in the cache directory. */
+/** `uris` are the picker's copies in the cache directory, with their metadata. They can be HEIC. */
 export type PhotoPickResult =
   { status: 'picked'; uris: string[] } | { status: 'canceled' } | { status: 'denied' };
 
 export interface PhotoPicker {
+  /** `selectionLimit` must be at least 1. The camera takes one photo. */
   pickPhotos(source: PhotoSource, selectionLimit: number): Promise<PhotoPickResult>;
   /** Returns the photos picked while Android had killed the app, once. */
   getPendingPhotoUris(): Promise<string[]>;
@@ -15,17 +16,19 @@ export interface ImageSize {
   height: number;
 }
 
+export interface ImageFile extends ImageSize {
+  uri: string;
+}
+
 /** A decoded image whose EXIF orientation is already applied. */
 export interface DecodedImage extends ImageSize {
-  /** Writes a JPEG without metadata to the cache directory. `resize` names one edge, or is null to keep the size. */
-  saveJpeg(
-    resize: { width: number } | { height: number } | null,
-    quality: number,
-  ): Promise<ImageSize & { uri: string }>;
+  /** Writes the pixels, scaled to `size`, to the cache directory as a JPEG without the source's metadata. */
+  saveJpeg(size: ImageSize, quality: number): Promise<ImageFile>;
   release(): void;
 }
 
 export interface PhotoResizer {
+  /** Rejects if `uri` is missing or is not an image. */
   decodeImage(uri: string): Promise<DecodedImage>;
 }
 

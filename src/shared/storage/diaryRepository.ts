@@ -1,7 +1,12 @@
-import { collapseWhitespace, type DiarySummary } from '@/src/shared/domain/diarySummary';
+import { collapseWhitespace, EXCERPT_LENGTH, type DiarySummary } from '@/src/shared/domain/diarySummary';
+import type { DiaryFormValues } from '@/src/shared/domain/diaryForm';
+import type { IsoDateTime } from '@/src/shared/domain/calendarDate';
+import type { DatedPhoto, DiaryEntryWithPhotos, PhotoFilter } from '@/src/shared/domain/diaryPhotos';
+import type { DiaryEntry, DiaryPhoto } from '@/src/shared/domain/records';
 import type { SqlConnection } from '@/src/shared/services/Sqlite';
+import { selectFirstRow, upsertRows } from './sql';
+import { ENTRY_TABLE, PHOTO_TABLE } from './tables';
 
-const EXCERPT_LENGTH = 160;
 const NO_LIMIT = -1;
 
 /** Returns at most `limit` summaries, newest first. The order is that of `diary_entry_by_date`, so nothing is sorted. */
@@ -17,4 +22,53 @@ export async function selectDiarySummaries(
     [limit],
   );
   return rows.map((row) => ({ ...row, excerpt: collapseWhitespace(row.excerpt) }));
+}
+
+export function selectEntryTexts(database: SqlConnection): Promise<Pick<DiaryEntry, 'id' | 'title' | 'body'>[]> {
+  return database.selectRows('SELECT id, title, body FROM diary_entry');
+}
+
+export async function selectEntry(database: SqlConnection, entryId: string): Promise<DiaryEntryWithPhotos | null> {
+  const entry = await selectFirstRow<DiaryEntry>(database, 'SELECT * FROM diary_entry WHERE id = ?', [entryId]);
+  if (!entry) return null;
+  const photos = await database.selectRows<DiaryPhoto>(
+    'SELECT * FROM diary_photo WHERE entryId = ? ORDER BY "order"',
+    [entryId],
+  );
+  return { ...entry, photos };
+}
+
+
+/** Returns the matching photos, oldest first. */
+export function selectDatedPhotos(database: SqlConnection, filter: PhotoFilter): Promise<DatedPhoto[]> {
+  const [column, value] = 'kind' in filter ? ['kind', filter.kind] : ['entryId', filter.entryId];
+  return database.selectRows(
+    `SELECT photo.*, entry.date FROM diary_photo AS photo JOIN diary_entry AS entry ON entry.id = photo.entryId
+     WHERE photo.${column} = ? ORDER BY entry.date, entry.createdAt, entry.id, photo."order"`,
+    [value],
+  );
+}
+
+export function selectPhotosById(database: SqlConnection, photoIds: string[]): Promise<DiaryPhoto[]> {
+  return database.selectRows('SELECT * FROM diary_photo WHERE id IN (SELECT value FROM json_each(?))', [
+    JSON.stringify(photoIds),
+  ]);
+}
+
+/** Creates or updates the entry `entryId`, and replaces its photo rows. Call it inside a transaction. */
+export async function upsertEntry(
+  database: SqlConnection,
+  entryId: string,
+  { photos, ...fields }: DiaryFormValues,
+  now: IsoDateTime,
+): Promise<void> {
+  const createdAt = (await selectEntry(database, entryId))?.createdAt ?? now;
+  await upsertRows(database, ENTRY_TABLE, [{ id: entryId, ...fields, createdAt, updatedAt: now }]);
+  await database.runStatement('DELETE FROM diary_photo WHERE entryId = ?', [entryId]);
+  await upsertRows(database, PHOTO_TABLE, photos.map((photo, order) => ({ ...photo, entryId, order })));
+}
+
+/** Deletes the entry and, by cascade, its photo rows. */
+export function deleteEntry(database: SqlConnection, entryId: string): Promise<void> {
+  return database.runStatement('DELETE FROM diary_entry WHERE id = ?', [entryId]);
 }

@@ -1,0 +1,70 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import { useForm, type UseFormReturn } from 'react-hook-form';
+import { areFormValuesEqual, createDiaryFormSchema, type DiaryFormValues } from '@/src/shared/domain/diaryForm';
+import { useServices } from '@/src/shared/services/AppServices';
+import { createDiaryEditSession, type DiaryEditSession } from '@/src/shared/storage/DiaryEditSession';
+import type { DiaryEdit } from '@/src/shared/storage/loadDiaryEdit';
+import { DRAFTS_KEY } from './useDiary';
+import { usePregnancy } from './usePregnancy';
+import { useStorage } from './useStorage';
+
+interface DiaryForm {
+  form: UseFormReturn<DiaryFormValues>;
+  session: DiaryEditSession;
+  hasChanges: boolean;
+  /** The last write of the draft failed, so the changes would not survive a kill. */
+  hasDraftError: boolean;
+}
+
+/** The editor's form. Each change is written to the draft at once, without rendering the caller. */
+export function useDiaryForm(edit: DiaryEdit): DiaryForm {
+  const { baseValues, initialValues, isEntryStored } = edit;
+  const services = useServices();
+  const storage = useStorage();
+  const queryClient = useQueryClient();
+  const { dueDate } = usePregnancy();
+  const form = useForm({
+    defaultValues: initialValues,
+    resolver: zodResolver(createDiaryFormSchema(dueDate, isEntryStored ? baseValues.date : undefined)),
+  });
+  const [session] = useState(() =>
+    createDiaryEditSession(services, edit, {
+      getValues: () => ({ ...form.getValues() }),
+      setPhotos(photos) {
+        form.setValue('photos', photos);
+        form.clearErrors('body');
+      },
+    }),
+  );
+  const [hasChanges, setHasChanges] = useState(!areFormValuesEqual(initialValues, baseValues));
+  const [hasDraftError, setHasDraftError] = useState(false);
+
+  useEffect(
+    () =>
+      form.subscribe({
+        formState: { values: true },
+        callback({ values }) {
+          setHasChanges(!areFormValuesEqual(values, baseValues));
+          storage.runOperation(session.writeDraft).then(
+            () => setHasDraftError(false),
+            () => setHasDraftError(true),
+          );
+        },
+      }),
+    [baseValues, form, session, storage],
+  );
+
+  useEffect(
+    () => () => {
+      // The next launch deletes whatever a failed cleanup leaves.
+      const operations = [session.writeDraft, session.cleanUpFiles].map((step) => storage.runOperation(step));
+      void Promise.allSettled(operations);
+      void queryClient.invalidateQueries({ queryKey: DRAFTS_KEY });
+    },
+    [queryClient, session, storage],
+  );
+
+  return { form, session, hasChanges, hasDraftError };
+}

@@ -1,0 +1,31 @@
+import { useEffect } from 'react';
+import { useRootNavigation } from '@/src/shared/navigation/useRootNavigation';
+import { useServices } from '@/src/shared/services/AppServices';
+import { selectDrafts } from '@/src/shared/storage/diaryDraftRepository';
+import { clearPhotoCache, findInterruptedPhotoUris } from '@/src/shared/storage/photoCache';
+import { showToast } from '@/src/shared/stores/toastStore';
+import { useCrashReporter } from './useCrashReporter';
+import { useStorage } from './useStorage';
+
+/** At launch, opens the editor for photos that a kill interrupted, or else offers the latest draft in a toast. */
+export function useDraftRecovery(): void {
+  const { fileSystem, photoPicker } = useServices();
+  const { reportError } = useCrashReporter();
+  const storage = useStorage();
+  const navigation = useRootNavigation();
+
+  useEffect(() => {
+    async function recoverDraft(): Promise<void> {
+      const recoveredUris = await findInterruptedPhotoUris(fileSystem, photoPicker);
+      const entryId = (await storage.runOperation(selectDrafts))[0]?.id;
+      if (recoveredUris.length > 0) return navigation.navigate('DiaryEditor', { entryId, recoveredUris });
+      clearPhotoCache(fileSystem);
+      if (entryId === undefined) return;
+      showToast('You have an unsaved diary entry.', {
+        label: 'Continue',
+        onPress: () => navigation.navigate('DiaryEditor', { entryId }),
+      });
+    }
+    recoverDraft().catch(reportError);
+  }, [fileSystem, navigation, photoPicker, reportError, storage]);
+}

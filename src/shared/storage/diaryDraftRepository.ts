@@ -1,0 +1,50 @@
+import type { IsoDateTime } from '@/src/shared/domain/calendarDate';
+import type { DiaryFormValues } from '@/src/shared/domain/diaryForm';
+import type { SqlConnection } from '@/src/shared/services/Sqlite';
+import { upsertRows, type Table } from './sql';
+
+export interface DraftContent extends DiaryFormValues {
+  /** The revision of the stored entry when the draft began, or null for a new entry. */
+  baseRevision: string | null;
+}
+
+export interface DiaryDraft extends DraftContent {
+  /** The id of the entry that the draft edits, or that saving it will create. */
+  id: string;
+  hasStoredEntry: boolean;
+}
+
+interface DraftRow {
+  id: string;
+  /** `DraftContent` as JSON. */
+  content: string;
+  updatedAt: IsoDateTime;
+}
+
+const DRAFT_TABLE: Table<DraftRow> = { name: 'diary_draft', columns: ['id', 'content', 'updatedAt'] };
+
+/** Returns every draft, the last written first. */
+export async function selectDrafts(database: SqlConnection): Promise<DiaryDraft[]> {
+  const rows = await database.selectRows<DraftRow & { entryCount: number }>(
+    `SELECT *, (SELECT count(*) FROM diary_entry WHERE id = draft.id) AS entryCount
+     FROM diary_draft AS draft ORDER BY updatedAt DESC`,
+  );
+  return rows.map(({ id, content, entryCount }) => ({
+    ...(JSON.parse(content) as DraftContent),
+    id,
+    hasStoredEntry: entryCount > 0,
+  }));
+}
+
+export function upsertDraft(
+  database: SqlConnection,
+  draftId: string,
+  content: DraftContent,
+  now: IsoDateTime,
+): Promise<void> {
+  return upsertRows(database, DRAFT_TABLE, [{ id: draftId, content: JSON.stringify(content), updatedAt: now }]);
+}
+
+export function deleteDraft(database: SqlConnection, draftId: string): Promise<void> {
+  return database.runStatement('DELETE FROM diary_draft WHERE id = ?', [draftId]);
+}

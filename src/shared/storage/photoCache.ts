@@ -1,0 +1,42 @@
+/** The picker's and the resizer's files in the cache directory. A picked original can hold her location. */
+import type { FileSystem } from '@/src/shared/services/FileSystem';
+import type { PhotoPicker } from '@/src/shared/services/photoServices';
+
+/** Where expo-image-picker writes, on both platforms. */
+export function getPickerDirectoryUri(fileSystem: FileSystem): string {
+  return `${fileSystem.cacheDirectoryUri}/ImagePicker`;
+}
+
+/** Where expo-image-manipulator writes, on both platforms. */
+export function getResizerDirectoryUri(fileSystem: FileSystem): string {
+  return `${fileSystem.cacheDirectoryUri}/ImageManipulator`;
+}
+
+/** Never throws. Ignores a `content:` URI, which Android returns for a library file that it did not copy. */
+export function deleteCachedPath(fileSystem: FileSystem, uri: string): void {
+  try {
+    if (uri.startsWith('file:') && fileSystem.hasPath(uri)) fileSystem.deletePath(uri);
+  } catch {
+    // The next `clearPhotoCache` deletes it.
+  }
+}
+
+/** Must not run while a picker is open: Android's camera writes into the picker's directory. */
+export function clearPhotoCache(fileSystem: FileSystem): void {
+  deleteCachedPath(fileSystem, getPickerDirectoryUri(fileSystem));
+  deleteCachedPath(fileSystem, getResizerDirectoryUri(fileSystem));
+}
+
+/**
+ * Returns the photos that a killed process picked and never added: Android's pending result, or else the files
+ * that are still in the picker's directory. Call it once, at launch.
+ */
+export async function findInterruptedPhotoUris(fileSystem: FileSystem, photoPicker: PhotoPicker): Promise<string[]> {
+  const pendingUris = await photoPicker.getPendingPhotoUris().catch(() => []);
+  const directoryUri = getPickerDirectoryUri(fileSystem);
+  if (pendingUris.length > 0 || !fileSystem.hasPath(directoryUri)) return pendingUris;
+  return fileSystem
+    .listDirectory(directoryUri)
+    .map((fileName) => `${directoryUri}/${fileName}`)
+    .filter((uri) => fileSystem.getFileSize(uri) > 0);
+}
