@@ -41,7 +41,12 @@ export async function readFakeImage(fileSystem: FileSystem, uri: string): Promis
 }
 
 export function createFakePhotoServices(fileSystem: FileSystem): FakePhotoServices {
-  const state: FakePhotoState = { selection: [], pendingSelection: [], deniedSources: [], settingsOpenCount: 0 };
+  const state: FakePhotoState = {
+    selection: [],
+    pendingSelection: [],
+    deniedSources: [],
+    settingsOpenCount: 0,
+  };
 
   function writeImage(image: FakeImage, directoryUri = getPickerDirectoryUri(fileSystem)): string {
     return writeCachedImage(fileSystem, directoryUri, new TextEncoder().encode(JSON.stringify(image)));

@@ -4,12 +4,14 @@ import { CalendarScreen } from '@/src/screens/CalendarScreen';
 import { DiaryScreen } from '@/src/screens/DiaryScreen';
 import { TodayScreen } from '@/src/screens/TodayScreen';
 import { WeightsScreen } from '@/src/screens/WeightsScreen';
+import { useDraftRecovery } from '@/src/shared/hooks/useDraftRecovery';
 import type { TabParams } from '@/src/shared/navigation/routeParams';
 import { TabBar } from './TabBar';
 
 const Tabs = createBottomTabNavigator<TabParams>();
 
 export function TabNavigator(): ReactElement {
+  useDraftRecovery();
   return (
     <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       <Tabs.Screen name="Today" component={TodayScreen} />

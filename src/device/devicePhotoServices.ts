@@ -17,7 +17,9 @@ const PICKER_OPTIONS: ImagePickerOptions = { mediaTypes: ['images'], quality: 1 
 const PERMISSION_REJECTED_CODE = 'ERR_USER_REJECTED_PERMISSIONS';
 
 function convertPickerResult(result: ImagePickerResult): PhotoPickResult {
-  return result.canceled ? { status: 'canceled' } : { status: 'picked', uris: result.assets.map(({ uri }) => uri) };
+  return result.canceled
+    ? { status: 'canceled' }
+    : { status: 'picked', uris: result.assets.map(({ uri }) => uri) };
 }
 
 async function takePhoto(): Promise<PhotoPickResult> {
@@ -75,7 +77,8 @@ async function decodeImage(uri: string): Promise<DecodedImage> {
 
 export const devicePhotoServices: PhotoServices = {
   photoPicker: {
-    pickPhotos: (source, selectionLimit) => (source === 'camera' ? takePhoto() : choosePhotos(selectionLimit)),
+    pickPhotos: (source, selectionLimit) =>
+      source === 'camera' ? takePhoto() : choosePhotos(selectionLimit),
     getPendingPhotoUris,
   },
   photoResizer: { decodeImage },

@@ -1,1 +1,15 @@
-export const diaryRoutes = <></>;
+import { BellyComparisonScreen } from '@/src/screens/BellyComparisonScreen';
+import { DiaryEditorScreen } from '@/src/screens/DiaryEditorScreen';
+import { DiaryEntryScreen } from '@/src/screens/DiaryEntryScreen';
+import { PhotoViewerScreen } from '@/src/screens/PhotoViewerScreen';
+import { RootStack } from './RootStack';
+
+/** From iOS 26 a swipe anywhere goes back, which would take the drag from a zoomed photo. The edge still does. */
+export const diaryRoutes = (
+  <RootStack.Group screenOptions={{ fullScreenGestureEnabled: false }}>
+    <RootStack.Screen name="DiaryEntry" component={DiaryEntryScreen} />
+    <RootStack.Screen name="DiaryEditor" component={DiaryEditorScreen} initialParams={{}} />
+    <RootStack.Screen name="PhotoViewer" component={PhotoViewerScreen} options={{ animation: 'fade' }} />
+    <RootStack.Screen name="BellyComparison" component={BellyComparisonScreen} />
+  </RootStack.Group>
+);

@@ -48,3 +48,9 @@ export function areFormValuesEqual(first: DiaryFormValues, second: DiaryFormValu
     )
   );
 }
+
+/** Returns `photos` with `photo` at `index`, moving it if it is already there. */
+export function insertPhoto(photos: readonly FormPhoto[], photo: FormPhoto, index: number): FormPhoto[] {
+  const otherPhotos = photos.filter(({ id }) => id !== photo.id);
+  return [...otherPhotos.slice(0, index), photo, ...otherPhotos.slice(index)];
+}

@@ -38,7 +38,9 @@ function buildMatchExcerpt({ body, foldedBody }: SearchDocument, term: string): 
   const firstWordIndex = foldedBody.slice(0, matchIndex).split(' ').length - 1 - LEADING_WORD_COUNT;
   if (firstWordIndex <= 0) return null;
   const text = body.split(' ').slice(firstWordIndex).join(' ');
-  return `…${Array.from(text.slice(0, 2 * EXCERPT_LENGTH)).slice(0, EXCERPT_LENGTH).join('')}`;
+  return `…${Array.from(text.slice(0, 2 * EXCERPT_LENGTH))
+    .slice(0, EXCERPT_LENGTH)
+    .join('')}`;
 }
 
 /** Returns the summaries whose title or text holds every word of `searchText`, in their order. */

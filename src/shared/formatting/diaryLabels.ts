@@ -1,4 +1,9 @@
+import { countDaysBetween, type IsoDate } from '@/src/shared/domain/calendarDate';
 import type { DiarySummary } from '@/src/shared/domain/diarySummary';
+import { DAYS_PER_WEEK } from '@/src/shared/domain/gestation';
+import type { PregnancyTimeline } from '@/src/shared/domain/pregnancyPeriod';
+import { formatLongDate } from './dates';
+import { formatSpokenWeekLabel } from './gestationLabels';
 import { formatCount } from './numbers';
 
 const MAX_DERIVED_TITLE_WORD_COUNT = 6;
@@ -15,4 +20,20 @@ export function formatDiaryTitle({
   const firstWords = excerpt.split(' ', MAX_DERIVED_TITLE_WORD_COUNT).join(' ');
   const derivedTitle = Array.from(firstWords).slice(0, MAX_DERIVED_TITLE_LENGTH).join('');
   return derivedTitle === excerpt ? excerpt : `${derivedTitle}…`;
+}
+
+/** "24 weeks 3 days, Monday, June 23", for a screen reader. */
+export function formatSpokenEntryDate(timeline: PregnancyTimeline, date: IsoDate): string {
+  return `${formatSpokenWeekLabel(timeline, date)}, ${formatLongDate(date)}`;
+}
+
+/** "12 weeks apart", "About 3 weeks apart", "5 days apart" or "The same day" */
+export function formatDateGap(firstDate: IsoDate, secondDate: IsoDate): string {
+  const dayCount = Math.abs(countDaysBetween(firstDate, secondDate));
+  if (dayCount === 0) return 'The same day';
+  const weekCount = dayCount / DAYS_PER_WEEK;
+  if (Number.isInteger(weekCount)) return `${formatCount(weekCount, 'week')} apart`;
+  return weekCount < 2
+    ? `${formatCount(dayCount, 'day')} apart`
+    : `About ${Math.round(weekCount)} weeks apart`;
 }

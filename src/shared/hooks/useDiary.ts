@@ -5,8 +5,15 @@ import type { DatedPhoto, DiaryEntryWithPhotos, PhotoFilter } from '@/src/shared
 import { buildSearchIndex, type SearchIndex } from '@/src/shared/domain/diarySearch';
 import type { DiarySummary } from '@/src/shared/domain/diarySummary';
 import { getRecordDateRange } from '@/src/shared/domain/gestation';
+import type { PhotoKind } from '@/src/shared/domain/records';
 import { selectDrafts, type DiaryDraft } from '@/src/shared/storage/diaryDraftRepository';
-import { selectDatedPhotos, selectDiarySummaries, selectEntry, selectEntryTexts } from '@/src/shared/storage/diaryRepository';
+import {
+  selectDatedPhotos,
+  selectDiarySummaries,
+  selectEntry,
+  selectEntryTexts,
+  selectStoredPhotoKinds,
+} from '@/src/shared/storage/diaryRepository';
 import { loadDiaryEdit, type DiaryEdit } from '@/src/shared/storage/loadDiaryEdit';
 import { usePregnancy } from './usePregnancy';
 import { useStorage, useStorageQuery } from './useStorage';
@@ -38,6 +45,11 @@ export function useDatedPhotos(filter: PhotoFilter): UseQueryResult<DatedPhoto[]
   return useStorageQuery([...DIARY_KEY, 'photos', filter], (database) => selectDatedPhotos(database, filter));
 }
 
+/** The types that at least one stored photo has. */
+export function useStoredPhotoKinds(): UseQueryResult<PhotoKind[]> {
+  return useStorageQuery([...DIARY_KEY, 'photoKinds'], selectStoredPhotoKinds);
+}
+
 export function useDiarySearchIndex(): UseQueryResult<SearchIndex> {
   return useStorageQuery([...DIARY_KEY, 'searchIndex'], async (database) =>
     buildSearchIndex(await selectEntryTexts(database)),
@@ -56,7 +68,8 @@ export function useDiaryEdit(entryId?: string, date?: IsoDate): UseQueryResult<D
   const defaultDate = clampDate(useToday(), dateRange);
   return useQuery({
     queryKey: ['diaryEdit', useId()],
-    queryFn: () => storage.runOperation((database) => loadDiaryEdit(database, { entryId, date, defaultDate })),
+    queryFn: () =>
+      storage.runOperation((database) => loadDiaryEdit(database, { entryId, date, defaultDate })),
     gcTime: 0,
   });
 }

@@ -2,7 +2,11 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
-import { areFormValuesEqual, createDiaryFormSchema, type DiaryFormValues } from '@/src/shared/domain/diaryForm';
+import {
+  areFormValuesEqual,
+  createDiaryFormSchema,
+  type DiaryFormValues,
+} from '@/src/shared/domain/diaryForm';
 import { useServices } from '@/src/shared/services/AppServices';
 import { createDiaryEditSession, type DiaryEditSession } from '@/src/shared/storage/DiaryEditSession';
 import type { DiaryEdit } from '@/src/shared/storage/loadDiaryEdit';

@@ -39,7 +39,9 @@ async function explainDeniedPermission(source: PhotoSource, systemSettings: Syst
     cancelLabel: 'Not now',
   });
   if (choice === null) return;
-  await systemSettings.openSettings().catch(() => showToast('Open your phone’s settings and choose Tenmoon.'));
+  await systemSettings
+    .openSettings()
+    .catch(() => showToast('Open your phone’s settings and choose Tenmoon.'));
 }
 
 function showImportFailure(photoCount: number): void {
@@ -48,7 +50,11 @@ function showImportFailure(photoCount: number): void {
 }
 
 /** Adds picked photos of type `kind` to `session`, one at a time. `recoveredUris` are added on mount. */
-export function usePhotoImport(session: DiaryEditSession, kind: PhotoKind, recoveredUris?: string[]): PhotoImport {
+export function usePhotoImport(
+  session: DiaryEditSession,
+  kind: PhotoKind,
+  recoveredUris?: string[],
+): PhotoImport {
   const services = useServices();
   const storage = useStorage();
   const [progress, setProgress] = useState<ImportProgress | null>(null);

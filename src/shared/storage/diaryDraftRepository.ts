@@ -42,7 +42,9 @@ export function upsertDraft(
   content: DraftContent,
   now: IsoDateTime,
 ): Promise<void> {
-  return upsertRows(database, DRAFT_TABLE, [{ id: draftId, content: JSON.stringify(content), updatedAt: now }]);
+  return upsertRows(database, DRAFT_TABLE, [
+    { id: draftId, content: JSON.stringify(content), updatedAt: now },
+  ]);
 }
 
 export function deleteDraft(database: SqlConnection, draftId: string): Promise<void> {

@@ -1,8 +1,8 @@
-import { collapseWhitespace, EXCERPT_LENGTH, type DiarySummary } from '@/src/shared/domain/diarySummary';
-import type { DiaryFormValues } from '@/src/shared/domain/diaryForm';
 import type { IsoDateTime } from '@/src/shared/domain/calendarDate';
+import type { DiaryFormValues } from '@/src/shared/domain/diaryForm';
 import type { DatedPhoto, DiaryEntryWithPhotos, PhotoFilter } from '@/src/shared/domain/diaryPhotos';
-import type { DiaryEntry, DiaryPhoto } from '@/src/shared/domain/records';
+import { collapseWhitespace, EXCERPT_LENGTH, type DiarySummary } from '@/src/shared/domain/diarySummary';
+import type { DiaryEntry, DiaryPhoto, PhotoKind } from '@/src/shared/domain/records';
 import type { SqlConnection } from '@/src/shared/services/Sqlite';
 import { selectFirstRow, upsertRows } from './sql';
 import { ENTRY_TABLE, PHOTO_TABLE } from './tables';
@@ -24,12 +24,19 @@ export async function selectDiarySummaries(
   return rows.map((row) => ({ ...row, excerpt: collapseWhitespace(row.excerpt) }));
 }
 
-export function selectEntryTexts(database: SqlConnection): Promise<Pick<DiaryEntry, 'id' | 'title' | 'body'>[]> {
+export function selectEntryTexts(
+  database: SqlConnection,
+): Promise<Pick<DiaryEntry, 'id' | 'title' | 'body'>[]> {
   return database.selectRows('SELECT id, title, body FROM diary_entry');
 }
 
-export async function selectEntry(database: SqlConnection, entryId: string): Promise<DiaryEntryWithPhotos | null> {
-  const entry = await selectFirstRow<DiaryEntry>(database, 'SELECT * FROM diary_entry WHERE id = ?', [entryId]);
+export async function selectEntry(
+  database: SqlConnection,
+  entryId: string,
+): Promise<DiaryEntryWithPhotos | null> {
+  const entry = await selectFirstRow<DiaryEntry>(database, 'SELECT * FROM diary_entry WHERE id = ?', [
+    entryId,
+  ]);
   if (!entry) return null;
   const photos = await database.selectRows<DiaryPhoto>(
     'SELECT * FROM diary_photo WHERE entryId = ? ORDER BY "order"',
@@ -37,7 +44,6 @@ export async function selectEntry(database: SqlConnection, entryId: string): Pro
   );
   return { ...entry, photos };
 }
-
 
 /** Returns the matching photos, oldest first. */
 export function selectDatedPhotos(database: SqlConnection, filter: PhotoFilter): Promise<DatedPhoto[]> {
@@ -47,6 +53,11 @@ export function selectDatedPhotos(database: SqlConnection, filter: PhotoFilter):
      WHERE photo.${column} = ? ORDER BY entry.date, entry.createdAt, entry.id, photo."order"`,
     [value],
   );
+}
+
+export async function selectStoredPhotoKinds(database: SqlConnection): Promise<PhotoKind[]> {
+  const rows = await database.selectRows<{ kind: PhotoKind }>('SELECT DISTINCT kind FROM diary_photo');
+  return rows.map(({ kind }) => kind);
 }
 
 export function selectPhotosById(database: SqlConnection, photoIds: string[]): Promise<DiaryPhoto[]> {
@@ -65,7 +76,11 @@ export async function upsertEntry(
   const createdAt = (await selectEntry(database, entryId))?.createdAt ?? now;
   await upsertRows(database, ENTRY_TABLE, [{ id: entryId, ...fields, createdAt, updatedAt: now }]);
   await database.runStatement('DELETE FROM diary_photo WHERE entryId = ?', [entryId]);
-  await upsertRows(database, PHOTO_TABLE, photos.map((photo, order) => ({ ...photo, entryId, order })));
+  await upsertRows(
+    database,
+    PHOTO_TABLE,
+    photos.map((photo, order) => ({ ...photo, entryId, order })),
+  );
 }
 
 /** Deletes the entry and, by cascade, its photo rows. */

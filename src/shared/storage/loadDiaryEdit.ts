@@ -58,8 +58,15 @@ function startStoredEdit(entry: DiaryEntryWithPhotos): DiaryEdit {
 }
 
 /** Points each photo at the file that a restore gave it, and leaves a photo with any other entry that holds it. */
-async function reconcilePhotos(database: SqlConnection, photos: FormPhoto[], entryId: string): Promise<FormPhoto[]> {
-  const storedPhotos = await selectPhotosById(database, photos.map(({ id }) => id));
+async function reconcilePhotos(
+  database: SqlConnection,
+  photos: FormPhoto[],
+  entryId: string,
+): Promise<FormPhoto[]> {
+  const storedPhotos = await selectPhotosById(
+    database,
+    photos.map(({ id }) => id),
+  );
   return photos.flatMap((photo) => {
     const storedPhoto = storedPhotos.find(({ id }) => id === photo.id);
     if (!storedPhoto) return photo;
@@ -71,7 +78,8 @@ async function resumeDraft(database: SqlConnection, draft: DiaryDraft): Promise<
   const { id, date, title, body, baseRevision } = draft;
   const entry = await selectEntry(database, id);
   const isConflicting = entry !== null && getRevision(entry) !== baseRevision;
-  const edit = entry && !isConflicting ? startStoredEdit(entry) : startNewEdit(date, isConflicting ? createUuid() : id);
+  const edit =
+    entry && !isConflicting ? startStoredEdit(entry) : startNewEdit(date, isConflicting ? createUuid() : id);
   return {
     ...edit,
     draftId: id,

@@ -31,7 +31,10 @@ export function clearPhotoCache(fileSystem: FileSystem): void {
  * Returns the photos that a killed process picked and never added: Android's pending result, or else the files
  * that are still in the picker's directory. Call it once, at launch.
  */
-export async function findInterruptedPhotoUris(fileSystem: FileSystem, photoPicker: PhotoPicker): Promise<string[]> {
+export async function findInterruptedPhotoUris(
+  fileSystem: FileSystem,
+  photoPicker: PhotoPicker,
+): Promise<string[]> {
   const pendingUris = await photoPicker.getPendingPhotoUris().catch(() => []);
   const directoryUri = getPickerDirectoryUri(fileSystem);
   if (pendingUris.length > 0 || !fileSystem.hasPath(directoryUri)) return pendingUris;

@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { ListRow } from '@/src/components/lists/ListRow';
+import { collapseWhitespace } from '@/src/shared/domain/diarySummary';
+import { formatShortDate } from '@/src/shared/formatting/dates';
+import { formatDiaryTitle } from '@/src/shared/formatting/diaryLabels';
+import { joinDetails } from '@/src/shared/formatting/text';
+import { useRootNavigation } from '@/src/shared/navigation/useRootNavigation';
+import type { DiaryDraft } from '@/src/shared/storage/diaryDraftRepository';
+import { RowCard } from './RowCard';
+
+interface DiaryDraftsCardProps {
+  drafts: DiaryDraft[];
+}
+
+export function DiaryDraftsCard({ drafts }: DiaryDraftsCardProps): ReactElement {
+  const navigation = useRootNavigation();
+  return (
+    <RowCard>
+      {drafts.map(({ id, date, title, body, photos }) => (
+        <ListRow
+          key={id}
+          icon="file-document-edit-outline"
+          title="Continue your draft"
+          titleColor="accent"
+          subtitle={joinDetails(
+            formatShortDate(date),
+            formatDiaryTitle({
+              title: '',
+              excerpt: collapseWhitespace(title) || collapseWhitespace(body),
+              photoCount: photos.length,
+            }),
+          )}
+          onPress={() => navigation.navigate('DiaryEditor', { entryId: id })}
+        />
+      ))}
+    </RowCard>
+  );
+}

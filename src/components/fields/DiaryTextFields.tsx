@@ -1,0 +1,80 @@
+import type { ReactElement } from 'react';
+import { useController, type UseFormReturn } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '@/src/components/cards/Card';
+import { Divider } from '@/src/components/lists/Divider';
+import { MAX_BODY_LENGTH, MAX_TITLE_LENGTH, type DiaryFormValues } from '@/src/shared/domain/diaryForm';
+import { sanitizeText } from '@/src/shared/domain/text';
+import { MIN_TOUCH_SIZE, SPACING } from '@/src/shared/theme/metrics';
+import { AppTextInput, type AppTextInputProps } from './AppTextInput';
+import { CharacterCounter } from './CharacterCounter';
+import { FieldError } from './FieldError';
+
+interface DiaryTextFieldsProps {
+  form: UseFormReturn<DiaryFormValues>;
+}
+
+interface CountedInputProps extends DiaryTextFieldsProps, AppTextInputProps {
+  name: 'title' | 'body';
+  limit: number;
+}
+
+/** Subscribes to its own field, so a keystroke renders nothing else. Text over `limit` is kept and reported. */
+function CountedInput({ form, name, limit, ...inputProps }: CountedInputProps): ReactElement {
+  const {
+    field: { ref, value, onChange },
+    fieldState: { error },
+  } = useController({ control: form.control, name, rules: { deps: 'body' } });
+  return (
+    <View style={styles.field}>
+      <AppTextInput
+        ref={ref}
+        value={value}
+        onChangeText={(text) => onChange(sanitizeText(text))}
+        {...inputProps}
+      />
+      <FieldError message={error?.message} />
+      <CharacterCounter text={value} limit={limit} />
+    </View>
+  );
+}
+
+/** The title and the text, as one page. */
+export function DiaryTextFields({ form }: DiaryTextFieldsProps): ReactElement {
+  return (
+    <Card style={styles.card}>
+      <CountedInput
+        form={form}
+        name="title"
+        limit={MAX_TITLE_LENGTH}
+        aria-label="Title"
+        placeholder="Title (optional)"
+        variant="heading"
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('body')}
+        style={[styles.input, styles.title]}
+      />
+      <Divider />
+      <CountedInput
+        form={form}
+        name="body"
+        limit={MAX_BODY_LENGTH}
+        aria-label="Text"
+        placeholder="What would you like to remember?"
+        multiline
+        // The input grows and the screen scrolls, which is what keeps the caret above the keyboard.
+        scrollEnabled={false}
+        style={[styles.input, styles.body]}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.sm, paddingTop: SPACING.sm, paddingBottom: SPACING.md },
+  field: { gap: SPACING.xxs },
+  input: { paddingHorizontal: 0, paddingVertical: SPACING.xs, outlineWidth: 0 },
+  title: { minHeight: MIN_TOUCH_SIZE },
+  body: { minHeight: 124 },
+});

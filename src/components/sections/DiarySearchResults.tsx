@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { ScrollContent } from '@/src/components/layout/ScrollContent';
+import { DiaryEntryList } from '@/src/components/lists/DiaryEntryList';
+import { AppText } from '@/src/components/text/AppText';
+import { Icon } from '@/src/components/text/Icon';
+import { searchSummaries } from '@/src/shared/domain/diarySearch';
+import type { DiarySummary } from '@/src/shared/domain/diarySummary';
+import { formatCount } from '@/src/shared/formatting/numbers';
+import { useDiarySearchIndex } from '@/src/shared/hooks/useDiary';
+import { SPACING } from '@/src/shared/theme/metrics';
+import { QueryFallback } from './QueryFallback';
+
+interface DiarySearchResultsProps {
+  summaries: DiarySummary[];
+  searchText: string;
+}
+
+export function DiarySearchResults({ summaries, searchText }: DiarySearchResultsProps): ReactElement {
+  const indexQuery = useDiarySearchIndex();
+  if (!indexQuery.data) return <QueryFallback query={indexQuery} />;
+
+  const matches = searchSummaries(summaries, indexQuery.data, searchText);
+  if (matches.length === 0) {
+    // It stays at the top, since the keyboard would cover a centered `StatusView`.
+    return (
+      <ScrollContent style={styles.noMatches}>
+        <Icon name="text-search" size={48} />
+        <AppText role="heading" variant="heading" align="center">
+          Nothing found
+        </AppText>
+        <AppText color="textSecondary" align="center">
+          Try fewer words, or a part of a word.
+        </AppText>
+      </ScrollContent>
+    );
+  }
+  return (
+    <DiaryEntryList
+      summaries={matches}
+      header={
+        <AppText aria-live="polite" variant="captionLabel" color="textSecondary" style={styles.matchCount}>
+          {formatCount(matches.length, 'entry', 'entries')}
+        </AppText>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  noMatches: { alignItems: 'center', gap: SPACING.sm, paddingTop: 2 * SPACING.xl },
+  matchCount: { paddingHorizontal: SPACING.xs },
+});

@@ -1,0 +1,112 @@
+import { useEffect, type ReactElement } from 'react';
+import { Controller } from 'react-hook-form';
+import { Button } from '@/src/components/buttons/Button';
+import { Card } from '@/src/components/cards/Card';
+import { DraftNoticeCard } from '@/src/components/cards/DraftNoticeCard';
+import { DiaryPhotosField } from '@/src/components/fields/DiaryPhotosField';
+import { DiaryTextFields } from '@/src/components/fields/DiaryTextFields';
+import { FieldError } from '@/src/components/fields/FieldError';
+import { RecordDateField } from '@/src/components/fields/RecordDateField';
+import { SaveError } from '@/src/components/fields/SaveError';
+import { ScreenHeader } from '@/src/components/headers/ScreenHeader';
+import { ScrollContent } from '@/src/components/layout/ScrollContent';
+import { DiaryFallback } from '@/src/components/sections/DiaryFallback';
+import { formatCount } from '@/src/shared/formatting/numbers';
+import { DIARY_KEY, useDiaryEdit } from '@/src/shared/hooks/useDiary';
+import { useDiaryForm } from '@/src/shared/hooks/useDiaryForm';
+import { useDiscardGuard } from '@/src/shared/hooks/useDiscardGuard';
+import { usePhotoImport } from '@/src/shared/hooks/usePhotoImport';
+import { useStorage, useStorageMutation } from '@/src/shared/hooks/useStorage';
+import type { RootScreenProps } from '@/src/shared/navigation/routeParams';
+import type { DiaryEdit } from '@/src/shared/storage/loadDiaryEdit';
+import { showDialog } from '@/src/shared/stores/dialogStore';
+import { showToast } from '@/src/shared/stores/toastStore';
+
+const DRAFT_ERROR_MESSAGE = 'Your draft isn’t being kept. Check that your phone has free space.';
+
+type DiaryEditorScreenProps = RootScreenProps<'DiaryEditor'>;
+
+function DiaryEditor({
+  edit,
+  navigation,
+  route,
+}: DiaryEditorScreenProps & { edit: DiaryEdit }): ReactElement {
+  const storage = useStorage();
+  const { form, session, hasChanges, hasDraftError } = useDiaryForm(edit);
+  const photoImport = usePhotoImport(session, route.params.photoKind ?? 'other', route.params.recoveredUris);
+  const saving = useStorageMutation([DIARY_KEY], session.saveEntry);
+  const deletion = useStorageMutation<void>([DIARY_KEY], session.deleteEntry);
+  const isImporting = photoImport.progress !== null;
+  const isFinished = saving.isSuccess || deletion.isSuccess;
+
+  useDiscardGuard(!isFinished && (hasChanges || isImporting || photoImport.failedCount > 0), () => {
+    storage.runOperation(session.discardDraft).catch(() => showToast('The draft couldn’t be removed.'));
+  });
+
+  // In an effect, so that the discard guard is already off.
+  useEffect(() => {
+    if (isFinished) navigation.popToTop();
+  }, [isFinished, navigation]);
+
+  async function confirmDeletion(): Promise<void> {
+    const photoCount = form.getValues('photos').length;
+    const choice = await showDialog({
+      title: 'Delete this entry?',
+      message: `${photoCount > 0 ? `The entry and its ${formatCount(photoCount, 'photo')}` : 'It'} will be deleted from this phone. This can’t be undone.`,
+      actions: [{ label: 'Delete', value: 'delete', variant: 'danger' }],
+    });
+    if (choice === null) return;
+    deletion.mutate(undefined, {
+      onError: () => showToast('The entry couldn’t be deleted. Please try again.'),
+    });
+  }
+
+  return (
+    <>
+      <ScreenHeader
+        title={edit.isEntryStored ? 'Edit entry' : 'New entry'}
+        exit="close"
+        actions={
+          <Button
+            label="Save"
+            isCompact
+            isDisabled={isImporting}
+            isBusy={saving.isPending}
+            onPress={() => void form.handleSubmit((values) => saving.mutate(values))()}
+          />
+        }
+      >
+        <SaveError isVisible={saving.isError} />
+        <FieldError message={hasDraftError && !saving.isError ? DRAFT_ERROR_MESSAGE : null} />
+      </ScreenHeader>
+      <ScrollContent>
+        {edit.draftStatus !== 'none' && <DraftNoticeCard draftStatus={edit.draftStatus} />}
+        <Card>
+          <Controller
+            control={form.control}
+            name="date"
+            render={({ field, fieldState }) => (
+              <RecordDateField
+                value={field.value}
+                onChange={field.onChange}
+                error={fieldState.error?.message}
+              />
+            )}
+          />
+        </Card>
+        <DiaryTextFields form={form} />
+        <DiaryPhotosField form={form} photoImport={photoImport} />
+        {edit.isEntryStored && (
+          <Button label="Delete entry" variant="dangerText" onPress={() => void confirmDeletion()} />
+        )}
+      </ScrollContent>
+    </>
+  );
+}
+
+export function DiaryEditorScreen(props: DiaryEditorScreenProps): ReactElement {
+  const { entryId, date } = props.route.params;
+  const editQuery = useDiaryEdit(entryId, date);
+  if (!editQuery.data) return <DiaryFallback title="Diary" query={editQuery} />;
+  return <DiaryEditor edit={editQuery.data} {...props} />;
+}
