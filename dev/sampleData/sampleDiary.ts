@@ -17,7 +17,7 @@ async function createSampleEntry(
   const date = addCalendarDays(originalDate, dayOffset);
   const entry = { id: createUuid(), date, title, body, ...buildSampleTimestamps(date) };
   const { week } = getGestationalAge(SAMPLE_DUE_DATE, originalDate);
-  const images = await Promise.all(scenes.map((sceneName) => getSamplePhoto(sceneName, week)));
+  const images = await Promise.all(scenes.map((sceneName, order) => getSamplePhoto(sceneName, week, order)));
   const photos = images.map(({ bytes, ...fields }, order) => {
     const fileName = createPhotoFileName();
     fileSystem.writeFile(getPhotoUri(fileSystem, fileName), bytes);

@@ -4,6 +4,7 @@ import { DARK_PALETTE, LIGHT_PALETTE as COLORS } from '@/src/shared/theme/palett
 
 /** Scenes are drawn on a 400 × 300 or a 300 × 400 grid. */
 const PIXELS_PER_UNIT = 3;
+const ZOOM_LEVEL_COUNT = 3;
 const DRESS_COLORS = [COLORS.success, COLORS.outline, COLORS.accent, COLORS.textSecondary];
 
 type Context = OffscreenCanvasRenderingContext2D;
@@ -57,7 +58,7 @@ function drawBelly(context: Context, week: number): void {
     context,
     `M116 36q24 14 46 2c8 30 34 50 30 78-2 14-14 20-16 32C${bellyX - 8} 165 ${bellyX} 195 ${bellyX} 228` +
       `S${bellyX - 18} 286 180 300l14 100H84c4-50-8-90 2-130 8-34 26-50 22-90-3-50-14-104 8-144z`,
-    DRESS_COLORS[week % DRESS_COLORS.length] ?? COLORS.success,
+    DRESS_COLORS[Math.floor(week / 2) % DRESS_COLORS.length] ?? COLORS.success,
   );
   fillPath(
     context,
@@ -117,13 +118,14 @@ export interface SamplePhoto extends ImageSize {
   bytes: Uint8Array;
 }
 
-async function encodeScene(sceneName: SceneName, week: number): Promise<SamplePhoto> {
+async function encodeScene(sceneName: SceneName, week: number, zoom: number): Promise<SamplePhoto> {
   const { kind, draw } = SCENES[sceneName];
   const [width, height] = kind === 'belly' ? [900, 1200] : [1200, 900];
   const canvas = new OffscreenCanvas(width, height);
   const context = canvas.getContext('2d', { willReadFrequently: true });
   if (!context) throw new Error('OffscreenCanvas has no 2d context');
-  context.scale(PIXELS_PER_UNIT, PIXELS_PER_UNIT);
+  context.translate((width * (1 - zoom)) / 2, (height * (1 - zoom)) / 2);
+  context.scale(PIXELS_PER_UNIT * zoom, PIXELS_PER_UNIT * zoom);
   draw(context, week);
   const blob = await canvas.convertToBlob({ type: 'image/jpeg', quality: 0.7 });
   return { kind, width, height, bytes: new Uint8Array(await blob.arrayBuffer()) };
@@ -131,10 +133,12 @@ async function encodeScene(sceneName: SceneName, week: number): Promise<SamplePh
 
 const encodedScenes = new Map<string, Promise<SamplePhoto>>();
 
-/** Encodes each scene once, or once a week for a scene that grows. Needs a browser's canvas. */
-export function getSamplePhoto(sceneName: SceneName, week: number): Promise<SamplePhoto> {
-  const key = SCENES[sceneName].kind === 'other' ? sceneName : `${sceneName}${week}`;
-  const photo = encodedScenes.get(key) ?? encodeScene(sceneName, week);
+/** Zooms by `order`, so that an entry's photos differ, and encodes each picture once. Needs a browser's canvas. */
+export function getSamplePhoto(sceneName: SceneName, week: number, order: number): Promise<SamplePhoto> {
+  const { kind } = SCENES[sceneName];
+  const zoom = kind === 'belly' ? 1 : 1 + (order % ZOOM_LEVEL_COUNT) * 0.35;
+  const key = [sceneName, kind === 'other' ? 0 : week, zoom].join();
+  const photo = encodedScenes.get(key) ?? encodeScene(sceneName, week, zoom);
   encodedScenes.set(key, photo);
   return photo;
 }

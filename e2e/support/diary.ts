@@ -48,7 +48,10 @@ export async function openNewEntry(page) {
 
 export async function openEntry(page, title) {
   await openTab(page, 'Diary');
-  await pressButton(page, new RegExp(`^${title},`));
+  await page
+    .getByRole('button', { name: new RegExp(`^${title},`) })
+    .first()
+    .click();
 }
 
 export function fillField(page, label, text) {

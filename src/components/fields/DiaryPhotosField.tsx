@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useController, type UseFormReturn } from 'react-hook-form';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Button } from '@/src/components/buttons/Button';
@@ -11,20 +11,13 @@ import { insertPhoto, type DiaryFormValues, type FormPhoto } from '@/src/shared/
 import { MAX_PHOTOS_PER_ENTRY, type PhotoKind } from '@/src/shared/domain/records';
 import type { PhotoImport } from '@/src/shared/hooks/usePhotoImport';
 import type { PhotoSource } from '@/src/shared/services/photoServices';
-import { hideToast, showToast, useToastStore } from '@/src/shared/stores/toastStore';
+import { showToast } from '@/src/shared/stores/toastStore';
 import { SPACING } from '@/src/shared/theme/metrics';
 import { FieldError } from './FieldError';
-
-const REMOVAL_MESSAGE = 'Photo removed';
 
 interface DiaryPhotosFieldProps {
   form: UseFormReturn<DiaryFormValues>;
   photoImport: PhotoImport;
-}
-
-/** Undo cannot outlive the editor, whose cleanup deletes the removed file. */
-function hideRemovalToast(): void {
-  if (useToastStore.getState().toast?.message === REMOVAL_MESSAGE) hideToast();
 }
 
 export function DiaryPhotosField({ form, photoImport }: DiaryPhotosFieldProps): ReactElement {
@@ -34,8 +27,6 @@ export function DiaryPhotosField({ form, photoImport }: DiaryPhotosFieldProps): 
     fieldState: { error },
   } = useController({ control: form.control, name: 'photos', rules: { deps: 'body' } });
   const freeCount = MAX_PHOTOS_PER_ENTRY - photos.length;
-
-  useEffect(() => hideRemovalToast, []);
 
   // A dialog or a toast can stay open while photos are added, so each change starts from the form's current value.
   function movePhoto(photo: FormPhoto, index: number): void {
@@ -48,7 +39,7 @@ export function DiaryPhotosField({ form, photoImport }: DiaryPhotosFieldProps): 
 
   function removePhoto(photo: FormPhoto, index: number): void {
     onChange(form.getValues('photos').filter(({ id }) => id !== photo.id));
-    showToast(REMOVAL_MESSAGE, { label: 'Undo', onPress: () => movePhoto(photo, index) });
+    showToast('Photo removed', { label: 'Undo', onPress: () => movePhoto(photo, index) });
   }
 
   function openPicker(source: PhotoSource): void {

@@ -27,14 +27,16 @@ function CountedInput({ form, name, limit, ...inputProps }: CountedInputProps): 
   } = useController({ control: form.control, name, rules: { deps: 'body' } });
   return (
     <View style={styles.field}>
-      <AppTextInput
-        ref={ref}
-        value={value}
-        onChangeText={(text) => onChange(sanitizeText(text))}
-        {...inputProps}
-      />
+      <View style={!inputProps.multiline && styles.singleLine}>
+        <AppTextInput
+          ref={ref}
+          value={value}
+          onChangeText={(text) => onChange(sanitizeText(text))}
+          {...inputProps}
+        />
+        <CharacterCounter text={value} limit={limit} />
+      </View>
       <FieldError message={error?.message} />
-      <CharacterCounter text={value} limit={limit} />
     </View>
   );
 }
@@ -74,7 +76,8 @@ export function DiaryTextFields({ form }: DiaryTextFieldsProps): ReactElement {
 const styles = StyleSheet.create({
   card: { gap: SPACING.sm, paddingTop: SPACING.sm, paddingBottom: SPACING.md },
   field: { gap: SPACING.xxs },
-  input: { paddingHorizontal: 0, paddingVertical: SPACING.xs, outlineWidth: 0 },
-  title: { minHeight: MIN_TOUCH_SIZE },
+  input: { paddingHorizontal: 0, paddingVertical: SPACING.xs },
+  singleLine: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  title: { flex: 1, minWidth: 0, minHeight: MIN_TOUCH_SIZE },
   body: { minHeight: 124 },
 });

@@ -42,5 +42,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: RADIUS.sheet,
   },
-  input: { flex: 1, minWidth: 0, minHeight: MIN_TOUCH_SIZE, padding: 0, outlineWidth: 0 },
+  input: { flex: 1, minWidth: 0, minHeight: MIN_TOUCH_SIZE, padding: 0 },
 });

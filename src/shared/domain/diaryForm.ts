@@ -20,7 +20,7 @@ export interface DiaryFormValues {
 
 export function createDiaryFormSchema(
   dueDate: IsoDate,
-  storedDate?: IsoDate,
+  storedDate: IsoDate,
 ): z.ZodType<DiaryFormValues, DiaryFormValues> {
   return z
     .object({

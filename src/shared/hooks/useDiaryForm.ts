@@ -10,6 +10,7 @@ import {
 import { useServices } from '@/src/shared/services/AppServices';
 import { createDiaryEditSession, type DiaryEditSession } from '@/src/shared/storage/DiaryEditSession';
 import type { DiaryEdit } from '@/src/shared/storage/loadDiaryEdit';
+import { hideToast, useToastStore } from '@/src/shared/stores/toastStore';
 import { DRAFTS_KEY } from './useDiary';
 import { usePregnancy } from './usePregnancy';
 import { useStorage } from './useStorage';
@@ -22,16 +23,20 @@ interface DiaryForm {
   hasDraftError: boolean;
 }
 
+function hideActionToast(): void {
+  if (useToastStore.getState().toast?.action) hideToast();
+}
+
 /** The editor's form. Each change is written to the draft at once, without rendering the caller. */
 export function useDiaryForm(edit: DiaryEdit): DiaryForm {
-  const { baseValues, initialValues, isEntryStored } = edit;
+  const { baseValues, initialValues } = edit;
   const services = useServices();
   const storage = useStorage();
   const queryClient = useQueryClient();
   const { dueDate } = usePregnancy();
   const form = useForm({
     defaultValues: initialValues,
-    resolver: zodResolver(createDiaryFormSchema(dueDate, isEntryStored ? baseValues.date : undefined)),
+    resolver: zodResolver(createDiaryFormSchema(dueDate, baseValues.date)),
   });
   const [session] = useState(() =>
     createDiaryEditSession(services, edit, {
@@ -69,6 +74,12 @@ export function useDiaryForm(edit: DiaryEdit): DiaryForm {
     },
     [queryClient, session, storage],
   );
+
+  // The launch toast's Continue must not outlast opening a draft, nor a photo's Undo the cleanup of its file.
+  useEffect(() => {
+    hideActionToast();
+    return hideActionToast;
+  }, []);
 
   return { form, session, hasChanges, hasDraftError };
 }

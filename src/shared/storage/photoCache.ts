@@ -1,4 +1,5 @@
 /** The picker's and the resizer's files in the cache directory. A picked original can hold her location. */
+import { deletePathIfPresent } from '@/src/shared/backup/temporaryFiles';
 import type { FileSystem } from '@/src/shared/services/FileSystem';
 import type { PhotoPicker } from '@/src/shared/services/photoServices';
 
@@ -15,7 +16,7 @@ export function getResizerDirectoryUri(fileSystem: FileSystem): string {
 /** Never throws. Ignores a `content:` URI, which Android returns for a library file that it did not copy. */
 export function deleteCachedPath(fileSystem: FileSystem, uri: string): void {
   try {
-    if (uri.startsWith('file:') && fileSystem.hasPath(uri)) fileSystem.deletePath(uri);
+    if (uri.startsWith('file:')) deletePathIfPresent(fileSystem, uri);
   } catch {
     // The next `clearPhotoCache` deletes it.
   }

@@ -1,0 +1,167 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import {
+  buildDiary,
+  buildImage,
+  listCacheUris,
+  listPhotoFileNames,
+  openEditor,
+  pickImages,
+  readStoredImages,
+  renderDiary,
+  renderNewEntry,
+  saveEntry,
+} from './support/diary';
+import { pressButton, readStoredRecords, typeText } from './support/renderApp';
+
+async function chooseKind(position, label) {
+  await pressButton(new RegExp(`^Type of photo ${position},`));
+  await pressButton(label);
+}
+
+it('acceptance check 6: saves an entry with an ultrasound and a belly photo', async () => {
+  const services = await renderNewEntry();
+
+  await pickImages(services, 'Library', buildImage(), buildImage({ width: 3024, height: 4032 }));
+  await chooseKind(1, 'Ultrasound');
+  await chooseKind(2, 'Belly');
+  await saveEntry();
+
+  const item = await screen.findByRole('button', { name: /^2 photos, 24 weeks 5 days/ });
+  expect(item).toContainElement(screen.getByTestId('stored-photo'));
+  expect((await readStoredRecords(services)).photos).toMatchObject([
+    { kind: 'ultrasound', width: 1600, height: 1200, order: 0 },
+    { kind: 'belly', width: 1200, height: 1600, order: 1 },
+  ]);
+});
+
+it('acceptance check 7: offers the settings when the camera is denied, and saves the text', async () => {
+  const services = await renderNewEntry();
+  services.photoState.deniedSources = ['camera'];
+  await typeText('Text', 'Words only');
+
+  await pressButton('Camera');
+  await screen.findByRole('heading', { name: 'Camera access is off' });
+  await pressButton('Open settings');
+  await saveEntry();
+
+  expect(services.photoState.settingsOpenCount).toBe(1);
+  expect((await readStoredRecords(services)).entries).toMatchObject([{ body: 'Words only' }]);
+});
+
+it('explains denied access to the library', async () => {
+  const services = await renderNewEntry();
+  services.photoState.deniedSources = ['library'];
+
+  await pressButton('Library');
+
+  expect(await screen.findByRole('heading', { name: 'Photo access is off' })).toBeOnTheScreen();
+});
+
+it('stores a resized copy at quality 0.8, and not the original', async () => {
+  const services = await renderNewEntry();
+
+  await pickImages(services, 'Camera', buildImage());
+  await saveEntry();
+
+  expect(await readStoredImages(services)).toEqual([
+    { width: 1600, height: 1200, subject: 'a scan', quality: 0.8 },
+  ]);
+});
+
+it('leaves no copy in the cache once a photo is added', async () => {
+  const services = await renderNewEntry();
+
+  await pickImages(services, 'Library', buildImage(), buildImage());
+
+  expect(listCacheUris(services)).toEqual([]);
+});
+
+it('adds no more than six photos', async () => {
+  const services = await renderNewEntry();
+  await pickImages(services, 'Camera', buildImage());
+
+  await pickImages(services, 'Library', ...Array(7).fill(buildImage()));
+
+  expect(screen.getByText('6 of 6')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Library' })).toBeDisabled();
+});
+
+it('shows progress and holds Save while photos are being added', async () => {
+  const services = await renderNewEntry();
+  const { decodeImage } = services.photoResizer;
+  let resumeDecoding;
+  const decodingGate = new Promise((resolve) => (resumeDecoding = resolve));
+  jest
+    .spyOn(services.photoResizer, 'decodeImage')
+    .mockImplementationOnce(decodeImage)
+    .mockImplementationOnce((uri) => decodingGate.then(() => decodeImage(uri)));
+  services.photoState.selection = [buildImage(), buildImage()];
+
+  await pressButton('Library');
+
+  expect(await screen.findByText('Adding 2 of 2')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+  await act(async () => resumeDecoding());
+});
+
+it('keeps the other photos and shows a toast when one cannot be read', async () => {
+  const services = await renderNewEntry();
+
+  await pickImages(services, 'Library', buildImage({ width: 0 }), buildImage({ subject: 'readable' }));
+
+  expect(screen.getByText(/^The photo couldn’t be saved/)).toBeOnTheScreen();
+  await saveEntry();
+  expect(await readStoredImages(services)).toMatchObject([{ subject: 'readable' }]);
+});
+
+describe('the photos of a stored entry', () => {
+  const records = buildDiary({ title: 'Scan', kinds: ['ultrasound', 'belly', 'other'] });
+  let services;
+
+  async function readKinds() {
+    return (await readStoredRecords(services)).photos.map(({ kind }) => kind);
+  }
+
+  beforeEach(async () => {
+    services = await renderDiary(records);
+    await openEditor('Scan');
+  });
+
+  it('can be reordered', async () => {
+    await pressButton('Move photo 1 later');
+    await pressButton('Move photo 3 earlier');
+    await saveEntry();
+
+    expect(await readKinds()).toEqual(['belly', 'other', 'ultrasound']);
+  });
+
+  it('lose a removed photo and its file on Save', async () => {
+    await pressButton('Remove photo 2');
+    await saveEntry();
+
+    expect(await readKinds()).toEqual(['ultrasound', 'other']);
+    await waitFor(() => expect(listPhotoFileNames(services)).not.toContain(records.photos[1].fileName));
+  });
+
+  it('get a removed photo back at its position on Undo', async () => {
+    await pressButton('Remove photo 2');
+
+    await pressButton('Undo');
+    await saveEntry();
+
+    expect(await readKinds()).toEqual(['ultrasound', 'belly', 'other']);
+  });
+
+  it('are unchanged after a discarded edit', async () => {
+    await pressButton('Remove photo 1');
+    await pickImages(services, 'Camera', buildImage());
+
+    await pressButton('Close');
+    await pressButton('Discard');
+
+    await waitFor(() =>
+      expect(listPhotoFileNames(services)).toEqual(records.photos.map(({ fileName }) => fileName)),
+    );
+    expect((await readStoredRecords(services)).photos).toEqual(records.photos);
+  });
+});
