@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { PressableView } from '@/src/components/buttons/PressableView';
 import { PhotoThumbnail } from '@/src/components/photos/PhotoThumbnail';
 import { AppText } from '@/src/components/text/AppText';
@@ -14,9 +14,6 @@ import { useRootNavigation } from '@/src/shared/navigation/useRootNavigation';
 import { MIN_TOUCH_SIZE, SPACING } from '@/src/shared/theme/metrics';
 import { useTheme } from '@/src/shared/theme/useTheme';
 import { Card } from './Card';
-
-/** The window width, at normal text size, from which the entry and the weight fit side by side. */
-const MIN_WIDTH_FOR_ROW = 350;
 
 function LatestEntry(): ReactElement {
   const navigation = useRootNavigation();
@@ -77,11 +74,10 @@ function LatestWeight(): ReactElement {
 }
 
 export function LatestRecordsCard(): ReactElement {
-  const { colors, fontScale } = useTheme();
-  const isRow = useWindowDimensions().width / fontScale >= MIN_WIDTH_FOR_ROW;
+  const { colors, isNarrow } = useTheme();
   return (
-    <Card style={[styles.card, isRow && styles.row]}>
-      <View style={isRow && styles.entryText}>
+    <Card style={[styles.card, !isNarrow && styles.row]}>
+      <View style={!isNarrow && styles.entryText}>
         <LatestEntry />
       </View>
       <View style={[styles.divider, { backgroundColor: colors.surfaceTint }]} />

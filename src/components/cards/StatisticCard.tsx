@@ -34,6 +34,6 @@ export function StatisticCard({ label, value, detail, action }: StatisticCardPro
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, gap: SPACING.xxs, padding: 14 },
-  labelRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', minHeight: 26 },
-  action: { marginVertical: -9, marginRight: -9 },
+  labelRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', minHeight: 30 },
+  action: { marginTop: -9, marginBottom: -5, marginRight: -9 },
 });

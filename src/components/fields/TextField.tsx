@@ -8,6 +8,8 @@ import { AppTextInput, type AppTextInputProps } from './AppTextInput';
 import { CharacterCounter } from './CharacterCounter';
 import { FieldError } from './FieldError';
 
+const MULTILINE_HEIGHT = 120;
+
 interface TextFieldProps extends Omit<AppTextInputProps, 'onFocus' | 'onBlur' | 'maxLength'> {
   label: string;
   value: string;
@@ -26,7 +28,7 @@ export function TextField({
   style,
   ...inputProps
 }: TextFieldProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors, fontScale } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const validBorderColor = isFocused ? colors.accent : colors.outline;
   return (
@@ -42,7 +44,7 @@ export function TextField({
           aria-label={label}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
-          style={[styles.input, inputProps.multiline && styles.multilineInput, style]}
+          style={[styles.input, inputProps.multiline && { minHeight: MULTILINE_HEIGHT * fontScale }, style]}
           {...inputProps}
         />
         {suffix && (
@@ -62,6 +64,5 @@ const styles = StyleSheet.create({
   label: { flexShrink: 1 },
   box: { flexDirection: 'row', alignItems: 'center', borderWidth: 1, borderRadius: RADIUS.thumbnail },
   input: { flex: 1, minWidth: 0, minHeight: 48, paddingHorizontal: SPACING.md, paddingVertical: 10 },
-  multilineInput: { minHeight: 120 },
   suffix: { paddingRight: SPACING.md },
 });

@@ -28,7 +28,16 @@ export function ScreenHeader({ title, overline, exit, actions, children }: Scree
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
   return (
-    <View style={[styles.header, { backgroundColor: colors.surface, paddingTop: insets.top + SPACING.sm }]}>
+    <View
+      style={[
+        styles.header,
+        {
+          backgroundColor: colors.surface,
+          boxShadow: `0 2px 8px ${colors.shadow}`,
+          paddingTop: insets.top + SPACING.sm,
+        },
+      ]}
+    >
       <View style={styles.titleRow}>
         {exit && <IconButton {...EXIT_BUTTONS[exit]} onPress={() => navigation.goBack()} />}
         <View style={styles.titles}>
@@ -50,6 +59,7 @@ export function ScreenHeader({ title, overline, exit, actions, children }: Scree
 
 const styles = StyleSheet.create({
   header: {
+    zIndex: 1,
     gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
     paddingBottom: SPACING.lg,

@@ -23,7 +23,7 @@ interface SheetProps {
 
 /** The body of a route with `SHEET_OPTIONS`. Dragging its heading down or tapping outside goes back. */
 export function Sheet({ title, subtitle, children }: SheetProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors, isNarrow } = useTheme();
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
   const offset = useSharedValue(ENTRY_OFFSET);
@@ -57,7 +57,12 @@ export function Sheet({ title, subtitle, children }: SheetProps): ReactElement {
           <View style={styles.heading}>
             <View style={[styles.grabber, { backgroundColor: colors.progressTrack }]} />
             <View style={styles.titleRow}>
-              <AppText role="heading" variant="title" maxScale={1.1} style={styles.title}>
+              <AppText
+                role="heading"
+                variant={isNarrow ? 'heading' : 'title'}
+                maxScale={1.4}
+                style={styles.title}
+              >
                 {title}
               </AppText>
               <IconButton icon="close" label="Close" onPress={closeSheet} />

@@ -18,7 +18,9 @@ import { useToday } from '@/src/shared/hooks/useToday';
 import { SPACING } from '@/src/shared/theme/metrics';
 import { useTheme } from '@/src/shared/theme/useTheme';
 
-const CIRCLE_SHARE_OF_WIDTH = 0.3;
+const MAX_CIRCLE_SIZE = 128;
+/** The margins and the text beside the circle. */
+const RESERVED_WIDTH = 246;
 const MEASUREMENT_LABELS = { crownRump: 'head to bottom', crownHeel: 'head to heel' };
 
 function formatSizeSentence(week: number, unit: WeightUnit): string {
@@ -42,7 +44,7 @@ function SummaryLayout({ image, caption, children }: SummaryLayoutProps): ReactE
   return (
     <>
       <View style={[styles.summary, isLargeText && styles.stackedSummary]}>
-        <SizeCircle image={image} size={Math.round(width * CIRCLE_SHARE_OF_WIDTH)} />
+        <SizeCircle image={image} size={Math.min(width - RESERVED_WIDTH, MAX_CIRCLE_SIZE)} />
         <View style={!isLargeText && styles.text}>{children}</View>
       </View>
       <AppText variant="caption" color="textSecondary">

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Chip } from '@/src/components/buttons/Chip';
 import { AppText } from '@/src/components/text/AppText';
 import { getDefaultJump, getJumpDate, type CalendarJump } from '@/src/shared/domain/calendarJump';
@@ -9,9 +9,6 @@ import { useServices } from '@/src/shared/services/AppServices';
 import { useTheme } from '@/src/shared/theme/useTheme';
 import { JumpAnswer } from './JumpAnswer';
 import { JumpControls } from './JumpControls';
-
-/** The window width, at normal text size, from which the word "Jump" fits beside the chips. */
-const MIN_WIDTH_FOR_CAPTION = 360;
 
 const JUMP_CHIPS = [
   { type: 'date', label: 'Date' },
@@ -28,8 +25,7 @@ interface JumpBarProps {
 
 export function JumpBar({ jump, onChange }: JumpBarProps): ReactElement {
   const { DatePicker } = useServices();
-  const { fontScale } = useTheme();
-  const { width } = useWindowDimensions();
+  const { isNarrow } = useTheme();
   const { dueDate, outcome } = usePregnancy();
   const today = useToday();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
@@ -43,7 +39,7 @@ export function JumpBar({ jump, onChange }: JumpBarProps): ReactElement {
   return (
     <>
       <View role="toolbar" aria-label="Jump" style={styles.chips}>
-        {width / fontScale >= MIN_WIDTH_FOR_CAPTION && (
+        {!isNarrow && (
           <AppText variant="caption" color="textSecondary" style={styles.caption}>
             Jump
           </AppText>

@@ -8,6 +8,8 @@ export interface Theme {
   fontScale: number;
   /** True when text is so large that side-by-side content must stack. */
   isLargeText: boolean;
+  /** True when the window has room for less text than 360 points do at the normal text size. */
+  isNarrow: boolean;
 }
 
 export const ThemeContext = createContext<Theme | null>(null);
