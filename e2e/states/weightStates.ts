@@ -100,9 +100,13 @@ export const WEIGHT_STATES = [
   buildState('baby-pounds', SAMPLE, { settings: POUNDS }, switchToBaby),
   buildState('mother-empty', EMPTY, null),
   buildState('baby-empty', EMPTY, null, switchToBaby),
+  buildState('records', SAMPLE, null, switchToBaby, (page) =>
+    page.getByRole('button', { name: /April 26/ }).scrollIntoViewIfNeeded(),
+  ),
   buildState('band-offer', EMPTY, { weights: FEW_WEIGHTS }),
   buildState('band-hidden', SAMPLE, null, (page) => pressButton(page, 'Hide usual range')),
   buildState('point-selected', EMPTY, { weights: FEW_WEIGHTS, settings: PRE_PREGNANCY }, touchGraph),
+  buildMotherState('first-day', [[0, 59]], { ...EMPTY, today: '2025-01-03' }),
   buildMotherState('one-point', [[173, 64.8]]),
   buildState('equal-values', EMPTY, {
     weights: buildWeights('mother', [

@@ -1,5 +1,5 @@
 import { Fragment, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Row } from '@/src/components/layout/Row';
 import { AppText } from '@/src/components/text/AppText';
 import { convertToAmount, WEIGHT_MEASURES } from '@/src/shared/domain/measures';
@@ -10,8 +10,11 @@ import { getAmountParts } from '@/src/shared/formatting/measures';
 import { formatWeight, formatWeightChange, isEstimatedWeight } from '@/src/shared/formatting/weights';
 import { usePregnancy } from '@/src/shared/hooks/usePregnancy';
 import { useSettings } from '@/src/shared/hooks/useSettings';
-import { SPACING } from '@/src/shared/theme/metrics';
 import { useTheme } from '@/src/shared/theme/useTheme';
+
+/** Below this window width the number shrinks, so that "142.9 lb" fits beside the change. */
+const NARROW_WIDTH = 360;
+const NARROW_NUMBER_SCALE = 0.8;
 
 interface WeightHeadlineProps {
   first: WeightRecord;
@@ -29,6 +32,7 @@ export function WeightHeadline({ first, latest }: WeightHeadlineProps): ReactEle
   const pregnancy = usePregnancy();
   const { weightUnit } = useSettings();
   const { isLargeText } = useTheme();
+  const maxNumberScale = useWindowDimensions().width < NARROW_WIDTH ? NARROW_NUMBER_SCALE : undefined;
   const measure = WEIGHT_MEASURES[latest.subject][weightUnit];
   const parts = getAmountParts(measure, convertToAmount(measure, latest.value));
   const hasChange = latest.subject === 'mother' && first !== latest;
@@ -40,12 +44,14 @@ export function WeightHeadline({ first, latest }: WeightHeadlineProps): ReactEle
       accessible
       role="group"
       aria-label={`${formatWeight(latest, weightUnit)}, ${spokenDetail}, ${caption}`}
-      style={styles.row}
+      style={[styles.row, isLargeText && styles.stacked]}
     >
       <View style={styles.amount}>
         {parts.map(({ numberText, unit }, index) => (
           <Fragment key={unit}>
-            <AppText variant={index === 0 ? 'display' : 'title'}>{numberText}</AppText>
+            <AppText variant={index === 0 ? 'display' : 'title'} maxScale={maxNumberScale}>
+              {numberText}
+            </AppText>
             <AppText variant="heading" maxScale={1.2}>
               {unit}
             </AppText>
@@ -66,6 +72,7 @@ export function WeightHeadline({ first, latest }: WeightHeadlineProps): ReactEle
 
 const styles = StyleSheet.create({
   row: { justifyContent: 'space-between', rowGap: 0 },
-  amount: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.xs },
+  stacked: { flexDirection: 'column', alignItems: 'flex-start' },
+  amount: { flexDirection: 'row', alignItems: 'baseline', gap: 6 },
   trailingDetail: { flexGrow: 1, alignItems: 'flex-end' },
 });

@@ -2,7 +2,7 @@ import { DAYS_PER_WEEK, DUE_GEST_DAY, SECOND_TRIMESTER_WEEK } from './gestation'
 import type { NumberRange } from './measures';
 
 /** The usual range at `week`, which may be fractional. */
-export interface BandPoint {
+interface BandPoint {
   week: number;
   low: number;
   high: number;

@@ -10,8 +10,6 @@ import type { Preferences } from './settings';
 
 /** The value axis covers the band for this long after the last record. Later weeks would flatten early points. */
 const BAND_LOOKAHEAD_WEEKS = 4;
-/** From this many major units on, the value axis counts in them: pounds in place of ounces. */
-const MAJOR_UNIT_THRESHOLD = 2;
 
 export interface WeightChartPoint {
   weight: WeightRecord;
@@ -56,16 +54,14 @@ export function getVisibleBand(
   return clipBand(buildWeightGainBand(heightCm, prePregnancyWeightKg), weeks);
 }
 
-/** `size` is the count of `measure.unit` in one axis unit. */
+/** Returns pounds in place of ounces once a record reaches one. `size` is the count of `measure.unit` in it. */
 function getAxisUnit(
   measure: Measure,
   weights: readonly WeightRecord[],
 ): { symbol: UnitSymbol; size: number } {
   const { majorUnit, unit } = measure;
   const maxAmount = convertToAmount(measure, getExtent(weights.map(({ value }) => value)).max);
-  return majorUnit && maxAmount >= MAJOR_UNIT_THRESHOLD * majorUnit.size
-    ? majorUnit
-    : { symbol: unit, size: 1 };
+  return majorUnit && maxAmount >= majorUnit.size ? majorUnit : { symbol: unit, size: 1 };
 }
 
 export function buildWeightChartData({

@@ -8,11 +8,11 @@ import type { Preferences } from './settings';
 
 export const MAX_WEIGHT_NOTE_LENGTH = 200;
 
-export type WeightFormInput = { date: IsoDate; value: MeasureInput; note: string };
-export type WeightFormOutput = Pick<WeightRecord, 'date' | 'value' | 'note'>;
+type WeightFormInput = { date: IsoDate; value: MeasureInput; note: string };
+type WeightFormOutput = Pick<WeightRecord, 'date' | 'value' | 'note'>;
 
-export type PrePregnancyFormInput = { heightCm: MeasureInput; prePregnancyWeightKg: MeasureInput };
-export type PrePregnancyFormOutput = Pick<Preferences, 'heightCm' | 'prePregnancyWeightKg'>;
+type PrePregnancyFormInput = { heightCm: MeasureInput; prePregnancyWeightKg: MeasureInput };
+type PrePregnancyFormOutput = Pick<Preferences, 'heightCm' | 'prePregnancyWeightKg'>;
 
 export function createWeightFormSchema(
   measure: Measure,

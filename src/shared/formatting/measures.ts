@@ -15,7 +15,7 @@ const optionalDecimalFormat = new Intl.NumberFormat(undefined, { maximumFraction
 
 export const WEIGHT_UNIT_LABELS: Record<WeightUnit, string> = { kg: 'kg and g', lb: 'lb and oz' };
 
-export interface AmountPart {
+interface AmountPart {
   numberText: string;
   unit: UnitSymbol;
 }
