@@ -43,7 +43,7 @@ export function ChartAxes({ data, geometry, font }: ChartAxesProps): ReactElemen
           </Text>
         </G>
       ))}
-      {data.weekAxis.ticks.map((tick) => (
+      {geometry.labeledWeeks.map((tick) => (
         <Text
           key={tick}
           {...labelProps}

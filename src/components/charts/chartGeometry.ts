@@ -4,6 +4,8 @@ import { formatDecimal } from '@/src/shared/formatting/measures';
 
 /** The approximate width of a digit, as a share of the font size. */
 const DIGIT_WIDTH_RATIO = 0.6;
+/** The width that a label such as "24w" needs, as a multiple of the font size. */
+const WEEK_LABEL_WIDTH_RATIO = 2.5;
 const PLOT_HEIGHT = 190;
 const RIGHT_MARGIN = 12;
 
@@ -24,6 +26,8 @@ export interface ChartGeometry {
   getX: (week: number) => number;
   getY: (value: number) => number;
   points: PlottedPoint[];
+  /** Every week tick, or every second one where the labels would touch. */
+  labeledWeeks: number[];
 }
 
 /** Leaves margins around the plot for axis labels of `fontSize`. */
@@ -39,7 +43,10 @@ export function buildChartGeometry(data: WeightChartData, width: number, fontSiz
   const getX = createLinearScale(data.weekAxis, plot.left, plot.right);
   const getY = createLinearScale(data.valueAxis, plot.bottom, plot.top);
   const points = data.points.map((point) => ({ ...point, x: getX(point.week), y: getY(point.value) }));
-  return { width, height: plot.bottom + fontSize + 1.5 * LABEL_GAP, plot, getX, getY, points };
+  const { ticks } = data.weekAxis;
+  const isCrowded = ticks.length * fontSize * WEEK_LABEL_WIDTH_RATIO > plot.right - plot.left;
+  const labeledWeeks = isCrowded ? ticks.filter((_tick, index) => index % 2 === 0) : ticks;
+  return { width, height: plot.bottom + fontSize + 1.5 * LABEL_GAP, plot, getX, getY, points, labeledWeeks };
 }
 
 export function buildLinePath(positions: readonly Position[]): string {
