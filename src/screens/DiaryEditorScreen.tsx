@@ -11,7 +11,6 @@ import { SaveError } from '@/src/components/fields/SaveError';
 import { ScreenHeader } from '@/src/components/headers/ScreenHeader';
 import { ScrollContent } from '@/src/components/layout/ScrollContent';
 import { DiaryFallback } from '@/src/components/sections/DiaryFallback';
-import { formatCount } from '@/src/shared/formatting/numbers';
 import { DIARY_KEY, useDiaryEdit } from '@/src/shared/hooks/useDiary';
 import { useDiaryForm } from '@/src/shared/hooks/useDiaryForm';
 import { useDiscardGuard } from '@/src/shared/hooks/useDiscardGuard';
@@ -49,10 +48,10 @@ function DiaryEditor({
   }, [isFinished, navigation]);
 
   async function confirmDeletion(): Promise<void> {
-    const photoCount = form.getValues('photos').length;
+    const hasPhotos = edit.baseValues.photos.length > 0 || form.getValues('photos').length > 0;
     const choice = await showDialog({
       title: 'Delete this entry?',
-      message: `${photoCount > 0 ? `The entry and its ${formatCount(photoCount, 'photo')}` : 'It'} will be deleted from this phone. This can’t be undone.`,
+      message: `${hasPhotos ? 'The entry and its photos' : 'It'} will be deleted from this phone. This can’t be undone.`,
       actions: [{ label: 'Delete', value: 'delete', variant: 'danger' }],
     });
     if (choice === null) return;

@@ -6,6 +6,7 @@ import { Divider } from '@/src/components/lists/Divider';
 import { MAX_BODY_LENGTH, MAX_TITLE_LENGTH, type DiaryFormValues } from '@/src/shared/domain/diaryForm';
 import { sanitizeText } from '@/src/shared/domain/text';
 import { MIN_TOUCH_SIZE, SPACING } from '@/src/shared/theme/metrics';
+import { useTheme } from '@/src/shared/theme/useTheme';
 import { AppTextInput, type AppTextInputProps } from './AppTextInput';
 import { CharacterCounter } from './CharacterCounter';
 import { FieldError } from './FieldError';
@@ -25,9 +26,11 @@ function CountedInput({ form, name, limit, ...inputProps }: CountedInputProps): 
     field: { ref, value, onChange },
     fieldState: { error },
   } = useController({ control: form.control, name, rules: { deps: 'body' } });
+  const { isLargeText } = useTheme();
+  const isCounterInline = !inputProps.multiline && !isLargeText;
   return (
     <View style={styles.field}>
-      <View style={!inputProps.multiline && styles.singleLine}>
+      <View style={isCounterInline && styles.inlineCounter}>
         <AppTextInput
           ref={ref}
           value={value}
@@ -77,7 +80,7 @@ const styles = StyleSheet.create({
   card: { gap: SPACING.sm, paddingTop: SPACING.sm, paddingBottom: SPACING.md },
   field: { gap: SPACING.xxs },
   input: { paddingHorizontal: 0, paddingVertical: SPACING.xs },
-  singleLine: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  title: { flex: 1, minWidth: 0, minHeight: MIN_TOUCH_SIZE },
+  inlineCounter: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  title: { flexGrow: 1, flexShrink: 1, minWidth: 0, minHeight: MIN_TOUCH_SIZE },
   body: { minHeight: 124 },
 });

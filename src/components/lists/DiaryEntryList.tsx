@@ -41,9 +41,9 @@ export function DiaryEntryList({ summaries, header }: DiaryEntryListProps): Reac
       data={items}
       renderItem={renderItem}
       ListHeaderComponent={header}
-      initialNumToRender={7}
+      initialNumToRender={6}
       maxToRenderPerBatch={5}
-      windowSize={5}
+      windowSize={3}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { playSelectionHaptic } from '@/src/components/buttons/playSelectionHaptic';
 import { PressableView } from '@/src/components/buttons/PressableView';
 import { AppText } from '@/src/components/text/AppText';
@@ -12,7 +12,8 @@ import { useTheme } from '@/src/shared/theme/useTheme';
 import { PhotoThumbnail } from './PhotoThumbnail';
 
 const CHOICE_WIDTH = 72;
-const FULLY_VISIBLE_CHOICE_COUNT = 4;
+/** The screen's and the card's padding on both sides. */
+const HORIZONTAL_INSET = 4 * SPACING.lg;
 
 interface PhotoChoiceStripProps {
   label: string;
@@ -30,7 +31,8 @@ export function PhotoChoiceStrip({
 }: PhotoChoiceStripProps): ReactElement {
   const { colors } = useTheme();
   const pregnancy = usePregnancy();
-  const [initialIndex] = useState(Math.max(selectedIndex + 1 - FULLY_VISIBLE_CHOICE_COUNT, 0));
+  const visibleCount = Math.floor((useWindowDimensions().width - HORIZONTAL_INSET) / CHOICE_WIDTH);
+  const [initialIndex] = useState(Math.max(selectedIndex + 1 - visibleCount, 0));
   return (
     <View role="radiogroup" aria-label={label} style={styles.strip}>
       <AppText variant="captionLabel" color="textSecondary">
