@@ -47,7 +47,7 @@ it('shows the test window that includes the day', async () => {
   expect(screen.getByText('Usually weeks 24–28. It varies by country.')).toBeOnTheScreen();
 });
 
-it.each(['Add weight', 'Add appointment'])('starts "%s" on that day', async (name) => {
+it.each(['Add diary', 'Add weight', 'Add appointment'])('starts "%s" on that day', async (name) => {
   await openDay(/^Tue, Jun 24/);
 
   await pressButton(name);

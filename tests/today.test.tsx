@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { buildDiaryEntry, buildDiaryPhoto, buildRecordSet, buildWeightRecord } from './support/builders';
-import { createSeededServices, launchApp, renderApp } from './support/renderApp';
+import { createSeededServices, launchApp, pressButton, renderApp } from './support/renderApp';
 
 it.each([
   ['2024-12-28', 'Before pregnancy', 0],
@@ -77,4 +77,14 @@ it('shows the weight with the latest date', async () => {
   await renderApp({ records: buildRecordSet({ weights }) });
 
   expect(await screen.findByRole('button', { name: 'Weight, 64.8 kg' })).toBeOnTheScreen();
+});
+
+it('opens the baby’s graph from a baby weight', async () => {
+  await renderApp({
+    records: buildRecordSet({ weights: [buildWeightRecord({ subject: 'baby', value: 702 })] }),
+  });
+
+  await pressButton('Baby, 702 g');
+
+  expect(await screen.findByRole('radio', { name: 'Baby' })).toBeChecked();
 });

@@ -114,12 +114,6 @@ export function createFakeFileSystem(disk: FakeDisk, options: FakeFileSystemOpti
       setFile(destinationUri, getFile(sourceUri));
       removeFile(sourceUri);
     },
-    async copyFile(sourceUri, destinationUri) {
-      beginOperation('copyFile', destinationUri, true);
-      assertMissing(destinationUri);
-      assertSpace(getFile(sourceUri).length);
-      setFile(destinationUri, getFile(sourceUri));
-    },
     openForReading(uri) {
       beginOperation('openForReading', uri);
       const bytes = getFile(uri);

@@ -28,7 +28,6 @@ export function createDeviceFileSystem(): FileSystem {
     readFile: (uri) => new File(uri).bytes(),
     writeFile,
     moveFile: (sourceUri, destinationUri) => new File(sourceUri).move(new File(destinationUri)),
-    copyFile: (sourceUri, destinationUri) => new File(sourceUri).copy(new File(destinationUri)),
     openForReading(uri) {
       const handle = new File(uri).open(FileMode.ReadOnly);
       return {

@@ -3,13 +3,12 @@ import type { ReactElement } from 'react';
 import { useController, useForm, useFormState } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
-import { Button } from '@/src/components/buttons/Button';
 import { Card } from '@/src/components/cards/Card';
 import { DateField } from '@/src/components/fields/DateField';
 import { MeasureField } from '@/src/components/fields/MeasureField';
-import { SaveError } from '@/src/components/fields/SaveError';
 import { ScreenHeader } from '@/src/components/headers/ScreenHeader';
 import { Emblem } from '@/src/components/illustrations/Emblem';
+import { SaveFooter } from '@/src/components/layout/SaveFooter';
 import { ScrollContent } from '@/src/components/layout/ScrollContent';
 import { AppText } from '@/src/components/text/AppText';
 import { Badge } from '@/src/components/text/Badge';
@@ -81,13 +80,12 @@ export function BirthScreen(): ReactElement {
             />
           </Card>
         )}
-        <SaveError isVisible={saveOutcome.isError} />
-        <Button
-          label="Save"
-          isBusy={isSubmitting || saveOutcome.isPending}
-          onPress={() => void submitForm()}
-        />
       </ScrollContent>
+      <SaveFooter
+        onSave={() => void submitForm()}
+        isBusy={isSubmitting || saveOutcome.isPending}
+        isError={saveOutcome.isError}
+      />
     </>
   );
 }

@@ -4,7 +4,7 @@ import { SaveError } from '@/src/components/fields/SaveError';
 import { ScreenHeader } from '@/src/components/headers/ScreenHeader';
 import { ScrollContent } from '@/src/components/layout/ScrollContent';
 import { DatingSection } from '@/src/components/sections/DatingSection';
-import { AppText } from '@/src/components/text/AppText';
+import { Footnote } from '@/src/components/text/Footnote';
 import type { IsoDate } from '@/src/shared/domain/calendarDate';
 import { DEFAULT_DATING_INPUT, type Dating } from '@/src/shared/domain/dating';
 import { formatWeekLabel } from '@/src/shared/formatting/gestationLabels';
@@ -47,9 +47,7 @@ export function DueDateScreen(): ReactElement {
       <ScreenHeader title="Due date" exit="back" />
       <ScrollContent>
         <DatingSection form={form} formatPreview={formatPreview} />
-        <AppText variant="caption" color="textSecondary" align="center">
-          Week labels move with the due date. Your entries, weights and appointments keep their dates.
-        </AppText>
+        <Footnote text="Week labels move with the due date. Your entries, weights and appointments keep their dates." />
         <SaveError isVisible={saveDating.isError} />
         <Button label="Save" isBusy={saveDating.isPending} onPress={() => form.submitForm(saveAndClose)} />
         {form.input.method === 'lmp' && changesDueDate && (

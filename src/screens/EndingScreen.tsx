@@ -1,20 +1,18 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { Button } from '@/src/components/buttons/Button';
 import { Card } from '@/src/components/cards/Card';
+import { IntroCard } from '@/src/components/cards/IntroCard';
 import { DateField } from '@/src/components/fields/DateField';
 import { SaveError } from '@/src/components/fields/SaveError';
 import { ScreenHeader } from '@/src/components/headers/ScreenHeader';
 import { IconMedallion } from '@/src/components/illustrations/IconMedallion';
 import { ScrollContent } from '@/src/components/layout/ScrollContent';
-import { AppText } from '@/src/components/text/AppText';
 import { createDateSchema } from '@/src/shared/domain/formRules';
 import { getEndDateRange } from '@/src/shared/domain/gestation';
 import { usePregnancy } from '@/src/shared/hooks/usePregnancy';
 import { useSaveOutcome } from '@/src/shared/hooks/useSaveOutcome';
 import { useToday } from '@/src/shared/hooks/useToday';
 import type { RootScreenProps } from '@/src/shared/navigation/routeParams';
-import { SPACING } from '@/src/shared/theme/metrics';
 
 export function EndingScreen({ navigation }: RootScreenProps<'Ending'>): ReactElement {
   const range = getEndDateRange(usePregnancy().dueDate, useToday());
@@ -34,16 +32,11 @@ export function EndingScreen({ navigation }: RootScreenProps<'Ending'>): ReactEl
     <>
       <ScreenHeader title="End this pregnancy" exit="back" />
       <ScrollContent>
-        <Card style={styles.message}>
-          <IconMedallion icon="moon-waning-crescent" />
-          <AppText role="heading" variant="heading" align="center">
-            You don’t need to say why
-          </AppText>
-          <AppText color="textSecondary" align="center">
-            Tenmoon will stop counting and put away the weekly updates. Everything you wrote and every photo
-            stays, for whenever you want it. You can undo this in Settings.
-          </AppText>
-        </Card>
+        <IntroCard
+          illustration={<IconMedallion icon="moon-waning-crescent" />}
+          title="There’s no need to say why"
+          message="Tenmoon will stop counting and put away the weekly updates. Everything you wrote and every photo stays, for whenever you want it. You can undo this in Settings."
+        />
         <Card>
           <DateField
             label="Last day to count"
@@ -60,7 +53,3 @@ export function EndingScreen({ navigation }: RootScreenProps<'Ending'>): ReactEl
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  message: { alignItems: 'center', padding: SPACING.xl },
-});

@@ -8,7 +8,7 @@ import { ListRow } from '@/src/components/lists/ListRow';
 import { BrandSection } from '@/src/components/sections/BrandSection';
 import { OutcomeSection } from '@/src/components/sections/OutcomeSection';
 import { RecordsSection } from '@/src/components/sections/RecordsSection';
-import { AppText } from '@/src/components/text/AppText';
+import { Footnote } from '@/src/components/text/Footnote';
 import { formatFullDate } from '@/src/shared/formatting/dates';
 import { WEIGHT_UNIT_LABELS } from '@/src/shared/formatting/measures';
 import { usePregnancy } from '@/src/shared/hooks/usePregnancy';
@@ -47,10 +47,8 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>): Rea
           <ListRow icon="license" title="Licenses" onPress={() => navigation.navigate('Licenses')} />
         </RowCard>
         <BrandSection markSize={104}>
-          <AppText variant="caption" color="textSecondary" align="center">
-            {MATERNITY_MARK_NOTICE}
-          </AppText>
-          <AppText variant="caption" color="textSecondary">{`Version ${appInfo.appVersion}`}</AppText>
+          <Footnote text={MATERNITY_MARK_NOTICE} />
+          <Footnote text={`Version ${appInfo.appVersion}`} />
         </BrandSection>
       </ScrollContent>
     </>

@@ -48,6 +48,7 @@ export function TodayScreen(): ReactElement {
         ) : (
           <OutcomeCard endDate={endDate} />
         )}
+        <BackupReminderCard />
         {isBirthOffered && (
           <RowCard>
             <ListRow
@@ -60,7 +61,6 @@ export function TodayScreen(): ReactElement {
         )}
         {outcome !== 'ended' && <LatestRecordsCard />}
         <NextAppointmentCard />
-        <BackupReminderCard />
       </ScrollContent>
     </>
   );

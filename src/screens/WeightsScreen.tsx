@@ -1,22 +1,20 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Button } from '@/src/components/buttons/Button';
 import { WeightSubjectSwitch } from '@/src/components/buttons/WeightSubjectSwitch';
 import { ScreenHeader } from '@/src/components/headers/ScreenHeader';
 import { WeightList } from '@/src/components/lists/WeightList';
 import { QueryFallback } from '@/src/components/sections/QueryFallback';
 import { WeightsEmptyView } from '@/src/components/sections/WeightsEmptyView';
-import type { WeightSubject } from '@/src/shared/domain/records';
 import { usePregnancy } from '@/src/shared/hooks/usePregnancy';
 import { useLatestWeight, useWeights } from '@/src/shared/hooks/useWeights';
 import { useRootNavigation } from '@/src/shared/navigation/useRootNavigation';
-import { subscribeToSavedWeights } from '@/src/shared/stores/savedWeightStore';
+import { selectWeightSubject, useWeightSubjectStore } from '@/src/shared/stores/weightSubjectStore';
 
 export function WeightsScreen(): ReactElement {
   const navigation = useRootNavigation();
   const { outcome } = usePregnancy();
   const { data: latestBabyWeight, isError: isBabyWeightUnknown } = useLatestWeight('baby');
-  const [chosenSubject, setChosenSubject] = useState<WeightSubject>('mother');
-  useEffect(() => subscribeToSavedWeights(setChosenSubject), []);
+  const chosenSubject = useWeightSubjectStore((state) => state.subject);
 
   // After a loss, the switch remains only to reach stored records.
   const hasSwitch = outcome !== 'ended' || Boolean(latestBabyWeight) || isBabyWeightUnknown;
@@ -34,7 +32,7 @@ export function WeightsScreen(): ReactElement {
         title="Weights"
         actions={<Button label="Add" icon="plus" isCompact onPress={openEditor} />}
       >
-        {hasSwitch && <WeightSubjectSwitch value={subject} onChange={setChosenSubject} />}
+        {hasSwitch && <WeightSubjectSwitch value={subject} onChange={selectWeightSubject} />}
       </ScreenHeader>
       {!weights && <QueryFallback query={weightsQuery} />}
       {weights?.length === 0 && <WeightsEmptyView subject={subject} onAdd={openEditor} />}

@@ -7,6 +7,7 @@ import { DATABASE_NAME, openMigratedDatabase } from '@/src/shared/storage/openSt
 import { selectRecordSet } from '@/src/shared/storage/recordSetRepository';
 import { useDialogStore } from '@/src/shared/stores/dialogStore';
 import { hideToast } from '@/src/shared/stores/toastStore';
+import { selectWeightSubject } from '@/src/shared/stores/weightSubjectStore';
 import { buildRecordSet } from './builders';
 import { seedStorage } from './testStorage';
 
@@ -24,6 +25,7 @@ export async function launchApp(services) {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   services.sqlite.simulateProcessKill();
   hideToast();
+  selectWeightSubject('mother');
   useDialogStore.setState({ dialog: null });
   render(<App services={services} />);
   await screen.findAllByRole('heading');

@@ -11,6 +11,7 @@ import { usePregnancy } from '@/src/shared/hooks/usePregnancy';
 import { useSettings } from '@/src/shared/hooks/useSettings';
 import { useLatestWeight } from '@/src/shared/hooks/useWeights';
 import { useRootNavigation } from '@/src/shared/navigation/useRootNavigation';
+import { selectWeightSubject } from '@/src/shared/stores/weightSubjectStore';
 import { MIN_TOUCH_SIZE, SPACING } from '@/src/shared/theme/metrics';
 import { useTheme } from '@/src/shared/theme/useTheme';
 import { Card } from './Card';
@@ -53,16 +54,15 @@ function LatestWeight(): ReactElement {
   const weight = motherQuery.data ?? babyQuery.data;
   const caption = weight?.subject === 'baby' ? 'Baby' : 'Weight';
   const value = weight ? formatWeight(weight, weightUnit) : 'Add';
+
+  function openWeights(): void {
+    if (!weight) return navigation.navigate('WeightEditor', { subject: 'mother' });
+    selectWeightSubject(weight.subject);
+    navigation.navigate('Tabs', { screen: 'Weights' });
+  }
+
   return (
-    <PressableView
-      aria-label={`${caption}, ${value}`}
-      onPress={() =>
-        weight
-          ? navigation.navigate('Tabs', { screen: 'Weights' })
-          : navigation.navigate('WeightEditor', { subject: 'mother' })
-      }
-      style={styles.weight}
-    >
+    <PressableView aria-label={`${caption}, ${value}`} onPress={openWeights} style={styles.weight}>
       <AppText variant="caption" color="textSecondary">
         {caption}
       </AppText>

@@ -5,10 +5,10 @@ import { v4 as createUuid } from 'uuid';
 import { Button } from '@/src/components/buttons/Button';
 import { Card } from '@/src/components/cards/Card';
 import { RecordDateField } from '@/src/components/fields/RecordDateField';
-import { SaveError } from '@/src/components/fields/SaveError';
 import { TextField } from '@/src/components/fields/TextField';
 import { TimeField } from '@/src/components/fields/TimeField';
 import { ScreenHeader } from '@/src/components/headers/ScreenHeader';
+import { SaveFooter } from '@/src/components/layout/SaveFooter';
 import { ScrollContent } from '@/src/components/layout/ScrollContent';
 import { Divider } from '@/src/components/lists/Divider';
 import {
@@ -57,20 +57,8 @@ export function AppointmentForm({ initialAppointment, defaultDate }: Appointment
 
   return (
     <>
-      <ScreenHeader
-        title={stored ? 'Appointment' : 'New appointment'}
-        exit="close"
-        actions={
-          <Button
-            label="Save"
-            isCompact
-            isBusy={saveAppointment.isPending}
-            onPress={() => void submitForm()}
-          />
-        }
-      />
+      <ScreenHeader title={stored ? 'Appointment' : 'New appointment'} exit="close" />
       <ScrollContent>
-        <SaveError isVisible={saveAppointment.isError || removeAppointment.isError} />
         <Card>
           <RecordDateField
             value={date.field.value}
@@ -108,6 +96,11 @@ export function AppointmentForm({ initialAppointment, defaultDate }: Appointment
           />
         )}
       </ScrollContent>
+      <SaveFooter
+        onSave={() => void submitForm()}
+        isBusy={saveAppointment.isPending}
+        isError={saveAppointment.isError || removeAppointment.isError}
+      />
     </>
   );
 }

@@ -24,7 +24,7 @@ import { usePregnancy } from '@/src/shared/hooks/usePregnancy';
 import { useSettings } from '@/src/shared/hooks/useSettings';
 import { useDeleteWeight, useSaveWeight } from '@/src/shared/hooks/useWeights';
 import { useServices } from '@/src/shared/services/AppServices';
-import { notifyWeightSaved } from '@/src/shared/stores/savedWeightStore';
+import { selectWeightSubject } from '@/src/shared/stores/weightSubjectStore';
 
 const VALUE_LABELS: Record<WeightSubject, string> = { mother: 'Your weight', baby: 'Baby’s weight' };
 
@@ -73,7 +73,7 @@ export function WeightForm({ initialWeight, initialSubject, defaultDate }: Weigh
       const weight = { ...values, id, subject, createdAt: stored?.createdAt ?? now, updatedAt: now };
       saveWeight.mutate(weight, {
         onSuccess: () => {
-          notifyWeightSaved(subject);
+          selectWeightSubject(subject);
           closeScreen();
         },
       });

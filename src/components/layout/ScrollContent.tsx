@@ -5,8 +5,8 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '@/src/shared/theme/metrics';
 
-/** Room below the caret for a field's counter and error. */
-const KEYBOARD_OFFSET = 72;
+/** Room below the caret for a field's error and `SaveFooter`. */
+const KEYBOARD_OFFSET = 108;
 
 interface ScrollContentProps {
   children: ReactNode;

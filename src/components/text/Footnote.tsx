@@ -5,7 +5,7 @@ interface FootnoteProps {
   text: string;
 }
 
-/** A centered line that explains the button above it. */
+/** A centered line that explains the control or picture above it. */
 export function Footnote({ text }: FootnoteProps): ReactElement {
   return (
     <AppText variant="caption" color="textSecondary" align="center">

@@ -30,8 +30,6 @@ export interface FileSystem {
   writeFile(uri: string, bytes: Uint8Array): void;
   /** Rejects if `destinationUri` exists or its directory is missing. */
   moveFile(sourceUri: string, destinationUri: string): Promise<void>;
-  /** Rejects if `destinationUri` exists or its directory is missing. */
-  copyFile(sourceUri: string, destinationUri: string): Promise<void>;
   /** Throws if the file is missing. */
   openForReading(uri: string): FileReadHandle;
   /** Creates an empty file and opens it. Throws if the file exists or its directory is missing. */
