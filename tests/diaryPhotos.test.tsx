@@ -76,6 +76,16 @@ it('leaves no copy in the cache once a photo is added', async () => {
   expect(listCacheUris(services)).toEqual([]);
 });
 
+it('deletes the file of a photo that was added and removed again', async () => {
+  const services = await renderNewEntry();
+  await pickImages(services, 'Camera', buildImage());
+  await pressButton('Remove photo 1');
+
+  await pressButton('Close');
+
+  await waitFor(() => expect(listPhotoFileNames(services)).toEqual([]));
+});
+
 it('adds no more than six photos', async () => {
   const services = await renderNewEntry();
   await pickImages(services, 'Camera', buildImage());

@@ -11,7 +11,6 @@ import { DiarySearchResults } from '@/src/components/sections/DiarySearchResults
 import { PhotoGallery } from '@/src/components/sections/PhotoGallery';
 import { QueryFallback } from '@/src/components/sections/QueryFallback';
 import type { GalleryKind } from '@/src/shared/domain/diaryPhotos';
-import type { DiarySummary } from '@/src/shared/domain/diarySummary';
 import { useDiarySummaries, useStoredPhotoKinds } from '@/src/shared/hooks/useDiary';
 import { usePregnancy } from '@/src/shared/hooks/usePregnancy';
 
@@ -27,11 +26,13 @@ function useAvailableViews(): DiaryView[] {
   return ['entries', ...GALLERY_KINDS.filter((kind) => outcome !== 'ended' || storedKinds.includes(kind))];
 }
 
-function DiaryBrowser({ summaries }: { summaries: DiarySummary[] }): ReactElement {
+export function DiaryScreen(): ReactElement {
+  const summariesQuery = useDiarySummaries();
+  const summaries = summariesQuery.data;
   const views = useAvailableViews();
   const [selectedView, setSelectedView] = useState<DiaryView>('entries');
   const [searchText, setSearchText] = useState<string | null>(null);
-  const isSearching = searchText !== null;
+  const isSearching = searchText !== null && Boolean(summaries?.length);
   const view = views.includes(selectedView) ? selectedView : 'entries';
 
   useFocusEffect(
@@ -45,6 +46,14 @@ function DiaryBrowser({ summaries }: { summaries: DiarySummary[] }): ReactElemen
     }, [isSearching]),
   );
 
+  if (!summaries?.length) {
+    return (
+      <>
+        <ScreenHeader title="Diary" />
+        {summaries ? <DiaryEntriesSection summaries={summaries} /> : <QueryFallback query={summariesQuery} />}
+      </>
+    );
+  }
   if (isSearching) {
     return (
       <>
@@ -84,18 +93,6 @@ function DiaryBrowser({ summaries }: { summaries: DiarySummary[] }): ReactElemen
       ) : (
         <PhotoGallery key={view} kind={view} />
       )}
-    </>
-  );
-}
-
-export function DiaryScreen(): ReactElement {
-  const summariesQuery = useDiarySummaries();
-  const summaries = summariesQuery.data;
-  if (summaries && summaries.length > 0) return <DiaryBrowser summaries={summaries} />;
-  return (
-    <>
-      <ScreenHeader title="Diary" />
-      {summaries ? <DiaryEntriesSection summaries={summaries} /> : <QueryFallback query={summariesQuery} />}
     </>
   );
 }

@@ -39,11 +39,13 @@ export interface DiaryEditSession {
 
 export function createDiaryEditSession(
   { clock, fileSystem }: { clock: Clock; fileSystem: FileSystem },
-  { draftId, entryId, isEntryStored, baseRevision, baseValues }: DiaryEdit,
+  { draftId, entryId, isEntryStored, baseRevision, baseValues, draftStatus }: DiaryEdit,
   form: EditedForm,
 ): DiaryEditSession {
   let isEnded = false;
   let isDraftPinned = false;
+  const editedFileNames = baseValues.photos.map(({ fileName }) => fileName);
+  let entryPhotos = baseValues.photos;
   /** Null while the stored draft may differ from the form. */
   let writtenValues: DiaryFormValues | null = null;
 
@@ -54,13 +56,24 @@ export function createDiaryEditSession(
     writtenValues = values;
   }
 
-  async function endWithWrite(database: SqlConnection, writeEntry: () => Promise<void>): Promise<void> {
+  async function endWithWrite(
+    database: SqlConnection,
+    resultingPhotos: FormPhoto[],
+    writeEntry: () => Promise<void>,
+  ): Promise<void> {
     if (isEnded) return;
     await runTransaction(database, async () => {
       await writeEntry();
       await deleteDraft(database, draftId);
     });
     isEnded = true;
+    entryPhotos = resultingPhotos;
+  }
+
+  /** A resumed draft may have dropped photos before this session began. */
+  function mayHaveUnusedFiles(): boolean {
+    const entryFileNames = entryPhotos.map(({ fileName }) => fileName);
+    return draftStatus !== 'none' || editedFileNames.some((fileName) => !entryFileNames.includes(fileName));
   }
 
   return {
@@ -73,6 +86,7 @@ export function createDiaryEditSession(
     async addPhoto(database, { uri, width, height }, kind) {
       if (isEnded) return;
       const photo = { id: createUuid(), kind, fileName: createPhotoFileName(), width, height };
+      editedFileNames.push(photo.fileName);
       await fileSystem.moveFile(uri, getPhotoUri(fileSystem, photo.fileName));
       const values = form.getValues();
       await writeValues(database, { ...values, photos: [...values.photos, photo] });
@@ -80,19 +94,20 @@ export function createDiaryEditSession(
       form.setPhotos([...form.getValues().photos, photo]);
     },
     saveEntry: (database, values) =>
-      endWithWrite(database, async () => {
+      endWithWrite(database, values.photos, async () => {
         // A new `updatedAt` on an unchanged entry would win a merge against a real edit.
         if (isEntryStored && areFormValuesEqual(values, baseValues)) return;
         await upsertEntry(database, entryId, values, clock.getNow().toISOString());
       }),
-    deleteEntry: (database) => endWithWrite(database, () => deleteEntry(database, entryId)),
+    deleteEntry: (database) => endWithWrite(database, [], () => deleteEntry(database, entryId)),
     discardDraft(database) {
       isEnded = true;
       return deleteDraft(database, draftId);
     },
     async cleanUpFiles(database) {
       if (isEnded) clearPhotoCache(fileSystem);
-      await deleteUnreferencedPhotos(database, fileSystem);
+      // It lists the whole photo directory on the JavaScript thread, which most saves do not need.
+      if (mayHaveUnusedFiles()) await deleteUnreferencedPhotos(database, fileSystem);
     },
   };
 }
