@@ -4,7 +4,7 @@ import type { ImageSize, PhotoServices, PhotoSource } from '@/src/shared/service
 import { getPickerDirectoryUri, getResizerDirectoryUri } from '@/src/shared/storage/photoCache';
 
 /** The content of a fake image file, which is JSON. */
-export interface FakeImage extends ImageSize {
+interface FakeImage extends ImageSize {
   /** Identifies the picture. Resizing keeps it. */
   subject?: string;
   /** Resizing removes it. */
@@ -13,7 +13,7 @@ export interface FakeImage extends ImageSize {
 }
 
 /** What the person holding the phone does. Tests replace these fields. */
-export interface FakePhotoState {
+interface FakePhotoState {
   /** The result of the next pick. Empty cancels it. */
   selection: FakeImage[];
   /** What Android delivers at the next launch. */

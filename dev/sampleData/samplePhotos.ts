@@ -113,7 +113,7 @@ const SCENES = {
 
 export type SceneName = keyof typeof SCENES;
 
-export interface SamplePhoto extends ImageSize {
+interface SamplePhoto extends ImageSize {
   kind: PhotoKind;
   bytes: Uint8Array;
 }

@@ -3,7 +3,7 @@ import type { DiaryEntry } from './records';
 
 const LEADING_WORD_COUNT = 3;
 
-export interface SearchDocument {
+interface SearchDocument {
   body: string;
   foldedTitle: string;
   foldedBody: string;

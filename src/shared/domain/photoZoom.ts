@@ -3,7 +3,7 @@ import type { ImageSize } from '@/src/shared/services/photoServices';
 const MAX_SCALE = 5;
 
 /** A scale about the viewport's center, followed by a translation in points. */
-export type Zoom = { scale: number; x: number; y: number };
+type Zoom = { scale: number; x: number; y: number };
 
 export const NO_ZOOM: Zoom = { scale: 1, x: 0, y: 0 };
 

@@ -3,7 +3,7 @@ import type { DiaryFormValues } from '@/src/shared/domain/diaryForm';
 import type { SqlConnection } from '@/src/shared/services/Sqlite';
 import { upsertRows, type Table } from './sql';
 
-export interface DraftContent extends DiaryFormValues {
+interface DraftContent extends DiaryFormValues {
   /** The revision of the stored entry when the draft began, or null for a new entry. */
   baseRevision: string | null;
 }
