@@ -1,5 +1,6 @@
 import { expect, test } from '@playwright/test';
 import { openPreview, openTab, pickValue, pressButton, pressControl } from './support/preview';
+import { restartPreview, runSql } from './support/storedRecords';
 
 function getRow(page, name) {
   return page.getByTestId('calendar-list').getByRole('button', { name });
@@ -89,14 +90,9 @@ for (const fontScale of [1, 2]) {
   test(`fits every mark in one row at 320 points and text scale ${fontScale}`, async ({ page }) => {
     await page.setViewportSize({ width: 320, height: 640 });
     await openPreview(page, { scenario: 'sample', today: '2025-06-20', fontScale });
-    await page.evaluate(async () => {
-      const database = await window.fakeServices.sqlite.openDatabase('tenmoon.db');
-      await database.runStatement(
-        "UPDATE clinic_appointment SET date = '2025-06-20' WHERE title = 'Midwife'",
-      );
-      await database.runStatement("UPDATE weight_record SET date = '2025-06-20' WHERE date = '2025-06-23'");
-    });
-    await page.reload();
+    await runSql(page, "UPDATE clinic_appointment SET date = '2025-06-20' WHERE title = 'Midwife'");
+    await runSql(page, "UPDATE weight_record SET date = '2025-06-20' WHERE date = '2025-06-23'");
+    await restartPreview(page);
     await openTab(page, 'Calendar');
     const row = getRow(page, /Today, Midwife, 10:30.AM, Glucose test window, diary entry, weight$/);
 

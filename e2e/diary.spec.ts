@@ -1,14 +1,7 @@
 import { expect, test } from '@playwright/test';
-import {
-  createJpegFile,
-  fillField,
-  openEntry,
-  openNewEntry,
-  pickFiles,
-  restartPreview,
-  runSql,
-} from './support/diary';
+import { createJpegFile, fillField, openEntry, openNewEntry, pickFiles } from './support/diary';
 import { openPreview, pressButton } from './support/preview';
+import { restartPreview, runSql } from './support/storedRecords';
 
 const ROTATE_CLOCKWISE_ORIENTATION = 6;
 

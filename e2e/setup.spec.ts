@@ -1,5 +1,6 @@
 import { expect, test } from '@playwright/test';
 import { openPreview, pickValue, pressButton, pressControl } from './support/preview';
+import { restartPreview } from './support/storedRecords';
 
 test.beforeEach(({ page }) => openPreview(page, { today: '2025-05-01' }));
 
@@ -20,7 +21,7 @@ test('acceptance check 2: a last period of 2025-01-03 stores the due date 2025-1
   await pressButton(page, 'Save');
   await page.getByRole('heading', { name: 'Today' }).waitFor();
 
-  await page.reload();
+  await restartPreview(page);
   await pressButton(page, 'Settings');
 
   await expect(page.getByRole('button', { name: 'Due date, Fri, Oct 10, 2025' })).toBeVisible();

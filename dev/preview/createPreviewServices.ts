@@ -11,6 +11,14 @@ import { createBrowserPhotoServices } from './browserPhotoServices';
 import { createBrowserTransferServices } from './browserTransferServices';
 import type { PreviewOptions } from './previewOptions';
 
+/** Records the synchronous time of work that a phone does not do, which the benchmarks subtract. */
+function measureFakeOverhead<Result>(operation: () => Result): Result {
+  const start = performance.now();
+  const result = operation();
+  performance.measure('fake-overhead', { start });
+  return result;
+}
+
 /** Returns fakes whose files and database are mirrored to IndexedDB, with one store for each scenario. */
 async function loadPersistedServices({ scenario, fontScale }: PreviewOptions): Promise<FakeServices> {
   const store = createStore(`tenmoon-${scenario ?? 'setup'}`, 'files');
@@ -25,9 +33,7 @@ async function loadPersistedServices({ scenario, fontScale }: PreviewOptions): P
       initialDatabases: databaseBytes && { [DATABASE_NAME]: databaseBytes },
       onCommit(name) {
         if (name !== DATABASE_NAME) return;
-        const start = performance.now();
-        void set(name, services.sqlite.exportDatabase(name), store);
-        performance.measure('persist-database', { start });
+        void measureFakeOverhead(() => set(name, services.sqlite.exportDatabase(name), store));
       },
     },
   });
@@ -49,7 +55,8 @@ function createImageUriResolver({ fileSystem }: FakeServices): (uri: string) => 
   const objectUrls = new Map<string, string>();
   return (uri) => {
     const bytes = fileSystem.files.get(uri) ?? new Uint8Array();
-    const objectUrl = objectUrls.get(uri) ?? URL.createObjectURL(createBlob(bytes, 'image/jpeg'));
+    const objectUrl =
+      objectUrls.get(uri) ?? measureFakeOverhead(() => URL.createObjectURL(createBlob(bytes, 'image/jpeg')));
     objectUrls.set(uri, objectUrl);
     return objectUrl;
   };

@@ -1,13 +1,6 @@
-import {
-  createJpegFile,
-  fillField,
-  openEntry,
-  openNewEntry,
-  pickFiles,
-  restartPreview,
-  runSql,
-} from '../support/diary';
+import { createJpegFile, fillField, openEntry, openNewEntry, pickFiles } from '../support/diary';
 import { failOperations, openTab, pressButton, pressControl } from '../support/preview';
+import { restartPreview, runSql } from '../support/storedRecords';
 
 const EMPTY = { scenario: 'empty' };
 const SAMPLE = { scenario: 'sample' };

@@ -11,7 +11,7 @@ export function waitForHeading(page, name) {
 }
 
 /** Presses the button `name` and returns the path of the file that the browser downloads. */
-export async function downloadFile(page, name) {
+async function downloadFile(page, name) {
   const [download] = await Promise.all([page.waitForEvent('download'), pressButton(page, name)]);
   const path = test.info().outputPath(download.suggestedFilename());
   await download.saveAs(path);

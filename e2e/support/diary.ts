@@ -1,4 +1,3 @@
-import { expect } from '@playwright/test';
 import { openTab, pressButton } from './preview';
 
 /** An APP1 segment with `orientation` and a GPS directory whose latitude reference is "N". */
@@ -56,28 +55,4 @@ export async function openEntry(page, title) {
 
 export function fillField(page, label, text) {
   return page.getByRole('textbox', { name: label, exact: true }).fill(text);
-}
-
-/** Reloads the preview once its latest changes have reached IndexedDB, which is how it restarts after a kill. */
-export async function restartPreview(page) {
-  await page.evaluate(async () => {
-    await new Promise(requestAnimationFrame);
-    const scenario = new URLSearchParams(location.search).get('scenario');
-    const request = indexedDB.open(`tenmoon-${scenario}`);
-    await new Promise((resolve) => (request.onsuccess = resolve));
-    // A transaction completes only after the earlier ones on its store.
-    await new Promise((resolve) => (request.result.transaction('files', 'readwrite').oncomplete = resolve));
-  });
-  await page.reload();
-  await expect(page.getByRole('tab', { name: 'Diary' })).toBeVisible();
-}
-
-/** Runs `source` on the app's database, behind the app's back. */
-export function runSql(page, source) {
-  return page.evaluate(async (source) => {
-    const database = await window.fakeServices.sqlite.openDatabase('tenmoon.db');
-    const rows = await database.selectRows(source);
-    await database.close();
-    return rows;
-  }, source);
 }

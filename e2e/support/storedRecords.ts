@@ -1,38 +1,55 @@
 import { buildWeightRecord } from '@/tests/support/builders';
 
-/** Runs the SQL `statements`, each `[source, parameters]`, on the preview's database, and restarts the app. */
-async function runStatementsAndReload(page, statements) {
-  await page.evaluate(async (statements) => {
-    const database = await window.fakeServices.sqlite.openDatabase('tenmoon.db');
-    await database.executeScript('BEGIN');
-    for (const [source, parameters] of statements) await database.runStatement(source, parameters);
-    await database.executeScript('COMMIT');
-
-    // A read waits for the write that mirrors the commit to IndexedDB.
-    const scenario = new URLSearchParams(location.search).get('scenario');
-    const awaitRequest = (request) =>
-      new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
-    const mirror = await awaitRequest(indexedDB.open(`tenmoon-${scenario}`));
-    await awaitRequest(mirror.transaction('files').objectStore('files').count());
-  }, statements);
-  await page.reload();
+/** Runs `source` on the preview's database through a second connection, and returns its rows. */
+export function runSql(page, source, parameters = []) {
+  return page.evaluate(
+    async ([source, parameters]) => {
+      const database = await window.fakeServices.sqlite.openDatabase('tenmoon.db');
+      const rows = await database.selectRows(source, parameters);
+      await database.close();
+      return rows;
+    },
+    [source, parameters],
+  );
 }
 
-function buildInsertStatement(table, row) {
-  const columns = Object.keys(row);
-  return [
-    `INSERT OR REPLACE INTO ${table} (${columns}) VALUES (${columns.map(() => '?')})`,
-    Object.values(row),
-  ];
+/** Reloads the preview once its latest changes have reached IndexedDB, which is how it restarts after a kill. */
+export async function restartPreview(page) {
+  await page.evaluate(async () => {
+    await new Promise(requestAnimationFrame);
+    const scenario = new URLSearchParams(location.search).get('scenario') ?? 'setup';
+    const request = indexedDB.open(`tenmoon-${scenario}`);
+    await new Promise((resolve) => (request.onsuccess = resolve));
+    // A transaction completes only after the earlier ones on its store.
+    await new Promise((resolve) => (request.result.transaction('files', 'readwrite').oncomplete = resolve));
+  });
+  await page.reload();
+  await page.getByRole('heading').first().waitFor();
+}
+
+async function insertRows(page, table, rows) {
+  if (rows.length === 0) return;
+  const columns = Object.keys(rows[0]);
+  const placeholders = rows.map(() => `(${columns.map(() => '?')})`);
+  const values = rows.flatMap((row) => columns.map((column) => row[column]));
+  await runSql(page, `INSERT OR REPLACE INTO ${table} (${columns}) VALUES ${placeholders}`, values);
 }
 
 /** Adds `weights` and `settings` to an open scenario, and sets its pregnancy's `outcome` and `endDate`. */
-export function storeWeightRecords(page, { weights = [], settings = {}, outcome = null, endDate = null }) {
-  return runStatementsAndReload(page, [
-    ...weights.map((fields) => buildInsertStatement('weight_record', buildWeightRecord(fields))),
-    ...Object.entries(settings).map(([key, value]) =>
-      buildInsertStatement('settings', { key, value: JSON.stringify(value) }),
-    ),
-    ['UPDATE pregnancy SET outcome = ?, endDate = ?', [outcome, endDate]],
-  ]);
+export async function storeWeightRecords(
+  page,
+  { weights = [], settings = {}, outcome = null, endDate = null },
+) {
+  await insertRows(
+    page,
+    'weight_record',
+    weights.map((fields) => buildWeightRecord(fields)),
+  );
+  await insertRows(
+    page,
+    'settings',
+    Object.entries(settings).map(([key, value]) => ({ key, value: JSON.stringify(value) })),
+  );
+  await runSql(page, 'UPDATE pregnancy SET outcome = ?, endDate = ?', [outcome, endDate]);
+  await restartPreview(page);
 }

@@ -11,6 +11,7 @@ import { CrashReportingProvider } from './CrashReportingProvider';
 import { createQueryClient } from './createQueryClient';
 import { ErrorBoundary } from './ErrorBoundary';
 import { RootNavigator } from './RootNavigator';
+import { SettingsProvider } from './SettingsProvider';
 import { StorageGate } from './StorageGate';
 import { ThemeProvider } from './ThemeProvider';
 import { TodayProvider } from './TodayProvider';
@@ -35,7 +36,9 @@ export function App({ services }: AppProps): ReactElement | null {
                   <StorageGate>
                     <ErrorBoundary>
                       <TodayProvider>
-                        <RootNavigator />
+                        <SettingsProvider>
+                          <RootNavigator />
+                        </SettingsProvider>
                       </TodayProvider>
                     </ErrorBoundary>
                   </StorageGate>

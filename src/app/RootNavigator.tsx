@@ -4,7 +4,6 @@ import type { ReactElement } from 'react';
 import { LaunchScreen } from '@/src/screens/LaunchScreen';
 import { SetupScreen } from '@/src/screens/SetupScreen';
 import { PregnancyContext, usePregnancyQuery } from '@/src/shared/hooks/usePregnancy';
-import { useSettingsQuery } from '@/src/shared/hooks/useSettings';
 import { useStorage } from '@/src/shared/hooks/useStorage';
 import { useServices } from '@/src/shared/services/AppServices';
 import { cleanUpAtLaunch } from '@/src/shared/storage/cleanUpAtLaunch';
@@ -21,17 +20,8 @@ export function RootNavigator(): ReactElement {
   const services = useServices();
   const storage = useStorage();
   const { colors, isDark } = useTheme();
-  const { data: pregnancy, error: pregnancyError, refetch: refetchPregnancy } = usePregnancyQuery();
-  const { isLoadingError, isPending, error: settingsError, refetch: refetchSettings } = useSettingsQuery();
-
-  if (pregnancy === undefined || isPending || isLoadingError) {
-    return (
-      <LaunchScreen
-        error={pregnancyError ?? settingsError}
-        onRetry={() => void Promise.all([refetchPregnancy(), refetchSettings()])}
-      />
-    );
-  }
+  const { data: pregnancy, error, refetch } = usePregnancyQuery();
+  if (pregnancy === undefined) return <LaunchScreen error={error} onRetry={() => void refetch()} />;
 
   function finishLaunch(): void {
     hideSplashScreen();

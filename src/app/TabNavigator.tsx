@@ -7,17 +7,21 @@ import { WeightsScreen } from '@/src/screens/WeightsScreen';
 import { useDraftRecovery } from '@/src/shared/hooks/useDraftRecovery';
 import type { TabParams } from '@/src/shared/navigation/routeParams';
 import { TabBar } from './TabBar';
+import { TabDataLoader } from './TabDataLoader';
 
 const Tabs = createBottomTabNavigator<TabParams>();
 
 export function TabNavigator(): ReactElement {
   useDraftRecovery();
   return (
-    <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
-      <Tabs.Screen name="Today" component={TodayScreen} />
-      <Tabs.Screen name="Calendar" component={CalendarScreen} />
-      <Tabs.Screen name="Diary" component={DiaryScreen} />
-      <Tabs.Screen name="Weights" component={WeightsScreen} />
-    </Tabs.Navigator>
+    <>
+      <TabDataLoader />
+      <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+        <Tabs.Screen name="Today" component={TodayScreen} />
+        <Tabs.Screen name="Calendar" component={CalendarScreen} />
+        <Tabs.Screen name="Diary" component={DiaryScreen} />
+        <Tabs.Screen name="Weights" component={WeightsScreen} />
+      </Tabs.Navigator>
+    </>
   );
 }

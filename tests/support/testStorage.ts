@@ -8,7 +8,7 @@ import { getPhotoUri } from '@/src/shared/storage/photoFiles';
 import { upsertRecordSet } from '@/src/shared/storage/recordSetRepository';
 
 /** Returns bytes with JPEG start and end markers around `label`, so that each photo has distinct content. */
-export function createPhotoBytes(label) {
+function createPhotoBytes(label) {
   return new Uint8Array([0xff, 0xd8, 0xff, ...new TextEncoder().encode(label), 0xff, 0xd9]);
 }
 

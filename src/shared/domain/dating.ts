@@ -28,7 +28,7 @@ export interface DatingInput {
   cycleLengthDays: number;
 }
 
-export type DatingResult = { dating: Dating; error: null } | { dating: null; error: string };
+type DatingResult = { dating: Dating; error: null } | { dating: null; error: string };
 
 export const DEFAULT_DATING_INPUT: DatingInput = {
   method: 'dueDate',

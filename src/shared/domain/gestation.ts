@@ -2,7 +2,7 @@ import { addCalendarDays, clampDate, countDaysBetween, type DateRange, type IsoD
 
 export const DAYS_PER_WEEK = 7;
 export const WEEKS_PER_MONTH = 4;
-export const DAYS_PER_MONTH = DAYS_PER_WEEK * WEEKS_PER_MONTH;
+const DAYS_PER_MONTH = DAYS_PER_WEEK * WEEKS_PER_MONTH;
 export const MONTH_COUNT = 10;
 export const MONTH_NUMBERS = Array.from({ length: MONTH_COUNT }, (_value, index) => index + 1);
 export const DUE_GEST_DAY = 280;
@@ -14,7 +14,7 @@ export const EARLY_TERM_WEEK = 37;
 const FIRST_RECORD_GEST_DAY = -14;
 const LAST_RECORD_GEST_DAY = 330;
 
-export interface GestationalAge {
+interface GestationalAge {
   /** Whole days since day 0; negative before it. */
   gestDay: number;
   week: number;
@@ -26,7 +26,7 @@ export interface GestationalAge {
   daysToDue: number;
 }
 
-export type Trimester = 1 | 2 | 3;
+type Trimester = 1 | 2 | 3;
 
 /** Returns the date of gestational day `gestDay`. */
 export function getDateOfGestDay(dueDate: IsoDate, gestDay: number): IsoDate {

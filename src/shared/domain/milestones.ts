@@ -8,7 +8,7 @@ import {
 } from './gestation';
 import type { PregnancyTimeline } from './pregnancyPeriod';
 
-export interface Milestone {
+interface Milestone {
   title: string;
   description: string;
   firstGestDay: number;

@@ -8,7 +8,7 @@ import { sanitizeText } from './text';
 export const MAX_PHOTOS_PER_ENTRY = 6;
 
 /** The timestamp of a weight that was stored without one. It loses every merge. */
-export const UNKNOWN_TIMESTAMP = '1970-01-01T00:00:00.000Z';
+const UNKNOWN_TIMESTAMP = '1970-01-01T00:00:00.000Z';
 
 const textSchema = z.string().overwrite(sanitizeText);
 const idSchema = textSchema.min(1);
@@ -72,7 +72,6 @@ export const clinicAppointmentSchema = z.object({
 });
 
 export type Pregnancy = z.infer<typeof pregnancySchema>;
-export type PregnancyOutcome = NonNullable<Pregnancy['outcome']>;
 export type DiaryEntry = z.infer<typeof diaryEntrySchema>;
 export type DiaryPhoto = z.infer<typeof diaryPhotoSchema>;
 export type PhotoKind = DiaryPhoto['kind'];

@@ -3,7 +3,7 @@ import { formatTime } from './dates';
 
 export const DEFAULT_APPOINTMENT_TITLE = 'Clinic visit';
 
-export function formatAppointmentTitle({ title }: ClinicAppointment): string {
+function formatAppointmentTitle({ title }: ClinicAppointment): string {
   return title || DEFAULT_APPOINTMENT_TITLE;
 }
 

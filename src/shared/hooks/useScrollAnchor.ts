@@ -1,6 +1,8 @@
 import { useEffect, useRef, useState } from 'react';
 import type { IsoDate } from '@/src/shared/domain/calendarDate';
-import { useSaveSettings, useSettings } from './useSettings';
+import { upsertSettings } from '@/src/shared/storage/settingsRepository';
+import { useSettings } from './useSettings';
+import { useStorageMutation } from './useStorage';
 import { useToday } from './useToday';
 
 const SAVE_DELAY_MS = 400;
@@ -15,7 +17,8 @@ interface ScrollAnchor {
 export function useScrollAnchor(): ScrollAnchor {
   const today = useToday();
   const { calendarScrollAnchor } = useSettings();
-  const { mutate: saveSettings } = useSaveSettings();
+  // The anchor is read only at mount, so saving it invalidates nothing and re-renders no screen.
+  const { mutate: saveSettings } = useStorageMutation([], upsertSettings);
   const [openingDate] = useState(calendarScrollAnchor ?? today);
   const timeout = useRef<ReturnType<typeof setTimeout>>(undefined);
 

@@ -1,17 +1,20 @@
 import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
-import { DEFAULT_SETTINGS, type Settings } from '@/src/shared/domain/settings';
+import { createContext } from 'react';
+import type { Settings } from '@/src/shared/domain/settings';
+import { useRequiredContext } from '@/src/shared/services/useRequiredContext';
 import { selectSettings, upsertSettings } from '@/src/shared/storage/settingsRepository';
 import { useStorageMutation, useStorageQuery } from './useStorage';
 
 const SETTINGS_KEY = ['settings'];
 
+export const SettingsContext = createContext<Settings | null>(null);
+
 export function useSettingsQuery(): UseQueryResult<Partial<Settings>> {
   return useStorageQuery(SETTINGS_KEY, selectSettings);
 }
 
-/** Settings are loaded before the first screen renders. */
 export function useSettings(): Settings {
-  return { ...DEFAULT_SETTINGS, ...useSettingsQuery().data };
+  return useRequiredContext(SettingsContext, 'SettingsContext');
 }
 
 export function useSaveSettings(): UseMutationResult<void, Error, Partial<Settings>> {
