@@ -27,7 +27,8 @@ async function loadPersistedServices({ scenario, fontScale }: PreviewOptions): P
     fontScale,
     fileSystemOptions: {
       initialFiles: (await entries<string, Uint8Array>(store)).filter(([key]) => key !== DATABASE_NAME),
-      onFileChange: (uri, bytes) => void (bytes ? set(uri, bytes, store) : del(uri, store)),
+      onFileChange: (uri, bytes) =>
+        void measureFakeOverhead(() => (bytes ? set(uri, bytes, store) : del(uri, store))),
     },
     sqliteOptions: {
       initialDatabases: databaseBytes && { [DATABASE_NAME]: databaseBytes },

@@ -1,4 +1,5 @@
 import { failOperations, openTab, pickValue, pressButton, pressControl } from '../support/preview';
+import { restartPreview, runSql } from '../support/storedRecords';
 
 const SETUP = { today: '2025-06-25' };
 const EMPTY = { scenario: 'empty' };
@@ -10,6 +11,10 @@ function chainSteps(...steps) {
   return async (page) => {
     for (const step of steps) await (typeof step === 'function' ? step(page) : pressButton(page, step));
   };
+}
+
+function restartAfterSql(...statements) {
+  return chainSteps(...statements.map((source) => (page) => runSql(page, source)), restartPreview);
 }
 
 const openCalendar = (page) => openTab(page, 'Calendar');
@@ -29,6 +34,12 @@ const recordBirth = chainSteps(
 
 export const PREGNANCY_STATES = [
   { name: 'launch-error', options: { fault: 'database-error' } },
+  {
+    name: 'launch-newer-database',
+    options: EMPTY,
+    prepare: restartAfterSql('PRAGMA user_version = 99', 'DELETE FROM settings'),
+  },
+  { name: 'recovery', options: EMPTY, prepare: restartAfterSql("UPDATE pregnancy SET dueDate = 'invalid'") },
   { name: 'setup', options: SETUP },
   { name: 'setup-picker', options: SETUP, prepare: chainSteps(/^Due date/) },
   { name: 'setup-due-date', options: SETUP, prepare: pickDate(/^Due date/, '2025-10-10') },
@@ -103,6 +114,18 @@ export const PREGNANCY_STATES = [
   { name: 'clinic-born', options: AT_TERM, prepare: chainSteps(recordBirth, 'Clinic visit') },
   { name: 'clinic-ended', options: SAMPLE, prepare: chainSteps(endPregnancy, 'Clinic visit') },
   { name: 'appointments', options: SAMPLE, prepare: chainSteps('Clinic visit', 'All appointments') },
+  {
+    name: 'appointments-empty',
+    options: EMPTY,
+    prepare: chainSteps(
+      /^Add an appointment/,
+      'Save',
+      'Clinic visit',
+      'All appointments',
+      /^Clinic visit, Today/,
+      'Delete appointment',
+    ),
+  },
   { name: 'appointment-new', options: EMPTY, prepare: chainSteps(/^Add an appointment/) },
   { name: 'appointment-edit', options: SAMPLE, prepare: chainSteps(/^Midwife/) },
   {

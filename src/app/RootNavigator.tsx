@@ -16,6 +16,8 @@ import { weightRoutes } from './routes/weightRoutes';
 import { ScreenFrame } from './ScreenFrame';
 import { TabNavigator } from './TabNavigator';
 
+const CLEANUP_DELAY_MS = 100;
+
 export function RootNavigator(): ReactElement {
   const services = useServices();
   const storage = useStorage();
@@ -25,7 +27,9 @@ export function RootNavigator(): ReactElement {
 
   function finishLaunch(): void {
     hideSplashScreen();
-    // Queued behind the first screen's reads, and ahead of anything that she can start.
+    // The cleanup lists every photo. The pause lets the first screen paint, and pausing inside the queue keeps the
+    // cleanup ahead of any export or restore, whose files it would delete.
+    void storage.runOperation(() => new Promise((resolve) => setTimeout(resolve, CLEANUP_DELAY_MS)));
     void cleanUpAtLaunch(storage, services);
   }
 
