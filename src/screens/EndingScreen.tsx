@@ -34,7 +34,7 @@ export function EndingScreen({ navigation }: RootScreenProps<'Ending'>): ReactEl
       <ScrollContent>
         <IntroCard
           illustration={<IconMedallion icon="moon-waning-crescent" />}
-          title="There’s no need to say why"
+          title="No need to say why"
           message="Tenmoon will stop counting and put away the weekly updates. Everything you wrote and every photo stays, for whenever you want it. You can undo this in Settings."
         />
         <Card>
