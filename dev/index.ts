@@ -9,6 +9,8 @@ const MAX_PHONE_WIDTH = 500;
 
 async function startPreview(): Promise<void> {
   if (window.innerWidth > MAX_PHONE_WIDTH) return registerRootComponent(PhoneFrame);
+  // A multiline input grows with its text on a phone.
+  document.head.insertAdjacentHTML('beforeend', '<style>textarea { field-sizing: content }</style>');
   const services = await createPreviewServices(parsePreviewOptions(location.search));
   performance.mark('services-ready');
   registerRootComponent(() => createElement(App, { services }));

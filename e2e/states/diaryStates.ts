@@ -1,5 +1,5 @@
 import { createJpegFile, fillField, openEntry, openNewEntry, pickFiles } from '../support/diary';
-import { failOperations, openTab, pressButton, pressControl } from '../support/preview';
+import { failOperations, openTab, pressButton, pressControl, relaunchWithFailure } from '../support/preview';
 import { restartPreview, runSql } from '../support/storedRecords';
 
 const EMPTY = { scenario: 'empty' };
@@ -49,7 +49,13 @@ async function stallImport(page) {
 export const DIARY_STATES = [
   defineState('diary', SAMPLE, openDiary),
   defineState('diary-empty', EMPTY, openDiary),
-  defineState('diary-error', SAMPLE, fail(/FROM diary_entry/), openDiary),
+  defineState(
+    'diary-error',
+    SAMPLE,
+    (page) => relaunchWithFailure(page, /FROM diary_entry/),
+    openDiary,
+    (page) => page.getByText('Your records didn’t open').waitFor(),
+  ),
   defineState('diary-draft', SAMPLE, ...leaveDraft, openDiary),
   defineState('diary-long-text', SAMPLE, ...writeLongEntry),
   defineState('diary-missing-photos', SAMPLE, removePhotoFiles, openDiary),

@@ -1,5 +1,5 @@
 import { addCalendarDays } from '@/src/shared/domain/calendarDate';
-import { failOperations, openTab, pressButton, pressControl } from '../support/preview';
+import { failOperations, relaunchWithFailure, openTab, pressButton, pressControl } from '../support/preview';
 import { storeWeightRecords } from '../support/storedRecords';
 
 const SAMPLE = { scenario: 'sample' };
@@ -159,8 +159,9 @@ export const WEIGHT_STATES = [
     name: 'weights-load-error',
     options: EMPTY,
     async prepare(page) {
-      await failOperations(page, /FROM weight_record/);
+      await relaunchWithFailure(page, /FROM weight_record/);
       await openTab(page, 'Weights');
+      await page.getByText('Your records didn’t open').waitFor();
     },
   },
   buildState('editor-new', SAMPLE, null, openEditor),

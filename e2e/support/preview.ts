@@ -1,3 +1,5 @@
+import { restartPreview } from './storedRecords';
+
 /** Opens the preview with `options` as its query, and waits for the first screen. */
 export async function openPreview(page, options = {}) {
   await page.goto(`/?${new URLSearchParams(options)}`);
@@ -31,4 +33,18 @@ export function failOperations(page, pattern) {
       if (new RegExp(source).test(description)) throw new Error('ENOSPC: no space left on device');
     };
   }, pattern.source);
+}
+
+/** Restarts the preview with the operations that match `pattern` failing from launch, for data that loads then. */
+export async function relaunchWithFailure(page, pattern) {
+  await page.addInitScript((source) => {
+    Object.defineProperty(window, 'fakeServices', {
+      set({ disk }) {
+        disk.beforeOperation = ({ description }) => {
+          if (new RegExp(source).test(description)) throw new Error('SQLITE_IOERR: disk I/O error');
+        };
+      },
+    });
+  }, pattern.source);
+  await restartPreview(page);
 }

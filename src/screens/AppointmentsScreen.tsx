@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Button } from '@/src/components/buttons/Button';
+import { IconButton } from '@/src/components/buttons/IconButton';
 import { RowCard } from '@/src/components/cards/RowCard';
 import { ScreenHeader } from '@/src/components/headers/ScreenHeader';
 import { SectionHeading } from '@/src/components/headers/SectionHeading';
@@ -42,10 +42,9 @@ export function AppointmentsScreen({ navigation }: RootScreenProps<'Appointments
         title="Appointments"
         exit="back"
         actions={
-          <Button
-            label="Add"
+          <IconButton
             icon="plus"
-            isCompact
+            label="Add an appointment"
             onPress={() => navigation.navigate('AppointmentEditor', {})}
           />
         }

@@ -42,7 +42,8 @@ export function TodayScreen(): ReactElement {
           </>
         }
       />
-      <ScrollContent>
+      {/* A new outcome starts at the top of the screen. */}
+      <ScrollContent key={outcome}>
         {endDate === null ? (
           <CountdownCard onOpenCalendar={openCalendarAtToday} />
         ) : (

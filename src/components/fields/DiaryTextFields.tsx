@@ -26,8 +26,8 @@ function CountedInput({ form, name, limit, ...inputProps }: CountedInputProps): 
     field: { ref, value, onChange },
     fieldState: { error },
   } = useController({ control: form.control, name, rules: { deps: 'body' } });
-  const { isLargeText } = useTheme();
-  const isCounterInline = !inputProps.multiline && !isLargeText;
+  const { isNarrow } = useTheme();
+  const isCounterInline = !inputProps.multiline && !isNarrow;
   return (
     <View style={styles.field}>
       <View style={isCounterInline && styles.inlineCounter}>

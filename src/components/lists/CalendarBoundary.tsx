@@ -16,18 +16,17 @@ export function CalendarBoundary({ position, height }: CalendarBoundaryProps): R
   const navigation = useRootNavigation();
   return (
     <View style={[styles.boundary, { height }]}>
-      <AppText variant="caption" color="textSecondary" align="center" maxScale={1.3}>
-        {position === 'start'
-          ? 'The calendar starts at day 0.'
-          : `The calendar ends at day ${LAST_CALENDAR_GEST_DAY}.`}
-      </AppText>
-      {position === 'start' && (
+      {position === 'start' ? (
         <Button
           label="How weeks are counted"
           variant="text"
           isCompact
           onPress={() => navigation.navigate('CountingGuide')}
         />
+      ) : (
+        <AppText variant="caption" color="textSecondary" align="center" maxScale={1.3}>
+          {`The calendar ends at day ${LAST_CALENDAR_GEST_DAY}.`}
+        </AppText>
       )}
     </View>
   );

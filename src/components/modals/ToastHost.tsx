@@ -31,8 +31,8 @@ export function ToastHost(): ReactElement | null {
   const bottom = insets.bottom + TAB_BAR_CLEARANCE;
   return (
     <KeyboardStickyView offset={{ opened: bottom - SPACING.sm }} style={[styles.position, { bottom }]}>
-      <View role="alert" style={[styles.toast, { backgroundColor: colors.textPrimary }]}>
-        <AppText variant="captionLabel" color="surface" style={styles.message}>
+      <View role="alert" style={[styles.toast, { backgroundColor: colors.toast }]}>
+        <AppText variant="captionLabel" color="onToast" style={styles.message}>
           {message}
         </AppText>
         {action && (
@@ -43,7 +43,7 @@ export function ToastHost(): ReactElement | null {
             }}
             style={styles.action}
           >
-            <AppText variant="labelBold" color="progressTrack">
+            <AppText variant="labelBold" color="onToast">
               {action.label}
             </AppText>
           </PressableView>

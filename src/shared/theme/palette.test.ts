@@ -9,8 +9,7 @@ const TEXT_PAIRS = [
   ['onAccent', 'accent'],
   ['success', 'successTint'],
   ['success', 'surface'],
-  ['surface', 'textPrimary'],
-  ['progressTrack', 'textPrimary'],
+  ['onToast', 'toast'],
   ['onPhotoBackdrop', 'photoBackdrop'],
 ];
 
