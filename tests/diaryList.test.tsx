@@ -13,7 +13,9 @@ import {
   pressButton,
   pressControl,
   readStoredRecords,
-  renderApp,
+  createSeededServices,
+  failOperations,
+  launchApp,
   typeText,
 } from './support/renderApp';
 
@@ -64,10 +66,9 @@ describe('the list', () => {
   });
 
   it('loads after Retry when the first read fails', async () => {
-    const services = await renderApp({ records: buildDiary({ title: 'Kicks' }) });
-    services.disk.beforeOperation = () => {
-      throw new Error('SQLITE_IOERR');
-    };
+    const services = await createSeededServices({ records: buildDiary({ title: 'Kicks' }) });
+    failOperations(services, /FROM diary_entry/);
+    await launchApp(services);
     await openTab('Diary');
     await screen.findByRole('button', { name: 'Retry' });
 

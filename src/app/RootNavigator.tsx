@@ -16,7 +16,8 @@ import { weightRoutes } from './routes/weightRoutes';
 import { ScreenFrame } from './ScreenFrame';
 import { TabNavigator } from './TabNavigator';
 
-const CLEANUP_DELAY_MS = 100;
+/** Long enough for the first screen to be painted. */
+const PHOTO_CLEANUP_DELAY_MS = 100;
 
 export function RootNavigator(): ReactElement {
   const services = useServices();
@@ -27,10 +28,7 @@ export function RootNavigator(): ReactElement {
 
   function finishLaunch(): void {
     hideSplashScreen();
-    // The cleanup lists every photo. The pause lets the first screen paint, and pausing inside the queue keeps the
-    // cleanup ahead of any export or restore, whose files it would delete.
-    void storage.runOperation(() => new Promise((resolve) => setTimeout(resolve, CLEANUP_DELAY_MS)));
-    void cleanUpAtLaunch(storage, services);
+    void cleanUpAtLaunch(storage, services, PHOTO_CLEANUP_DELAY_MS);
   }
 
   const baseTheme = isDark ? DarkTheme : DefaultTheme;
