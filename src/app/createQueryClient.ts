@@ -1,4 +1,7 @@
-import { QueryClient } from '@tanstack/react-query';
+import { notifyManager, QueryClient } from '@tanstack/react-query';
+
+// The default, a timer, spreads one save over several frames: one for each query and one for the mutation.
+notifyManager.setScheduler(queueMicrotask);
 
 /** Stored data changes only through the app's own mutations, and never needs the network. */
 export function createQueryClient(): QueryClient {

@@ -1,4 +1,3 @@
-const { notifyManager } = require('@tanstack/react-query');
 const { configure } = require('@testing-library/react-native');
 require('react-native-gesture-handler/jestSetup');
 
@@ -11,6 +10,4 @@ jest.mock(
 
 afterEach(() => globalThis.setTimeZone('UTC'));
 
-// Delivers query updates inside the `act` scope that caused them, not in a later timer.
-notifyManager.setScheduler(queueMicrotask);
 configure({ asyncUtilTimeout: 20_000 });
