@@ -19,6 +19,8 @@ export interface FileSystem {
   hasPath(uri: string): boolean;
   /** Returns 0 for a missing file. */
   getFileSize(uri: string): number;
+  /** Returns milliseconds since the epoch, or null for a missing file. */
+  getModificationTime(uri: string): number | null;
   /** Creates missing parents too, and accepts an existing directory. */
   createDirectory(uri: string): void;
   /** Returns the names of the direct children. Throws if the directory is missing. */
@@ -30,6 +32,8 @@ export interface FileSystem {
   writeFile(uri: string, bytes: Uint8Array): void;
   /** Rejects if `destinationUri` exists or its directory is missing. */
   moveFile(sourceUri: string, destinationUri: string): Promise<void>;
+  /** Renames a directory in one step, which needs no free space. Rejects if `destinationUri` exists. */
+  moveDirectory(sourceUri: string, destinationUri: string): Promise<void>;
   /** Throws if the file is missing. */
   openForReading(uri: string): FileReadHandle;
   /** Creates an empty file and opens it. Throws if the file exists or its directory is missing. */

@@ -13,6 +13,10 @@ export interface SqlConnection {
 export interface Sqlite {
   /** Opens the database `name`, creating it if it is missing. */
   openDatabase(name: string): Promise<SqlConnection>;
-  /** Rejects if the database `name` is missing or open. */
+  /** Returns the name of every database that has a file, if only a journal. */
+  listDatabases(): string[];
+  /** Renames a closed database with its journal files. Rejects if `newName` exists. */
+  renameDatabase(name: string, newName: string): Promise<void>;
+  /** Deletes a closed database with its journal files, and accepts a missing one. */
   deleteDatabase(name: string): Promise<void>;
 }
