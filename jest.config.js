@@ -13,7 +13,7 @@ function createProject(platform) {
       [BABEL_TRANSFORM_PATTERN]: [transformer, { caller: { ...caller, supportsReactCompiler: true } }],
     },
     transformIgnorePatterns: [
-      '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|uuid|fluentui-emoji))',
+      '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|uuid|@formatjs|fluentui-emoji))',
       '/node_modules/react-native-reanimated/plugin/',
       '/node_modules/@react-native/babel-preset/',
     ],

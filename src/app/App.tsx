@@ -5,6 +5,7 @@ import { useState, type ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { activateLanguage } from '@/src/shared/i18n/activateLanguage';
 import { ServicesContext, type AppServices } from '@/src/shared/services/AppServices';
 import { FONT_ASSETS } from '@/src/shared/theme/typography';
 import { CrashReportingProvider } from './CrashReportingProvider';
@@ -15,6 +16,8 @@ import { SettingsProvider } from './SettingsProvider';
 import { StorageGate } from './StorageGate';
 import { ThemeProvider } from './ThemeProvider';
 import { TodayProvider } from './TodayProvider';
+
+activateLanguage();
 
 interface AppProps {
   services: AppServices;
