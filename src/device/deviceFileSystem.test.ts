@@ -1,92 +1,41 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { createFile, readTextFiles, resetMockFileSystem } from '@/tests/device/support/mockFileSystem';
 import { createDeviceFileSystem } from './deviceFileSystem';
 
-const mockDisk = { files: new Map(), directories: new Set(), calls: [], maxWriteLength: Infinity };
-
-/** Follows the Swift and Kotlin classes: each sees only its own type, and iOS opens only an existing file. */
-jest.mock('expo-file-system', () => {
-  class File {
-    constructor(uri) {
-      this.uri = uri;
-    }
-    get name() {
-      return this.uri.split('/').at(-1);
-    }
-    get exists() {
-      return mockDisk.files.has(this.uri);
-    }
-    get size() {
-      return mockDisk.files.get(this.uri)?.length ?? null;
-    }
-    create() {
-      if (this.exists) throw new Error('File already exists');
-      mockDisk.files.set(this.uri, []);
-    }
-    write(bytes) {
-      mockDisk.files.set(this.uri, [...bytes].slice(0, mockDisk.maxWriteLength));
-    }
-    delete() {
-      if (!mockDisk.files.delete(this.uri)) throw new Error('path does not exist');
-    }
-    async move(destination) {
-      mockDisk.files.set(destination.uri, mockDisk.files.get(this.uri));
-      this.delete();
-    }
-    open(mode) {
-      if (!this.exists) throw new Error('The file does not exist');
-      const content = mockDisk.files.get(this.uri);
-      return {
-        offset: 0,
-        readBytes(length) {
-          return new Uint8Array(content.slice(this.offset, (this.offset += length)));
-        },
-        writeBytes: (bytes) => content.push(...bytes),
-        close: () => mockDisk.calls.push(`close ${mode}`),
-      };
-    }
-  }
-  class Directory {
-    constructor(uri) {
-      this.uri = uri;
-    }
-    get exists() {
-      return mockDisk.directories.has(this.uri);
-    }
-    create({ idempotent }) {
-      if (this.exists && !idempotent) throw new Error('Directory already exists');
-      mockDisk.directories.add(this.uri);
-    }
-    list() {
-      return [...mockDisk.files.keys()].filter((uri) => uri.startsWith(this.uri)).map((uri) => new File(uri));
-    }
-    delete() {
-      mockDisk.directories.delete(this.uri);
-    }
-  }
-  const Paths = { document: { uri: 'file:///documents/' }, cache: { uri: 'file:///cache/' } };
-  return { Directory, File, FileMode: { ReadOnly: 'r', WriteOnly: 'w' }, Paths };
-});
-
-const URI = 'file:///cache/a';
+const URI = 'file:///mock/cache/a';
+const OTHER_URI = 'file:///mock/cache/b';
 const fileSystem = createDeviceFileSystem();
 
-beforeEach(() => {
-  Object.assign(mockDisk, { files: new Map(), directories: new Set(), calls: [], maxWriteLength: Infinity });
-});
+beforeEach(resetMockFileSystem);
 
 it('has directory URIs without a trailing slash', () => {
   expect(fileSystem).toMatchObject({
-    documentDirectoryUri: 'file:///documents',
-    cacheDirectoryUri: 'file:///cache',
+    documentDirectoryUri: 'file:///mock/document',
+    cacheDirectoryUri: 'file:///mock/cache',
   });
 });
 
-it('returns size 0 for a missing file', () => {
+it('returns size 0 where the phone reports null for a missing file', () => {
+  jest.spyOn(File.prototype, 'size', 'get').mockReturnValue(null);
+
   expect(fileSystem.getFileSize(URI)).toBe(0);
 });
 
+it('returns the modification time of a file', () => {
+  createFile(URI, 'text');
+
+  expect(fileSystem.getModificationTime(URI)).toBe(new File(URI).info().modificationTime);
+});
+
+it('returns no modification time where Android reports 0 for a missing file', () => {
+  jest.spyOn(File.prototype, 'lastModified', 'get').mockReturnValue(0);
+
+  expect(fileSystem.getModificationTime(URI)).toBeNull();
+});
+
 it.each([
-  ['file', () => fileSystem.writeFile(URI, new Uint8Array(1))],
-  ['directory', () => fileSystem.createDirectory(URI)],
+  ['file', () => createFile(URI, 'text')],
+  ['directory', () => createFile(`${URI}/child`, 'text')],
 ])('finds and deletes a %s', (_, createPath) => {
   createPath();
   expect(fileSystem.hasPath(URI)).toBe(true);
@@ -96,38 +45,87 @@ it.each([
   expect(fileSystem.hasPath(URI)).toBe(false);
 });
 
+it('finds a file with one URL parse', () => {
+  createFile(URI, 'text');
+  const joinPaths = jest.spyOn(Paths, 'join');
+
+  fileSystem.hasPath(URI);
+
+  expect(joinPaths).toHaveBeenCalledTimes(1);
+});
+
 it('accepts an existing directory', () => {
   fileSystem.createDirectory(URI);
 
   expect(() => fileSystem.createDirectory(URI)).not.toThrow();
 });
 
-it('lists a moved file by its new name', async () => {
-  fileSystem.writeFile(URI, new Uint8Array(1));
+describe('listDirectory', () => {
+  beforeEach(() => {
+    createFile(`${URI}/photo.jpg`, 'text');
+    createFile(`${URI}/nested/other.jpg`, 'text');
+  });
 
-  await fileSystem.moveFile(URI, 'file:///cache/b');
+  it('returns the names of the direct children', () => {
+    expect(fileSystem.listDirectory(URI)).toEqual(['photo.jpg', 'nested']);
+  });
 
-  expect(fileSystem.listDirectory('file:///cache')).toEqual(['b']);
+  it('parses no URL of a child', () => {
+    const joinPaths = jest.spyOn(Paths, 'join');
+
+    fileSystem.listDirectory(URI);
+
+    expect(joinPaths.mock.calls).toEqual([[URI]]);
+  });
+
+  it('throws for a missing directory', () => {
+    expect(() => fileSystem.listDirectory(OTHER_URI)).toThrow('does not exist');
+  });
 });
 
-it('throws after a short write', () => {
-  mockDisk.maxWriteLength = 2;
+describe('moveDirectory', () => {
+  beforeEach(() => {
+    createFile(`${URI}/photo.jpg`, 'text');
+    // The mock always moves into the destination. Both phones do so only if the destination exists.
+    jest
+      .spyOn(Directory.prototype, 'resolveDestination')
+      .mockImplementation(({ exists, uri }) => (exists ? `${uri}/a` : uri));
+  });
+
+  it('moves the contents to the new name', async () => {
+    await fileSystem.moveDirectory(URI, OTHER_URI);
+
+    expect([fileSystem.hasPath(URI), readTextFiles(OTHER_URI)]).toEqual([false, { 'photo.jpg': 'text' }]);
+  });
+
+  it('rejects an existing destination', async () => {
+    fileSystem.createDirectory(OTHER_URI);
+
+    await expect(fileSystem.moveDirectory(URI, OTHER_URI)).rejects.toThrow('already exists');
+  });
+});
+
+it('throws after the short write of a full disk', () => {
+  const { write } = File.prototype;
+  jest.spyOn(File.prototype, 'write').mockImplementation(function (bytes) {
+    write.call(this, bytes.slice(0, 2));
+  });
 
   expect(() => fileSystem.writeFile(URI, new Uint8Array(3))).toThrow('Wrote 2 of 3 bytes');
 });
 
-it('creates a file before opening it, and appends in order', () => {
+it('creates a file before opening it, and appends in order', async () => {
   const handle = fileSystem.openForWriting(URI);
 
   handle.appendBytes(new Uint8Array([1, 2]));
   handle.appendBytes(new Uint8Array([3]));
   handle.close();
 
-  expect([mockDisk.files.get(URI), mockDisk.calls]).toEqual([[1, 2, 3], ['close w']]);
+  expect([...(await fileSystem.readFile(URI))]).toEqual([1, 2, 3]);
 });
 
 it('reads at any offset', () => {
-  mockDisk.files.set(URI, [1, 2, 3, 4]);
+  createFile(URI, new Uint8Array([1, 2, 3, 4]));
   const handle = fileSystem.openForReading(URI);
 
   expect([...handle.readBytes(2, 5), ...handle.readBytes(0, 1)]).toEqual([3, 4, 1]);
