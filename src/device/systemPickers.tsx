@@ -2,16 +2,21 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { PickerDialog } from '@/src/components/modals/PickerDialog';
-import { getLocalDate, getLocalInstant, getLocalTime } from '@/src/shared/domain/calendarDate';
+import { addCalendarDays } from '@/src/shared/domain/calendarDate';
 import type { DatePickerProps, TimePickerProps } from '@/src/shared/services/DateTimePicker';
 import { useTheme } from '@/src/shared/theme/useTheme';
+import { deviceClock } from './deviceClock';
+import { findStartOfDate, getDateInTimeZone } from './timeZones';
 
-/** A date without a clock change, on which every time exists. */
+const HALF_DAY_MS = 12 * 60 * 60 * 1000;
+
+/** Any date but 1970-01-01, whose timestamp 0 iOS treats as an unchanged property. */
 const TIME_PICKER_DATE = '2001-01-15';
 
 interface InstantPickerProps {
   title: string;
   mode: 'date' | 'time';
+  timeZoneName: string;
   initialInstant: Date;
   minimumDate?: Date;
   maximumDate?: Date;
@@ -19,8 +24,10 @@ interface InstantPickerProps {
   onDismiss: () => void;
 }
 
+/** Without `is24Hour`, the dialog reads the system's 24-hour switch each time it opens. */
 function AndroidPicker({
   mode,
+  timeZoneName,
   initialInstant,
   minimumDate,
   maximumDate,
@@ -30,6 +37,7 @@ function AndroidPicker({
   const openDialog = useEffectEvent(() => {
     DateTimePickerAndroid.open({
       mode,
+      timeZoneName,
       value: initialInstant,
       minimumDate,
       maximumDate,
@@ -45,6 +53,7 @@ function AndroidPicker({
 function IosPicker({
   title,
   mode,
+  timeZoneName,
   initialInstant,
   onConfirm,
   onDismiss,
@@ -57,6 +66,7 @@ function IosPicker({
       <DateTimePicker
         mode={mode}
         display={mode === 'date' ? 'inline' : 'spinner'}
+        timeZoneName={timeZoneName}
         value={instant}
         onValueChange={(_event, pickedInstant) => setInstant(pickedInstant)}
         accentColor={colors.accent}
@@ -70,7 +80,11 @@ function IosPicker({
 
 const InstantPicker = Platform.OS === 'ios' ? IosPicker : AndroidPicker;
 
-/** Passes local noon, which no clock change skips. iOS compares the limits as instants, so they span whole days. */
+/**
+ * Runs in the phone's zone and not in GMT: Android's calendar reads its limits in the phone's zone whatever
+ * `timeZoneName` is. It opens at midday, which no clock change skips. iOS compares the limits as instants, so they span
+ * whole days.
+ */
 export function SystemDatePicker({
   title,
   initialValue,
@@ -78,19 +92,22 @@ export function SystemDatePicker({
   onConfirm,
   onDismiss,
 }: DatePickerProps): ReactElement {
+  const [timeZone] = useState(() => deviceClock.getTimeZone());
   return (
     <InstantPicker
       title={title}
       mode="date"
-      initialInstant={getLocalInstant(initialValue, '12:00')}
-      minimumDate={range && getLocalInstant(range.firstDate, '00:00')}
-      maximumDate={range && getLocalInstant(range.lastDate, '23:59')}
-      onConfirm={(instant) => onConfirm(getLocalDate(instant))}
+      timeZoneName={timeZone}
+      initialInstant={new Date(findStartOfDate(initialValue, timeZone) + HALF_DAY_MS)}
+      minimumDate={range && new Date(findStartOfDate(range.firstDate, timeZone))}
+      maximumDate={range && new Date(findStartOfDate(addCalendarDays(range.lastDate, 1), timeZone) - 1)}
+      onConfirm={(instant) => onConfirm(getDateInTimeZone(instant.getTime(), timeZone))}
       onDismiss={onDismiss}
     />
   );
 }
 
+/** Runs in GMT, where every time exists and no offset applies. */
 export function SystemTimePicker({
   title,
   initialValue,
@@ -101,8 +118,9 @@ export function SystemTimePicker({
     <InstantPicker
       title={title}
       mode="time"
-      initialInstant={getLocalInstant(TIME_PICKER_DATE, initialValue)}
-      onConfirm={(instant) => onConfirm(getLocalTime(instant))}
+      timeZoneName="GMT"
+      initialInstant={new Date(`${TIME_PICKER_DATE}T${initialValue}:00Z`)}
+      onConfirm={(instant) => onConfirm(instant.toISOString().slice(11, 16))}
       onDismiss={onDismiss}
     />
   );

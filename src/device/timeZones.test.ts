@@ -1,0 +1,12 @@
+import { findStartOfDate } from './timeZones';
+
+it.each([
+  ['the largest offset', 'Pacific/Kiritimati', '2025-05-27', '2025-05-26T10:00:00.000Z'],
+  ['the smallest offset', 'Etc/GMT+12', '2025-05-27', '2025-05-27T12:00:00.000Z'],
+  ['an offset of 45 minutes', 'Asia/Kathmandu', '2025-05-27', '2025-05-26T18:15:00.000Z'],
+  ['a former offset', 'Europe/Istanbul', '2001-01-15', '2001-01-14T22:00:00.000Z'],
+  ['a skipped midnight', 'America/Santiago', '2025-09-07', '2025-09-07T04:00:00.000Z'],
+  ['a repeated midnight', 'America/Havana', '2025-11-02', '2025-11-02T04:00:00.000Z'],
+])('finds the start of a date with %s', (_, timeZone, date, expectedInstant) => {
+  expect(new Date(findStartOfDate(date, timeZone)).toISOString()).toBe(expectedInstant);
+});
