@@ -1,21 +1,23 @@
 import type { AppServices } from '@/src/shared/services/AppServices';
+import { deviceClock } from './deviceClock';
 import { createDeviceCrashServices } from './deviceCrashServices';
 import { createDeviceFileSystem } from './deviceFileSystem';
-import { devicePhotoServices } from './devicePhotoServices';
+import { createDevicePhotoServices } from './devicePhotoServices';
 import { deviceSqlite } from './deviceSqlite';
 import { deviceTextSize } from './deviceTextSize';
 import { deviceTransferServices } from './deviceTransferServices';
 import { SystemDatePicker, SystemTimePicker } from './systemPickers';
 
 export function createDeviceServices(): AppServices {
+  const fileSystem = createDeviceFileSystem();
   return {
-    ...devicePhotoServices,
+    ...createDevicePhotoServices(fileSystem),
     ...deviceTransferServices,
     ...createDeviceCrashServices(),
-    clock: { getNow: () => new Date() },
+    clock: deviceClock,
     textSize: deviceTextSize,
     sqlite: deviceSqlite,
-    fileSystem: createDeviceFileSystem(),
+    fileSystem,
     DatePicker: SystemDatePicker,
     TimePicker: SystemTimePicker,
   };

@@ -1,3 +1,4 @@
+import { reloadAppAsync } from 'expo';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import {
   getPendingResultAsync,
@@ -8,7 +9,14 @@ import {
   type ImagePickerResult,
 } from 'expo-image-picker';
 import { openSettings } from 'expo-linking';
-import type { DecodedImage, PhotoPickResult, PhotoServices } from '@/src/shared/services/photoServices';
+import type { FileSystem } from '@/src/shared/services/FileSystem';
+import type {
+  DecodedImage,
+  PhotoPicker,
+  PhotoPickResult,
+  PhotoServices,
+} from '@/src/shared/services/photoServices';
+import { getPickerDirectoryUri } from '@/src/shared/storage/photoCache';
 
 /** At quality 1 the picker copies the file without compressing it again. */
 const PICKER_OPTIONS: ImagePickerOptions = { mediaTypes: ['images'], quality: 1 };
@@ -44,9 +52,44 @@ async function choosePhotos(selectionLimit: number): Promise<PhotoPickResult> {
   );
 }
 
-async function getPendingPhotoUris(): Promise<string[]> {
+async function readPendingResult(): Promise<string[]> {
   const result = await getPendingResultAsync();
   return result && 'assets' in result ? (result.assets ?? []).map(({ uri }) => uri) : [];
+}
+
+/**
+ * Replaces the native picker module, and never resolves. Android deletes the camera's output file when it cancels the
+ * abandoned call, so that file is renamed first. The next launch finds it in the picker's directory.
+ */
+async function reloadAfterAbandonedPick(fileSystem: FileSystem): Promise<never> {
+  const directoryUri = getPickerDirectoryUri(fileSystem);
+  const fileNames = fileSystem.hasPath(directoryUri) ? fileSystem.listDirectory(directoryUri) : [];
+  for (const fileName of fileNames) {
+    await fileSystem.moveFile(`${directoryUri}/${fileName}`, `${directoryUri}/recovered-${fileName}`);
+  }
+  await reloadAppAsync('The activity was destroyed during a photo pick');
+  // A result would let the caller import or delete the photo while this runtime is being destroyed.
+  return new Promise(() => undefined);
+}
+
+/**
+ * If Android destroys the activity during a pick, that call never settles and every later one is canceled. The new
+ * activity mounts the root again in the same runtime, which calls `getPendingPhotoUris`.
+ */
+function createPhotoPicker(fileSystem: FileSystem): PhotoPicker {
+  let unsettledPickCount = 0;
+  return {
+    async pickPhotos(source, selectionLimit) {
+      unsettledPickCount += 1;
+      try {
+        return await (source === 'camera' ? takePhoto() : choosePhotos(selectionLimit));
+      } finally {
+        unsettledPickCount -= 1;
+      }
+    },
+    getPendingPhotoUris: () =>
+      unsettledPickCount > 0 ? reloadAfterAbandonedPick(fileSystem) : readPendingResult(),
+  };
 }
 
 /** Both platforms apply the EXIF orientation while loading, and encode from a bitmap, which has no metadata. */
@@ -75,12 +118,10 @@ async function decodeImage(uri: string): Promise<DecodedImage> {
   };
 }
 
-export const devicePhotoServices: PhotoServices = {
-  photoPicker: {
-    pickPhotos: (source, selectionLimit) =>
-      source === 'camera' ? takePhoto() : choosePhotos(selectionLimit),
-    getPendingPhotoUris,
-  },
-  photoResizer: { decodeImage },
-  systemSettings: { openSettings },
-};
+export function createDevicePhotoServices(fileSystem: FileSystem): PhotoServices {
+  return {
+    photoPicker: createPhotoPicker(fileSystem),
+    photoResizer: { decodeImage },
+    systemSettings: { openSettings },
+  };
+}
