@@ -1,6 +1,7 @@
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 import { App } from '@/src/app/App';
+import { createAppRuntime } from '@/src/app/createAppRuntime';
 import { createPreviewServices } from './preview/createPreviewServices';
 import { PhoneFrame } from './preview/PhoneFrame';
 import { parsePreviewOptions } from './preview/previewOptions';
@@ -13,7 +14,8 @@ async function startPreview(): Promise<void> {
   document.head.insertAdjacentHTML('beforeend', '<style>textarea { field-sizing: content }</style>');
   const services = await createPreviewServices(parsePreviewOptions(location.search));
   performance.mark('services-ready');
-  registerRootComponent(() => createElement(App, { services }));
+  const runtime = createAppRuntime(services);
+  registerRootComponent(() => createElement(App, { runtime }));
 }
 
 void startPreview();

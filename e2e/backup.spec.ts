@@ -45,7 +45,7 @@ async function deleteAllData(page) {
 async function restoreFromSetup(page, file) {
   await pressButton(page, 'Restore from a backup');
   await chooseFile(page, file);
-  await pressButton(page, 'Replace all');
+  await pressButton(page, 'Restore');
   await pressButton(page, 'Done');
   await waitForHeading(page, 'Today');
 }

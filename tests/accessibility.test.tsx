@@ -1,8 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, BackHandler } from 'react-native';
-import { EMPTY_RECORD_SET } from '@/src/shared/domain/recordSet';
-import { buildAppointment, buildRecordSet } from './support/builders';
-import { openTab, pressButton, renderApp, typeText } from './support/renderApp';
+import { EMPTY_RECORD_SET } from '@/src/shared/records/recordTypes';
+import { buildRecordSet } from '@/tests/support/buildRecordSet';
+import { pickValue, openTab, pressButton, renderApp, typeText } from '@/tests/support/renderApp';
+import { buildAppointment } from './support/builders';
 
 async function openAppointment() {
   await renderApp({ records: buildRecordSet({ appointments: [buildAppointment()] }) });
@@ -58,4 +59,20 @@ it('announces a field error', async () => {
   await pressButton('Save');
 
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Choose a date first.');
+});
+
+it('confines VoiceOver to a dialog', async () => {
+  await openDiscardDialog();
+
+  expect(screen.getByLabelText('Discard your changes?')).toHaveProp('accessibilityViewIsModal', true);
+});
+
+it('announces the week that a new due date gives', async () => {
+  await renderApp({ records: EMPTY_RECORD_SET });
+
+  await pickValue(/^Due date/, '2025-10-10');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    'Today you are 24w5d · month 7',
+  );
 });

@@ -1,5 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { buildAppointment, buildRecordSet } from './support/builders';
+import { findHeading } from '@/tests/support/backupFlows';
+import { buildRecordSet } from '@/tests/support/buildRecordSet';
+import { buildAppointment } from './support/builders';
 import {
   failOperations,
   pickValue,
@@ -123,4 +125,15 @@ it('keeps an appointment outside the record range editable', async () => {
   expect((await readStoredRecords(services)).appointments).toMatchObject([
     { date: '2024-11-01', title: 'Check-up' },
   ]);
+});
+
+it('keeps updatedAt after a Save without changes', async () => {
+  const appointments = [buildAppointment()];
+  const services = await renderApp({ records: buildRecordSet({ appointments }) });
+  await pressButton(/^Midwife/);
+
+  await pressButton('Save');
+
+  await findHeading('Today');
+  expect((await readStoredRecords(services)).appointments).toEqual(appointments);
 });

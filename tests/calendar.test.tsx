@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
-import { buildRecordSet } from './support/builders';
+import { buildRecordSet } from '@/tests/support/buildRecordSet';
 import { getCenteredDate, scrollCalendarTo } from './support/calendar';
 import {
   openTab,

@@ -1,11 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import {
-  buildAppointment,
-  buildDiaryEntry,
-  buildPregnancy,
-  buildRecordSet,
-  buildWeightRecord,
-} from './support/builders';
+import { buildRecordSet } from '@/tests/support/buildRecordSet';
+import { buildAppointment, buildDiaryEntry, buildPregnancy, buildWeightRecord } from './support/builders';
 import { pressButton, renderApp } from './support/renderApp';
 
 async function openClinicVisit(overrides) {

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { buildAppointment, buildDiaryEntry, buildRecordSet, buildWeightRecord } from './support/builders';
+import { buildRecordSet } from '@/tests/support/buildRecordSet';
+import { buildAppointment, buildDiaryEntry, buildWeightRecord } from './support/builders';
 import { openTab, pressButton, renderApp } from './support/renderApp';
 
 const date = '2025-06-23';

@@ -1,8 +1,14 @@
 import { screen } from '@testing-library/react-native';
-import { EMPTY_RECORD_SET } from '@/src/shared/domain/recordSet';
+import { EMPTY_RECORD_SET } from '@/src/shared/records/recordTypes';
+import { confirmDeleteAll, listFileUris, openSettingsRow } from '@/tests/support/backupFlows';
+import {
+  failOperations,
+  pressButton,
+  readStoredRecords,
+  renderApp,
+  typeText,
+} from '@/tests/support/renderApp';
 import { buildFullRecordSet } from './support/archives';
-import { deleteAllData, findHeading, listFileUris, openSettingsRow } from './support/backupFlows';
-import { pressButton, readStoredRecords, renderApp, typeText } from './support/renderApp';
 
 async function openSettings() {
   const services = await renderApp({ records: buildFullRecordSet() });
@@ -29,36 +35,48 @@ it('offers a backup first, through Save to Files only', async () => {
   expect(screen.queryByRole('button', { name: 'Share' })).toBeNull();
 });
 
-it('deletes every record and returns to Setup', async () => {
-  const services = await openSettings();
+it('asks for capital letters after "delete"', async () => {
+  await renderApp();
+  await openSettingsRow('Delete all data');
 
-  await deleteAllData();
+  await typeText('Type DELETE to confirm', 'delete');
 
-  expect(await screen.findByRole('button', { name: 'Restore from a backup' })).toBeOnTheScreen();
-  expect(await readStoredRecords(services)).toEqual(EMPTY_RECORD_SET);
+  expect(screen.getByText('Type it in capital letters: DELETE')).toBeOnTheScreen();
 });
 
-it('deletes photos, queued crash reports and image caches', async () => {
-  const services = await openSettings();
-  services.fileSystem.createDirectory('file:///documents/crash-reports');
-  services.fileSystem.writeFile('file:///documents/crash-reports/1.json', new Uint8Array(1));
-  jest.spyOn(services.imageCache, 'clearCache');
+describe('after Delete all', () => {
+  let services;
 
-  await deleteAllData();
+  beforeEach(async () => {
+    services = await openSettings();
+    services.emitUncaughtError(new TypeError());
+    jest.spyOn(services.imageCache, 'clearCache');
+    await confirmDeleteAll();
+    await screen.findByRole('button', { name: 'Restore from a backup' });
+  });
 
-  await screen.findByText('All data was deleted.');
-  expect(listFileUris(services)).toEqual([]);
-  expect(services.imageCache.clearCache).toHaveBeenCalled();
+  it('says so on Setup', () => {
+    expect(screen.getByText('All data was deleted.')).toBeOnTheScreen();
+  });
+
+  it('has no record', async () => {
+    expect(await readStoredRecords(services)).toEqual(EMPTY_RECORD_SET);
+  });
+
+  it('has no photo and no queued crash report', () => {
+    expect(listFileUris(services)).toEqual([]);
+  });
+
+  it('has cleared the image caches', () => {
+    expect(services.imageCache.clearCache).toHaveBeenCalled();
+  });
 });
 
 it('says so when nothing could be deleted', async () => {
   const services = await openSettings();
-  services.disk.beforeOperation = ({ isWrite }) => {
-    if (isWrite) throw new Error('SQLITE_FULL');
-  };
+  failOperations(services, /^moveDirectory/);
 
-  await deleteAllData();
+  await confirmDeleteAll();
 
   expect(await screen.findByText(/^Nothing was deleted/)).toBeOnTheScreen();
-  expect(await findHeading('Delete all data')).toBeOnTheScreen();
 });

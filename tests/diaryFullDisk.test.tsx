@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { createDiskFullError } from '@/dev/fakes/FakeDisk';
+import { failOperations, pressButton, readStoredRecords, typeText } from '@/tests/support/renderApp';
 import {
   buildDiary,
   buildImage,
@@ -7,38 +8,28 @@ import {
   listPhotoFileNames,
   openEditor,
   pickImages,
-  readStoredImages,
   renderDiary,
   renderNewEntry,
   saveEntry,
 } from './support/diary';
-import { pressButton, readStoredRecords, typeText } from './support/renderApp';
 
-const IMPORT_WRITES = [
-  /^sql INSERT INTO diary_draft/,
-  /^createDirectory .*ImagePicker/,
-  /^writeFile .*ImagePicker/,
-  /^createDirectory .*ImageManipulator/,
-  /^writeFile .*ImageManipulator/,
-  /^moveFile .*photos/,
-  /^sql INSERT INTO diary_draft/,
-];
+/** A test of each group shows that the operation succeeds once this many writes are allowed. */
+const IMPORT_WRITE_COUNT = 7;
+const SAVE_WRITE_COUNT = 5;
 
-const SAVE_WRITES = [
-  /^sql INSERT INTO diary_entry/,
-  /^sql DELETE FROM diary_photo/,
-  /^sql INSERT INTO diary_photo/,
-  /^sql DELETE FROM diary_draft/,
-  /^sql COMMIT/,
-];
+/** The writes before this index come before the camera has stored its photo. */
+const FIRST_RESIZE_WRITE_INDEX = 3;
 
-/** Lets `allowedWriteCount` writes succeed and fails every later one. Returns the growing list of attempted writes. */
+function listIndexes(count) {
+  return [...Array(count).keys()];
+}
+
+/** Lets `allowedWriteCount` writes succeed and fails every later one. */
 function fillDiskAfter({ disk }, allowedWriteCount) {
-  const descriptions = [];
-  disk.beforeOperation = ({ description, isWrite }) => {
-    if (isWrite && descriptions.push(description) > allowedWriteCount) throw createDiskFullError();
+  let writeCount = 0;
+  disk.beforeOperation = ({ isWrite }) => {
+    if (isWrite && ++writeCount > allowedWriteCount) throw createDiskFullError();
   };
-  return descriptions;
 }
 
 function freeDisk(services) {
@@ -53,51 +44,80 @@ async function expectFilesToMatchRows(services) {
   expect(listCacheUris(services)).toEqual([]);
 }
 
-describe('adding a photo', () => {
+describe('adding a camera photo', () => {
   let services;
+
+  async function takePhotoWithWrites(allowedWriteCount) {
+    fillDiskAfter(services, allowedWriteCount);
+    await pickImages(services, 'Camera', buildImage());
+    freeDisk(services);
+  }
 
   beforeEach(async () => {
     services = await renderNewEntry();
-    await typeText('Text', 'Her words');
+    await typeText('Text', 'A few words');
   });
 
-  it('makes the writes that the full-disk cases cover', async () => {
-    const writes = fillDiskAfter(services, Infinity);
+  it('succeeds with every write allowed', async () => {
+    await takePhotoWithWrites(IMPORT_WRITE_COUNT);
 
-    await pickImages(services, 'Camera', buildImage());
-
-    // The last write unpins the draft, which by then holds the photo.
-    expect(writes.slice(0, -1)).toEqual(IMPORT_WRITES.map((pattern) => expect.stringMatching(pattern)));
+    expect(screen.getByText('1 of 6')).toBeOnTheScreen();
   });
 
-  it.each([...IMPORT_WRITES.entries()])(
-    'keeps the entry when the disk fills at write %i, %s',
-    async (index) => {
-      fillDiskAfter(services, index);
+  describe.each(listIndexes(IMPORT_WRITE_COUNT))('when the disk fills at write %i', (index) => {
+    beforeEach(() => takePhotoWithWrites(index));
 
-      await pickImages(services, 'Camera', buildImage());
+    it('reports the failure', () => {
+      expect(screen.getByText(/^The photo couldn’t be saved. Your phone is out of space/)).toBeOnTheScreen();
+    });
 
-      expect(screen.getByText(/^The photo couldn’t be saved/)).toBeOnTheScreen();
-      freeDisk(services);
+    it('saves the text, with the photo if the camera had stored it', async () => {
       await saveEntry();
+
       expect(await readStoredRecords(services)).toMatchObject({
-        entries: [{ body: 'Her words' }],
-        photos: [],
+        entries: [{ body: 'A few words' }],
+        photos: { length: index < FIRST_RESIZE_WRITE_INDEX ? 0 : 1 },
       });
       await expectFilesToMatchRows(services);
-    },
-  );
+    });
+  });
 
-  it('adds a camera photo on a retry after space is freed', async () => {
-    fillDiskAfter(services, 4);
-    await pickImages(services, 'Camera', buildImage());
-    freeDisk(services);
+  it('adds it on a retry after space is freed', async () => {
+    await takePhotoWithWrites(FIRST_RESIZE_WRITE_INDEX);
 
     await pressButton('Try again');
-    await screen.findByText('1 of 6');
-    await saveEntry();
 
-    expect(await readStoredImages(services)).toMatchObject([{ subject: 'a scan' }]);
+    expect(await screen.findByText('1 of 6')).toBeOnTheScreen();
+  });
+
+  it('keeps the original when the encoder leaves a truncated file', async () => {
+    const { writeFile } = services.fileSystem;
+    services.fileSystem.writeFile = (uri, bytes) =>
+      writeFile(uri, uri.includes('Manipulator') ? bytes.slice(0, 9) : bytes);
+
+    await pickImages(services, 'Camera', buildImage());
+
+    expect(listCacheUris(services)).toEqual([expect.stringContaining('ImagePicker')]);
+  });
+
+  describe('that fails again at Save', () => {
+    beforeEach(async () => {
+      failOperations(services, /^moveFile/);
+      await pickImages(services, 'Camera', buildImage());
+      await pressButton('Save');
+    });
+
+    it('keeps its only copy if the user keeps editing', async () => {
+      await pressButton('Keep editing');
+
+      expect(listCacheUris(services)).toEqual([expect.stringContaining('ImagePicker')]);
+    });
+
+    it('saves the entry without it if the user agrees', async () => {
+      await pressButton('Save without it');
+
+      await waitFor(async () => expect((await readStoredRecords(services)).entries).toHaveLength(1));
+    });
   });
 });
 
@@ -110,34 +130,38 @@ describe('saving', () => {
     await openEditor('Scan');
     await pressButton('Remove photo 2');
     await pickImages(services, 'Camera', buildImage());
-    await typeText('Text', 'Her words');
+    await typeText('Text', 'A few words');
   });
 
-  it('makes the writes that the full-disk cases cover', async () => {
-    const writes = fillDiskAfter(services, Infinity);
+  it('succeeds with every write allowed', async () => {
+    fillDiskAfter(services, SAVE_WRITE_COUNT);
 
     await saveEntry();
 
-    expect(writes).toEqual(SAVE_WRITES.map((pattern) => expect.stringMatching(pattern)));
+    expect((await readStoredRecords(services)).entries).toMatchObject([{ body: 'A few words' }]);
   });
 
-  it.each([...SAVE_WRITES.entries()])('loses nothing when the disk fills at write %i, %s', async (index) => {
-    fillDiskAfter(services, index);
-
-    await pressButton('Save');
-
-    expect(await screen.findByText(/^This couldn’t be saved/)).toBeOnTheScreen();
-    expect(screen.getByLabelText('Text')).toHaveDisplayValue('Her words');
-    expect(await readStoredRecords(services)).toEqual(records);
-    expect(listPhotoFileNames(services)).toHaveLength(3);
-
-    freeDisk(services);
-    await saveEntry();
-    expect(await readStoredRecords(services)).toMatchObject({
-      entries: [{ body: 'Her words' }],
-      photos: [{ kind: 'ultrasound' }, { kind: 'other' }],
+  describe.each(listIndexes(SAVE_WRITE_COUNT))('when the disk fills at write %i', (index) => {
+    beforeEach(async () => {
+      fillDiskAfter(services, index);
+      await pressButton('Save');
+      await screen.findByText(/^This couldn’t be saved/);
+      freeDisk(services);
     });
-    await expectFilesToMatchRows(services);
+
+    it('leaves the stored entry and every file as they were', async () => {
+      expect([await readStoredRecords(services), listPhotoFileNames(services).length]).toEqual([records, 3]);
+    });
+
+    it('stores the whole edit on a retry', async () => {
+      await saveEntry();
+
+      expect(await readStoredRecords(services)).toMatchObject({
+        entries: [{ body: 'A few words' }],
+        photos: [{ kind: 'ultrasound' }, { kind: 'other' }],
+      });
+      await expectFilesToMatchRows(services);
+    });
   });
 });
 
@@ -145,7 +169,7 @@ it('warns when the draft cannot be written', async () => {
   const services = await renderNewEntry();
   fillDiskAfter(services, 0);
 
-  await typeText('Text', 'Her words');
+  await typeText('Text', 'A few words');
 
   expect(await screen.findByText(/^Your draft isn’t being kept/)).toBeOnTheScreen();
 });

@@ -1,21 +1,22 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
-import { buildPregnancy, buildRecordSet } from './support/builders';
+import { buildRecordSet } from '@/tests/support/buildRecordSet';
+import { buildPregnancy } from './support/builders';
 import {
   buildDiary,
+  buildImage,
   listAccessibleNames,
   pickImages,
-  buildImage,
   renderDiary,
   saveEntry,
 } from './support/diary';
 import {
+  createSeededServices,
+  failOperations,
+  launchApp,
   openTab,
   pressButton,
   pressControl,
   readStoredRecords,
-  createSeededServices,
-  failOperations,
-  launchApp,
   typeText,
 } from './support/renderApp';
 

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { buildDiaryEntry, buildPregnancy, buildRecordSet } from './support/builders';
+import { buildRecordSet } from '@/tests/support/buildRecordSet';
+import { buildDiaryEntry, buildPregnancy } from './support/builders';
 import { pickValue, pressButton, pressControl, readStoredRecords, renderApp } from './support/renderApp';
 
 const records = buildRecordSet({

@@ -1,7 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { listCacheUris } from '@/tests/support/diary';
+import { failOperations, pressButton, readStoredRecords, renderApp } from '@/tests/support/renderApp';
 import { buildFullRecordSet } from './support/archives';
 import { findHeading, listFileUris, openSettingsRow, pauseFileSystem } from './support/backupFlows';
-import { pressButton, readStoredRecords, renderApp } from './support/renderApp';
 
 async function openWithRecords(rowName, records = buildFullRecordSet()) {
   const services = await renderApp({ records });
@@ -118,6 +119,7 @@ describe('the full backup', () => {
   it('says how much space to free up', async () => {
     const services = await openWithRecords(/^Full backup/);
     services.disk.availableByteCount = 5e6;
+    failOperations(services, /^appendBytes/);
 
     await pressButton('Share');
 
@@ -139,4 +141,26 @@ describe('the reminder on Today', () => {
     await findHeading('Today');
     await waitFor(() => expect(screen.queryByText('Keep a copy of your records')).toBeNull());
   });
+});
+
+it('deletes a shared backup that was not saved', async () => {
+  const services = await renderApp();
+  await openSettingsRow(/^Full backup/);
+  await pressButton('Share');
+
+  await pressButton('No, try again');
+
+  expect(listCacheUris(services)).toEqual([]);
+});
+
+it('makes no second copy to share the book again', async () => {
+  const services = await renderApp({ records: buildFullRecordSet() });
+  const shareFile = jest.spyOn(services.shareSheet, 'shareFile');
+  await openSettingsRow(/^Export diary/);
+  await pressButton('Make and share the book');
+
+  await pressButton('Share again');
+
+  await waitFor(() => expect(shareFile).toHaveBeenCalledTimes(2));
+  expect(listCacheUris(services)).toHaveLength(1);
 });

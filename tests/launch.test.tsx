@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { EMPTY_RECORD_SET } from '@/src/shared/domain/recordSet';
-import { DATABASE_NAME } from '@/src/shared/storage/openStorage';
+import { DATABASE_NAME } from '@/src/shared/database/databaseFiles';
+import { EMPTY_RECORD_SET } from '@/src/shared/records/recordTypes';
 import { getPhotoUri } from '@/src/shared/storage/photoFiles';
 import { createSeededServices, failOperations, launchApp, pressButton, renderApp } from './support/renderApp';
 

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { EMPTY_RECORD_SET } from '@/src/shared/domain/recordSet';
+import { EMPTY_RECORD_SET } from '@/src/shared/records/recordTypes';
 import {
   failOperations,
   pickValue,

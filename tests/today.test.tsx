@@ -1,7 +1,18 @@
-import { act, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
-import { buildDiaryEntry, buildDiaryPhoto, buildRecordSet, buildWeightRecord } from './support/builders';
-import { createSeededServices, launchApp, pressButton, renderApp } from './support/renderApp';
+import { screen } from '@testing-library/react-native';
+import {
+  buildAppointment,
+  buildDiaryEntry,
+  buildDiaryPhoto,
+  buildWeightRecord,
+} from '@/tests/support/builders';
+import { buildRecordSet } from '@/tests/support/buildRecordSet';
+import {
+  resumeApp,
+  createSeededServices,
+  launchApp,
+  pressButton,
+  renderApp,
+} from '@/tests/support/renderApp';
 
 it.each([
   ['2024-12-28', 'Before pregnancy', 0],
@@ -50,11 +61,7 @@ it('advances on resume', async () => {
   const services = await renderApp({ today: '2025-05-01' });
 
   services.clock.setNow(new Date(2025, 9, 5, 18));
-  act(() => {
-    for (const [eventName, listener] of AppState.addEventListener.mock.calls) {
-      if (eventName === 'change') listener('active');
-    }
-  });
+  resumeApp();
 
   expect(screen.getByText('5 days to go')).toBeOnTheScreen();
 });
@@ -87,4 +94,24 @@ it('opens the baby’s graph from a baby weight', async () => {
   await pressButton('Baby, 702 g');
 
   expect(await screen.findByRole('radio', { name: 'Baby' })).toBeChecked();
+});
+
+it('follows the new time zone after a flight', async () => {
+  const services = await renderApp({ today: '2025-05-01' });
+
+  services.clock.getTimeZone = () => 'Pacific/Kiritimati';
+  resumeApp();
+
+  expect(screen.getByText('161 days to go')).toBeOnTheScreen();
+});
+
+it('follows the 24-hour switch', async () => {
+  const services = await renderApp({
+    records: buildRecordSet({ appointments: [buildAppointment({ time: '15:30' })] }),
+  });
+
+  services.clock.uses24HourClock = () => true;
+  resumeApp();
+
+  expect(await screen.findByText('Midwife, 15:30')).toBeOnTheScreen();
 });

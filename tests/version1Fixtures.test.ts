@@ -5,8 +5,9 @@ import { createFakeDisk } from '@/dev/fakes/FakeDisk';
 import { createFakeFileSystem } from '@/dev/fakes/fakeFileSystem';
 import { createFakeSqlite } from '@/dev/fakes/fakeSqlite';
 import { loadSqlJs } from '@/dev/fakes/loadSqlJs';
-import { DATABASE_NAME, openStorage } from '@/src/shared/storage/openStorage';
-import { selectRecordSet } from '@/src/shared/storage/recordSetRepository';
+import { DATABASE_NAME } from '@/src/shared/database/databaseFiles';
+import { selectRecordSet } from '@/src/shared/records/recordSetRepository';
+import { createAppStorage } from '@/tests/support/testStorage';
 import expectedRecords from './fixtures/version1/records.json';
 import { createBackupContext, readSnapshot, restoreBytes } from './support/archives';
 
@@ -44,7 +45,7 @@ it('opens the whole database', async () => {
   const initialDatabases = { [DATABASE_NAME]: readFixture('tenmoon.db') };
   const sqlite = createFakeSqlite(await loadSqlJs(), disk, { initialDatabases });
 
-  const storage = await openStorage({ sqlite, fileSystem: createFakeFileSystem(disk) });
+  const storage = createAppStorage({ sqlite, fileSystem: createFakeFileSystem(disk) });
 
   expect(await storage.runOperation(selectRecordSet)).toEqual(expectedRecords);
 });

@@ -29,6 +29,8 @@ function createFakeClock(): FakeClock {
   let offsetMs = 0;
   return {
     getNow: () => new Date(Date.now() + offsetMs),
+    getTimeZone: () => new Intl.DateTimeFormat().resolvedOptions().timeZone,
+    uses24HourClock: () => !new Intl.DateTimeFormat(undefined, { hour: 'numeric' }).resolvedOptions().hour12,
     setNow(instant) {
       offsetMs = instant.getTime() - Date.now();
     },
@@ -38,7 +40,8 @@ function createFakeClock(): FakeClock {
 /** In-memory services for the preview and the tests. */
 export async function createFakeServices(options: FakeServicesOptions = {}): Promise<FakeServices> {
   const disk = createFakeDisk();
-  const fileSystem = createFakeFileSystem(disk, options.fileSystemOptions);
+  const clock = createFakeClock();
+  const fileSystem = createFakeFileSystem(disk, { ...options.fileSystemOptions, clock });
   return {
     ...createFakePhotoServices(fileSystem),
     ...createFakeTransferServices(fileSystem),
@@ -46,7 +49,7 @@ export async function createFakeServices(options: FakeServicesOptions = {}): Pro
     disk,
     fileSystem,
     sqlite: createFakeSqlite(await loadSqlJs(), disk, options.sqliteOptions),
-    clock: createFakeClock(),
+    clock,
     textSize: { getFontScale: () => options.fontScale ?? 1, subscribe: () => () => undefined },
     DatePicker: FakeDatePicker,
     TimePicker: FakeTimePicker,

@@ -1,4 +1,5 @@
 import { concatenateBytes } from '@/src/shared/backup/zip/bytes';
+import type { Clock } from '@/src/shared/services/Clock';
 import type { FileSystem } from '@/src/shared/services/FileSystem';
 import { createDiskFullError, type FakeDisk } from './FakeDisk';
 
@@ -8,9 +9,13 @@ const CACHE_DIRECTORY_URI = 'file:///cache';
 export interface FakeFileSystem extends FileSystem {
   /** Every file's content by URI. */
   readonly files: Map<string, Uint8Array>;
+  /** Milliseconds since the epoch, by URI. */
+  readonly modificationTimes: Map<string, number>;
 }
 
 interface FakeFileSystemOptions {
+  /** Supplies modification times. */
+  clock?: Pick<Clock, 'getNow'>;
   initialFiles?: Iterable<[string, Uint8Array]>;
   /** Receives each changed file; `bytes` is null for a deleted one. */
   onFileChange?: (uri: string, bytes: Uint8Array | null) => void;
@@ -23,6 +28,7 @@ function getParentUri(uri: string): string {
 /** An in-memory file system that fails wherever expo-file-system does. */
 export function createFakeFileSystem(disk: FakeDisk, options: FakeFileSystemOptions = {}): FakeFileSystem {
   const files = new Map(options.initialFiles);
+  const modificationTimes = new Map<string, number>();
   const directories = new Set([DOCUMENT_DIRECTORY_URI, CACHE_DIRECTORY_URI]);
   for (const uri of files.keys()) addDirectory(getParentUri(uri));
 
@@ -46,6 +52,7 @@ export function createFakeFileSystem(disk: FakeDisk, options: FakeFileSystemOpti
   function setFile(uri: string, bytes: Uint8Array): void {
     assertDirectory(getParentUri(uri));
     files.set(uri, bytes);
+    if (options.clock) modificationTimes.set(uri, options.clock.getNow().getTime());
     options.onFileChange?.(uri, bytes);
   }
 
@@ -71,6 +78,8 @@ export function createFakeFileSystem(disk: FakeDisk, options: FakeFileSystemOpti
 
   return {
     files,
+    modificationTimes,
+    getModificationTime: (uri) => modificationTimes.get(uri) ?? null,
     documentDirectoryUri: DOCUMENT_DIRECTORY_URI,
     cacheDirectoryUri: CACHE_DIRECTORY_URI,
     hasPath,
@@ -79,6 +88,7 @@ export function createFakeFileSystem(disk: FakeDisk, options: FakeFileSystemOpti
     getImageSourceUri: (uri) => uri,
     createDirectory(uri) {
       beginOperation('createDirectory', uri, !directories.has(uri));
+      if (!directories.has(uri)) assertSpace(1);
       addDirectory(uri);
     },
     listDirectory(uri) {
@@ -113,6 +123,19 @@ export function createFakeFileSystem(disk: FakeDisk, options: FakeFileSystemOpti
       assertMissing(destinationUri);
       setFile(destinationUri, getFile(sourceUri));
       removeFile(sourceUri);
+    },
+    async moveDirectory(sourceUri, destinationUri) {
+      beginOperation('moveDirectory', destinationUri);
+      assertDirectory(sourceUri);
+      assertMissing(destinationUri);
+      for (const uri of [...directories, ...files.keys()].filter((uri) =>
+        `${uri}/`.startsWith(`${sourceUri}/`),
+      )) {
+        const movedUri = destinationUri + uri.slice(sourceUri.length);
+        if (directories.delete(uri)) addDirectory(movedUri);
+        else setFile(movedUri, getFile(uri));
+        removeFile(uri);
+      }
     },
     openForReading(uri) {
       beginOperation('openForReading', uri);

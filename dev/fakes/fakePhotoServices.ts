@@ -3,7 +3,7 @@ import type { FileSystem } from '@/src/shared/services/FileSystem';
 import type { ImageSize, PhotoServices, PhotoSource } from '@/src/shared/services/photoServices';
 import { getPickerDirectoryUri, getResizerDirectoryUri } from '@/src/shared/storage/photoCache';
 
-/** The content of a fake image file, which is JSON. */
+/** The content of a fake image file, which is JSON followed by the JPEG end marker. */
 interface FakeImage extends ImageSize {
   /** Identifies the picture. Resizing keeps it. */
   subject?: string;
@@ -34,10 +34,23 @@ export function writeCachedImage(fileSystem: FileSystem, directoryUri: string, b
   return uri;
 }
 
+const JPEG_END_MARKER = [0xff, 0xd9];
+
+export function encodeFakeImage(image: FakeImage): Uint8Array {
+  return new Uint8Array([...new TextEncoder().encode(JSON.stringify(image)), ...JPEG_END_MARKER]);
+}
+
 export async function readFakeImage(fileSystem: FileSystem, uri: string): Promise<FakeImage> {
-  const image = JSON.parse(new TextDecoder().decode(await fileSystem.readFile(uri))) as FakeImage;
+  const bytes = await fileSystem.readFile(uri);
+  const image = JSON.parse(new TextDecoder().decode(bytes.subarray(0, -JPEG_END_MARKER.length))) as FakeImage;
   if (!(image.width > 0 && image.height > 0)) throw new Error(`${uri} is not an image`);
   return image;
+}
+
+/** Both systems read 0 as no limit, and Android throws above 100. */
+export function assertSelectionLimit(selectionLimit: number): void {
+  if (selectionLimit < 1 || selectionLimit > 100)
+    throw new Error(`selectionLimit ${selectionLimit} is outside 1–100`);
 }
 
 export function createFakePhotoServices(fileSystem: FileSystem): FakePhotoServices {
@@ -49,13 +62,14 @@ export function createFakePhotoServices(fileSystem: FileSystem): FakePhotoServic
   };
 
   function writeImage(image: FakeImage, directoryUri = getPickerDirectoryUri(fileSystem)): string {
-    return writeCachedImage(fileSystem, directoryUri, new TextEncoder().encode(JSON.stringify(image)));
+    return writeCachedImage(fileSystem, directoryUri, encodeFakeImage(image));
   }
 
   return {
     photoState: state,
     photoPicker: {
       async pickPhotos(source, selectionLimit) {
+        assertSelectionLimit(selectionLimit);
         if (state.deniedSources.includes(source)) return { status: 'denied' };
         const images = state.selection.slice(0, source === 'camera' ? 1 : selectionLimit);
         state.selection = [];

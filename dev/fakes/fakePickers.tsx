@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { PickerDialog } from '@/src/components/modals/PickerDialog';
+import { clampDate } from '@/src/shared/domain/calendarDate';
 import type { DatePickerProps, TimePickerProps } from '@/src/shared/services/DateTimePicker';
 import { useTheme } from '@/src/shared/theme/useTheme';
 
@@ -17,12 +18,14 @@ function InputPicker({
 }: InputPickerProps): ReactElement {
   const { colors, isDark } = useTheme();
   const [value, setValue] = useState(initialValue);
+
+  /** A browser lets a typed value pass `min` and `max`. The system pickers stop at the nearest limit. */
+  function confirmValue(): void {
+    if (value) onConfirm(range ? clampDate(value, range) : value);
+    else onDismiss();
+  }
   return (
-    <PickerDialog
-      title={title}
-      onConfirm={() => (value ? onConfirm(value) : onDismiss())}
-      onDismiss={onDismiss}
-    >
+    <PickerDialog title={title} onConfirm={confirmValue} onDismiss={onDismiss}>
       <input
         aria-label="Picker value"
         type={type}

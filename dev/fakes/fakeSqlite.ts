@@ -2,19 +2,21 @@ import type { Database, SqlJsStatic } from 'sql.js';
 import type { SqlConnection, Sqlite, SqlValue } from '@/src/shared/services/Sqlite';
 import type { FakeDisk } from './FakeDisk';
 
-const WRITE_STATEMENT_PATTERN = /^\s*(INSERT|UPDATE|DELETE|CREATE|COMMIT|VACUUM)/i;
+const WRITE_STATEMENT_PATTERN = /^\s*(INSERT|UPDATE|DELETE|CREATE|ALTER|DROP|COMMIT)/i;
 
 export interface FakeSqlite extends Sqlite {
   /** Returns the file content of the database `name`. Call it only while no operation is running. */
   exportDatabase(name: string): Uint8Array;
+  /** Replaces the file content of the closed database `name`. */
+  importDatabase(name: string, bytes: Uint8Array): void;
   /** Drops every connection and its uncommitted changes, as killing the process does. */
   simulateProcessKill(): void;
 }
 
 interface FakeSqliteOptions {
   initialDatabases?: Record<string, Uint8Array>;
-  /** Runs after each statement that leaves the database `name` with no transaction and no attachment. */
-  onCommit?: (name: string) => void;
+  /** Runs when the database `name` is renamed or deleted, and after a write that leaves it idle. */
+  onChange?: (name: string) => void;
 }
 
 /** iOS binds text as a C string, which ends at the first NUL. */
@@ -49,16 +51,40 @@ function isInTransaction(database: Database): boolean {
   }
 }
 
+/** Rolls back, detaches and resets the pragmas, as closing the last connection does. */
+function resetConnectionState(database: Database): void {
+  if (isInTransaction(database)) database.exec('ROLLBACK');
+  for (const { name } of queryRows<{ name: string }>(database, 'PRAGMA database_list')) {
+    if (name !== 'main' && name !== 'temp') database.exec(`DETACH DATABASE ${name}`);
+  }
+  database.exec('PRAGMA foreign_keys = OFF; PRAGMA writable_schema = RESET');
+}
+
+/** `export` reopens the database, which resets its pragmas. */
+function exportKeepingPragmas(database: Database): Uint8Array {
+  const [pragma] = queryRows<{ foreign_keys: number }>(database, 'PRAGMA foreign_keys');
+  const bytes = database.export();
+  database.exec(`PRAGMA foreign_keys = ${pragma?.foreign_keys}`);
+  return bytes;
+}
+
 /** Real SQLite, compiled by sql.js. Its databases share one in-memory file system, so `ATTACH` works. */
 export function createFakeSqlite(
   sqlJs: SqlJsStatic,
   disk: FakeDisk,
   options: FakeSqliteOptions = {},
 ): FakeSqlite {
-  const databases = new Map(
-    Object.entries(options.initialDatabases ?? {}).map(([name, bytes]) => [name, new sqlJs.Database(bytes)]),
-  );
+  const databases = new Map<string, Database>();
+  /** sql.js refuses to export a damaged database, whose file nothing can have changed. */
+  const importedBytes = new WeakMap<Database, Uint8Array>();
   const openConnections = new Map<SqlConnection, string>();
+
+  function importDatabase(name: string, bytes: Uint8Array): void {
+    databases.get(name)?.close();
+    const database = new sqlJs.Database(bytes.slice());
+    databases.set(name, database);
+    importedBytes.set(database, bytes);
+  }
 
   function getDatabase(name: string): Database {
     const database = databases.get(name);
@@ -71,9 +97,10 @@ export function createFakeSqlite(
       if (!openConnections.has(connection)) throw new Error(`Connection to ${name} is closed`);
       const isWrite = WRITE_STATEMENT_PATTERN.test(source);
       disk.beforeOperation({ description: `sql ${source}`, isWrite });
+      if (isWrite && disk.availableByteCount <= 0) throw new Error('Error code 13: database or disk is full');
       const result = operation();
       const mayHaveCommitted = isWrite || source.startsWith('DETACH');
-      if (options.onCommit && mayHaveCommitted && isIdle(database)) options.onCommit(name);
+      if (options.onChange && mayHaveCommitted && isIdle(database)) options.onChange(name);
       return result;
     }
 
@@ -84,14 +111,23 @@ export function createFakeSqlite(
         runOperation(source, () => void queryRows(database, source, parameters)),
       selectRows: async (source, parameters) =>
         runOperation(source, () => queryRows(database, source, parameters)),
-      close: async () => void openConnections.delete(connection),
+      async close() {
+        openConnections.delete(connection);
+        if (!isOpen(name)) resetConnectionState(database);
+      },
     };
     return connection;
+  }
+
+  function isOpen(name: string): boolean {
+    return [...openConnections.values()].includes(name);
   }
 
   function isIdle(database: Database): boolean {
     return !isInTransaction(database) && getDatabasePaths(database).length === 1;
   }
+
+  for (const [name, bytes] of Object.entries(options.initialDatabases ?? {})) importDatabase(name, bytes);
 
   return {
     async openDatabase(name) {
@@ -101,27 +137,36 @@ export function createFakeSqlite(
       openConnections.set(connection, name);
       return connection;
     },
+    listDatabases: () => [...databases.keys()],
+    async renameDatabase(name, newName) {
+      disk.beforeOperation({ description: `renameDatabase ${name}`, isWrite: false });
+      if (isOpen(name)) throw new Error(`Database ${name} is open`);
+      if (databases.has(newName)) throw new Error(`Database ${newName} exists`);
+      databases.set(newName, getDatabase(name));
+      databases.delete(name);
+      options.onChange?.(newName);
+      options.onChange?.(name);
+    },
     async deleteDatabase(name) {
       disk.beforeOperation({ description: `deleteDatabase ${name}`, isWrite: false });
-      if ([...openConnections.values()].includes(name)) throw new Error(`Database ${name} is open`);
-      getDatabase(name).close();
-      databases.delete(name);
+      if (isOpen(name)) throw new Error(`Database ${name} is open`);
+      databases.get(name)?.close();
+      if (databases.delete(name)) options.onChange?.(name);
     },
+    importDatabase,
     exportDatabase(name) {
       const database = getDatabase(name);
-      const [pragma] = queryRows<{ foreign_keys: number }>(database, 'PRAGMA foreign_keys');
-      // `export` reopens the database, which resets its pragmas.
-      const bytes = database.export();
-      database.exec(`PRAGMA foreign_keys = ${pragma?.foreign_keys}`);
-      return bytes;
+      try {
+        return exportKeepingPragmas(database);
+      } catch (error) {
+        const bytes = importedBytes.get(database);
+        if (!bytes) throw error;
+        return bytes;
+      }
     },
     simulateProcessKill() {
       openConnections.clear();
-      for (const database of databases.values()) {
-        if (isInTransaction(database)) database.exec('ROLLBACK');
-        // `export` closes and reopens the database, which detaches every other one.
-        database.export();
-      }
+      databases.forEach(resetConnectionState);
     },
   };
 }

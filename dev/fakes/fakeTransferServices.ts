@@ -1,4 +1,5 @@
 import { v4 as createUuid } from 'uuid';
+import { getPickedDocumentDirectoryUri } from '@/src/shared/backup/temporaryFiles';
 import type { FileSystem } from '@/src/shared/services/FileSystem';
 import type { TransferServices } from '@/src/shared/services/transferServices';
 
@@ -23,8 +24,8 @@ export function createFakeTransferServices(fileSystem: FileSystem): FakeTransfer
   async function pickDocument(): Promise<string | null> {
     const bytes = documentsToPick.shift();
     if (!bytes) return null;
-    const uri = `${fileSystem.cacheDirectoryUri}/DocumentPicker/${createUuid()}`;
-    fileSystem.createDirectory(`${fileSystem.cacheDirectoryUri}/DocumentPicker`);
+    const uri = `${getPickedDocumentDirectoryUri(fileSystem)}/${createUuid()}`;
+    fileSystem.createDirectory(getPickedDocumentDirectoryUri(fileSystem));
     fileSystem.writeFile(uri, bytes);
     return uri;
   }

@@ -5,9 +5,10 @@ export function createBlob(bytes: Uint8Array, type?: string): Blob {
   return new Blob([bytes as Uint8Array<ArrayBuffer>], { type });
 }
 
-/** Opens the browser's file chooser, and copies the choice to the cache directory as the phone's pickers do. */
+/** Opens the browser's file chooser, and copies the choice to `directoryUri` as the phone's pickers do. */
 export async function chooseFiles(
   fileSystem: FileSystem,
+  directoryUri: string,
   attributes: { accept?: string; multiple?: boolean },
 ): Promise<string[]> {
   const input = Object.assign(document.createElement('input'), { type: 'file', ...attributes });
@@ -17,7 +18,8 @@ export async function chooseFiles(
   });
   return Promise.all(
     Array.from(input.files ?? [], async (file) => {
-      const uri = `${fileSystem.cacheDirectoryUri}/${createUuid()}`;
+      const uri = `${directoryUri}/${createUuid()}`;
+      fileSystem.createDirectory(directoryUri);
       fileSystem.writeFile(uri, new Uint8Array(await file.arrayBuffer()));
       return uri;
     }),

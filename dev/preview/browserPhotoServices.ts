@@ -1,8 +1,8 @@
 import type { FakeServices } from '@/dev/fakes/createFakeServices';
-import { writeCachedImage } from '@/dev/fakes/fakePhotoServices';
+import { writeCachedImage, assertSelectionLimit } from '@/dev/fakes/fakePhotoServices';
 import type { FileSystem } from '@/src/shared/services/FileSystem';
 import type { DecodedImage, PhotoServices } from '@/src/shared/services/photoServices';
-import { getResizerDirectoryUri } from '@/src/shared/storage/photoCache';
+import { getPickerDirectoryUri, getResizerDirectoryUri } from '@/src/shared/storage/photoCache';
 import { chooseFiles, createBlob } from './browserFiles';
 import type { PreviewOptions } from './previewOptions';
 
@@ -31,8 +31,12 @@ export function createBrowserPhotoServices(
     photoPicker: {
       ...photoPicker,
       async pickPhotos(source, selectionLimit) {
+        assertSelectionLimit(selectionLimit);
         if (fault === `${source}-denied`) return { status: 'denied' };
-        const uris = await chooseFiles(fileSystem, { accept: 'image/*', multiple: source === 'library' });
+        const uris = await chooseFiles(fileSystem, getPickerDirectoryUri(fileSystem), {
+          accept: 'image/*',
+          multiple: source === 'library',
+        });
         // A browser's file chooser has no selection limit.
         for (const uri of uris.splice(selectionLimit)) fileSystem.deletePath(uri);
         return uris.length > 0 ? { status: 'picked', uris } : { status: 'canceled' };

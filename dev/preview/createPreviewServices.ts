@@ -1,11 +1,9 @@
-import { createStore, del, entries, get, set } from 'idb-keyval';
+import { createStore, del, entries, set } from 'idb-keyval';
 import { createFakeServices, type FakeServices } from '@/dev/fakes/createFakeServices';
-import { createDiskFullError } from '@/dev/fakes/FakeDisk';
 import { SAMPLE_TODAY } from '@/dev/sampleData/sampleDates';
 import { seedScenario } from '@/dev/sampleData/seedScenario';
-import { getLocalInstant } from '@/src/shared/domain/calendarDate';
+import { getLocalInstant } from '@/src/shared/domain/timeZone';
 import type { AppServices } from '@/src/shared/services/AppServices';
-import { DATABASE_NAME } from '@/src/shared/storage/openStorage';
 import { createBlob } from './browserFiles';
 import { createBrowserPhotoServices } from './browserPhotoServices';
 import { createBrowserTransferServices } from './browserTransferServices';
@@ -22,23 +20,30 @@ function measureFakeOverhead<Result>(operation: () => Result): Result {
 /** Returns fakes whose files and database are mirrored to IndexedDB, with one store for each scenario. */
 async function loadPersistedServices({ scenario, fontScale }: PreviewOptions): Promise<FakeServices> {
   const store = createStore(`tenmoon-${scenario ?? 'setup'}`, 'files');
-  const databaseBytes = await get<Uint8Array>(DATABASE_NAME, store);
+  const storedEntries = await entries<string, Uint8Array>(store);
+  const isFileUri = (key: string): boolean => key.startsWith('file:');
+
+  function mirrorBytes(key: string, bytes: Uint8Array | null): Promise<void> {
+    return bytes ? set(key, bytes, store) : del(key, store);
+  }
+
   const services = await createFakeServices({
     fontScale,
     fileSystemOptions: {
-      initialFiles: (await entries<string, Uint8Array>(store)).filter(([key]) => key !== DATABASE_NAME),
-      onFileChange: (uri, bytes) =>
-        void measureFakeOverhead(() => (bytes ? set(uri, bytes, store) : del(uri, store))),
+      initialFiles: storedEntries.filter(([key]) => isFileUri(key)),
+      onFileChange: (uri, bytes) => void measureFakeOverhead(() => mirrorBytes(uri, bytes)),
     },
     sqliteOptions: {
-      initialDatabases: databaseBytes && { [DATABASE_NAME]: databaseBytes },
-      onCommit(name) {
-        if (name !== DATABASE_NAME) return;
-        void measureFakeOverhead(() => set(name, services.sqlite.exportDatabase(name), store));
+      initialDatabases: Object.fromEntries(storedEntries.filter(([key]) => !isFileUri(key))),
+      onChange(name) {
+        const { sqlite } = services;
+        void measureFakeOverhead(() =>
+          mirrorBytes(name, sqlite.listDatabases().includes(name) ? sqlite.exportDatabase(name) : null),
+        );
       },
     },
   });
-  if (scenario && !databaseBytes) await seedScenario(services, scenario);
+  if (scenario && storedEntries.length === 0) await seedScenario(services, scenario);
   return services;
 }
 
@@ -48,7 +53,6 @@ function injectDiskFault({ disk }: FakeServices, { fault }: PreviewOptions): voi
     if (fault === 'database-error' && description.startsWith('openDatabase')) {
       throw new Error('SQLITE_CANTOPEN: unable to open database file');
     }
-    if (fault === 'disk-full' && description.startsWith('moveFile')) throw createDiskFullError();
   };
 }
 
@@ -66,7 +70,7 @@ function createImageUriResolver({ fileSystem }: FakeServices): (uri: string) => 
 export async function createPreviewServices(options: PreviewOptions): Promise<AppServices> {
   const services = await loadPersistedServices(options);
   const today = options.today ?? (options.scenario && SAMPLE_TODAY);
-  if (today) services.clock.setNow(getLocalInstant(today, '12:00'));
+  if (today) services.clock.setNow(getLocalInstant(today, '12:00', services.clock.getTimeZone()));
   injectDiskFault(services, options);
   // The browser console and the end-to-end tests inspect the fakes and inject faults through this global.
   Object.assign(window, { fakeServices: services });

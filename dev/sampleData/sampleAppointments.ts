@@ -1,5 +1,5 @@
 import { v4 as createUuid } from 'uuid';
-import type { ClinicAppointment } from '@/src/shared/domain/records';
+import type { ClinicAppointment } from '@/src/shared/appointments/appointmentRecord';
 import { buildSampleTimestamps } from './sampleDates';
 
 const APPOINTMENTS = [

@@ -1,8 +1,8 @@
 import { v4 as createUuid } from 'uuid';
+import type { DiaryEntry, DiaryPhoto } from '@/src/shared/diary/diaryRecords';
 import { addCalendarDays } from '@/src/shared/domain/calendarDate';
 import { getGestationalAge } from '@/src/shared/domain/gestation';
-import type { DiaryEntry, DiaryPhoto } from '@/src/shared/domain/records';
-import type { RecordSet } from '@/src/shared/domain/recordSet';
+import type { RecordSet } from '@/src/shared/records/recordTypes';
 import type { FileSystem } from '@/src/shared/services/FileSystem';
 import { createPhotoFileName, getPhotoUri } from '@/src/shared/storage/photoFiles';
 import { buildSampleTimestamps, SAMPLE_DUE_DATE } from './sampleDates';

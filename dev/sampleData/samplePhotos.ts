@@ -1,6 +1,6 @@
-import type { PhotoKind } from '@/src/shared/domain/records';
+import type { PhotoKind } from '@/src/shared/diary/diaryRecords';
 import type { ImageSize } from '@/src/shared/services/photoServices';
-import { DARK_PALETTE, LIGHT_PALETTE as COLORS } from '@/src/shared/theme/palette';
+import { LIGHT_PALETTE as COLORS, DARK_PALETTE } from '@/src/shared/theme/palette';
 
 /** Scenes are drawn on a 400 × 300 or a 300 × 400 grid. */
 const PIXELS_PER_UNIT = 3;

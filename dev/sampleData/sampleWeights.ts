@@ -1,8 +1,8 @@
 import { v4 as createUuid } from 'uuid';
 import { getDateOfGestDay } from '@/src/shared/domain/gestation';
 import { roundToDecimals } from '@/src/shared/domain/measures';
-import type { WeightRecord, WeightSubject } from '@/src/shared/domain/records';
 import type { Preferences } from '@/src/shared/domain/settings';
+import type { WeightRecord, WeightSubject } from '@/src/shared/weights/weightRecord';
 import { buildSampleTimestamps, SAMPLE_DUE_DATE } from './sampleDates';
 
 export const SAMPLE_PREFERENCES: Partial<Preferences> = { heightCm: 166, prePregnancyWeightKg: 59 };

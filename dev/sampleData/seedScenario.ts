@@ -1,11 +1,11 @@
 import { v4 as createUuid } from 'uuid';
 import type { PreviewOptions } from '@/dev/preview/previewOptions';
-import type { Pregnancy } from '@/src/shared/domain/records';
-import { EMPTY_RECORD_SET, type RecordSet } from '@/src/shared/domain/recordSet';
+import type { StorageServices } from '@/src/shared/database/AppStorage';
+import type { Pregnancy } from '@/src/shared/pregnancy/pregnancyRecord';
+import { upsertRecordSet } from '@/src/shared/records/recordSetRepository';
+import { EMPTY_RECORD_SET, type RecordSet } from '@/src/shared/records/recordTypes';
+import { openAppDatabase } from '@/src/shared/recovery/openAppDatabase';
 import type { FileSystem } from '@/src/shared/services/FileSystem';
-import { DATABASE_NAME, openMigratedDatabase, type StorageServices } from '@/src/shared/storage/openStorage';
-import { getPhotoDirectoryUri } from '@/src/shared/storage/photoFiles';
-import { upsertRecordSet } from '@/src/shared/storage/recordSetRepository';
 import { buildSampleAppointments } from './sampleAppointments';
 import { buildSampleTimestamps, SAMPLE_DUE_DATE } from './sampleDates';
 import { createSampleDiary } from './sampleDiary';
@@ -34,13 +34,8 @@ async function createScenarioRecords(fileSystem: FileSystem, scenario: Scenario)
   };
 }
 
-export async function seedScenario(
-  { sqlite, fileSystem }: StorageServices,
-  scenario: Scenario,
-): Promise<void> {
-  fileSystem.createDirectory(getPhotoDirectoryUri(fileSystem));
-  const records = await createScenarioRecords(fileSystem, scenario);
-  const database = await openMigratedDatabase(sqlite, DATABASE_NAME);
-  await upsertRecordSet(database, records);
+export async function seedScenario(services: StorageServices, scenario: Scenario): Promise<void> {
+  const database = await openAppDatabase(services);
+  await upsertRecordSet(database, await createScenarioRecords(services.fileSystem, scenario));
   await database.close();
 }

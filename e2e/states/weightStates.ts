@@ -1,9 +1,17 @@
 import { addCalendarDays } from '@/src/shared/domain/calendarDate';
-import { failOperations, relaunchWithFailure, openTab, pressButton, pressControl } from '../support/preview';
 import { storeWeightRecords } from '../support/storedRecords';
+import {
+  createFailureStep,
+  createFillStep,
+  createHeadingStep,
+  createLaunchFailureStep,
+  createRadioStep,
+  createTabStep,
+  defineState,
+  EMPTY,
+  SAMPLE,
+} from './steps';
 
-const SAMPLE = { scenario: 'sample' };
-const EMPTY = { scenario: 'empty' };
 const POUNDS = { weightUnit: 'lb' };
 const PRE_PREGNANCY = { heightCm: 166, prePregnancyWeightKg: 59 };
 const LONG_NOTE = 'Weighed at the clinic in boots and a coat, straight after lunch. '.repeat(3);
@@ -31,13 +39,8 @@ const DAILY_WEIGHTS = buildWeights(
   Array.from({ length: 300 }, (_, day) => [day, 59 + (day / 80) ** 2 + Math.sin(day * 1.7) / 4]),
 );
 
-function switchToBaby(page) {
-  return pressControl(page, 'radio', 'Baby');
-}
-
-function openEditor(page) {
-  return pressButton(page, 'Add');
-}
+const switchToBaby = createRadioStep('Baby');
+const openPrePregnancy = /usual range.+/i;
 
 function openLatestWeight(page) {
   return page
@@ -46,32 +49,16 @@ function openLatestWeight(page) {
     .click();
 }
 
-function openPrePregnancy(page) {
-  return pressButton(page, /usual range.+/i);
-}
-
 function touchGraph(page) {
   return page.getByRole('img', { name: /^Graph/ }).click({ position: { x: 150, y: 100 } });
 }
 
-function submitText(label, text) {
-  return async (page) => {
-    await page.getByRole('textbox', { name: label }).fill(text);
-    await pressButton(page, 'Save');
-  };
-}
+const createSubmitStep = (label, text) => [createFillStep(label, text), 'Save'];
 
 /** Stores `records`, opens the Weights tab, and runs `steps`. */
 function buildState(name, options, records, ...steps) {
-  return {
-    name: `weights-${name}`,
-    options,
-    async prepare(page) {
-      if (records) await storeWeightRecords(page, records);
-      await openTab(page, 'Weights');
-      for (const step of steps) await step(page);
-    },
-  };
+  const storeSteps = records ? [(page) => storeWeightRecords(page, records)] : [];
+  return defineState(`weights-${name}`, options, storeSteps, createTabStep('Weights'), steps);
 }
 
 function buildMotherState(name, points, options = EMPTY) {
@@ -104,7 +91,7 @@ export const WEIGHT_STATES = [
     page.getByRole('button', { name: /April 26/ }).scrollIntoViewIfNeeded(),
   ),
   buildState('band-offer', EMPTY, { weights: FEW_WEIGHTS }),
-  buildState('band-hidden', SAMPLE, null, (page) => pressButton(page, 'Hide usual range')),
+  buildState('band-hidden', SAMPLE, null, 'Hide usual range'),
   buildState('point-selected', EMPTY, { weights: FEW_WEIGHTS, settings: PRE_PREGNANCY }, touchGraph),
   buildMotherState('first-day', [[0, 59]], { ...EMPTY, today: '2025-01-03' }),
   buildMotherState('one-point', [[173, 64.8]]),
@@ -155,42 +142,40 @@ export const WEIGHT_STATES = [
   buildState('after-birth-pounds', AFTER_TERM, { ...BIRTH, settings: POUNDS }, switchToBaby),
   buildState('after-loss', SAMPLE, LOSS),
   buildState('after-loss-empty', EMPTY, LOSS),
-  {
-    name: 'weights-load-error',
-    options: EMPTY,
-    async prepare(page) {
-      await relaunchWithFailure(page, /FROM weight_record/);
-      await openTab(page, 'Weights');
-      await page.getByText('Your records didn’t open').waitFor();
-    },
-  },
-  buildState('editor-new', SAMPLE, null, openEditor),
+  defineState(
+    'weights-load-error',
+    EMPTY,
+    createLaunchFailureStep(/FROM weight_record/),
+    createTabStep('Weights'),
+    createHeadingStep('Your records didn’t open'),
+  ),
+  buildState('editor-new', SAMPLE, null, 'Add'),
   buildState('editor-edit', SAMPLE, null, openLatestWeight),
   buildState('editor-ounces', SAMPLE, { settings: POUNDS }, switchToBaby, openLatestWeight),
-  buildState('editor-range-error', EMPTY, null, openEditor, submitText('Your weight', '250')),
+  buildState('editor-range-error', EMPTY, null, 'Add', createSubmitStep('Your weight', '250')),
   buildState(
     'editor-long-note',
     SAMPLE,
     null,
     openLatestWeight,
-    submitText('Note', `${LONG_NOTE} And more.`),
+    createSubmitStep('Note (optional)', `${LONG_NOTE} And more.`),
   ),
   buildState(
     'editor-save-error',
     EMPTY,
     null,
-    openEditor,
-    (page) => failOperations(page, /INSERT/),
-    submitText('Your weight', '64.8'),
+    'Add',
+    createFailureStep(/INSERT/),
+    createSubmitStep('Your weight', '64.8'),
   ),
-  buildState('deleted', SAMPLE, null, openLatestWeight, (page) => pressButton(page, 'Delete weight')),
+  buildState('deleted', SAMPLE, null, openLatestWeight, 'Delete weight'),
   buildState('pre-pregnancy', SAMPLE, null, openPrePregnancy),
   buildState(
     'pre-pregnancy-error',
     EMPTY,
     { weights: FEW_WEIGHTS, settings: POUNDS },
     openPrePregnancy,
-    submitText('Feet', '5'),
+    createSubmitStep('Feet', '5'),
   ),
-  buildState('units', EMPTY, null, (page) => pressButton(page, /^Units/)),
+  buildState('units', EMPTY, null, /^Units/),
 ];

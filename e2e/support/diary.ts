@@ -1,4 +1,4 @@
-import { openTab, pressButton } from './preview';
+import { openTab, pressButton, pressLocator } from './preview';
 
 /** An APP1 segment with `orientation` and a GPS directory whose latitude reference is "N". */
 function buildExifSegment(orientation) {
@@ -47,10 +47,7 @@ export async function openNewEntry(page) {
 
 export async function openEntry(page, title) {
   await openTab(page, 'Diary');
-  await page
-    .getByRole('button', { name: new RegExp(`^${title},`) })
-    .first()
-    .click();
+  await pressLocator(page, page.getByRole('button', { name: new RegExp(`^${title},`) }).first());
 }
 
 export function fillField(page, label, text) {

@@ -1,3 +1,4 @@
+import { DOUBLE_TAP_DISTANCE, DOUBLE_TAP_INTERVAL_MS } from '@/src/shared/hooks/useGuardedPress';
 import { restartPreview } from './storedRecords';
 
 /** Opens the preview with `options` as its query, and waits for the first screen. */
@@ -6,9 +7,24 @@ export async function openPreview(page, options = {}) {
   await page.getByRole('heading').first().waitFor({ timeout: 60_000 });
 }
 
+const lastPresses = new WeakMap();
+
+/** Clicks `locator`. Where the previous click was, it first waits, since the app ignores half of a double tap. */
+export async function pressLocator(page, locator) {
+  await locator.click({ trial: true });
+  const { x, y, width, height } = await locator.boundingBox();
+  const press = { x: x + width / 2, y: y + height / 2 };
+  const lastPress = lastPresses.get(page);
+  if (lastPress && Math.hypot(press.x - lastPress.x, press.y - lastPress.y) < 2 * DOUBLE_TAP_DISTANCE) {
+    await page.waitForTimeout(Math.max(lastPress.time + DOUBLE_TAP_INTERVAL_MS - Date.now(), 0));
+  }
+  await locator.click();
+  lastPresses.set(page, { ...press, time: Date.now() });
+}
+
 /** A string `name` must match exactly. */
 export function pressControl(page, role, name) {
-  return page.getByRole(role, { name, exact: true }).click();
+  return pressLocator(page, page.getByRole(role, { name, exact: true }));
 }
 
 export function pressButton(page, name) {

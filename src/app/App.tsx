@@ -1,56 +1,46 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
-import { activateLanguage } from '@/src/shared/i18n/activateLanguage';
-import { ServicesContext, type AppServices } from '@/src/shared/services/AppServices';
+import { CrashReporterContext } from '@/src/shared/hooks/useCrashReporter';
+import { StorageContext } from '@/src/shared/hooks/useStorage';
+import { ServicesContext } from '@/src/shared/services/AppServices';
 import { FONT_ASSETS } from '@/src/shared/theme/typography';
-import { CrashReportingProvider } from './CrashReportingProvider';
-import { createQueryClient } from './createQueryClient';
-import { ErrorBoundary } from './ErrorBoundary';
-import { RootNavigator } from './RootNavigator';
-import { SettingsProvider } from './SettingsProvider';
-import { StorageGate } from './StorageGate';
+import type { AppRuntime } from './createAppRuntime';
+import { LaunchGate } from './LaunchGate';
+import { LocalClockProvider } from './LocalClockProvider';
 import { ThemeProvider } from './ThemeProvider';
-import { TodayProvider } from './TodayProvider';
-
-activateLanguage();
 
 interface AppProps {
-  services: AppServices;
+  runtime: AppRuntime;
 }
 
-export function App({ services }: AppProps): ReactElement | null {
-  const [queryClient] = useState(createQueryClient);
+export function App({ runtime }: AppProps): ReactElement | null {
   const [areFontsLoaded, fontError] = useFonts({ ...FONT_ASSETS, ...MaterialCommunityIcons.font });
   if (!areFontsLoaded && !fontError) return null;
 
   return (
-    <ServicesContext value={services}>
-      <QueryClientProvider client={queryClient}>
-        <GestureHandlerRootView>
-          <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-            <KeyboardProvider>
-              <ThemeProvider>
-                <CrashReportingProvider>
-                  <StorageGate>
-                    <ErrorBoundary>
-                      <TodayProvider>
-                        <SettingsProvider>
-                          <RootNavigator />
-                        </SettingsProvider>
-                      </TodayProvider>
-                    </ErrorBoundary>
-                  </StorageGate>
-                </CrashReportingProvider>
-              </ThemeProvider>
-            </KeyboardProvider>
-          </SafeAreaProvider>
-        </GestureHandlerRootView>
-      </QueryClientProvider>
+    <ServicesContext value={runtime.services}>
+      <CrashReporterContext value={runtime.crashReporter}>
+        <StorageContext value={runtime.storage}>
+          <QueryClientProvider client={runtime.queryClient}>
+            <GestureHandlerRootView>
+              <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+                <KeyboardProvider>
+                  <ThemeProvider>
+                    <LocalClockProvider>
+                      <LaunchGate />
+                    </LocalClockProvider>
+                  </ThemeProvider>
+                </KeyboardProvider>
+              </SafeAreaProvider>
+            </GestureHandlerRootView>
+          </QueryClientProvider>
+        </StorageContext>
+      </CrashReporterContext>
     </ServicesContext>
   );
 }

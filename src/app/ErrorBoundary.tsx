@@ -1,9 +1,7 @@
 import { Component, type ReactNode } from 'react';
-import { RecoveryScreen } from '@/src/screens/RecoveryScreen';
-import type { CrashReporter } from '@/src/shared/crashReporting/CrashReporter';
-import { CrashReporterContext } from '@/src/shared/hooks/useCrashReporter';
 
 interface ErrorBoundaryProps {
+  onError: (error: Error) => void;
   children: ReactNode;
 }
 
@@ -11,21 +9,19 @@ interface ErrorBoundaryState {
   hasError: boolean;
 }
 
+/** Renders nothing after a render error in `children`. */
 export class ErrorBoundary extends Component<ErrorBoundaryProps, ErrorBoundaryState> {
-  static override contextType = CrashReporterContext;
-
   override state: ErrorBoundaryState = { hasError: false };
 
   static getDerivedStateFromError(): ErrorBoundaryState {
     return { hasError: true };
   }
 
-  override componentDidCatch(error: unknown): void {
-    (this.context as CrashReporter).reportError(error);
+  override componentDidCatch(error: Error): void {
+    this.props.onError(error);
   }
 
   override render(): ReactNode {
-    if (!this.state.hasError) return this.props.children;
-    return <RecoveryScreen onContinue={() => this.setState({ hasError: false })} />;
+    return this.state.hasError ? null : this.props.children;
   }
 }

@@ -1,12 +1,15 @@
-import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
-import type { ReactElement } from 'react';
-import { LaunchScreen } from '@/src/screens/LaunchScreen';
+import { useRef, type ReactElement } from 'react';
 import { SetupScreen } from '@/src/screens/SetupScreen';
-import { PregnancyContext, usePregnancyQuery } from '@/src/shared/hooks/usePregnancy';
-import { useStorage } from '@/src/shared/hooks/useStorage';
-import { useServices } from '@/src/shared/services/AppServices';
-import { cleanUpAtLaunch } from '@/src/shared/storage/cleanUpAtLaunch';
+import type { RootStackParams } from '@/src/shared/navigation/routeParams';
+import { useLaunchCleanup } from '@/src/shared/recovery/useLaunchCleanup';
+import { updateToastForNewRoute } from '@/src/shared/stores/toastStore';
 import { useTheme } from '@/src/shared/theme/useTheme';
 import { backupRoutes, restoreRoutes } from './routes/backupRoutes';
 import { diaryRoutes } from './routes/diaryRoutes';
@@ -16,44 +19,63 @@ import { weightRoutes } from './routes/weightRoutes';
 import { ScreenFrame } from './ScreenFrame';
 import { TabNavigator } from './TabNavigator';
 
-/** Long enough for the first screen to be painted. */
-const PHOTO_CLEANUP_DELAY_MS = 100;
+/** No screen lies beneath it, so one that cannot be rendered does not prevent a restore. */
+const RESTORE_STATE = { routes: [{ name: 'Restore' }] };
 
-export function RootNavigator(): ReactElement {
-  const services = useServices();
-  const storage = useStorage();
+interface RootNavigatorProps {
+  hasPregnancy: boolean;
+  opensRestore: boolean;
+  onReady: () => void;
+}
+
+export function RootNavigator({ hasPregnancy, opensRestore, onReady }: RootNavigatorProps): ReactElement {
   const { colors, isDark } = useTheme();
-  const { data: pregnancy, error, refetch } = usePregnancyQuery();
-  if (pregnancy === undefined) return <LaunchScreen error={error} onRetry={() => void refetch()} />;
+  const container = useNavigationContainerRef<RootStackParams>();
+  const focusedRouteKey = useRef<string>(undefined);
+  useLaunchCleanup();
 
   function finishLaunch(): void {
+    trackFocusedRoute();
     hideSplashScreen();
-    void cleanUpAtLaunch(storage, services, PHOTO_CLEANUP_DELAY_MS);
+    onReady();
+  }
+
+  function trackFocusedRoute(): void {
+    const routeKey = container.getCurrentRoute()?.key;
+    if (routeKey !== focusedRouteKey.current) updateToastForNewRoute();
+    focusedRouteKey.current = routeKey;
   }
 
   const baseTheme = isDark ? DarkTheme : DefaultTheme;
   const navigationTheme = { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
+
   return (
-    <PregnancyContext value={pregnancy}>
-      <NavigationContainer theme={navigationTheme} onReady={finishLaunch}>
-        <RootStack.Navigator
-          screenOptions={{ headerShown: false }}
-          screenLayout={({ children }) => <ScreenFrame>{children}</ScreenFrame>}
-        >
-          {pregnancy ? (
-            <>
-              <RootStack.Screen name="Tabs" component={TabNavigator} />
-              {pregnancyRoutes}
-              {diaryRoutes}
-              {weightRoutes}
-              {backupRoutes}
-            </>
-          ) : (
-            <RootStack.Screen name="Setup" component={SetupScreen} />
-          )}
-          {restoreRoutes}
-        </RootStack.Navigator>
-      </NavigationContainer>
-    </PregnancyContext>
+    <NavigationContainer
+      ref={container}
+      theme={navigationTheme}
+      initialState={opensRestore ? RESTORE_STATE : undefined}
+      onReady={finishLaunch}
+      onStateChange={trackFocusedRoute}
+    >
+      <RootStack.Navigator
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ route, children }) => (
+          <ScreenFrame hasTabBar={route.name === 'Tabs'}>{children}</ScreenFrame>
+        )}
+      >
+        {hasPregnancy ? (
+          <>
+            <RootStack.Screen name="Tabs" component={TabNavigator} />
+            {pregnancyRoutes}
+            {diaryRoutes}
+            {weightRoutes}
+            {backupRoutes}
+          </>
+        ) : (
+          <RootStack.Screen name="Setup" component={SetupScreen} />
+        )}
+        {restoreRoutes}
+      </RootStack.Navigator>
+    </NavigationContainer>
   );
 }

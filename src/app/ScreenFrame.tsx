@@ -1,29 +1,24 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DialogHost } from '@/src/components/modals/DialogHost';
 import { ToastHost } from '@/src/components/modals/ToastHost';
-import { useDialogStore } from '@/src/shared/stores/dialogStore';
 
 interface ScreenFrameProps {
+  /** The tab bar draws the toast itself, above its tabs. */
+  hasTabBar: boolean;
   children: ReactNode;
 }
 
 /** Wraps each route. The focused one draws the toast and the dialog, since iOS draws a modal above the root view. */
-export function ScreenFrame({ children }: ScreenFrameProps): ReactElement {
+export function ScreenFrame({ hasTabBar, children }: ScreenFrameProps): ReactElement {
   const isFocused = useIsFocused();
-  const isDialogOpen = useDialogStore((state) => state.dialog !== null);
+  const insets = useSafeAreaInsets();
+
   return (
-    <>
-      <View aria-hidden={isDialogOpen} collapsable={false} style={styles.content}>
-        {children}
-      </View>
-      {isFocused && <ToastHost />}
-      {isFocused && <DialogHost />}
-    </>
+    <DialogHost isActive={isFocused}>
+      {children}
+      {isFocused && !hasTabBar && <ToastHost bottomInset={insets.bottom} />}
+    </DialogHost>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { flex: 1 },
-});

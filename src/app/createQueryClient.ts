@@ -1,11 +1,12 @@
-import { notifyManager, QueryClient } from '@tanstack/react-query';
+import { MutationCache, notifyManager, QueryClient } from '@tanstack/react-query';
 
 // The default, a timer, spreads one save over several frames: one for each query and one for the mutation.
 notifyManager.setScheduler(queueMicrotask);
 
 /** Stored data changes only through the app's own mutations, and never needs the network. */
-export function createQueryClient(): QueryClient {
+export function createQueryClient(onMutationError: (error: Error) => void): QueryClient {
   return new QueryClient({
+    mutationCache: new MutationCache({ onError: onMutationError }),
     defaultOptions: {
       queries: { networkMode: 'always', staleTime: Infinity, gcTime: Infinity, retry: false },
       mutations: { networkMode: 'always', gcTime: 0 },

@@ -1,6 +1,6 @@
 import { getCalendars } from 'expo-localization';
+import { isSupportedTimeZone } from '@/src/shared/domain/timeZone';
 import type { Clock } from '@/src/shared/services/Clock';
-import { isSupportedTimeZone } from './timeZones';
 
 const OFFSET_ID_PATTERN = /^GMT([+-])(\d\d):?\d\d$/;
 

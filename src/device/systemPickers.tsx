@@ -3,12 +3,10 @@ import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { PickerDialog } from '@/src/components/modals/PickerDialog';
 import { addCalendarDays } from '@/src/shared/domain/calendarDate';
+import { getLocalDate, getLocalInstant } from '@/src/shared/domain/timeZone';
 import type { DatePickerProps, TimePickerProps } from '@/src/shared/services/DateTimePicker';
 import { useTheme } from '@/src/shared/theme/useTheme';
 import { deviceClock } from './deviceClock';
-import { findStartOfDate, getDateInTimeZone } from './timeZones';
-
-const HALF_DAY_MS = 12 * 60 * 60 * 1000;
 
 /** Any date but 1970-01-01, whose timestamp 0 iOS treats as an unchanged property. */
 const TIME_PICKER_DATE = '2001-01-15';
@@ -98,10 +96,13 @@ export function SystemDatePicker({
       title={title}
       mode="date"
       timeZoneName={timeZone}
-      initialInstant={new Date(findStartOfDate(initialValue, timeZone) + HALF_DAY_MS)}
-      minimumDate={range && new Date(findStartOfDate(range.firstDate, timeZone))}
-      maximumDate={range && new Date(findStartOfDate(addCalendarDays(range.lastDate, 1), timeZone) - 1)}
-      onConfirm={(instant) => onConfirm(getDateInTimeZone(instant.getTime(), timeZone))}
+      initialInstant={getLocalInstant(initialValue, '12:00', timeZone)}
+      minimumDate={range && getLocalInstant(range.firstDate, '00:00', timeZone)}
+      maximumDate={
+        range &&
+        new Date(getLocalInstant(addCalendarDays(range.lastDate, 1), '00:00', timeZone).getTime() - 1)
+      }
+      onConfirm={(instant) => onConfirm(getLocalDate(instant, timeZone))}
       onDismiss={onDismiss}
     />
   );

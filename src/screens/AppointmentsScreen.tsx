@@ -8,7 +8,7 @@ import { ScrollContent } from '@/src/components/layout/ScrollContent';
 import { AppointmentRow } from '@/src/components/lists/AppointmentRow';
 import { QueryFallback } from '@/src/components/sections/QueryFallback';
 import { StatusView } from '@/src/components/sections/StatusView';
-import type { ClinicAppointment } from '@/src/shared/domain/records';
+import type { ClinicAppointment } from '@/src/shared/appointments/appointmentRecord';
 import { useAppointmentRecords } from '@/src/shared/hooks/useAppointmentRecords';
 import { useToday } from '@/src/shared/hooks/useToday';
 import type { RootScreenProps } from '@/src/shared/navigation/routeParams';

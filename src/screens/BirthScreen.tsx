@@ -84,7 +84,7 @@ export function BirthScreen(): ReactElement {
       <SaveFooter
         onSave={() => void submitForm()}
         isBusy={isSubmitting || saveOutcome.isPending}
-        isError={saveOutcome.isError}
+        saveError={saveOutcome.error}
       />
     </>
   );

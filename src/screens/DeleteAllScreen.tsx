@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useState, type ReactElement } from 'react';
 import { Button } from '@/src/components/buttons/Button';
 import { Card } from '@/src/components/cards/Card';
@@ -8,21 +9,27 @@ import { TextField } from '@/src/components/fields/TextField';
 import { ScreenHeader } from '@/src/components/headers/ScreenHeader';
 import { ScrollContent } from '@/src/components/layout/ScrollContent';
 import { ListRow } from '@/src/components/lists/ListRow';
-import { formatLastBackup, formatRecordCounts } from '@/src/shared/formatting/backupText';
+import { formatFailure } from '@/src/shared/errors/formatFailure';
+import { formatLastBackup } from '@/src/shared/formatting/backupText';
 import { useRecordCounts } from '@/src/shared/hooks/useBackupStatus';
-import { useDeleteAll } from '@/src/shared/hooks/useDeleteAll';
 import { useSettings } from '@/src/shared/hooks/useSettings';
-import { useToday } from '@/src/shared/hooks/useToday';
+import { useLocalClock } from '@/src/shared/hooks/useToday';
+import { formatList } from '@/src/shared/i18n/formatList';
 import type { RootScreenProps } from '@/src/shared/navigation/routeParams';
+import { formatRecordCounts } from '@/src/shared/records/recordCounts';
+import { useDeleteAll } from '@/src/shared/recovery/useDeleteAll';
 
 const CONFIRMATION_WORD = 'DELETE';
 
 export function DeleteAllScreen({ navigation }: RootScreenProps<'DeleteAll'>): ReactElement {
   const { data: counts } = useRecordCounts();
   const deleteAll = useDeleteAll();
-  const lastBackup = formatLastBackup(useSettings().lastBackupAt, useToday());
+  const lastBackup = formatLastBackup(useSettings().lastBackupAt, useLocalClock());
   const [typedText, setTypedText] = useState('');
-  const records = (counts && formatRecordCounts(counts)) ?? 'all records';
+  const records = (counts && formatList(formatRecordCounts(counts))) || 'all records';
+  const typedWord = typedText.trim();
+  const needsCapitals =
+    typedWord !== CONFIRMATION_WORD && typedWord.normalize('NFKC').toUpperCase() === CONFIRMATION_WORD;
   return (
     <>
       <ScreenHeader title="Delete all data" exit="back" />
@@ -44,23 +51,18 @@ export function DeleteAllScreen({ navigation }: RootScreenProps<'DeleteAll'>): R
             label={`Type ${CONFIRMATION_WORD} to confirm`}
             value={typedText}
             onChangeText={setTypedText}
+            error={needsCapitals ? t`Type it in capital letters: DELETE` : undefined}
             autoCapitalize="characters"
             autoComplete="off"
             autoCorrect={false}
             returnKeyType="done"
           />
-          <FieldError
-            message={
-              deleteAll.isError
-                ? 'Nothing was deleted. Check that your phone has free space, then try again.'
-                : null
-            }
-          />
+          <FieldError message={deleteAll.error && formatFailure(t`Nothing was deleted.`, deleteAll.error)} />
           <Button
             label="Delete everything"
             variant="danger"
             icon="trash-can-outline"
-            isDisabled={typedText.trim() !== CONFIRMATION_WORD}
+            isDisabled={typedWord !== CONFIRMATION_WORD}
             isBusy={deleteAll.isPending}
             onPress={() => deleteAll.mutate()}
           />

@@ -1,3 +1,4 @@
+import { plural, t } from '@lingui/core/macro';
 import { useEffect, type ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
 import { Button } from '@/src/components/buttons/Button';
@@ -11,6 +12,7 @@ import { SaveError } from '@/src/components/fields/SaveError';
 import { ScreenHeader } from '@/src/components/headers/ScreenHeader';
 import { ScrollContent } from '@/src/components/layout/ScrollContent';
 import { DiaryFallback } from '@/src/components/sections/DiaryFallback';
+import { formatFailure } from '@/src/shared/errors/formatFailure';
 import { DIARY_KEY, useDiaryEdit } from '@/src/shared/hooks/useDiary';
 import { useDiaryForm } from '@/src/shared/hooks/useDiaryForm';
 import { useDiscardGuard } from '@/src/shared/hooks/useDiscardGuard';
@@ -21,7 +23,28 @@ import type { DiaryEdit } from '@/src/shared/storage/loadDiaryEdit';
 import { showDialog } from '@/src/shared/stores/dialogStore';
 import { showToast } from '@/src/shared/stores/toastStore';
 
-const DRAFT_ERROR_MESSAGE = 'Your draft isn’t being kept. Check that your phone has free space.';
+/** Save and Delete close these too, since they show the entry as it was. */
+const DIARY_ROUTE_NAMES = ['DiaryEditor', 'DiaryEntry', 'PhotoViewer'];
+
+async function confirmSaveWithoutPhotos(photoCount: number): Promise<boolean> {
+  const choice = await showDialog({
+    title: plural(photoCount, { one: 'Save without the new photo?', other: 'Save without # new photos?' }),
+    message: plural(photoCount, {
+      one: 'It still couldn’t be stored, and this is its only copy. Saving now loses it for good.',
+      other:
+        'They still couldn’t be stored, and these are their only copies. Saving now loses them for good.',
+    }),
+    actions: [
+      {
+        label: plural(photoCount, { one: 'Save without it', other: 'Save without them' }),
+        value: 'save',
+        variant: 'danger',
+      },
+    ],
+    cancelLabel: t`Keep editing`,
+  });
+  return choice === 'save';
+}
 
 type DiaryEditorScreenProps = RootScreenProps<'DiaryEditor'>;
 
@@ -31,21 +54,33 @@ function DiaryEditor({
   route,
 }: DiaryEditorScreenProps & { edit: DiaryEdit }): ReactElement {
   const storage = useStorage();
-  const { form, session, hasChanges, hasDraftError } = useDiaryForm(edit);
+  const { form, session, hasChanges, draftError } = useDiaryForm(edit);
   const photoImport = usePhotoImport(session, route.params.photoKind ?? 'other', route.params.recoveredUris);
   const saving = useStorageMutation([DIARY_KEY], session.saveEntry);
   const deletion = useStorageMutation<void>([DIARY_KEY], session.deleteEntry);
   const isImporting = photoImport.progress !== null;
+  const hasFailedPhotos = photoImport.failedPhotos.length > 0;
   const isFinished = saving.isSuccess || deletion.isSuccess;
 
-  useDiscardGuard(!isFinished && (hasChanges || isImporting || photoImport.failedCount > 0), () => {
-    storage.runOperation(session.discardDraft).catch(() => showToast('The draft couldn’t be removed.'));
+  useDiscardGuard(!isFinished && (hasChanges || isImporting || hasFailedPhotos), () => {
+    storage
+      .runOperation(session.discardDraft)
+      .catch((error) => showToast(formatFailure(t`The draft couldn’t be deleted.`, error)));
   });
 
   // In an effect, so that the discard guard is already off.
   useEffect(() => {
-    if (isFinished) navigation.popToTop();
+    if (!isFinished) return;
+    const { routes, index } = navigation.getState();
+    navigation.pop(index - routes.findLastIndex(({ name }) => !DIARY_ROUTE_NAMES.includes(name)));
   }, [isFinished, navigation]);
+
+  async function submitForm(): Promise<void> {
+    const failedCount = hasFailedPhotos ? await photoImport.retryFailedPhotos() : 0;
+    await form.handleSubmit(async (values) => {
+      if (failedCount === 0 || (await confirmSaveWithoutPhotos(failedCount))) saving.mutate(values);
+    })();
+  }
 
   async function confirmDeletion(): Promise<void> {
     const hasPhotos = edit.baseValues.photos.length > 0 || form.getValues('photos').length > 0;
@@ -56,7 +91,7 @@ function DiaryEditor({
     });
     if (choice === null) return;
     deletion.mutate(undefined, {
-      onError: () => showToast('The entry couldn’t be deleted. Please try again.'),
+      onError: (error) => showToast(formatFailure(t`The entry couldn’t be deleted.`, error)),
     });
   }
 
@@ -71,12 +106,16 @@ function DiaryEditor({
             isCompact
             isDisabled={isImporting}
             isBusy={saving.isPending}
-            onPress={() => void form.handleSubmit((values) => saving.mutate(values))()}
+            onPress={() => void submitForm()}
           />
         }
       >
-        <SaveError isVisible={saving.isError} />
-        <FieldError message={hasDraftError && !saving.isError ? DRAFT_ERROR_MESSAGE : null} />
+        <SaveError error={saving.error} />
+        <FieldError
+          message={
+            draftError && !saving.isError ? formatFailure(t`Your draft isn’t being kept.`, draftError) : null
+          }
+        />
       </ScreenHeader>
       <ScrollContent>
         {edit.draftStatus !== 'none' && <DraftNoticeCard draftStatus={edit.draftStatus} />}

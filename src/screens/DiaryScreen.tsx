@@ -1,7 +1,7 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState, type ReactElement } from 'react';
-import { BackHandler } from 'react-native';
+import { useState, type ReactElement } from 'react';
+import { Button } from '@/src/components/buttons/Button';
 import { Chip } from '@/src/components/buttons/Chip';
+import { FloatingActions } from '@/src/components/buttons/FloatingActions';
 import { IconButton } from '@/src/components/buttons/IconButton';
 import { SearchField } from '@/src/components/fields/SearchField';
 import { ScreenHeader } from '@/src/components/headers/ScreenHeader';
@@ -9,10 +9,11 @@ import { Row } from '@/src/components/layout/Row';
 import { DiaryEntriesSection } from '@/src/components/sections/DiaryEntriesSection';
 import { DiarySearchResults } from '@/src/components/sections/DiarySearchResults';
 import { PhotoGallery } from '@/src/components/sections/PhotoGallery';
-import { QueryFallback } from '@/src/components/sections/QueryFallback';
 import type { GalleryKind } from '@/src/shared/domain/diaryPhotos';
-import { useDiarySummaries, useStoredPhotoKinds } from '@/src/shared/hooks/useDiary';
+import { useBackButton } from '@/src/shared/hooks/useBackButton';
+import { useDatedPhotos, useDiarySummaries, useStoredPhotoKinds } from '@/src/shared/hooks/useDiary';
 import { usePregnancy } from '@/src/shared/hooks/usePregnancy';
+import { useRootNavigation } from '@/src/shared/navigation/useRootNavigation';
 
 type DiaryView = 'entries' | GalleryKind;
 
@@ -20,41 +21,42 @@ const VIEW_LABELS = { entries: 'Entries', ultrasound: 'Ultrasounds', belly: 'Bel
 const GALLERY_KINDS = ['ultrasound', 'belly'] as const;
 
 /** After a loss, a gallery is offered only when it holds her photos. */
-function useAvailableViews(): DiaryView[] {
+function useAvailableViews(hasEntries: boolean): DiaryView[] {
   const { outcome } = usePregnancy();
   const storedKinds = useStoredPhotoKinds().data ?? [];
+  if (!hasEntries) return ['entries'];
   return ['entries', ...GALLERY_KINDS.filter((kind) => outcome !== 'ended' || storedKinds.includes(kind))];
 }
 
+function CompareButton(): ReactElement | null {
+  const navigation = useRootNavigation();
+  const photoCount = useDatedPhotos({ kind: 'belly' }).data?.length ?? 0;
+
+  if (photoCount < 2) return null;
+  return (
+    <Button
+      label="Compare"
+      icon="compare"
+      variant="secondary"
+      isCompact
+      onPress={() => navigation.navigate('BellyComparison')}
+    />
+  );
+}
+
 export function DiaryScreen(): ReactElement {
-  const summariesQuery = useDiarySummaries();
-  const summaries = summariesQuery.data;
-  const views = useAvailableViews();
+  const navigation = useRootNavigation();
+  const summaries = useDiarySummaries().data;
+  const hasEntries = Boolean(summaries?.length);
+  const views = useAvailableViews(hasEntries);
   const [selectedView, setSelectedView] = useState<DiaryView>('entries');
   const [searchText, setSearchText] = useState<string | null>(null);
-  const isSearching = searchText !== null && Boolean(summaries?.length);
+  const isSearching = searchText !== null && hasEntries;
   const view = views.includes(selectedView) ? selectedView : 'entries';
 
-  useFocusEffect(
-    useCallback(() => {
-      if (!isSearching) return;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        setSearchText(null);
-        return true;
-      });
-      return () => subscription.remove();
-    }, [isSearching]),
-  );
+  useBackButton(isSearching ? () => setSearchText(null) : null);
 
-  if (!summaries?.length) {
-    return (
-      <>
-        <ScreenHeader title="Diary" />
-        {summaries ? <DiaryEntriesSection summaries={summaries} /> : <QueryFallback query={summariesQuery} />}
-      </>
-    );
-  }
-  if (isSearching) {
+  if (summaries && isSearching) {
     return (
       <>
         <ScreenHeader
@@ -67,11 +69,12 @@ export function DiaryScreen(): ReactElement {
       </>
     );
   }
+
   return (
     <>
       <ScreenHeader
         title="Diary"
-        actions={<IconButton icon="magnify" label="Search" onPress={() => setSearchText('')} />}
+        actions={hasEntries && <IconButton icon="magnify" label="Search" onPress={() => setSearchText('')} />}
       >
         {views.length > 1 && (
           <Row role="radiogroup" aria-label="Show">
@@ -88,11 +91,16 @@ export function DiaryScreen(): ReactElement {
           </Row>
         )}
       </ScreenHeader>
-      {view === 'entries' ? (
-        <DiaryEntriesSection summaries={summaries} />
-      ) : (
-        <PhotoGallery key={view} kind={view} />
-      )}
+      {view === 'entries' ? <DiaryEntriesSection /> : <PhotoGallery key={view} kind={view} />}
+      {/* Add stays mounted while the content loads and changes, because a remount would cancel a tap. */}
+      <FloatingActions>
+        {view === 'belly' && <CompareButton />}
+        <Button
+          label="Add"
+          icon="plus"
+          onPress={() => navigation.navigate('DiaryEditor', view === 'entries' ? {} : { photoKind: view })}
+        />
+      </FloatingActions>
     </>
   );
 }

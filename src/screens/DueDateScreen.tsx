@@ -48,7 +48,7 @@ export function DueDateScreen(): ReactElement {
       <ScrollContent>
         <DatingSection form={form} formatPreview={formatPreview} />
         <Footnote text="Week labels move with the due date. Your entries, weights and appointments keep their dates." />
-        <SaveError isVisible={saveDating.isError} />
+        <SaveError error={saveDating.error} />
         <Button label="Save" isBusy={saveDating.isPending} onPress={() => form.submitForm(saveAndClose)} />
         {form.input.method === 'lmp' && changesDueDate && (
           <Button

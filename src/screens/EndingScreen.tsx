@@ -46,7 +46,7 @@ export function EndingScreen({ navigation }: RootScreenProps<'Ending'>): ReactEl
             error={dateError}
           />
         </Card>
-        <SaveError isVisible={saveOutcome.isError} />
+        <SaveError error={saveOutcome.error} />
         <Button label="Stop counting" isBusy={saveOutcome.isPending} onPress={saveEnding} />
         <Button label="Not now" variant="text" onPress={() => navigation.goBack()} />
       </ScrollContent>

@@ -20,22 +20,23 @@ import type { RootScreenProps } from '@/src/shared/navigation/routeParams';
 export function EpubExportScreen({ navigation }: RootScreenProps<'EpubExport'>): ReactElement {
   const counts = useRecordCounts();
   const task = useEpubExport();
+  const file = task.result;
 
   function renderBody(): ReactElement {
     if (task.percent !== null) {
       return <TaskProgressView title="Making your book" percent={task.percent} onCancel={task.cancel} />;
     }
     if (task.error) return <ExportFailureView error={task.error} onRetry={task.reset} />;
-    if (task.result) {
+    if (file) {
       return (
         <TaskResultView
           outcome="success"
           title="Your book is ready"
           message="Open it in an e-book reader on any phone or computer."
         >
-          <ExportedFileCard file={task.result} />
+          <ExportedFileCard file={file} />
           <Button label="Done" onPress={() => navigation.goBack()} />
-          <Button label="Share again" variant="text" onPress={task.start} />
+          <Button label="Share again" variant="text" onPress={() => task.start(file)} />
         </TaskResultView>
       );
     }
@@ -64,7 +65,7 @@ export function EpubExportScreen({ navigation }: RootScreenProps<'EpubExport'>):
           label="Make and share the book"
           icon="export-variant"
           isBusy={task.isRunning}
-          onPress={task.start}
+          onPress={() => task.start(null)}
         />
         <Footnote text="It holds your diary and dates, but no weights or appointments. Anyone with the file can read it." />
       </ScrollContent>

@@ -1,4 +1,6 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { Button } from '@/src/components/buttons/Button';
 import { ExportedFileCard } from '@/src/components/cards/ExportedFileCard';
 import { IntroCard } from '@/src/components/cards/IntroCard';
@@ -15,13 +17,13 @@ import { formatLastBackup } from '@/src/shared/formatting/backupText';
 import { useRecordCounts } from '@/src/shared/hooks/useBackupStatus';
 import { useFullBackup } from '@/src/shared/hooks/useExport';
 import { useSettings } from '@/src/shared/hooks/useSettings';
-import { useToday } from '@/src/shared/hooks/useToday';
+import { useLocalClock } from '@/src/shared/hooks/useToday';
 import type { RootScreenProps } from '@/src/shared/navigation/routeParams';
 
 export function FullBackupScreen({ navigation, route }: RootScreenProps<'FullBackup'>): ReactElement {
   const counts = useRecordCounts();
   const task = useFullBackup();
-  const lastBackup = formatLastBackup(useSettings().lastBackupAt, useToday());
+  const lastBackup = formatLastBackup(useSettings().lastBackupAt, useLocalClock());
   const file = task.result;
 
   function renderBody(): ReactElement {
@@ -50,7 +52,7 @@ export function FullBackupScreen({ navigation, route }: RootScreenProps<'FullBac
         >
           <ExportedFileCard file={file} />
           <Button label="Yes, it’s saved" onPress={() => task.confirmBackup(file)} />
-          <Button label="No, try again" variant="secondary" onPress={task.reset} />
+          <Button label="No, try again" variant="secondary" onPress={() => task.discardBackup(file)} />
         </TaskResultView>
       );
     }
@@ -70,6 +72,11 @@ export function FullBackupScreen({ navigation, route }: RootScreenProps<'FullBac
           isDisabled={task.isRunning}
           onPress={() => task.start('files')}
         />
+        {Platform.OS === 'android' && (
+          <Footnote
+            text={t`Android won’t accept Downloads itself. Choose a folder inside it, or create one.`}
+          />
+        )}
         {!route.params?.isSaveOnly && (
           <Button
             label="Share"

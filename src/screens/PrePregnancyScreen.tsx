@@ -68,7 +68,7 @@ export function PrePregnancyScreen(): ReactElement {
       <SaveFooter
         onSave={() => void submitForm()}
         isBusy={saveSettings.isPending}
-        isError={saveSettings.isError}
+        saveError={saveSettings.error}
       />
     </>
   );

@@ -16,7 +16,7 @@ const TOPICS: ArticleTopic[] = [
   {
     icon: 'cloud-outline',
     heading: 'Your phone’s own backup',
-    body: 'An iPhone’s device backup, in iCloud or on a computer, includes Tenmoon’s data. Android’s cloud backup does not.',
+    body: 'An iPhone’s device backup, in iCloud or on a computer, includes Tenmoon’s data. Android’s cloud backup does not, but moving to a new Android phone by cable or Wi-Fi can copy it.',
   },
   {
     icon: 'bug-outline',

@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+import { usePreventRemove } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Button } from '@/src/components/buttons/Button';
 import { IntroCard } from '@/src/components/cards/IntroCard';
@@ -7,18 +9,43 @@ import { IconMedallion } from '@/src/components/illustrations/IconMedallion';
 import { ScrollContent } from '@/src/components/layout/ScrollContent';
 import { ListRow } from '@/src/components/lists/ListRow';
 import { RestorePreviewView } from '@/src/components/sections/RestorePreviewView';
-import { RestoreSuccessView } from '@/src/components/sections/RestoreSuccessView';
 import { TaskProgressView } from '@/src/components/sections/TaskProgressView';
 import { TaskResultView } from '@/src/components/sections/TaskResultView';
 import { Footnote } from '@/src/components/text/Footnote';
-import { describeRestoreFailure } from '@/src/shared/backup/failureText';
+import { describeRejection, describeRestoreFailure } from '@/src/shared/backup/failureText';
+import type { RestoreChoice } from '@/src/shared/backup/restorePlan';
+import { describeRecovery, describeRestoreResult } from '@/src/shared/backup/restoreText';
+import { useBackButton } from '@/src/shared/hooks/useBackButton';
+import { usePregnancyQuery } from '@/src/shared/hooks/usePregnancy';
 import { useRestore } from '@/src/shared/hooks/useRestore';
 import type { RootScreenProps } from '@/src/shared/navigation/routeParams';
+import { showToast } from '@/src/shared/stores/toastStore';
 
 export function RestoreScreen({ navigation }: RootScreenProps<'Restore'>): ReactElement {
   const { check, restore } = useRestore();
   const error = restore.error ?? check.error;
   const checked = check.result;
+
+  const hasPregnancy = Boolean(usePregnancyQuery().data);
+
+  // Leaving in the last step would hide the result of a restore that can no longer be canceled.
+  usePreventRemove(restore.isRunning, restore.cancel);
+  useBackButton(restore.result ? goHome : leaveScreen);
+
+  /** After a restore from Setup or from the recovery screen, no route lies beneath this one. */
+  function goHome(): void {
+    navigation.reset({ routes: [{ name: hasPregnancy ? 'Tabs' : 'Setup' }] });
+  }
+
+  function leaveScreen(): void {
+    if (navigation.canGoBack()) navigation.goBack();
+    else if (!restore.isRunning) goHome();
+  }
+
+  function cancelPreview(): void {
+    showToast(t`Canceled. Nothing on this phone has changed.`, { isForNextScreen: true });
+    leaveScreen();
+  }
 
   function chooseFile(): void {
     restore.reset();
@@ -26,7 +53,18 @@ export function RestoreScreen({ navigation }: RootScreenProps<'Restore'>): React
   }
 
   function renderBody(): ReactElement {
-    if (restore.result) return <RestoreSuccessView archive={restore.result} />;
+    if (restore.result) {
+      const { changes, skippedPhotoCount } = restore.result;
+      return (
+        <TaskResultView
+          outcome="success"
+          title={t`Restore complete`}
+          message={describeRestoreResult(changes, skippedPhotoCount)}
+        >
+          <Button label={t`Done`} onPress={goHome} />
+        </TaskResultView>
+      );
+    }
     if (restore.isRunning) {
       return <TaskProgressView title="Restoring" percent={restore.percent ?? 0} onCancel={restore.cancel} />;
     }
@@ -41,12 +79,27 @@ export function RestoreScreen({ navigation }: RootScreenProps<'Restore'>): React
         </TaskResultView>
       );
     }
+    if (checked?.archive.damage) {
+      const { reason, skippedPhotoCount } = checked.archive.damage;
+      const choice: RestoreChoice = { mode: 'merge', pregnancySource: 'phone' };
+      return (
+        <TaskResultView outcome="failure" {...describeRejection(reason)}>
+          <Button
+            label={t`Recover what is readable`}
+            onPress={() => restore.start({ archive: checked.archive, choice })}
+          />
+          <Footnote text={describeRecovery(skippedPhotoCount)} />
+          <Button label={t`Choose a file`} variant="secondary" onPress={chooseFile} />
+          <Footnote text={t`Nothing on this phone has changed.`} />
+        </TaskResultView>
+      );
+    }
     if (checked) {
       return (
         <RestorePreviewView
           checked={checked}
           onRestore={(choice) => restore.start({ archive: checked.archive, choice })}
-          onCancel={() => navigation.goBack()}
+          onCancel={cancelPreview}
         />
       );
     }
@@ -76,7 +129,7 @@ export function RestoreScreen({ navigation }: RootScreenProps<'Restore'>): React
 
   return (
     <>
-      <ScreenHeader title="Restore" exit={restore.result ? undefined : 'back'} />
+      <ScreenHeader title="Restore" exit={restore.result ? undefined : 'back'} onExit={leaveScreen} />
       {renderBody()}
     </>
   );

@@ -1,7 +1,9 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { Button } from '@/src/components/buttons/Button';
+import { FoundPhotosCard } from '@/src/components/diary/FoundPhotosCard';
 import { SaveError } from '@/src/components/fields/SaveError';
 import { ScrollContent } from '@/src/components/layout/ScrollContent';
 import { BrandSection } from '@/src/components/sections/BrandSection';
@@ -38,9 +40,12 @@ export function SetupScreen({ navigation }: RootScreenProps<'Setup'>): ReactElem
             Every day of your pregnancy on one calendar. No account, no ads.
           </AppText>
         </BrandSection>
+        <FoundPhotosCard
+          subtitle={t`They are safe here. Restore a backup, or save your due date and keep them as diary entries.`}
+        />
         <DatingSection form={form} formatPreview={formatPreview} />
         <View style={styles.actions}>
-          <SaveError isVisible={saveDating.isError} />
+          <SaveError error={saveDating.error} />
           <Button
             label="Save"
             isBusy={saveDating.isPending}

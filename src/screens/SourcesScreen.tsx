@@ -11,7 +11,7 @@ const TOPICS: ArticleTopic[] = [
   {
     icon: 'flag-variant-outline',
     heading: 'Trimesters and term',
-    body: 'Trimesters follow ACOG and the Japan Society of Obstetrics and Gynecology. Term follows ACOG Committee Opinion 579.',
+    body: 'Trimesters follow ACOG. Term follows ACOG Committee Opinion 579.',
   },
   {
     icon: 'stethoscope',

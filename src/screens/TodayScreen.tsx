@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { v4 as createUuid } from 'uuid';
 import { IconButton } from '@/src/components/buttons/IconButton';
@@ -7,6 +8,7 @@ import { LatestRecordsCard } from '@/src/components/cards/LatestRecordsCard';
 import { NextAppointmentCard } from '@/src/components/cards/NextAppointmentCard';
 import { OutcomeCard } from '@/src/components/cards/OutcomeCard';
 import { RowCard } from '@/src/components/cards/RowCard';
+import { FoundPhotosCard } from '@/src/components/diary/FoundPhotosCard';
 import { ScreenHeader } from '@/src/components/headers/ScreenHeader';
 import { ScrollContent } from '@/src/components/layout/ScrollContent';
 import { ListRow } from '@/src/components/lists/ListRow';
@@ -44,6 +46,10 @@ export function TodayScreen(): ReactElement {
       />
       {/* A new outcome starts at the top of the screen. */}
       <ScrollContent key={outcome}>
+        <FoundPhotosCard
+          subtitle={t`Choose how to keep them`}
+          onPress={() => navigation.navigate('FoundPhotos')}
+        />
         {endDate === null ? (
           <CountdownCard onOpenCalendar={openCalendarAtToday} />
         ) : (

@@ -14,7 +14,7 @@ const UNIT_DESCRIPTIONS: Record<WeightUnit, string> = {
 
 export function UnitsScreen(): ReactElement {
   const { weightUnit } = useSettings();
-  const { mutate: saveSettings, isError } = useSaveSettings();
+  const { mutate: saveSettings, error } = useSaveSettings();
   return (
     <Sheet title="Units" subtitle="Switch at any time. What you have saved is converted for you.">
       <View role="radiogroup" aria-label="Units">
@@ -28,7 +28,7 @@ export function UnitsScreen(): ReactElement {
           />
         ))}
       </View>
-      <SaveError isVisible={isError} />
+      <SaveError error={error} />
     </Sheet>
   );
 }

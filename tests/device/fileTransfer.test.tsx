@@ -9,7 +9,8 @@ import { Platform } from 'react-native';
 import { createDeviceFileSystem } from '@/src/device/deviceFileSystem';
 import { deviceTransferServices } from '@/src/device/deviceTransferServices';
 import { findHeading, openSettingsRow } from '@/tests/support/backupFlows';
-import { buildDiaryEntry, buildRecordSet } from '@/tests/support/builders';
+import { buildDiaryEntry } from '@/tests/support/builders';
+import { buildRecordSet } from '@/tests/support/buildRecordSet';
 import { createSeededServices, launchApp, pressButton, readStoredRecords } from '@/tests/support/renderApp';
 import {
   CACHE_URI,
@@ -39,7 +40,7 @@ async function readLastBackupAt() {
 
 beforeEach(async () => {
   resetMockFileSystem();
-  shareAsync.mockReset();
+  shareAsync.mockReset().mockResolvedValue();
   const records = buildRecordSet({ entries: [buildDiaryEntry({ title: 'First kicks' })] });
   services = {
     ...(await createSeededServices({ records })),

@@ -2,15 +2,10 @@ import JSZip from 'jszip';
 import { exportArchive } from '@/src/shared/backup/exportArchive';
 import { restoreArchive } from '@/src/shared/backup/restoreArchive';
 import { stageArchive } from '@/src/shared/backup/stageArchive';
+import { selectRecordSet } from '@/src/shared/records/recordSetRepository';
 import { getPhotoUri } from '@/src/shared/storage/photoFiles';
-import { selectRecordSet } from '@/src/shared/storage/recordSetRepository';
-import {
-  buildAppointment,
-  buildDiaryEntry,
-  buildDiaryPhoto,
-  buildRecordSet,
-  buildWeightRecord,
-} from './builders';
+import { buildAppointment, buildDiaryEntry, buildDiaryPhoto, buildWeightRecord } from './builders';
+import { buildRecordSet } from './buildRecordSet';
 import { createTestStorage } from './testStorage';
 
 export const AWKWARD_TEXT =
@@ -46,7 +41,10 @@ export function buildFullRecordSet(overrides = {}) {
 
 /** Returns a `BackupContext` whose storage holds `records`, or nothing. */
 export async function createBackupContext(records) {
-  return { ...(await createTestStorage(records)), clock: { getNow: () => new Date(EXPORTED_AT) } };
+  return {
+    ...(await createTestStorage(records)),
+    clock: { getNow: () => new Date(EXPORTED_AT), getTimeZone: () => 'UTC' },
+  };
 }
 
 export async function exportBytes(context, type = 'fullBackup') {

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { pressButton, typeText } from './renderApp';
+import { buildFullRecordSet } from './archives';
+import { pressButton, renderApp, typeText } from './renderApp';
 
 export function findHeading(name) {
   return screen.findByRole('heading', { name });
@@ -18,7 +19,7 @@ export async function chooseFile(services, bytes) {
 }
 
 /** Deletes all data from the open Settings screen. */
-export async function deleteAllData() {
+export async function confirmDeleteAll() {
   await pressButton('Delete all data');
   await typeText('Type DELETE to confirm', 'DELETE');
   await pressButton('Delete everything');
@@ -35,4 +36,12 @@ export function pauseFileSystem({ fileSystem }, method) {
 
 export function listFileUris({ fileSystem }) {
   return [...fileSystem.files.keys()];
+}
+
+/** Picks `bytes` on a phone that has records of its own. */
+export async function chooseFileFromSettings(bytes, records = buildFullRecordSet()) {
+  const services = await renderApp({ records });
+  await openSettingsRow(/^Restore from a file/);
+  await chooseFile(services, bytes);
+  return services;
 }

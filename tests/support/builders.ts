@@ -1,5 +1,3 @@
-import { EMPTY_RECORD_SET } from '@/src/shared/domain/recordSet';
-
 const TIMESTAMPS = { createdAt: '2025-06-01T08:00:00.000Z', updatedAt: '2025-06-01T08:00:00.000Z' };
 
 let idCount = 0;
@@ -62,9 +60,4 @@ export function buildAppointment(overrides = {}) {
     ...TIMESTAMPS,
     ...overrides,
   };
-}
-
-/** A pregnancy with no other records. */
-export function buildRecordSet(overrides = {}) {
-  return { ...EMPTY_RECORD_SET, pregnancy: buildPregnancy(), ...overrides };
 }

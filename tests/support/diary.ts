@@ -1,7 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { readFakeImage } from '@/dev/fakes/fakePhotoServices';
 import { getPhotoDirectoryUri, getPhotoUri } from '@/src/shared/storage/photoFiles';
-import { buildDiaryEntry, buildDiaryPhoto, buildRecordSet } from './builders';
+import { buildDiaryEntry, buildDiaryPhoto } from './builders';
+import { buildRecordSet } from './buildRecordSet';
 import { openTab, pressButton, readStoredRecords, renderApp } from './renderApp';
 
 export function buildImage(overrides = {}) {

@@ -1,20 +1,23 @@
-import { fireEvent, fireEventAsync, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, fireEventAsync, render, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 import { createFakeServices } from '@/dev/fakes/createFakeServices';
 import { createDiskFullError } from '@/dev/fakes/FakeDisk';
 import { App } from '@/src/app/App';
-import { getLocalInstant } from '@/src/shared/domain/calendarDate';
-import { DATABASE_NAME, openMigratedDatabase } from '@/src/shared/storage/openStorage';
-import { selectRecordSet } from '@/src/shared/storage/recordSetRepository';
+import { createAppRuntime } from '@/src/app/createAppRuntime';
+import { DATABASE_NAME, runWithDatabase } from '@/src/shared/database/databaseFiles';
+import { getLocalInstant } from '@/src/shared/domain/timeZone';
+import { selectRecordSet } from '@/src/shared/records/recordSetRepository';
 import { useDialogStore } from '@/src/shared/stores/dialogStore';
-import { hideToast } from '@/src/shared/stores/toastStore';
+import { dismissToast } from '@/src/shared/stores/toastStore';
+import { endUndoRun } from '@/src/shared/stores/undoRun';
 import { selectWeightSubject } from '@/src/shared/stores/weightSubjectStore';
-import { buildRecordSet } from './builders';
+import { buildRecordSet } from './buildRecordSet';
 import { seedStorage } from './testStorage';
 
 /** Returns fakes that hold `records`, with the clock at noon of `today`. */
 export async function createSeededServices({ today = '2025-06-25', records = buildRecordSet() } = {}) {
   const services = await createFakeServices();
-  services.clock.setNow(getLocalInstant(today, '12:00'));
+  services.clock.setNow(getLocalInstant(today, '12:00', services.clock.getTimeZone()));
   await seedStorage(services, records);
   return services;
 }
@@ -24,10 +27,17 @@ export async function launchApp(services) {
   // The app runs on real timers, so navigators and lists update between steps, outside any `act` scope.
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   services.sqlite.simulateProcessKill();
-  hideToast();
+  dismissToast();
+  endUndoRun();
   selectWeightSubject('mother');
   useDialogStore.setState({ dialog: null });
-  render(<App services={services} />);
+  const runtime = createAppRuntime(services);
+  await mountApp(runtime);
+  return runtime;
+}
+
+export async function mountApp(runtime) {
+  render(<App runtime={runtime} />);
   await screen.findAllByRole('heading');
 }
 
@@ -49,11 +59,8 @@ export function failOperations(services, pattern) {
   };
 }
 
-export async function readStoredRecords(services) {
-  const database = await openMigratedDatabase(services.sqlite, DATABASE_NAME);
-  const records = await selectRecordSet(database);
-  await database.close();
-  return records;
+export function readStoredRecords({ sqlite }) {
+  return runWithDatabase(sqlite, DATABASE_NAME, selectRecordSet);
 }
 
 export async function pressControl(role, name) {
@@ -77,4 +84,21 @@ export async function pickValue(name, value) {
   await pressButton(name);
   fireEvent(await screen.findByLabelText('Picker value'), 'change', { target: { value } });
   await pressButton('Done');
+}
+
+/** Leaves the focused screen as the system's back gesture does, past any dialog. */
+export function swipeBack() {
+  act(() =>
+    screen.UNSAFE_root.findAll(({ props }) => props.navigation?.goBack)
+      .at(-1)
+      .props.navigation.goBack(),
+  );
+}
+
+export function resumeApp() {
+  act(() => {
+    for (const [eventName, listener] of AppState.addEventListener.mock.calls) {
+      if (eventName === 'change') listener('active');
+    }
+  });
 }

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { buildRecordSet } from './builders';
+import { buildRecordSet } from './buildRecordSet';
 import { openTab, pickValue, pressButton, renderApp, typeText } from './renderApp';
 
 /** Starts the app with `records` added to a pregnancy, and opens the Weights tab. */

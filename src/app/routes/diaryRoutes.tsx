@@ -1,4 +1,5 @@
 import { BellyComparisonScreen } from '@/src/screens/BellyComparisonScreen';
+import { FoundPhotosScreen } from '@/src/screens/diary/FoundPhotosScreen';
 import { DiaryEditorScreen } from '@/src/screens/DiaryEditorScreen';
 import { DiaryEntryScreen } from '@/src/screens/DiaryEntryScreen';
 import { PhotoViewerScreen } from '@/src/screens/PhotoViewerScreen';
@@ -11,5 +12,6 @@ export const diaryRoutes = (
     <RootStack.Screen name="DiaryEditor" component={DiaryEditorScreen} initialParams={{}} />
     <RootStack.Screen name="PhotoViewer" component={PhotoViewerScreen} options={{ animation: 'fade' }} />
     <RootStack.Screen name="BellyComparison" component={BellyComparisonScreen} />
+    <RootStack.Screen name="FoundPhotos" component={FoundPhotosScreen} />
   </RootStack.Group>
 );

@@ -47,7 +47,7 @@ export function Button({
       aria-label={accessibilityLabel ?? label}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[
         styles.button,
         background && { backgroundColor: colors[background] },

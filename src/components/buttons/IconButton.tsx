@@ -27,7 +27,7 @@ export function IconButton({
     <PressableView
       aria-label={label}
       disabled={isDisabled}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[styles.button, { backgroundColor: colors.background }]}
       {...holdProps}
     >

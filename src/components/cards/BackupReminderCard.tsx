@@ -3,7 +3,7 @@ import { ListRow } from '@/src/components/lists/ListRow';
 import { formatLastBackup } from '@/src/shared/formatting/backupText';
 import { useIsBackupOverdue } from '@/src/shared/hooks/useBackupStatus';
 import { useSettings } from '@/src/shared/hooks/useSettings';
-import { useToday } from '@/src/shared/hooks/useToday';
+import { useLocalClock } from '@/src/shared/hooks/useToday';
 import { useRootNavigation } from '@/src/shared/navigation/useRootNavigation';
 import { RowCard } from './RowCard';
 
@@ -12,14 +12,14 @@ export function BackupReminderCard(): ReactElement | null {
   const navigation = useRootNavigation();
   const isOverdue = useIsBackupOverdue();
   const { lastBackupAt } = useSettings();
-  const today = useToday();
+  const localClock = useLocalClock();
   if (!isOverdue) return null;
   return (
     <RowCard>
       <ListRow
         icon="shield-check-outline"
         title="Keep a copy of your records"
-        subtitle={formatLastBackup(lastBackupAt, today)}
+        subtitle={formatLastBackup(lastBackupAt, localClock)}
         onPress={() => navigation.navigate('FullBackup')}
       />
     </RowCard>

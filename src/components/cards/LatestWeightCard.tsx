@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { IconButton } from '@/src/components/buttons/IconButton';
-import type { WeightSubject } from '@/src/shared/domain/records';
 import { formatMonthDay } from '@/src/shared/formatting/dates';
 import { formatWeekLabel } from '@/src/shared/formatting/gestationLabels';
 import { joinDetails } from '@/src/shared/formatting/text';
@@ -9,6 +8,7 @@ import { usePregnancy } from '@/src/shared/hooks/usePregnancy';
 import { useSettings } from '@/src/shared/hooks/useSettings';
 import { useWeights } from '@/src/shared/hooks/useWeights';
 import { useRootNavigation } from '@/src/shared/navigation/useRootNavigation';
+import type { WeightSubject } from '@/src/shared/weights/weightRecord';
 import { StatisticCard } from './StatisticCard';
 
 interface LatestWeightCardProps {

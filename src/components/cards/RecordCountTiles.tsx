@@ -2,14 +2,14 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/src/components/text/AppText';
 import type { ArchiveType } from '@/src/shared/backup/archiveSchemas';
-import { RECORD_TABLES, type RecordCounts, type RecordTable } from '@/src/shared/domain/recordCounts';
-import { formatRecordNoun } from '@/src/shared/formatting/backupText';
 import { formatInteger } from '@/src/shared/formatting/numbers';
+import { formatRecordCount, type RecordCounts } from '@/src/shared/records/recordCounts';
+import { RECORD_KEYS, RECORD_TYPES, type RecordKey } from '@/src/shared/records/recordTypes';
 import { RADIUS, SPACING } from '@/src/shared/theme/metrics';
 import { useTheme } from '@/src/shared/theme/useTheme';
 
-const TABLES_BY_TYPE: Record<ArchiveType, readonly RecordTable[]> = {
-  fullBackup: RECORD_TABLES,
+const KEYS_BY_TYPE: Record<ArchiveType, readonly RecordKey[]> = {
+  fullBackup: RECORD_KEYS,
   epub: ['entries', 'photos'],
 };
 
@@ -24,24 +24,20 @@ export function RecordCountTiles({ counts, type }: RecordCountTilesProps): React
   const { colors } = useTheme();
   return (
     <View style={styles.grid}>
-      {TABLES_BY_TYPE[type].map((table) => {
-        const count = formatInteger(counts[table]);
-        const noun = formatRecordNoun(table, counts[table]);
-        return (
-          <View
-            key={table}
-            accessible
-            role="group"
-            aria-label={`${count} ${noun}`}
-            style={[styles.tile, { backgroundColor: colors.background }]}
-          >
-            <AppText variant="title">{count}</AppText>
-            <AppText variant="caption" color="textSecondary" maxScale={1.3}>
-              {noun}
-            </AppText>
-          </View>
-        );
-      })}
+      {KEYS_BY_TYPE[type].map((key) => (
+        <View
+          key={key}
+          accessible
+          role="group"
+          aria-label={formatRecordCount(key, counts[key])}
+          style={[styles.tile, { backgroundColor: colors.background }]}
+        >
+          <AppText variant="title">{formatInteger(counts[key])}</AppText>
+          <AppText variant="caption" color="textSecondary" maxScale={1.3}>
+            {RECORD_TYPES[key].formatNoun(counts[key])}
+          </AppText>
+        </View>
+      ))}
     </View>
   );
 }

@@ -4,7 +4,6 @@ import { BandLegend } from '@/src/components/charts/BandLegend';
 import { WeightChart } from '@/src/components/charts/WeightChart';
 import { WeightHeadline } from '@/src/components/sections/WeightHeadline';
 import { WEIGHT_MEASURES } from '@/src/shared/domain/measures';
-import type { WeightRecord } from '@/src/shared/domain/records';
 import { buildWeightChartData, getVisibleBand } from '@/src/shared/domain/weightChart';
 import { formatMonthDay } from '@/src/shared/formatting/dates';
 import { formatWeekLabel } from '@/src/shared/formatting/gestationLabels';
@@ -15,6 +14,7 @@ import { usePregnancy } from '@/src/shared/hooks/usePregnancy';
 import { useSettings } from '@/src/shared/hooks/useSettings';
 import { useToday } from '@/src/shared/hooks/useToday';
 import { SPACING } from '@/src/shared/theme/metrics';
+import type { WeightRecord } from '@/src/shared/weights/weightRecord';
 import { Card } from './Card';
 
 const CARD_PADDING = SPACING.lg;

@@ -7,11 +7,11 @@ import { PressableView } from '@/src/components/buttons/PressableView';
 import { SaveError } from '@/src/components/fields/SaveError';
 import { AppText } from '@/src/components/text/AppText';
 import { Icon } from '@/src/components/text/Icon';
-import type { WeightSubject } from '@/src/shared/domain/records';
 import { useSaveSettings, useSettings } from '@/src/shared/hooks/useSettings';
 import { useRootNavigation } from '@/src/shared/navigation/useRootNavigation';
 import { MIN_TOUCH_SIZE, SPACING } from '@/src/shared/theme/metrics';
 import { useTheme } from '@/src/shared/theme/useTheme';
+import type { WeightSubject } from '@/src/shared/weights/weightRecord';
 import { BAND_OPACITY, MEDIAN_DASHES } from './ChartBand';
 
 const SWATCH = { width: 20, height: 14 };
@@ -88,7 +88,7 @@ function MotherLegend(): ReactElement {
 /** Names the band and its source, and hides or shows it. */
 export function BandLegend({ subject }: BandLegendProps): ReactElement {
   const { referenceBandsVisible } = useSettings();
-  const { mutate: saveSettings, isError } = useSaveSettings();
+  const { mutate: saveSettings, error } = useSaveSettings();
   const toggleBands = (): void => saveSettings({ referenceBandsVisible: !referenceBandsVisible });
   return (
     <>
@@ -100,7 +100,7 @@ export function BandLegend({ subject }: BandLegendProps): ReactElement {
       ) : (
         <Button label="Show usual range" icon="eye-outline" variant="text" isCompact onPress={toggleBands} />
       )}
-      <SaveError isVisible={isError} />
+      <SaveError error={error} />
     </>
   );
 }

@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { plural, t } from '@lingui/core/macro';
+import { useId, type ReactElement } from 'react';
 import { useController, type UseFormReturn } from 'react-hook-form';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Button } from '@/src/components/buttons/Button';
@@ -7,11 +8,12 @@ import { Row } from '@/src/components/layout/Row';
 import { EditablePhoto } from '@/src/components/photos/EditablePhoto';
 import { ImportProgressTile } from '@/src/components/photos/ImportProgressTile';
 import { AppText } from '@/src/components/text/AppText';
+import { MAX_PHOTOS_PER_ENTRY, type PhotoKind } from '@/src/shared/diary/diaryRecords';
 import { insertPhoto, type DiaryFormValues, type FormPhoto } from '@/src/shared/domain/diaryForm';
-import { MAX_PHOTOS_PER_ENTRY, type PhotoKind } from '@/src/shared/domain/records';
+import { formatFailure } from '@/src/shared/errors/formatFailure';
 import type { PhotoImport } from '@/src/shared/hooks/usePhotoImport';
 import type { PhotoSource } from '@/src/shared/services/photoServices';
-import { showToast } from '@/src/shared/stores/toastStore';
+import { offerUndo } from '@/src/shared/stores/undoRun';
 import { SPACING } from '@/src/shared/theme/metrics';
 import { FieldError } from './FieldError';
 
@@ -21,11 +23,12 @@ interface DiaryPhotosFieldProps {
 }
 
 export function DiaryPhotosField({ form, photoImport }: DiaryPhotosFieldProps): ReactElement {
-  const { progress, failedCount, pickPhotos, retryFailedPhotos } = photoImport;
+  const { progress, failedPhotos, pickPhotos, retryFailedPhotos } = photoImport;
   const {
     field: { value: photos, onChange },
     fieldState: { error },
   } = useController({ control: form.control, name: 'photos', rules: { deps: 'body' } });
+  const undoRunKey = useId();
   const freeCount = MAX_PHOTOS_PER_ENTRY - photos.length;
 
   // A dialog or a toast can stay open while photos are added, so each change starts from the form's current value.
@@ -39,7 +42,11 @@ export function DiaryPhotosField({ form, photoImport }: DiaryPhotosFieldProps): 
 
   function removePhoto(photo: FormPhoto, index: number): void {
     onChange(form.getValues('photos').filter(({ id }) => id !== photo.id));
-    showToast('Photo removed', { label: 'Undo', onPress: () => movePhoto(photo, index) });
+    offerUndo({
+      runKey: undoRunKey,
+      undoDeletion: () => movePhoto(photo, index),
+      formatMessage: (count) => plural(count, { one: 'Photo removed', other: '# photos removed' }),
+    });
   }
 
   function openPicker(source: PhotoSource): void {
@@ -63,6 +70,29 @@ export function DiaryPhotosField({ form, photoImport }: DiaryPhotosFieldProps): 
           {`${photos.length} of ${MAX_PHOTOS_PER_ENTRY}`}
         </AppText>
       </Row>
+      <Row>
+        <Button
+          label="Camera"
+          icon="camera-outline"
+          onPress={() => openPicker('camera')}
+          {...pickerButtonProps}
+        />
+        <Button
+          label="Library"
+          icon="image-multiple-outline"
+          onPress={() => openPicker('library')}
+          {...pickerButtonProps}
+        />
+      </Row>
+      <FieldError message={error?.message} />
+      {failedPhotos[0] && !progress && (
+        <>
+          <FieldError
+            message={formatFailure(t`A new photo isn’t in this entry yet.`, failedPhotos[0].error)}
+          />
+          <Button label="Try again" icon="refresh" isCompact onPress={() => void retryFailedPhotos()} />
+        </>
+      )}
       {(photos.length > 0 || progress !== null) && (
         <View style={styles.grid}>
           {photos.map((photo, index) => (
@@ -84,27 +114,6 @@ export function DiaryPhotosField({ form, photoImport }: DiaryPhotosFieldProps): 
           )}
         </View>
       )}
-      <FieldError message={error?.message} />
-      {failedCount > 0 && !progress && (
-        <>
-          <FieldError message="A new photo isn’t in this entry yet. Free some space on your phone and try again before you leave." />
-          <Button label="Try again" icon="refresh" isCompact onPress={retryFailedPhotos} />
-        </>
-      )}
-      <Row>
-        <Button
-          label="Camera"
-          icon="camera-outline"
-          onPress={() => openPicker('camera')}
-          {...pickerButtonProps}
-        />
-        <Button
-          label="Library"
-          icon="image-multiple-outline"
-          onPress={() => openPicker('library')}
-          {...pickerButtonProps}
-        />
-      </Row>
     </Card>
   );
 }

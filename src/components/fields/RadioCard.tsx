@@ -19,7 +19,7 @@ export function RadioCard({ label, description, isChecked, onPress }: RadioCardP
     <PressableView
       role="radio"
       aria-checked={isChecked}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[
         styles.card,
         { backgroundColor: colors.surface, borderColor: isChecked ? colors.accent : colors.surface },

@@ -1,11 +1,12 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
+import { formatFailure } from '@/src/shared/errors/formatFailure';
 import { FieldError } from './FieldError';
 
 interface SaveErrorProps {
-  isVisible: boolean;
+  error: Error | null;
 }
 
-export function SaveError({ isVisible }: SaveErrorProps): ReactElement {
-  const message = 'This couldn’t be saved. Check that your phone has free space, then try again.';
-  return <FieldError message={isVisible ? message : null} />;
+export function SaveError({ error }: SaveErrorProps): ReactElement {
+  return <FieldError message={error && formatFailure(t`This couldn’t be saved.`, error)} />;
 }

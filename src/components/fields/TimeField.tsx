@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/src/components/buttons/IconButton';
 import type { ClockTime } from '@/src/shared/domain/calendarDate';
 import { formatTime } from '@/src/shared/formatting/dates';
+import { useLocalClock } from '@/src/shared/hooks/useToday';
 import { useServices } from '@/src/shared/services/AppServices';
 import { SPACING } from '@/src/shared/theme/metrics';
 import { PickerField } from './PickerField';
@@ -16,13 +17,14 @@ interface TimeFieldProps {
 
 export function TimeField({ value, onChange }: TimeFieldProps): ReactElement {
   const { TimePicker } = useServices();
+  const { uses24HourClock } = useLocalClock();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   return (
     <View style={styles.row}>
       <View style={styles.field}>
         <PickerField
           label="Time (optional)"
-          valueText={value && formatTime(value)}
+          valueText={value && formatTime(value, uses24HourClock)}
           placeholder="Add a time"
           icon="clock-edit-outline"
           onPress={() => setIsPickerOpen(true)}

@@ -11,6 +11,7 @@ import { ScreenHeader } from '@/src/components/headers/ScreenHeader';
 import { SaveFooter } from '@/src/components/layout/SaveFooter';
 import { ScrollContent } from '@/src/components/layout/ScrollContent';
 import { Divider } from '@/src/components/lists/Divider';
+import type { ClinicAppointment } from '@/src/shared/appointments/appointmentRecord';
 import {
   createAppointmentSchema,
   MAX_APPOINTMENT_NOTE_LENGTH,
@@ -18,12 +19,10 @@ import {
   type AppointmentValues,
 } from '@/src/shared/domain/appointmentForm';
 import type { IsoDate } from '@/src/shared/domain/calendarDate';
-import type { ClinicAppointment } from '@/src/shared/domain/records';
 import { DEFAULT_APPOINTMENT_TITLE } from '@/src/shared/formatting/appointments';
-import { useRemoveAppointment, useSaveAppointment } from '@/src/shared/hooks/useAppointmentRecords';
+import { useDeleteAppointment, useSaveAppointment } from '@/src/shared/hooks/useAppointmentRecords';
 import { useDiscardGuard } from '@/src/shared/hooks/useDiscardGuard';
 import { usePregnancy } from '@/src/shared/hooks/usePregnancy';
-import { useServices } from '@/src/shared/services/AppServices';
 
 interface AppointmentFormProps {
   /** The appointment to edit, read once at mount. Undefined adds one on `defaultDate`. */
@@ -32,12 +31,11 @@ interface AppointmentFormProps {
 }
 
 export function AppointmentForm({ initialAppointment, defaultDate }: AppointmentFormProps): ReactElement {
-  const { clock } = useServices();
   const { dueDate } = usePregnancy();
   const [stored] = useState(initialAppointment);
   const [id] = useState(() => stored?.id ?? createUuid());
   const saveAppointment = useSaveAppointment();
-  const removeAppointment = useRemoveAppointment();
+  const deleteAppointment = useDeleteAppointment();
   const { control, handleSubmit } = useForm<AppointmentValues>({
     mode: 'onChange',
     resolver: zodResolver(createAppointmentSchema(dueDate, stored?.date)),
@@ -49,11 +47,9 @@ export function AppointmentForm({ initialAppointment, defaultDate }: Appointment
   const note = useController({ control, name: 'note' });
   const closeScreen = useDiscardGuard(useFormState({ control }).isDirty);
 
-  const submitForm = handleSubmit((values) => {
-    const now = clock.getNow().toISOString();
-    const appointment = { ...values, id, createdAt: stored?.createdAt ?? now, updatedAt: now };
-    saveAppointment.mutate(appointment, { onSuccess: closeScreen });
-  });
+  const submitForm = handleSubmit((values) =>
+    saveAppointment.mutate({ ...values, id }, { onSuccess: closeScreen }),
+  );
 
   return (
     <>
@@ -91,15 +87,16 @@ export function AppointmentForm({ initialAppointment, defaultDate }: Appointment
           <Button
             label="Delete appointment"
             variant="dangerText"
-            isBusy={removeAppointment.isPending}
-            onPress={() => removeAppointment.mutate(stored, { onSuccess: closeScreen })}
+            isBusy={deleteAppointment.isPending}
+            onPress={() => deleteAppointment.mutate(stored, { onSuccess: closeScreen })}
           />
         )}
       </ScrollContent>
       <SaveFooter
         onSave={() => void submitForm()}
         isBusy={saveAppointment.isPending}
-        isError={saveAppointment.isError || removeAppointment.isError}
+        saveError={saveAppointment.error}
+        deleteError={deleteAppointment.error}
       />
     </>
   );

@@ -16,15 +16,14 @@ import { Divider } from '@/src/components/lists/Divider';
 import type { IsoDate } from '@/src/shared/domain/calendarDate';
 import { createMeasureInput } from '@/src/shared/domain/measureInput';
 import { WEIGHT_MEASURES } from '@/src/shared/domain/measures';
-import type { WeightRecord, WeightSubject } from '@/src/shared/domain/records';
 import { createWeightFormSchema, MAX_WEIGHT_NOTE_LENGTH } from '@/src/shared/domain/weightForms';
 import { isEstimatedWeight } from '@/src/shared/formatting/weights';
 import { useDiscardGuard } from '@/src/shared/hooks/useDiscardGuard';
 import { usePregnancy } from '@/src/shared/hooks/usePregnancy';
 import { useSettings } from '@/src/shared/hooks/useSettings';
 import { useDeleteWeight, useSaveWeight } from '@/src/shared/hooks/useWeights';
-import { useServices } from '@/src/shared/services/AppServices';
 import { selectWeightSubject } from '@/src/shared/stores/weightSubjectStore';
+import type { WeightRecord, WeightSubject } from '@/src/shared/weights/weightRecord';
 
 const VALUE_LABELS: Record<WeightSubject, string> = { mother: 'Your weight', baby: 'Baby’s weight' };
 
@@ -36,7 +35,6 @@ interface WeightFormProps {
 }
 
 export function WeightForm({ initialWeight, initialSubject, defaultDate }: WeightFormProps): ReactElement {
-  const { clock } = useServices();
   const pregnancy = usePregnancy();
   const { weightUnit } = useSettings();
   const [stored] = useState(initialWeight);
@@ -69,14 +67,15 @@ export function WeightForm({ initialWeight, initialSubject, defaultDate }: Weigh
 
   const submitForm = handleSubmit(
     (values) => {
-      const now = clock.getNow().toISOString();
-      const weight = { ...values, id, subject, createdAt: stored?.createdAt ?? now, updatedAt: now };
-      saveWeight.mutate(weight, {
-        onSuccess: () => {
-          selectWeightSubject(subject);
-          closeScreen();
+      saveWeight.mutate(
+        { ...values, id, subject },
+        {
+          onSuccess: () => {
+            selectWeightSubject(subject);
+            closeScreen();
+          },
         },
-      });
+      );
     },
     (errors) => {
       // The keyboard covers the errors of the lower fields.
@@ -130,7 +129,8 @@ export function WeightForm({ initialWeight, initialSubject, defaultDate }: Weigh
       <SaveFooter
         onSave={() => void submitForm()}
         isBusy={saveWeight.isPending}
-        isError={saveWeight.isError || deleteWeight.isError}
+        saveError={saveWeight.error}
+        deleteError={deleteWeight.error}
       />
     </>
   );

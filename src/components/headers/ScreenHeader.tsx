@@ -18,12 +18,21 @@ interface ScreenHeaderProps {
   overline?: string;
   /** The button that leaves the screen. A tab has none, and a larger title. */
   exit?: keyof typeof EXIT_BUTTONS;
+  /** Replaces going back. */
+  onExit?: () => void;
   actions?: ReactNode;
   /** Controls below the title. */
   children?: ReactNode;
 }
 
-export function ScreenHeader({ title, overline, exit, actions, children }: ScreenHeaderProps): ReactElement {
+export function ScreenHeader({
+  title,
+  overline,
+  exit,
+  onExit,
+  actions,
+  children,
+}: ScreenHeaderProps): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
@@ -39,7 +48,7 @@ export function ScreenHeader({ title, overline, exit, actions, children }: Scree
       ]}
     >
       <View style={styles.titleRow}>
-        {exit && <IconButton {...EXIT_BUTTONS[exit]} onPress={() => navigation.goBack()} />}
+        {exit && <IconButton {...EXIT_BUTTONS[exit]} onPress={onExit ?? (() => navigation.goBack())} />}
         <View style={styles.titles}>
           {overline && (
             <AppText variant="caption" color="textSecondary" maxScale={1.3}>

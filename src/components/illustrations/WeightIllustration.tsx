@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import Svg, { Circle, Path, Rect } from 'react-native-svg';
-import type { WeightSubject } from '@/src/shared/domain/records';
 import { useTheme } from '@/src/shared/theme/useTheme';
+import type { WeightSubject } from '@/src/shared/weights/weightRecord';
 
 interface WeightIllustrationProps {
   subject: WeightSubject;

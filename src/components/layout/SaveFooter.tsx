@@ -1,20 +1,24 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/src/components/buttons/Button';
+import { FieldError } from '@/src/components/fields/FieldError';
 import { SaveError } from '@/src/components/fields/SaveError';
+import { formatFailure } from '@/src/shared/errors/formatFailure';
 import { SPACING } from '@/src/shared/theme/metrics';
 import { useTheme } from '@/src/shared/theme/useTheme';
 
 interface SaveFooterProps {
   onSave: () => void;
   isBusy: boolean;
-  isError: boolean;
+  saveError: Error | null;
+  deleteError?: Error | null;
 }
 
 /** A Save button that stays above the keyboard, within reach of a thumb. The iOS decimal keypad has no return key. */
-export function SaveFooter({ onSave, isBusy, isError }: SaveFooterProps): ReactElement {
+export function SaveFooter({ onSave, isBusy, saveError, deleteError }: SaveFooterProps): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   return (
@@ -25,7 +29,8 @@ export function SaveFooter({ onSave, isBusy, isError }: SaveFooterProps): ReactE
           { backgroundColor: colors.background, paddingBottom: insets.bottom + SPACING.sm },
         ]}
       >
-        <SaveError isVisible={isError} />
+        <SaveError error={saveError} />
+        <FieldError message={deleteError && formatFailure(t`This couldn’t be deleted.`, deleteError)} />
         <Button label="Save" isBusy={isBusy} onPress={onSave} />
       </View>
     </KeyboardStickyView>

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import type { ClinicAppointment } from '@/src/shared/domain/records';
+import type { ClinicAppointment } from '@/src/shared/appointments/appointmentRecord';
 import { formatAppointmentWithTime } from '@/src/shared/formatting/appointments';
 import { formatRelativeDate, formatShortDate } from '@/src/shared/formatting/dates';
 import { formatWeekLabel } from '@/src/shared/formatting/gestationLabels';
 import { capitalizeText, joinDetails } from '@/src/shared/formatting/text';
 import { usePregnancy } from '@/src/shared/hooks/usePregnancy';
-import { useToday } from '@/src/shared/hooks/useToday';
+import { useLocalClock } from '@/src/shared/hooks/useToday';
 import { useRootNavigation } from '@/src/shared/navigation/useRootNavigation';
 import { ListRow } from './ListRow';
 
@@ -17,13 +17,13 @@ interface AppointmentRowProps {
 export function AppointmentRow({ appointment }: AppointmentRowProps): ReactElement {
   const navigation = useRootNavigation();
   const pregnancy = usePregnancy();
-  const today = useToday();
+  const { today, uses24HourClock } = useLocalClock();
   const { id, date } = appointment;
   return (
     <ListRow
       icon="calendar-clock-outline"
       iconColor="success"
-      title={formatAppointmentWithTime(appointment)}
+      title={formatAppointmentWithTime(appointment, uses24HourClock)}
       subtitle={joinDetails(
         date >= today && capitalizeText(formatRelativeDate(date, today)),
         formatShortDate(date),

@@ -5,6 +5,7 @@ import { AppText } from '@/src/components/text/AppText';
 import type { IsoDate } from '@/src/shared/domain/calendarDate';
 import type { DayMarks } from '@/src/shared/domain/dayMarks';
 import { getGestationalAge } from '@/src/shared/domain/gestation';
+import { formatAppointmentWithTime } from '@/src/shared/formatting/appointments';
 import { formatMonthDay, formatShortDate, formatWeekday } from '@/src/shared/formatting/dates';
 import {
   formatMonthLabel,
@@ -13,6 +14,7 @@ import {
 } from '@/src/shared/formatting/gestationLabels';
 import { capitalizeText } from '@/src/shared/formatting/text';
 import { usePregnancy } from '@/src/shared/hooks/usePregnancy';
+import { useLocalClock } from '@/src/shared/hooks/useToday';
 import { SPACING } from '@/src/shared/theme/metrics';
 import { useTheme } from '@/src/shared/theme/useTheme';
 import { getCalendarRowHeight, MAX_DETAIL_SCALE } from './calendarMetrics';
@@ -39,7 +41,10 @@ export const CalendarRow = memo(function CalendarRow({
   const theme = useTheme();
   const { colors, fontScale, isLargeText } = theme;
   const pregnancy = usePregnancy();
-  const tags = buildDayTags(pregnancy, date, isToday, marks?.appointment);
+  const { uses24HourClock } = useLocalClock();
+  const appointmentLabel =
+    marks?.appointment && formatAppointmentWithTime(marks.appointment, uses24HourClock);
+  const tags = buildDayTags(pregnancy, date, isToday, appointmentLabel);
   const isHighlighted = tags[0]?.tone === 'solid';
   const monthLabel = formatMonthLabel(pregnancy, date);
   const hasWeekLabel = monthLabel !== null || pregnancy.outcome !== 'ended';

@@ -10,6 +10,7 @@ import { useAppointmentRecords } from '@/src/shared/hooks/useAppointmentRecords'
 import { useDiarySummaries } from '@/src/shared/hooks/useDiary';
 import { usePregnancy } from '@/src/shared/hooks/usePregnancy';
 import { useSettings } from '@/src/shared/hooks/useSettings';
+import { useLocalClock } from '@/src/shared/hooks/useToday';
 import { useWeights } from '@/src/shared/hooks/useWeights';
 import { useRootNavigation } from '@/src/shared/navigation/useRootNavigation';
 import { DividedList } from './DividedList';
@@ -24,6 +25,7 @@ export function DayRecordList({ date }: DayRecordListProps): ReactElement {
   const navigation = useRootNavigation();
   const pregnancy = usePregnancy();
   const { weightUnit } = useSettings();
+  const { uses24HourClock } = useLocalClock();
   const entries = useDiarySummaries();
   const motherWeights = useWeights('mother');
   const babyWeights = useWeights('baby');
@@ -59,7 +61,7 @@ export function DayRecordList({ date }: DayRecordListProps): ReactElement {
           key={appointment.id}
           icon="calendar-clock-outline"
           iconColor="success"
-          title={formatAppointmentWithTime(appointment)}
+          title={formatAppointmentWithTime(appointment, uses24HourClock)}
           subtitle="Appointment"
           onPress={() => navigation.replace('AppointmentEditor', { appointmentId: appointment.id })}
         />

@@ -53,7 +53,7 @@ export function ListRow({
   return (
     <PressableView
       aria-label={accessibilityLabel ?? (subtitle ? `${title}, ${subtitle}` : title)}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={styles.row}
     >
       {content}

@@ -2,8 +2,8 @@ import { useScrollToTop } from '@react-navigation/native';
 import { useRef, type ReactElement } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
 import { WeightChartCard } from '@/src/components/cards/WeightChartCard';
-import type { WeightRecord } from '@/src/shared/domain/records';
 import { SPACING } from '@/src/shared/theme/metrics';
+import type { WeightRecord } from '@/src/shared/weights/weightRecord';
 import { WeightListItem } from './WeightListItem';
 
 const LIST_PADDING = SPACING.lg;

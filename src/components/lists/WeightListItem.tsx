@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/src/components/text/AppText';
-import type { WeightRecord } from '@/src/shared/domain/records';
 import { formatLongDate, formatShortDate } from '@/src/shared/formatting/dates';
 import { formatSpokenWeekLabel, formatWeekLabel } from '@/src/shared/formatting/gestationLabels';
 import { joinDetails } from '@/src/shared/formatting/text';
@@ -11,6 +10,7 @@ import { useSettings } from '@/src/shared/hooks/useSettings';
 import { useRootNavigation } from '@/src/shared/navigation/useRootNavigation';
 import { RADIUS, SPACING } from '@/src/shared/theme/metrics';
 import { useTheme } from '@/src/shared/theme/useTheme';
+import type { WeightRecord } from '@/src/shared/weights/weightRecord';
 import { Divider } from './Divider';
 import { ListRow } from './ListRow';
 

@@ -3,8 +3,6 @@ import type { IconName } from '@/src/components/text/Icon';
 import type { IsoDate } from '@/src/shared/domain/calendarDate';
 import { getMilestoneStartingOn } from '@/src/shared/domain/milestones';
 import type { PregnancyTimeline } from '@/src/shared/domain/pregnancyPeriod';
-import type { ClinicAppointment } from '@/src/shared/domain/records';
-import { formatAppointmentWithTime } from '@/src/shared/formatting/appointments';
 
 export interface DayTag {
   label: string;
@@ -18,7 +16,7 @@ export function buildDayTags(
   timeline: PregnancyTimeline,
   date: IsoDate,
   isToday: boolean,
-  appointment: ClinicAppointment | undefined,
+  appointmentLabel: string | undefined,
 ): DayTag[] {
   const tags: DayTag[] = [];
   const milestone = getMilestoneStartingOn(timeline, date);
@@ -29,13 +27,8 @@ export function buildDayTags(
   if (timeline.outcome !== 'ended' && date === timeline.dueDate) {
     tags.push({ label: 'Due date', tone: 'solid', icon: 'calendar-heart' });
   }
-  if (appointment) {
-    tags.push({
-      label: formatAppointmentWithTime(appointment),
-      tone: 'success',
-      icon: 'calendar-clock-outline',
-    });
-  }
+  if (appointmentLabel)
+    tags.push({ label: appointmentLabel, tone: 'success', icon: 'calendar-clock-outline' });
   if (milestone) tags.push({ label: milestone.title, tone: 'tint', icon: 'flag-variant-outline' });
   return tags;
 }

@@ -20,6 +20,7 @@ export function DialogFrame({ title, onDismiss, children }: DialogFrameProps): R
     <View
       role="dialog"
       aria-modal
+      accessibilityViewIsModal
       aria-label={title}
       onAccessibilityEscape={onDismiss}
       style={[

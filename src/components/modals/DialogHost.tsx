@@ -1,5 +1,5 @@
-import { useEffect, type ReactElement } from 'react';
-import { BackHandler, Keyboard, StyleSheet } from 'react-native';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 import { Button } from '@/src/components/buttons/Button';
 import { AppText } from '@/src/components/text/AppText';
 import { useAnnouncement } from '@/src/shared/hooks/useAnnouncement';
@@ -7,10 +7,11 @@ import { closeDialog, useDialogStore } from '@/src/shared/stores/dialogStore';
 import { SPACING } from '@/src/shared/theme/metrics';
 import { DialogFrame } from './DialogFrame';
 
-/** Draws the dialog of `showDialog`. It is not a native modal, so system UI can open as soon as it closes. */
-export function DialogHost(): ReactElement | null {
+function CurrentDialog(): ReactElement | null {
   const dialog = useDialogStore((state) => state.dialog);
   useAnnouncement(dialog?.title);
+  // A dialog belongs to its screen, so leaving the screen cancels it.
+  useEffect(() => () => closeDialog(null), []);
 
   useEffect(() => {
     if (!dialog) return;
@@ -36,6 +37,27 @@ export function DialogHost(): ReactElement | null {
   );
 }
 
+interface DialogHostProps {
+  /** At most one host is active. */
+  isActive: boolean;
+  children: ReactNode;
+}
+
+/** Draws the dialog of `showDialog` over `children`. It is no native modal, so system UI can open as it closes. */
+export function DialogHost({ isActive, children }: DialogHostProps): ReactElement {
+  const isDialogOpen = useDialogStore((state) => state.dialog !== null);
+
+  return (
+    <>
+      <View aria-hidden={isDialogOpen} collapsable={false} style={styles.content}>
+        {children}
+      </View>
+      {isActive && <CurrentDialog />}
+    </>
+  );
+}
+
 const styles = StyleSheet.create({
+  content: { flex: 1 },
   message: { marginBottom: SPACING.sm, paddingHorizontal: SPACING.sm },
 });

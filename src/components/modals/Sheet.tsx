@@ -49,6 +49,7 @@ export function Sheet({ title, subtitle, children }: SheetProps): ReactElement {
       <Animated.View
         role="dialog"
         aria-modal
+        accessibilityViewIsModal
         aria-label={title}
         onAccessibilityEscape={closeSheet}
         style={[styles.sheet, { backgroundColor: colors.surface }, slideStyle]}

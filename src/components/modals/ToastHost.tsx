@@ -1,61 +1,81 @@
+import { t } from '@lingui/core/macro';
 import { useEffect, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { KeyboardStickyView } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { PressableView } from '@/src/components/buttons/PressableView';
 import { AppText } from '@/src/components/text/AppText';
+import { Icon } from '@/src/components/text/Icon';
 import { useAnnouncement } from '@/src/shared/hooks/useAnnouncement';
-import { hideToast, useToastStore } from '@/src/shared/stores/toastStore';
+import { dismissToast, useToastStore } from '@/src/shared/stores/toastStore';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/src/shared/theme/metrics';
 import { useTheme } from '@/src/shared/theme/useTheme';
 
-const DURATION_MS = 5000;
+const DURATION_MS = 6000;
 const DURATION_WITH_ACTION_MS = 10_000;
-const TAB_BAR_CLEARANCE = 76;
 
-/** Draws the toast of `showToast`, above the tab bar and the keyboard. */
-export function ToastHost(): ReactElement | null {
-  const { colors } = useTheme();
-  const insets = useSafeAreaInsets();
+interface ToastHostProps {
+  /** The safe area below the toast. It is 0 above the tab bar. */
+  bottomInset: number;
+}
+
+/** Draws the toast of `showToast`. It takes its own space below the screen's content, so it covers nothing. */
+export function ToastHost({ bottomInset }: ToastHostProps): ReactElement | null {
+  const { colors, isLargeText } = useTheme();
   const toast = useToastStore((state) => state.toast);
-  useAnnouncement(toast?.message);
+  const message = toast?.message;
+  const action = toast?.action;
 
+  useAnnouncement(message);
   useEffect(() => {
     if (!toast) return;
-    const timeout = setTimeout(hideToast, toast.action ? DURATION_WITH_ACTION_MS : DURATION_MS);
+    Keyboard.dismiss();
+    const timeout = setTimeout(dismissToast, toast.action ? DURATION_WITH_ACTION_MS : DURATION_MS);
     return () => clearTimeout(timeout);
   }, [toast]);
 
   if (!toast) return null;
-  const { message, action } = toast;
-  const bottom = insets.bottom + TAB_BAR_CLEARANCE;
   return (
-    <KeyboardStickyView offset={{ opened: bottom - SPACING.sm }} style={[styles.position, { bottom }]}>
+    <View style={[styles.area, { paddingBottom: bottomInset + SPACING.sm }]}>
       <View role="alert" style={[styles.toast, { backgroundColor: colors.toast }]}>
-        <AppText variant="captionLabel" color="onToast" style={styles.message}>
+        <AppText
+          variant="captionLabel"
+          color="onToast"
+          maxScale={1.5}
+          style={[styles.message, isLargeText && action && styles.fullWidthMessage]}
+        >
           {message}
         </AppText>
         {action && (
           <PressableView
             onPress={() => {
-              hideToast();
+              dismissToast();
               action.onPress();
             }}
-            style={styles.action}
+            style={styles.button}
           >
-            <AppText variant="labelBold" color="onToast">
+            <AppText variant="labelBold" color="onToast" maxScale={1.5}>
               {action.label}
             </AppText>
           </PressableView>
         )}
+        <PressableView aria-label={t`Dismiss`} onPress={dismissToast} style={styles.button}>
+          <Icon name="close" size={20} color="onToast" />
+        </PressableView>
       </View>
-    </KeyboardStickyView>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  position: { position: 'absolute', left: SPACING.lg, right: SPACING.lg },
-  toast: { flexDirection: 'row', alignItems: 'center', borderRadius: RADIUS.card },
-  message: { flex: 1, padding: SPACING.lg },
-  action: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', paddingHorizontal: SPACING.lg },
+  area: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
+  toast: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    padding: SPACING.xs,
+    borderRadius: RADIUS.card,
+  },
+  message: { flexGrow: 1, flexBasis: 0, paddingLeft: SPACING.md, paddingVertical: SPACING.sm },
+  fullWidthMessage: { flexBasis: '100%' },
+  button: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', paddingHorizontal: SPACING.md },
 });

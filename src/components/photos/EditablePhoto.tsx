@@ -3,8 +3,8 @@ import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { PressableView } from '@/src/components/buttons/PressableView';
 import { AppText } from '@/src/components/text/AppText';
 import { Icon, type IconName } from '@/src/components/text/Icon';
+import { diaryPhotoSchema, type PhotoKind } from '@/src/shared/diary/diaryRecords';
 import type { FormPhoto } from '@/src/shared/domain/diaryForm';
-import { diaryPhotoSchema, type PhotoKind } from '@/src/shared/domain/records';
 import { PHOTO_KIND_LABELS } from '@/src/shared/formatting/photoKinds';
 import { showDialog } from '@/src/shared/stores/dialogStore';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/src/shared/theme/metrics';
@@ -22,7 +22,7 @@ interface CornerButtonProps {
 function CornerButton({ icon, label, corner, onPress }: CornerButtonProps): ReactElement {
   const { colors } = useTheme();
   return (
-    <PressableView aria-label={label} onPress={() => onPress()} style={[styles.cornerButton, corner]}>
+    <PressableView aria-label={label} onPress={onPress} style={[styles.cornerButton, corner]}>
       <View style={[styles.cornerCircle, { backgroundColor: colors.surface }]}>
         <Icon name={icon} size={18} color="textPrimary" />
       </View>

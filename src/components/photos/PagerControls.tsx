@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/src/components/buttons/IconButton';
 import { Badge } from '@/src/components/text/Badge';
-import type { DiaryPhoto } from '@/src/shared/domain/records';
+import type { DiaryPhoto } from '@/src/shared/diary/diaryRecords';
 import { PHOTO_KIND_LABELS } from '@/src/shared/formatting/photoKinds';
 import { joinDetails } from '@/src/shared/formatting/text';
 import type { PhotoPaging } from '@/src/shared/hooks/usePhotoPaging';

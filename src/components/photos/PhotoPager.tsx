@@ -6,7 +6,7 @@ import {
   type NativeScrollEvent,
   type NativeSyntheticEvent,
 } from 'react-native';
-import type { DiaryPhoto } from '@/src/shared/domain/records';
+import type { DiaryPhoto } from '@/src/shared/diary/diaryRecords';
 import { PHOTO_KIND_LABELS } from '@/src/shared/formatting/photoKinds';
 import type { PhotoPaging } from '@/src/shared/hooks/usePhotoPaging';
 import { ZoomablePhoto } from './ZoomablePhoto';

@@ -9,6 +9,7 @@ import { Badge } from '@/src/components/text/Badge';
 import type { IsoDate } from '@/src/shared/domain/calendarDate';
 import type { DatingMethod } from '@/src/shared/domain/dating';
 import { formatFullDate } from '@/src/shared/formatting/dates';
+import { useAnnouncement } from '@/src/shared/hooks/useAnnouncement';
 import type { DatingForm } from '@/src/shared/hooks/useDatingForm';
 
 const DATE_LABELS: Record<DatingMethod, string> = {
@@ -32,6 +33,8 @@ interface DatingSectionProps {
 export function DatingSection({ form, formatPreview }: DatingSectionProps): ReactElement {
   const { input, dating, error, updateInput } = form;
   const { method } = input;
+  const preview = dating && formatPreview(dating.dueDate);
+  useAnnouncement(preview);
   return (
     <>
       <DatingMethodField value={method} onChange={(value) => updateInput({ method: value })} />
@@ -80,10 +83,10 @@ export function DatingSection({ form, formatPreview }: DatingSectionProps): Reac
             onChange={(cycleLengthDays) => updateInput({ cycleLengthDays })}
           />
         )}
-        {dating && (
-          <Row aria-live="polite">
+        {dating && preview && (
+          <Row>
             {method !== 'dueDate' && <Badge label={`Due ${formatFullDate(dating.dueDate)}`} />}
-            <Badge tone="success" label={formatPreview(dating.dueDate)} />
+            <Badge tone="success" label={preview} />
           </Row>
         )}
       </Card>

@@ -1,13 +1,10 @@
 import type { ReactElement } from 'react';
-import { Button } from '@/src/components/buttons/Button';
-import { FloatingActions } from '@/src/components/buttons/FloatingActions';
 import { DiaryDraftsCard } from '@/src/components/cards/DiaryDraftsCard';
 import { PhotoPrints } from '@/src/components/illustrations/PhotoPrints';
 import { DiaryEntryList } from '@/src/components/lists/DiaryEntryList';
-import type { DiarySummary } from '@/src/shared/domain/diarySummary';
-import { useDiaryDrafts } from '@/src/shared/hooks/useDiary';
+import { useDiaryDrafts, useDiarySummaries } from '@/src/shared/hooks/useDiary';
 import { usePregnancy } from '@/src/shared/hooks/usePregnancy';
-import { useRootNavigation } from '@/src/shared/navigation/useRootNavigation';
+import { QueryFallback } from './QueryFallback';
 import { StatusView } from './StatusView';
 
 const EMPTY_STATES = {
@@ -22,17 +19,15 @@ const EMPTY_STATES = {
   },
 } as const;
 
-interface DiaryEntriesSectionProps {
-  summaries: DiarySummary[];
-}
-
 /** The unsaved drafts and every entry, or the empty state. */
-export function DiaryEntriesSection({ summaries }: DiaryEntriesSectionProps): ReactElement {
+export function DiaryEntriesSection(): ReactElement {
   const { outcome } = usePregnancy();
-  const navigation = useRootNavigation();
-  const drafts = useDiaryDrafts().data ?? [];
-  const addButton = <Button label="Add" icon="plus" onPress={() => navigation.navigate('DiaryEditor', {})} />;
+  const summariesQuery = useDiarySummaries();
+  const summaries = summariesQuery.data;
+  const { data: drafts = [], isPending: areDraftsPending } = useDiaryDrafts();
 
+  // Drafts that arrived later would move the entries under the user's finger.
+  if (!summaries || areDraftsPending) return <QueryFallback query={summariesQuery} />;
   if (summaries.length === 0 && drafts.length === 0) {
     const { icon, message } = EMPTY_STATES[outcome ?? 'ongoing'];
     return (
@@ -40,18 +35,13 @@ export function DiaryEntriesSection({ summaries }: DiaryEntriesSectionProps): Re
         illustration={<PhotoPrints backIcon={icon} frontIcon={outcome === 'ended' ? 'leaf' : 'heart'} />}
         title="No entries yet"
         message={message}
-      >
-        {addButton}
-      </StatusView>
+      />
     );
   }
   return (
-    <>
-      <DiaryEntryList
-        summaries={summaries}
-        header={drafts.length > 0 ? <DiaryDraftsCard drafts={drafts} /> : null}
-      />
-      <FloatingActions>{addButton}</FloatingActions>
-    </>
+    <DiaryEntryList
+      summaries={summaries}
+      header={drafts.length > 0 ? <DiaryDraftsCard drafts={drafts} /> : null}
+    />
   );
 }

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Row } from '@/src/components/layout/Row';
 import { AppText } from '@/src/components/text/AppText';
 import { Badge } from '@/src/components/text/Badge';
-import type { DiaryEntry } from '@/src/shared/domain/records';
+import type { DiaryEntry } from '@/src/shared/diary/diaryRecords';
 import { formatFullDate } from '@/src/shared/formatting/dates';
 import { formatWeekAndMonth } from '@/src/shared/formatting/gestationLabels';
 import { usePregnancy } from '@/src/shared/hooks/usePregnancy';

@@ -9,7 +9,7 @@ import { StatusView } from './StatusView';
 
 interface DiaryFallbackProps {
   title: string;
-  query: Pick<UseQueryResult, 'data' | 'isError' | 'refetch'>;
+  query: Pick<UseQueryResult, 'data' | 'error' | 'refetch'>;
 }
 
 /** A whole diary screen whose content is loading, failed to load, or no longer exists. */

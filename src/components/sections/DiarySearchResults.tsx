@@ -7,6 +7,7 @@ import { Icon } from '@/src/components/text/Icon';
 import { searchSummaries } from '@/src/shared/domain/diarySearch';
 import type { DiarySummary } from '@/src/shared/domain/diarySummary';
 import { formatCount } from '@/src/shared/formatting/numbers';
+import { useAnnouncement } from '@/src/shared/hooks/useAnnouncement';
 import { useDiarySearchIndex } from '@/src/shared/hooks/useDiary';
 import { SPACING } from '@/src/shared/theme/metrics';
 import { QueryFallback } from './QueryFallback';
@@ -18,9 +19,11 @@ interface DiarySearchResultsProps {
 
 export function DiarySearchResults({ summaries, searchText }: DiarySearchResultsProps): ReactElement {
   const indexQuery = useDiarySearchIndex();
-  if (!indexQuery.data) return <QueryFallback query={indexQuery} />;
+  const matches = indexQuery.data && searchSummaries(summaries, indexQuery.data, searchText);
+  const matchCountText = matches && formatCount(matches.length, 'entry', 'entries');
+  useAnnouncement(matchCountText);
 
-  const matches = searchSummaries(summaries, indexQuery.data, searchText);
+  if (!matches) return <QueryFallback query={indexQuery} />;
   if (matches.length === 0) {
     // It stays at the top, since the keyboard would cover a centered `StatusView`.
     return (
@@ -39,8 +42,8 @@ export function DiarySearchResults({ summaries, searchText }: DiarySearchResults
     <DiaryEntryList
       summaries={matches}
       header={
-        <AppText aria-live="polite" variant="captionLabel" color="textSecondary" style={styles.matchCount}>
-          {formatCount(matches.length, 'entry', 'entries')}
+        <AppText variant="captionLabel" color="textSecondary" style={styles.matchCount}>
+          {matchCountText}
         </AppText>
       }
     />

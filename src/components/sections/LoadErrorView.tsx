@@ -1,18 +1,21 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { Button } from '@/src/components/buttons/Button';
 import { IconMedallion } from '@/src/components/illustrations/IconMedallion';
+import { formatFailure } from '@/src/shared/errors/formatFailure';
 import { StatusView } from './StatusView';
 
 interface LoadErrorViewProps {
+  error: Error;
   onRetry: () => void;
 }
 
-export function LoadErrorView({ onRetry }: LoadErrorViewProps): ReactElement {
+export function LoadErrorView({ error, onRetry }: LoadErrorViewProps): ReactElement {
   return (
     <StatusView
       illustration={<IconMedallion icon="book-alert-outline" />}
       title="Your records didn’t open"
-      message="Nothing has been changed or deleted. Check that your phone has free space, then try again."
+      message={formatFailure(t`Nothing has been changed or deleted.`, error)}
     >
       <Button label="Retry" onPress={onRetry} />
     </StatusView>

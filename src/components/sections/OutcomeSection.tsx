@@ -1,7 +1,9 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { RowCard } from '@/src/components/cards/RowCard';
 import { SectionHeading } from '@/src/components/headers/SectionHeading';
 import { ListRow } from '@/src/components/lists/ListRow';
+import { formatFailure } from '@/src/shared/errors/formatFailure';
 import { formatFullDate } from '@/src/shared/formatting/dates';
 import { usePregnancy } from '@/src/shared/hooks/usePregnancy';
 import { useSaveOutcome } from '@/src/shared/hooks/useSaveOutcome';
@@ -24,7 +26,7 @@ export function OutcomeSection(): ReactElement {
     if (choice !== 'undo') return;
     saveOutcome.mutate(
       { outcome: null, endDate: null },
-      { onError: () => showToast('That couldn’t be saved. Please try again.') },
+      { onError: (error) => showToast(formatFailure(t`This couldn’t be saved.`, error)) },
     );
   }
 

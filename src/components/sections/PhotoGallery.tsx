@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
-import { Button } from '@/src/components/buttons/Button';
-import { FLOATING_ACTIONS_CLEARANCE, FloatingActions } from '@/src/components/buttons/FloatingActions';
+import { FLOATING_ACTIONS_CLEARANCE } from '@/src/components/buttons/FloatingActions';
 import { PressableView } from '@/src/components/buttons/PressableView';
 import { DatedPhotoCard } from '@/src/components/cards/DatedPhotoCard';
 import { PhotoPrints } from '@/src/components/illustrations/PhotoPrints';
@@ -29,51 +28,32 @@ export function PhotoGallery({ kind }: PhotoGalleryProps): ReactElement {
   const photos = photosQuery.data;
   if (!photos) return <QueryFallback query={photosQuery} />;
 
-  const addButton = (
-    <Button label="Add" icon="plus" onPress={() => navigation.navigate('DiaryEditor', { photoKind: kind })} />
-  );
   if (photos.length === 0) {
     return (
       <StatusView
         illustration={<PhotoPrints backIcon="camera-outline" frontIcon="image-outline" />}
         title={pregnancy.outcome === null ? EMPTY_TITLES[kind] : 'No photos here'}
         message={`Photos that you mark “${PHOTO_KIND_LABELS[kind]}” in an entry gather here, in order.`}
-      >
-        {addButton}
-      </StatusView>
+      />
     );
   }
   return (
-    <>
-      <FlatList
-        data={photos}
-        numColumns={2}
-        initialNumToRender={4}
-        windowSize={5}
-        contentContainerStyle={styles.content}
-        renderItem={({ item }) => (
-          <PressableView
-            aria-label={`${PHOTO_KIND_LABELS[kind]}, ${formatSpokenEntryDate(pregnancy, item.date)}`}
-            onPress={() => navigation.navigate('PhotoViewer', { photoId: item.id, filter: { kind } })}
-            style={styles.cell}
-          >
-            <DatedPhotoCard photo={item} />
-          </PressableView>
-        )}
-      />
-      <FloatingActions>
-        {kind === 'belly' && photos.length > 1 && (
-          <Button
-            label="Compare"
-            icon="compare"
-            variant="secondary"
-            isCompact
-            onPress={() => navigation.navigate('BellyComparison')}
-          />
-        )}
-        {addButton}
-      </FloatingActions>
-    </>
+    <FlatList
+      data={photos}
+      numColumns={2}
+      initialNumToRender={4}
+      windowSize={5}
+      contentContainerStyle={styles.content}
+      renderItem={({ item }) => (
+        <PressableView
+          aria-label={`${PHOTO_KIND_LABELS[kind]}, ${formatSpokenEntryDate(pregnancy, item.date)}`}
+          onPress={() => navigation.navigate('PhotoViewer', { photoId: item.id, filter: { kind } })}
+          style={styles.cell}
+        >
+          <DatedPhotoCard photo={item} />
+        </PressableView>
+      )}
+    />
   );
 }
 

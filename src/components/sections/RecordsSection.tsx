@@ -4,13 +4,13 @@ import { SectionHeading } from '@/src/components/headers/SectionHeading';
 import { ListRow } from '@/src/components/lists/ListRow';
 import { formatLastBackup } from '@/src/shared/formatting/backupText';
 import { useSettings } from '@/src/shared/hooks/useSettings';
-import { useToday } from '@/src/shared/hooks/useToday';
+import { useLocalClock } from '@/src/shared/hooks/useToday';
 import { useRootNavigation } from '@/src/shared/navigation/useRootNavigation';
 
 export function RecordsSection(): ReactElement {
   const navigation = useRootNavigation();
   const { lastBackupAt } = useSettings();
-  const today = useToday();
+  const localClock = useLocalClock();
   return (
     <>
       <SectionHeading title="Your records" />
@@ -24,7 +24,7 @@ export function RecordsSection(): ReactElement {
         <ListRow
           icon="shield-check-outline"
           title="Full backup"
-          subtitle={formatLastBackup(lastBackupAt, today)}
+          subtitle={formatLastBackup(lastBackupAt, localClock)}
           onPress={() => navigation.navigate('FullBackup')}
         />
         <ListRow

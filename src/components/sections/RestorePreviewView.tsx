@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/src/components/buttons/Button';
@@ -9,16 +10,21 @@ import { ScrollContent } from '@/src/components/layout/ScrollContent';
 import { AppText } from '@/src/components/text/AppText';
 import { Footnote } from '@/src/components/text/Footnote';
 import type { CheckedArchive } from '@/src/shared/backup/checkPickedFile';
-import type { RestoreChoice } from '@/src/shared/backup/restoreArchive';
 import {
-  describeArchive,
-  describeReplacement,
-  describeReplacementLoss,
-} from '@/src/shared/backup/restoreText';
-import type { PregnancySource } from '@/src/shared/domain/mergeRecords';
-import { countRecords } from '@/src/shared/domain/recordCounts';
+  getIncomingRecords,
+  isRecordSetEmpty,
+  planRestore,
+  type RestoreChoice,
+} from '@/src/shared/backup/restorePlan';
+import { describeArchive, describeMerge, describeReplacement } from '@/src/shared/backup/restoreText';
+import { hasPregnancyConflict, type PregnancySource } from '@/src/shared/domain/mergeRecords';
 import { formatPregnancyStatus } from '@/src/shared/formatting/backupText';
 import { useAnnouncement } from '@/src/shared/hooks/useAnnouncement';
+import { useLocalClock } from '@/src/shared/hooks/useToday';
+import { joinSentences } from '@/src/shared/i18n/formatList';
+import type { RecordChanges } from '@/src/shared/records/recordChanges';
+import { countRecords } from '@/src/shared/records/recordCounts';
+import { useServices } from '@/src/shared/services/AppServices';
 import { showDialog } from '@/src/shared/stores/dialogStore';
 import { SPACING } from '@/src/shared/theme/metrics';
 
@@ -34,54 +40,76 @@ interface RestorePreviewViewProps {
 }
 
 export function RestorePreviewView({ checked, onRestore, onCancel }: RestorePreviewViewProps): ReactElement {
-  const { archive, preview } = checked;
-  const [pregnancySource, setPregnancySource] = useState<PregnancySource>('backup');
-  const title = archive.type === 'epub' ? 'Restore this diary?' : 'Restore this backup?';
+  const { archive, snapshot } = checked;
+  const { timeZone } = useLocalClock();
+  const title = archive.type === 'epub' ? t`Restore this diary?` : t`Restore this backup?`;
   useAnnouncement(title);
-
-  async function confirmReplacement(): Promise<void> {
-    const loss = describeReplacementLoss(checked);
-    const isConfirmed =
-      loss === null ||
-      (await showDialog({
-        title: 'Replace what is on this phone?',
-        message: `${loss} This can’t be undone.`,
-        actions: [{ label: 'Replace', value: 'replace', variant: 'danger' }],
-      })) === 'replace';
-    if (isConfirmed) onRestore({ mode: 'replace' });
-  }
 
   return (
     <ScrollContent>
-      <IntroCard title={title} message={describeArchive(archive)}>
+      <IntroCard title={title} message={describeArchive(archive, timeZone)}>
         <RecordCountTiles counts={countRecords(archive.records)} type={archive.type} />
       </IntroCard>
-      <Card>
-        {preview.hasPregnancyConflict && preview.phonePregnancy && (
-          <View style={styles.group}>
-            <AppText variant="label">Which dates should Merge keep?</AppText>
-            <AppText variant="caption" color="textSecondary">
-              {`The backup says ${formatPregnancyStatus(archive.records.pregnancy)}. This phone says ${formatPregnancyStatus(preview.phonePregnancy)}.`}
-            </AppText>
-            <SegmentedControl
-              label="Dates to keep"
-              options={SOURCE_OPTIONS}
-              value={pregnancySource}
-              onChange={setPregnancySource}
-            />
-          </View>
-        )}
-        <View style={styles.group}>
-          <Button label="Merge" onPress={() => onRestore({ mode: 'merge', pregnancySource })} />
-          <Footnote text="Adds what is new. Where both have a record, the newer one is kept. No photo is removed." />
-        </View>
-        <View style={styles.group}>
-          <Button label="Replace all" variant="danger" onPress={() => void confirmReplacement()} />
-          <Footnote text={describeReplacement(checked)} />
-        </View>
-      </Card>
-      <Button label="Cancel" variant="text" onPress={onCancel} />
+      {isRecordSetEmpty(snapshot.records) ? (
+        <Button label={t`Restore`} onPress={() => onRestore({ mode: 'replace' })} />
+      ) : (
+        <RestoreChoices checked={checked} onRestore={onRestore} />
+      )}
+      <Button label={t`Cancel`} variant="text" onPress={onCancel} />
     </ScrollContent>
+  );
+}
+
+function RestoreChoices({
+  checked: { archive, snapshot },
+  onRestore,
+}: Omit<RestorePreviewViewProps, 'onCancel'>): ReactElement {
+  const { clock } = useServices();
+  const [pregnancySource, setPregnancySource] = useState<PregnancySource>('backup');
+  const mergeChoice: RestoreChoice = { mode: 'merge', pregnancySource };
+  const localPregnancy = snapshot.records.pregnancy;
+  const hasConflict = hasPregnancyConflict(
+    localPregnancy,
+    getIncomingRecords(snapshot.records, archive).pregnancy,
+  );
+  const previewChanges = (choice: RestoreChoice): RecordChanges =>
+    planRestore(snapshot, archive, choice, clock.getNow()).changes;
+  const replacementText = describeReplacement(previewChanges({ mode: 'replace' }), archive.type);
+
+  async function confirmReplacement(): Promise<void> {
+    const choice = await showDialog({
+      title: t`Replace what is on this phone?`,
+      message: joinSentences([replacementText, t`This can’t be undone.`]),
+      actions: [{ label: t`Replace`, value: 'replace', variant: 'danger' }],
+    });
+    if (choice) onRestore({ mode: 'replace' });
+  }
+
+  return (
+    <Card>
+      {hasConflict && localPregnancy && (
+        <View style={styles.group}>
+          <AppText variant="label">Which dates should Merge keep?</AppText>
+          <AppText variant="caption" color="textSecondary">
+            {`The backup says ${formatPregnancyStatus(archive.records.pregnancy)}. This phone says ${formatPregnancyStatus(localPregnancy)}.`}
+          </AppText>
+          <SegmentedControl
+            label="Dates to keep"
+            options={SOURCE_OPTIONS}
+            value={pregnancySource}
+            onChange={setPregnancySource}
+          />
+        </View>
+      )}
+      <View style={styles.group}>
+        <Button label={t`Merge`} onPress={() => onRestore(mergeChoice)} />
+        <Footnote text={describeMerge(previewChanges(mergeChoice))} />
+      </View>
+      <View style={styles.group}>
+        <Button label={t`Replace all`} variant="danger" onPress={() => void confirmReplacement()} />
+        <Footnote text={replacementText} />
+      </View>
+    </Card>
   );
 }
 

@@ -4,13 +4,13 @@ import { Row } from '@/src/components/layout/Row';
 import { AppText } from '@/src/components/text/AppText';
 import { convertToAmount, WEIGHT_MEASURES } from '@/src/shared/domain/measures';
 import type { PregnancyTimeline } from '@/src/shared/domain/pregnancyPeriod';
-import type { WeightRecord } from '@/src/shared/domain/records';
 import { formatSpokenWeekLabel, formatWeekLabel } from '@/src/shared/formatting/gestationLabels';
 import { getAmountParts } from '@/src/shared/formatting/measures';
 import { formatWeight, formatWeightChange, isEstimatedWeight } from '@/src/shared/formatting/weights';
 import { usePregnancy } from '@/src/shared/hooks/usePregnancy';
 import { useSettings } from '@/src/shared/hooks/useSettings';
 import { useTheme } from '@/src/shared/theme/useTheme';
+import type { WeightRecord } from '@/src/shared/weights/weightRecord';
 
 /** Below this window width the number shrinks, so that "142.9 lb" fits beside the change. */
 const NARROW_WIDTH = 360;

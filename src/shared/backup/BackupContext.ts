@@ -1,5 +1,5 @@
+import type { AppStorage, StorageServices } from '@/src/shared/database/AppStorage';
 import type { Clock } from '@/src/shared/services/Clock';
-import type { AppStorage, StorageServices } from '@/src/shared/storage/openStorage';
 
 export interface BackupContext extends StorageServices {
   storage: AppStorage;

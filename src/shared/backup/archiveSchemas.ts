@@ -1,27 +1,36 @@
 import { z } from 'zod';
+import type { RecordRow } from '@/src/shared/database/RecordType';
+import { diaryEntrySchema, MAX_PHOTOS_PER_ENTRY } from '@/src/shared/diary/diaryRecords';
 import type { IsoDateTime } from '@/src/shared/domain/calendarDate';
 import { groupPhotosByEntry } from '@/src/shared/domain/mergeDiary';
-import {
-  clinicAppointmentSchema,
-  diaryEntrySchema,
-  diaryPhotoSchema,
-  MAX_PHOTOS_PER_ENTRY,
-  pregnancySchema,
-  weightRecordSchema,
-} from '@/src/shared/domain/records';
 import { preferencesSchema } from '@/src/shared/domain/settings';
+import { pregnancySchema } from '@/src/shared/pregnancy/pregnancyRecord';
+import {
+  mapRecordTypes,
+  RECORD_TYPES,
+  type RecordKey,
+  type RecordLists,
+} from '@/src/shared/records/recordTypes';
 import { ArchiveError } from './errors';
+import type { StructureCheck } from './structureCheck';
 
 export const FORMAT_IDENTIFIER = 'pregcal-backup';
 export const FORMAT_VERSION = 1;
 
 export const exportedAtSchema = diaryEntrySchema.shape.createdAt;
 
-function createTableSchema<Row extends z.ZodType<{ id: string }>>(rowSchema: Row): z.ZodArray<Row> {
-  return z.array(rowSchema).refine((rows) => new Set(rows.map((row) => row.id)).size === rows.length, {
-    error: 'id must be unique',
-  });
+/** Stops at the first invalid row. `z.array` would keep an issue for every field of every row. */
+function createListSchema<Row extends RecordRow>(rowSchema: z.ZodType<Row>): z.ZodType<Row[]> {
+  return z
+    .array(z.unknown())
+    .transform((rows) => rows.map((row) => rowSchema.parse(row)))
+    .refine((rows) => new Set(rows.map((row) => row.id)).size === rows.length, { error: 'id must be unique' })
+    .default([]);
 }
+
+const listSchemas = mapRecordTypes((key) => createListSchema(RECORD_TYPES[key].schema)) as {
+  [Key in RecordKey]: z.ZodType<RecordLists[Key]>;
+};
 
 /** The records of either file type. An EPUB has only `pregnancy`, `entries` and `photos`. */
 export const archiveRecordsSchema = z
@@ -29,10 +38,7 @@ export const archiveRecordsSchema = z
     pregnancy: pregnancySchema.refine(({ dueDate }) => dueDate >= '1900' && dueDate < '3000', {
       error: 'dueDate must be within the years 1900–2999',
     }),
-    entries: createTableSchema(diaryEntrySchema),
-    photos: createTableSchema(diaryPhotoSchema),
-    weights: createTableSchema(weightRecordSchema).default([]),
-    appointments: createTableSchema(clinicAppointmentSchema).default([]),
+    ...listSchemas,
     settings: preferencesSchema.partial().default({}),
   })
   .refine(
@@ -61,13 +67,14 @@ export interface ParsedArchive extends ArchiveContent {
 }
 
 /** Returns the content of the ZIP entry `name` as text. */
-export type EntryTextReader = (name: string) => Promise<string>;
+export type EntryTextReader = (name: string, checkChunk: StructureCheck) => Promise<string>;
 
 /** Returns the result of `parse`, and reports any syntax or schema error that it throws as a damaged file. */
 export function parseOrReject<Value>(description: string, parse: () => Value): Value {
   try {
     return parse();
   } catch (error) {
+    if (error instanceof ArchiveError) throw error;
     throw new ArchiveError('damaged', `Invalid ${description}: ${String(error)}`);
   }
 }

@@ -1,3 +1,4 @@
+import { SystemUiError } from '@/src/shared/errors/SystemUiError';
 import type { PickedDirectory, ShareOptions, ShareSheet } from '@/src/shared/services/transferServices';
 import type { ArchiveType } from './archiveSchemas';
 import type { BackupContext } from './BackupContext';
@@ -12,7 +13,17 @@ const SHARE_OPTIONS: Record<ArchiveType, ShareOptions> = {
   epub: { mimeType: EPUB_MIME_TYPE, uti: 'org.idpf.epub-container' },
 };
 
-/** The file stays in the cache until the next launch, because the receiving app may read it later. */
+export async function shareExportedFile(
+  shareSheet: ShareSheet,
+  type: ArchiveType,
+  file: ExportedFile,
+): Promise<void> {
+  await shareSheet.shareFile(file.uri, SHARE_OPTIONS[type]).catch((error: unknown) => {
+    throw new SystemUiError('shareSheet', error);
+  });
+}
+
+/** A shared file stays in the cache until the next launch, because the receiving app may read it later. */
 export async function shareArchive(
   context: BackupContext,
   shareSheet: ShareSheet,
@@ -20,8 +31,13 @@ export async function shareArchive(
   control: TaskControl,
 ): Promise<ExportedFile> {
   const file = await exportArchive(context, type, control);
-  await shareSheet.shareFile(file.uri, SHARE_OPTIONS[type]);
-  return file;
+  try {
+    await shareExportedFile(shareSheet, type, file);
+    return file;
+  } catch (error) {
+    await deleteExportedFile(context.fileSystem, file);
+    throw error;
+  }
 }
 
 /** Resolves only if `directory` holds a copy of the full size. */

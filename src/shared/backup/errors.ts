@@ -1,10 +1,21 @@
-export type ExceededLimit = 'fileTooLarge' | 'tooManyEntries' | 'photoTooLarge' | 'textTooLarge';
+import { ExpectedError } from '@/src/shared/errors/failureCause';
+
+export type LimitName =
+  | 'maxFileByteCount'
+  | 'maxEntryCount'
+  | 'maxPhotoByteCount'
+  | 'maxTextByteCount'
+  | 'maxContainerCount'
+  | 'maxValueCount';
+
+/** An intact ZIP file of a kind that the app does not read. */
+type UnsupportedZip = 'zip64' | 'encrypted' | 'unknownCompression' | 'nested';
 
 export type ArchiveErrorReason =
-  ExceededLimit | 'unrecognized' | 'damaged' | 'otherBook' | 'missingPhoto' | 'newerVersion';
+  LimitName | UnsupportedZip | 'unrecognized' | 'damaged' | 'otherBook' | 'missingPhoto' | 'newerVersion';
 
 /** A file that restore rejects, or that export refuses to write because restore would reject it. */
-export class ArchiveError extends Error {
+export class ArchiveError extends ExpectedError {
   override name = 'ArchiveError';
 
   constructor(
@@ -15,19 +26,11 @@ export class ArchiveError extends Error {
   }
 }
 
-export class InsufficientSpaceError extends Error {
-  override name = 'InsufficientSpaceError';
-
-  constructor(readonly missingByteCount: number) {
-    super(`${missingByteCount} more bytes of free space are required`);
-  }
-}
-
-export class TaskCanceledError extends Error {
-  override name = 'TaskCanceledError';
-}
-
 /** The picked directory did not receive a complete copy. */
-export class CopyFailedError extends Error {
+export class CopyFailedError extends ExpectedError {
   override name = 'CopyFailedError';
+}
+
+export function isDamageError(error: unknown): boolean {
+  return error instanceof ArchiveError && error.reason === 'damaged';
 }

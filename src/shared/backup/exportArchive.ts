@@ -1,18 +1,21 @@
 import { v4 as createUuid } from 'uuid';
-import { getLocalDate, getLocalTime, type IsoDateTime } from '@/src/shared/domain/calendarDate';
-import type { DiaryPhoto } from '@/src/shared/domain/records';
+import type { IsoDateTime } from '@/src/shared/domain/calendarDate';
+import { getLocalDateTime } from '@/src/shared/domain/timeZone';
+import { assertFreeSpace } from '@/src/shared/errors/assertFreeSpace';
+import { ExpectedError } from '@/src/shared/errors/failureCause';
+import { runCleanupSteps } from '@/src/shared/errors/runCleanupSteps';
+import { selectRecordSet } from '@/src/shared/records/recordSetRepository';
+import { deletePathIfPresent } from '@/src/shared/services/deletePathIfPresent';
 import type { FileSystem } from '@/src/shared/services/FileSystem';
-import { getPhotoUri } from '@/src/shared/storage/photoFiles';
-import { selectRecordSet } from '@/src/shared/storage/recordSetRepository';
+import { getPhotoUri, readPhotoSizes } from '@/src/shared/storage/photoFiles';
 import type { ArchiveLayout } from './archiveLayout';
 import type { ArchiveType } from './archiveSchemas';
 import type { BackupContext } from './BackupContext';
 import { buildEpub } from './epub/buildEpub';
 import { buildFullBackup } from './fullBackup';
-import { hasPhotoFile } from './hasPhotoFile';
-import { assertFreeSpace, assertWithinLimit } from './limits';
+import { assertWithinLimit } from './limits';
 import type { TaskControl } from './taskControl';
-import { deletePathIfPresent, getExportDirectoryUri, runCleanupSteps } from './temporaryFiles';
+import { getExportDirectoryUri } from './temporaryFiles';
 import { calculateZipByteCount, writeZip, type ZipSource } from './zip/writeZip';
 
 const LAYOUT_BUILDERS = { fullBackup: buildFullBackup, epub: buildEpub };
@@ -29,25 +32,33 @@ export interface ExportedFile {
 }
 
 /** A backup's name has the time too, because Save to Files never overwrites a file. */
-function formatFileName(type: ArchiveType, now: Date): string {
-  if (type === 'epub') return `Tenmoon-diary-${getLocalDate(now)}.epub`;
-  const time = getLocalTime(now).replace(':', '') + String(now.getSeconds()).padStart(2, '0');
-  return `Tenmoon-backup-${getLocalDate(now)}-${time}.pregbackup`;
+function formatFileName(type: ArchiveType, localDateTime: string): string {
+  if (type === 'epub') return `Tenmoon-diary-${localDateTime.slice(0, 10)}.epub`;
+  return `Tenmoon-backup-${localDateTime.replace('T', '-').replaceAll(':', '')}.pregbackup`;
 }
 
-function createZipSources(fileSystem: FileSystem, layout: ArchiveLayout, photos: DiaryPhoto[]): ZipSource[] {
+function createZipSources(
+  fileSystem: FileSystem,
+  layout: ArchiveLayout,
+  photoSizes: Map<string, number>,
+): ZipSource[] {
   const textSources = Object.entries(layout.textEntries).map(([name, text]) => {
     // Given a string, jszip corrupts a surrogate pair that spans two of its chunks.
     const bytes = new TextEncoder().encode(text);
-    assertWithinLimit('textTooLarge', bytes.length);
+    assertWithinLimit('maxTextByteCount', bytes.length);
     return { name, byteCount: bytes.length, readBytes: async () => bytes };
   });
-  const photoSources = [...new Set(photos.map((photo) => photo.fileName))].map((fileName) => {
-    const uri = getPhotoUri(fileSystem, fileName);
-    const byteCount = fileSystem.getFileSize(uri);
-    assertWithinLimit('photoTooLarge', byteCount);
-    return { name: layout.photoNamePrefix + fileName, byteCount, readBytes: () => fileSystem.readFile(uri) };
-  });
+  const photoSources = [...photoSizes]
+    .filter(([, byteCount]) => byteCount > 0)
+    .map(([fileName, byteCount]) => {
+      const uri = getPhotoUri(fileSystem, fileName);
+      assertWithinLimit('maxPhotoByteCount', byteCount);
+      return {
+        name: layout.photoNamePrefix + fileName,
+        byteCount,
+        readBytes: () => fileSystem.readFile(uri),
+      };
+    });
   return [...textSources, ...photoSources];
 }
 
@@ -81,18 +92,21 @@ export async function exportArchive(
 ): Promise<ExportedFile> {
   const { pregnancy, ...storedRecords } = await storage.runOperation(selectRecordSet);
   if (!pregnancy) throw new Error('An export requires a stored pregnancy');
-  const photos = storedRecords.photos.filter((photo) => hasPhotoFile(fileSystem, photo));
+  const photoSizes = await readPhotoSizes(
+    fileSystem,
+    storedRecords.photos.map(({ fileName }) => fileName),
+  );
+  const photos = storedRecords.photos.filter(({ fileName }) => photoSizes.get(fileName));
   const records = { pregnancy, ...storedRecords, photos };
 
   const now = clock.getNow();
-  const sources = createZipSources(fileSystem, LAYOUT_BUILDERS[type](records, now.toISOString()), photos);
+  const sources = createZipSources(fileSystem, LAYOUT_BUILDERS[type](records, now.toISOString()), photoSizes);
   const byteCount = calculateZipByteCount(sources);
-  assertWithinLimit('tooManyEntries', sources.length);
-  assertWithinLimit('fileTooLarge', byteCount);
-  assertFreeSpace(fileSystem, byteCount);
+  assertWithinLimit('maxEntryCount', sources.length);
+  assertWithinLimit('maxFileByteCount', byteCount);
 
   const directoryUri = `${getExportDirectoryUri(fileSystem)}/${createUuid()}`;
-  const fileName = formatFileName(type, now);
+  const fileName = formatFileName(type, getLocalDateTime(now, clock.getTimeZone()));
   const file: ExportedFile = {
     directoryUri,
     fileName,
@@ -106,6 +120,7 @@ export async function exportArchive(
     return file;
   } catch (error) {
     await deleteExportedFile(fileSystem, file);
+    if (!(error instanceof ExpectedError)) assertFreeSpace(fileSystem, byteCount);
     throw error;
   }
 }

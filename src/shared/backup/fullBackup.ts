@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import type { IsoDateTime } from '@/src/shared/domain/calendarDate';
-import { countRecords, RECORD_TABLES } from '@/src/shared/domain/recordCounts';
 import { preferencesSchema } from '@/src/shared/domain/settings';
+import { countRecords } from '@/src/shared/records/recordCounts';
+import { RECORD_KEYS } from '@/src/shared/records/recordTypes';
 import type { ArchiveLayout } from './archiveLayout';
 import {
   archiveRecordsSchema,
@@ -15,6 +16,7 @@ import {
   type ParsedArchive,
 } from './archiveSchemas';
 import { ArchiveError } from './errors';
+import { assertJsonWithinLimits, createJsonCheck } from './structureCheck';
 
 export const MANIFEST_NAME = 'manifest.json';
 const DATA_NAME = 'data.json';
@@ -24,7 +26,7 @@ const identitySchema = z.looseObject({ format: z.literal(FORMAT_IDENTIFIER) });
 
 const manifestSchema = z.object({
   exportedAt: exportedAtSchema,
-  counts: z.object({ entries: z.int(), photos: z.int(), weights: z.int(), appointments: z.int().optional() }),
+  counts: z.record(z.string(), z.int()),
 });
 
 export function buildFullBackup(records: ArchiveRecords, exportedAt: IsoDateTime): ArchiveLayout {
@@ -32,10 +34,12 @@ export function buildFullBackup(records: ArchiveRecords, exportedAt: IsoDateTime
   const manifest = { format: FORMAT_IDENTIFIER, version: FORMAT_VERSION, exportedAt, counts };
   // Parsing strips the settings that are device state.
   const data = { ...records, settings: preferencesSchema.partial().parse(records.settings) };
+  const dataText = JSON.stringify(data, null, 2);
+  assertJsonWithinLimits(dataText);
   return {
     textEntries: {
       [MANIFEST_NAME]: JSON.stringify(manifest, null, 2),
-      [DATA_NAME]: JSON.stringify(data, null, 2),
+      [DATA_NAME]: dataText,
     },
     photoNamePrefix: PHOTO_NAME_PREFIX,
   };
@@ -43,17 +47,18 @@ export function buildFullBackup(records: ArchiveRecords, exportedAt: IsoDateTime
 
 /** Reads the full backup whose entry names start with `rootPrefix`. */
 export async function parseFullBackup(readText: EntryTextReader, rootPrefix: string): Promise<ParsedArchive> {
-  const manifestText = await readText(rootPrefix + MANIFEST_NAME);
+  const manifestText = await readText(rootPrefix + MANIFEST_NAME, createJsonCheck());
   const identity = parseOrReject(MANIFEST_NAME, () => identitySchema.safeParse(JSON.parse(manifestText)));
   if (!identity.success) throw new ArchiveError('unrecognized', `format is not ${FORMAT_IDENTIFIER}`);
   assertSupportedVersion(identity.data.version);
   const { exportedAt, counts } = parseOrReject(MANIFEST_NAME, () => manifestSchema.parse(identity.data));
 
-  const dataText = await readText(rootPrefix + DATA_NAME);
+  const dataText = await readText(rootPrefix + DATA_NAME, createJsonCheck());
   const records = parseOrReject(DATA_NAME, () => archiveRecordsSchema.parse(JSON.parse(dataText)));
-  for (const table of RECORD_TABLES) {
-    if (counts[table] !== undefined && counts[table] !== records[table].length) {
-      throw new ArchiveError('damaged', `counts.${table} is ${counts[table]}, not ${records[table].length}`);
+  for (const key of RECORD_KEYS) {
+    const expectedCount = counts[key] ?? records[key].length;
+    if (expectedCount !== records[key].length) {
+      throw new ArchiveError('damaged', `counts.${key} is ${expectedCount}, not ${records[key].length}`);
     }
   }
   return { type: 'fullBackup', exportedAt, records, photoNamePrefix: rootPrefix + PHOTO_NAME_PREFIX };

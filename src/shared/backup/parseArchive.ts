@@ -1,11 +1,15 @@
+import type { ZipDirectory } from '@/src/shared/backup/zip/readZipDirectory';
+import type { ZipEntry } from '@/src/shared/backup/zip/zipHeaders';
 import type { FileReadHandle } from '@/src/shared/services/FileSystem';
 import { parseOrReject, type ParsedArchive } from './archiveSchemas';
 import { CONTAINER_NAME } from './epub/epubNames';
 import { parseEpub } from './epub/parseEpub';
 import { ArchiveError } from './errors';
 import { MANIFEST_NAME, parseFullBackup } from './fullBackup';
-import type { ZipEntry } from './zip/readZipDirectory';
+import type { StructureCheck } from './structureCheck';
 import { readZipEntry } from './zip/readZipEntry';
+
+const ARCHIVE_NAME_PATTERN = /\.(pregbackup|epub|zip)$/i;
 
 /** Returns the directory prefix of the only entry called `markerName`, or null if there are none or several. */
 function findRootPrefix(entries: Map<string, ZipEntry>, markerName: string): string | null {
@@ -16,12 +20,12 @@ function findRootPrefix(entries: Map<string, ZipEntry>, markerName: string): str
 /** Identifies the file type by its entries, and returns its validated records. Reads no photo. */
 export async function parseArchive(
   handle: FileReadHandle,
-  entries: Map<string, ZipEntry>,
+  { entries, isDamaged }: ZipDirectory,
 ): Promise<ParsedArchive> {
-  async function readText(name: string): Promise<string> {
+  async function readText(name: string, checkChunk: StructureCheck): Promise<string> {
     const entry = entries.get(name);
     if (!entry) throw new ArchiveError('damaged', `Entry ${name} is missing`);
-    const bytes = await readZipEntry(handle, entry);
+    const bytes = await readZipEntry(handle, entry, checkChunk);
     return parseOrReject(name, () => new TextDecoder('utf-8', { fatal: true }).decode(bytes));
   }
 
@@ -29,5 +33,9 @@ export async function parseArchive(
   if (epubRootPrefix !== null) return parseEpub(readText, epubRootPrefix);
   const backupRootPrefix = findRootPrefix(entries, MANIFEST_NAME);
   if (backupRootPrefix !== null) return parseFullBackup(readText, backupRootPrefix);
+  if (isDamaged) throw new ArchiveError('damaged', 'The readable entries hold no records');
+  if ([...entries.keys()].some((name) => ARCHIVE_NAME_PATTERN.test(name))) {
+    throw new ArchiveError('nested', 'The archive holds another archive');
+  }
   throw new ArchiveError('unrecognized', `No single ${MANIFEST_NAME} or ${CONTAINER_NAME}`);
 }

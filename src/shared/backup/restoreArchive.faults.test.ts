@@ -1,5 +1,3 @@
-import { cleanUpAtLaunch } from '@/src/shared/storage/cleanUpAtLaunch';
-import { openStorage } from '@/src/shared/storage/openStorage';
 import {
   buildFullRecordSet,
   createArchiveBytes,
@@ -10,6 +8,7 @@ import {
   REPLACE,
   restoreBytes,
 } from '@/tests/support/archives';
+import { relaunchStorage } from '@/tests/support/testStorage';
 
 const phoneRecords = buildFullRecordSet();
 
@@ -34,13 +33,6 @@ async function runRestore(bytes, choice, shouldFail) {
   return { context, hasSucceeded, operationCount };
 }
 
-async function relaunch(context) {
-  context.sqlite.simulateProcessKill();
-  const storage = await openStorage(context);
-  await cleanUpAtLaunch(storage, context);
-  return { ...context, storage };
-}
-
 describe.each([
   ['fullBackup', REPLACE],
   ['fullBackup', MERGE],
@@ -57,10 +49,11 @@ describe.each([
 
       for (let failureIndex = 0; failureIndex < faultlessRun.operationCount; failureIndex++) {
         const run = await runRestore(bytes, choice, (index) => FAULT_MODES[faultMode](index, failureIndex));
-        const context = await relaunch(run.context);
+        const context = await relaunchStorage(run.context);
         const expectedSnapshot = run.hasSucceeded ? newSnapshot : oldSnapshot;
         expect([failureIndex, await readSnapshot(context)]).toEqual([failureIndex, expectedSnapshot]);
         expect(listDocumentUris(context)).toHaveLength(expectedSnapshot.photos.length);
+        expect(context.sqlite.listDatabases()).toEqual(['tenmoon.db']);
         outcomes.add(run.hasSucceeded);
       }
 

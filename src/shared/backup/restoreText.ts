@@ -1,35 +1,79 @@
-import { getLocalDate } from '@/src/shared/domain/calendarDate';
-import { formatPregnancyStatus, formatRecordCounts } from '@/src/shared/formatting/backupText';
+import { t } from '@lingui/core/macro';
+import { getLocalDate } from '@/src/shared/domain/timeZone';
+import { formatPregnancyStatus } from '@/src/shared/formatting/backupText';
 import { formatMediumDate } from '@/src/shared/formatting/dates';
-import { formatCount } from '@/src/shared/formatting/numbers';
 import { joinDetails } from '@/src/shared/formatting/text';
-import type { ArchiveContent } from './archiveSchemas';
-import type { CheckedArchive } from './checkPickedFile';
+import { formatList, joinSentences } from '@/src/shared/i18n/formatList';
+import type { ChangeKind, RecordChanges, ValueName } from '@/src/shared/records/recordChanges';
+import { formatRecordCount, formatRecordCounts } from '@/src/shared/records/recordCounts';
+import type { ArchiveContent, ArchiveType } from './archiveSchemas';
 
 /** "Made Jun 13, 2025 · due Oct 10, 2025" */
-export function describeArchive({ exportedAt, records }: ArchiveContent): string {
-  const exportDate = formatMediumDate(getLocalDate(new Date(exportedAt)));
+export function describeArchive({ exportedAt, records }: ArchiveContent, timeZone: string): string {
+  const exportDate = formatMediumDate(getLocalDate(new Date(exportedAt), timeZone));
   return joinDetails(`Made ${exportDate}`, formatPregnancyStatus(records.pregnancy));
 }
 
-/** Returns what Replace all would lose, or null if nothing. */
-export function describeReplacementLoss({ archive, preview }: CheckedArchive): string | null {
-  const { lostCounts, revertedCount, phonePregnancy } = preview;
-  const lostRecords = formatRecordCounts(lostCounts);
-  const archiveStatus = formatPregnancyStatus(archive.records.pregnancy);
-  const phoneStatus = phonePregnancy ? formatPregnancyStatus(phonePregnancy) : archiveStatus;
-  const sentences = [
-    lostRecords && `Removes ${lostRecords} that only this phone has.`,
-    revertedCount > 0 && `Undoes later changes to ${formatCount(revertedCount, 'record')}.`,
-    archive.type === 'fullBackup' &&
-      phoneStatus !== archiveStatus &&
-      `Changes “${phoneStatus}” to “${archiveStatus}”.`,
-  ];
-  return sentences.filter(Boolean).join(' ') || null;
+function formatValueName(name: ValueName): string {
+  const labels: Record<ValueName, string> = {
+    dueDate: t`your due date`,
+    lmpDate: t`your last period`,
+    outcome: t`the birth or ending that was recorded`,
+    heightCm: t`your height`,
+    prePregnancyWeightKg: t`your starting weight`,
+    weightUnit: t`your choice of units`,
+    referenceBandsVisible: t`whether the usual range is shown`,
+  };
+  return labels[name];
 }
 
-export function describeReplacement(checked: CheckedArchive): string {
-  const loss = describeReplacementLoss(checked) ?? 'No record on this phone is lost.';
-  if (checked.archive.type === 'fullBackup' || !checked.preview.phonePregnancy) return loss;
-  return `Replaces only the diary: weights, appointments and your dates stay. ${loss}`;
+type ChangeSentences = Partial<Record<ChangeKind, (list: string) => string>>;
+
+/** Returns one of `sentences` for each kind of change that `changes` has. */
+function describeChanges(changes: RecordChanges, sentences: ChangeSentences): string[] {
+  return Object.entries(sentences).flatMap(([kind, formatSentence]) => {
+    const { counts, valueNames } = changes[kind as ChangeKind];
+    const list = formatList([...formatRecordCounts(counts), ...valueNames.map(formatValueName)]);
+    return list ? formatSentence(list) : [];
+  });
+}
+
+export function describeMerge(changes: RecordChanges): string {
+  const sentences = describeChanges(changes, {
+    added: (list) => t`Adds ${list}. That includes anything you deleted since the file was made.`,
+    updated: (list) => t`Updates ${list}.`,
+    deleted: (list) => t`Deletes ${list}.`,
+  });
+  return joinSentences(sentences) || t`Changes nothing: this phone already has all of it.`;
+}
+
+export function describeReplacement(changes: RecordChanges, type: ArchiveType): string {
+  const losses = describeChanges(changes, {
+    deleted: (list) => t`Deletes ${list} from this phone.`,
+    updated: (list) => t`Overwrites ${list} with what the file has.`,
+  });
+  return joinSentences([
+    ...(type === 'epub' ? [t`Replaces only the diary: your dates and other records stay.`] : []),
+    ...(losses.length > 0 ? losses : [t`Nothing on this phone is lost.`]),
+  ]);
+}
+
+export function describeRestoreResult(changes: RecordChanges, skippedPhotoCount: number): string {
+  const sentences = describeChanges(changes, {
+    added: (list) => t`Added ${list}.`,
+    updated: (list) => t`Updated ${list}.`,
+    deleted: (list) => t`Deleted ${list}.`,
+  });
+  const skippedPhotos = formatRecordCount('photos', skippedPhotoCount);
+  return joinSentences([
+    ...(sentences.length > 0 ? sentences : [t`Nothing changed: this phone already had all of it.`]),
+    ...(skippedPhotoCount > 0 ? [t`Left out ${skippedPhotos} that couldn’t be read.`] : []),
+  ]);
+}
+
+export function describeRecovery(skippedPhotoCount: number): string {
+  const skippedPhotos = formatRecordCount('photos', skippedPhotoCount);
+  return skippedPhotoCount === 0
+    ? t`Every record and photo in it can still be read. This merges them into this phone.`
+    : t`This merges the rest into this phone, and leaves out ${skippedPhotos}.`;
 }

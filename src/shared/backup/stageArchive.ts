@@ -1,15 +1,25 @@
+import type { ZipEntry } from '@/src/shared/backup/zip/zipHeaders';
+import type { StorageServices } from '@/src/shared/database/AppStorage';
+import type { DiaryPhoto } from '@/src/shared/diary/diaryRecords';
+import { assertFreeSpace } from '@/src/shared/errors/assertFreeSpace';
+import { ExpectedError } from '@/src/shared/errors/failureCause';
+import { runCleanupSteps } from '@/src/shared/errors/runCleanupSteps';
 import type { FileReadHandle, FileSystem } from '@/src/shared/services/FileSystem';
-import type { StorageServices } from '@/src/shared/storage/openStorage';
 import { createPhotoFileName } from '@/src/shared/storage/photoFiles';
-import type { ArchiveContent } from './archiveSchemas';
-import { ArchiveError } from './errors';
-import { assertFreeSpace, assertWithinLimit } from './limits';
+import type { ArchiveContent, ArchiveRecords } from './archiveSchemas';
+import { isDamageError } from './errors';
+import { assertWithinLimit } from './limits';
 import { parseArchive } from './parseArchive';
 import { reportProgress, type TaskControl } from './taskControl';
-import { deleteStagingFiles, getStagingDirectoryUri, runCleanupSteps } from './temporaryFiles';
+import { deleteStagingFiles, getStagingDirectoryUri } from './temporaryFiles';
 import { sumByteCounts } from './zip/bytes';
-import { readZipDirectory, type ZipEntry } from './zip/readZipDirectory';
+import { readZipDirectory } from './zip/readZipDirectory';
 import { readZipEntry } from './zip/readZipEntry';
+
+export interface StagedArchive extends ArchiveContent {
+  /** Set if the records verified but the file did not. `records` then lacks the unreadable photos. */
+  damage: { reason: 'damaged' | 'missingPhoto'; skippedPhotoCount: number } | null;
+}
 
 async function writeStagedPhoto(fileSystem: FileSystem, fileName: string, bytes: Uint8Array): Promise<void> {
   const uri = `${getStagingDirectoryUri(fileSystem)}/${fileName}`;
@@ -19,41 +29,75 @@ async function writeStagedPhoto(fileSystem: FileSystem, fileName: string, bytes:
   await fileSystem.moveFile(`${uri}.partial`, uri);
 }
 
+/** Extracts each of `photoEntries` that verifies, and returns its new file name. */
+async function stagePhotos(
+  fileSystem: FileSystem,
+  handle: FileReadHandle,
+  photoEntries: ZipEntry[],
+  control: TaskControl,
+): Promise<Map<ZipEntry | undefined, string>> {
+  const stagedFileNames = new Map<ZipEntry | undefined, string>();
+  fileSystem.createDirectory(getStagingDirectoryUri(fileSystem));
+  for (const [index, entry] of photoEntries.entries()) {
+    try {
+      const fileName = createPhotoFileName();
+      await writeStagedPhoto(fileSystem, fileName, await readZipEntry(handle, entry));
+      stagedFileNames.set(entry, fileName);
+    } catch (error) {
+      if (!isDamageError(error)) throw error;
+    }
+    reportProgress(control, (index + 1) / photoEntries.length);
+  }
+  return stagedFileNames;
+}
+
+/** Returns `records` with `photos` alone, and without the entries that held nothing but the other photos. */
+function keepPhotos(records: ArchiveRecords, photos: DiaryPhoto[]): ArchiveRecords {
+  const emptiedEntryIds = new Set(records.photos.map(({ entryId }) => entryId));
+  for (const { entryId } of photos) emptiedEntryIds.delete(entryId);
+  const entries = records.entries.filter(({ id, title, body }) => title || body || !emptiedEntryIds.has(id));
+  return { ...records, entries, photos };
+}
+
 async function extractArchive(
   services: StorageServices,
   handle: FileReadHandle,
   fileByteCount: number,
   control: TaskControl,
-): Promise<ArchiveContent> {
+): Promise<StagedArchive> {
   const { fileSystem } = services;
   reportProgress(control, 0);
-  const entries = readZipDirectory(handle, fileByteCount);
-  const { photoNamePrefix, ...content } = await parseArchive(handle, entries);
+  const directory = readZipDirectory(handle, fileByteCount);
+  const { photoNamePrefix, records, ...details } = await parseArchive(handle, directory);
 
-  const stagedFileNames = new Map<ZipEntry, string>();
-  const photos = content.records.photos.map((photo, index) => {
-    const entry = entries.get(photoNamePrefix + photo.fileName);
-    if (!entry?.byteCount) throw new ArchiveError('missingPhoto', `photos[${index}] has no content`);
-    assertWithinLimit('photoTooLarge', entry.byteCount);
-    const fileName = stagedFileNames.get(entry) ?? createPhotoFileName();
-    stagedFileNames.set(entry, fileName);
-    return { ...photo, fileName };
-  });
-
-  await deleteStagingFiles(services);
-  assertFreeSpace(fileSystem, sumByteCounts([...stagedFileNames.keys()]));
-  fileSystem.createDirectory(getStagingDirectoryUri(fileSystem));
-
-  const totalByteCount = sumByteCounts([...entries.values()]);
-  let checkedByteCount = 0;
-  for (const entry of entries.values()) {
-    const bytes = await readZipEntry(handle, entry);
-    const fileName = stagedFileNames.get(entry);
-    if (fileName) await writeStagedPhoto(fileSystem, fileName, bytes);
-    checkedByteCount += entry.byteCount;
-    reportProgress(control, checkedByteCount / totalByteCount);
+  function findEntry(photo: DiaryPhoto): ZipEntry | undefined {
+    const entry = directory.entries.get(photoNamePrefix + photo.fileName);
+    return entry?.byteCount ? entry : undefined;
   }
-  return { ...content, records: { ...content.records, photos } };
+
+  const photoEntries = [...new Set(records.photos.flatMap((photo) => findEntry(photo) ?? []))];
+  for (const { byteCount } of photoEntries) assertWithinLimit('maxPhotoByteCount', byteCount);
+  await deleteStagingFiles(services);
+  const stagedFileNames = await stagePhotos(fileSystem, handle, photoEntries, control).catch(
+    async (error) => {
+      await discardStagedArchive(services);
+      if (!(error instanceof ExpectedError)) assertFreeSpace(fileSystem, sumByteCounts(photoEntries));
+      throw error;
+    },
+  );
+
+  const photos = records.photos.flatMap((photo) => {
+    const fileName = stagedFileNames.get(findEntry(photo));
+    return fileName ? { ...photo, fileName } : [];
+  });
+  const skippedPhotoCount = records.photos.length - photos.length;
+  const isDamaged = directory.isDamaged || stagedFileNames.size < photoEntries.length;
+  const damage = { reason: isDamaged ? 'damaged' : 'missingPhoto', skippedPhotoCount } as const;
+  return {
+    ...details,
+    records: keepPhotos(records, photos),
+    damage: isDamaged || skippedPhotoCount > 0 ? damage : null,
+  };
 }
 
 /** Deletes what `stageArchive` extracted. Never rejects, because the next launch deletes whatever remains. */
@@ -62,20 +106,17 @@ export async function discardStagedArchive(services: StorageServices): Promise<v
 }
 
 /**
- * Checks every entry of the file `uri` and extracts its photos into the staging directory under new names,
+ * Checks the records and photos of the file `uri` and extracts its photos into the staging directory under new names,
  * which the returned records use. Changes no stored record or photo.
  */
 export async function stageArchive(
   services: StorageServices,
   uri: string,
   control: TaskControl,
-): Promise<ArchiveContent> {
+): Promise<StagedArchive> {
   const handle = services.fileSystem.openForReading(uri);
   try {
     return await extractArchive(services, handle, services.fileSystem.getFileSize(uri), control);
-  } catch (error) {
-    await discardStagedArchive(services);
-    throw error;
   } finally {
     handle.close();
   }

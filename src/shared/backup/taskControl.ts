@@ -1,4 +1,8 @@
-import { TaskCanceledError } from './errors';
+import { ExpectedError } from '@/src/shared/errors/failureCause';
+
+export class TaskCanceledError extends ExpectedError {
+  override name = 'TaskCanceledError';
+}
 
 /** Connects a long-running export or restore to its progress bar and its Cancel button. */
 export interface TaskControl {

@@ -1,7 +1,7 @@
+import type { StorageServices } from '@/src/shared/database/AppStorage';
+import { STAGING_DATABASE_NAME } from '@/src/shared/database/databaseFiles';
+import { deletePathIfPresent } from '@/src/shared/services/deletePathIfPresent';
 import type { FileSystem } from '@/src/shared/services/FileSystem';
-import type { StorageServices } from '@/src/shared/storage/openStorage';
-
-export const STAGING_DATABASE_NAME = 'restore-staging.db';
 
 /** It is outside the cache directory, which the system may empty while the restore preview is open. */
 export function getStagingDirectoryUri(fileSystem: FileSystem): string {
@@ -12,34 +12,12 @@ export function getExportDirectoryUri(fileSystem: FileSystem): string {
   return `${fileSystem.cacheDirectoryUri}/exports`;
 }
 
-export function deletePathIfPresent(fileSystem: FileSystem, uri: string): void {
-  if (fileSystem.hasPath(uri)) fileSystem.deletePath(uri);
+/** Where the document picker puts its copy of a picked file. */
+export function getPickedDocumentDirectoryUri(fileSystem: FileSystem): string {
+  return `${fileSystem.cacheDirectoryUri}/DocumentPicker`;
 }
 
-export async function deleteStagingDatabase({ sqlite }: StorageServices): Promise<void> {
-  // Deleting a missing database is an error, and opening one creates it.
-  const database = await sqlite.openDatabase(STAGING_DATABASE_NAME);
-  await database.close();
+export async function deleteStagingFiles({ fileSystem, sqlite }: StorageServices): Promise<void> {
   await sqlite.deleteDatabase(STAGING_DATABASE_NAME);
-}
-
-/** The directory is created first and deleted last, so the database never exists without it. */
-export async function deleteStagingFiles(services: StorageServices): Promise<void> {
-  const directoryUri = getStagingDirectoryUri(services.fileSystem);
-  if (!services.fileSystem.hasPath(directoryUri)) return;
-  await deleteStagingDatabase(services);
-  services.fileSystem.deletePath(directoryUri);
-}
-
-/** Runs every step, also after one fails, and returns the errors. */
-export async function runCleanupSteps(steps: (() => Promise<void> | void)[]): Promise<unknown[]> {
-  const errors: unknown[] = [];
-  for (const step of steps) {
-    try {
-      await step();
-    } catch (error) {
-      errors.push(error);
-    }
-  }
-  return errors;
+  deletePathIfPresent(fileSystem, getStagingDirectoryUri(fileSystem));
 }

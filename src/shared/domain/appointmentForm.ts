@@ -1,7 +1,7 @@
 import { z } from 'zod';
+import type { ClinicAppointment } from '@/src/shared/appointments/appointmentRecord';
 import type { IsoDate } from './calendarDate';
 import { createRecordDateSchema, createTextSchema } from './formRules';
-import type { ClinicAppointment } from './records';
 
 export const MAX_APPOINTMENT_TITLE_LENGTH = 80;
 export const MAX_APPOINTMENT_NOTE_LENGTH = 1000;

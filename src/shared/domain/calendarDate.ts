@@ -33,28 +33,6 @@ export function countDaysBetween(fromDate: IsoDate, toDate: IsoDate): number {
   return (getUtcMidnight(toDate) - getUtcMidnight(fromDate)) / MILLISECONDS_PER_DAY;
 }
 
-/** Returns the calendar date of `instant` in the phone's time zone. */
-export function getLocalDate(instant: Date): IsoDate {
-  return formatUtcDate(Date.UTC(instant.getFullYear(), instant.getMonth(), instant.getDate()));
-}
-
-/** Returns the instant at which the phone's clock reads `time` on `date`. */
-export function getLocalInstant(date: IsoDate, time: ClockTime): Date {
-  const utcInstant = new Date(`${date}T${time}:00Z`);
-  return new Date(
-    utcInstant.getUTCFullYear(),
-    utcInstant.getUTCMonth(),
-    utcInstant.getUTCDate(),
-    utcInstant.getUTCHours(),
-    utcInstant.getUTCMinutes(),
-  );
-}
-
-/** Returns the wall-clock time of `instant` in the phone's time zone. */
-export function getLocalTime(instant: Date): ClockTime {
-  return [instant.getHours(), instant.getMinutes()].map((part) => String(part).padStart(2, '0')).join(':');
-}
-
 export function isDateInRange(date: IsoDate, range: DateRange): boolean {
   return date >= range.firstDate && date <= range.lastDate;
 }

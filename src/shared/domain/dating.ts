@@ -1,4 +1,5 @@
 import { formatDateRange } from '@/src/shared/formatting/dates';
+import type { Pregnancy } from '@/src/shared/pregnancy/pregnancyRecord';
 import {
   addCalendarDays,
   countDaysBetween,
@@ -7,7 +8,6 @@ import {
   type IsoDate,
 } from './calendarDate';
 import { calculateDueDateFromLmp, DAYS_PER_WEEK, DUE_GEST_DAY } from './gestation';
-import type { Pregnancy } from './records';
 
 const MAX_DAYS_PAST_DUE = 30;
 const MAX_DAYS_TO_DUE = 300;

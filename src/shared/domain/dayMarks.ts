@@ -1,5 +1,5 @@
+import type { ClinicAppointment } from '@/src/shared/appointments/appointmentRecord';
 import type { IsoDate } from './calendarDate';
-import type { ClinicAppointment } from './records';
 
 /** What a Calendar row shows of its day's records. */
 export interface DayMarks {

@@ -1,7 +1,7 @@
 import { z } from 'zod';
+import { diaryPhotoSchema, MAX_PHOTOS_PER_ENTRY } from '@/src/shared/diary/diaryRecords';
 import type { IsoDate } from './calendarDate';
 import { createRecordDateSchema, createTextSchema } from './formRules';
-import { diaryPhotoSchema, MAX_PHOTOS_PER_ENTRY } from './records';
 
 export const MAX_TITLE_LENGTH = 80;
 export const MAX_BODY_LENGTH = 5000;

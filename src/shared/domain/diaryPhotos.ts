@@ -1,6 +1,6 @@
+import type { DiaryEntry, DiaryPhoto, PhotoKind } from '@/src/shared/diary/diaryRecords';
 import type { ImageSize } from '@/src/shared/services/photoServices';
 import type { IsoDate } from './calendarDate';
-import type { DiaryEntry, DiaryPhoto, PhotoKind } from './records';
 
 const MAX_LONG_EDGE = 1600;
 

@@ -1,5 +1,5 @@
+import type { DiaryEntry } from '@/src/shared/diary/diaryRecords';
 import { collapseWhitespace, EXCERPT_LENGTH, type DiarySummary } from './diarySummary';
-import type { DiaryEntry } from './records';
 
 const LEADING_WORD_COUNT = 3;
 

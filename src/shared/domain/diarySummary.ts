@@ -1,4 +1,4 @@
-import type { DiaryEntry } from './records';
+import type { DiaryEntry } from '@/src/shared/diary/diaryRecords';
 
 /** In code points. */
 export const EXCERPT_LENGTH = 160;

@@ -1,5 +1,5 @@
 import * as fc from 'fast-check';
-import { addCalendarDays, countDaysBetween, getLocalDate, getLocalInstant } from './calendarDate';
+import { addCalendarDays, countDaysBetween } from './calendarDate';
 import {
   calculateDueDateFromLmp,
   getGestationalAge,
@@ -8,6 +8,7 @@ import {
   getRecordDateRange,
   getTrimester,
 } from './gestation';
+import { getLocalDate, getLocalInstant } from './timeZone';
 
 const DUE_DATE = '2025-10-10';
 const TIME_ZONES = [
@@ -38,12 +39,12 @@ describe.each(TIME_ZONES)('in %s', (timeZone, offsetMinutes) => {
   });
 
   it.each([0, 23])('puts 2025-05-02 at 17w0d at %i:30', (hour) => {
-    const today = getLocalDate(new Date(2025, 4, 2, hour, 30));
+    const today = getLocalDate(new Date(2025, 4, 2, hour, 30), timeZone);
     expect(getGestationalAge(DUE_DATE, today)).toMatchObject({ week: 17, dayOfWeek: 0 });
   });
 
   it('leaves 5 days on 2025-10-05 at 18:00', () => {
-    expect(getGestationalAge(DUE_DATE, getLocalDate(new Date(2025, 9, 5, 18))).daysToDue).toBe(5);
+    expect(getGestationalAge(DUE_DATE, getLocalDate(new Date(2025, 9, 5, 18), timeZone)).daysToDue).toBe(5);
   });
 
   it('derives the due date from the last period', () => {
@@ -62,11 +63,11 @@ describe.each(TIME_ZONES)('in %s', (timeZone, offsetMinutes) => {
       dayCount,
       fc.integer({ min: 0, max: 23 }),
       (offset, count, hour) => {
-        const fromDate = getLocalDate(new Date(2020, 0, 1 + offset, hour, 30));
-        const toDate = getLocalDate(new Date(2020, 0, 1 + offset + count, 12));
+        const fromDate = getLocalDate(new Date(2020, 0, 1 + offset, hour, 30), timeZone);
+        const toDate = getLocalDate(new Date(2020, 0, 1 + offset + count, 12), timeZone);
         expect(addCalendarDays(fromDate, count)).toBe(toDate);
         expect(countDaysBetween(fromDate, toDate)).toBe(count);
-        expect(getLocalDate(getLocalInstant(toDate, '12:00'))).toBe(toDate);
+        expect(getLocalDate(getLocalInstant(toDate, '12:00', timeZone), timeZone)).toBe(toDate);
       },
     );
     fc.assert(property, { seed: 280, numRuns: 300 });

@@ -1,4 +1,4 @@
-import type { WeightSubject } from './records';
+import type { WeightSubject } from '@/src/shared/weights/weightRecord';
 import type { WeightUnit } from './settings';
 
 export const UNIT_NAMES = {

@@ -1,9 +1,11 @@
+import { isNewerRow } from '@/src/shared/database/versionedRows';
+import { MAX_PHOTOS_PER_ENTRY, type DiaryEntry, type DiaryPhoto } from '@/src/shared/diary/diaryRecords';
 import type { IsoDateTime } from './calendarDate';
-import { mergeById } from './mergeById';
-import { MAX_PHOTOS_PER_ENTRY, type DiaryPhoto } from './records';
-import type { RecordSet } from './recordSet';
 
-type Diary = Pick<RecordSet, 'entries' | 'photos'>;
+interface Diary {
+  entries: DiaryEntry[];
+  photos: DiaryPhoto[];
+}
 
 /** Supplies the id and timestamps of an entry that holds photos beyond the sixth. */
 export interface OverflowEntryOptions {
@@ -34,30 +36,54 @@ function assignPhotos(photos: DiaryPhoto[], entryId: string): DiaryPhoto[] {
   return photos.map((photo, order) => ({ ...photo, entryId, order }));
 }
 
-/** Merges entries and photos by their own ids. Every photo on the phone stays in its entry, with its file. */
-export function mergeDiary(phone: Diary, incoming: Diary, { now, createId }: OverflowEntryOptions): Diary {
-  const phoneEntries = new Set(phone.entries);
-  const phonePhotoIds = new Set(phone.photos.map((photo) => photo.id));
-  const phonePhotosByEntry = groupPhotosByEntry(phone.photos);
-  const incomingPhotosByEntry = groupPhotosByEntry(incoming.photos);
-  const merged: Diary = { entries: [], photos: [] };
+/** Returns whether the incoming `entry` only repeats photos that a local entry of the same date and title holds. */
+function isRedundantEntry(entry: DiaryEntry, photos: DiaryPhoto[], local: Diary): boolean {
+  function isRepeated({ id }: DiaryPhoto): boolean {
+    const localEntryId = local.photos.find((photo) => photo.id === id)?.entryId;
+    const localEntry = local.entries.find((candidate) => candidate.id === localEntryId);
+    return localEntry?.date === entry.date && localEntry.title === entry.title;
+  }
+  return entry.body === '' && photos.length > 0 && photos.every(isRepeated);
+}
 
-  for (const entry of mergeById(phone.entries, incoming.entries)) {
+/**
+ * Takes a diary whose rows are merged by id, and gives each entry's photos the kinds and order of its newer copy.
+ * Every local photo stays in its entry, and photos beyond the sixth go into a new one.
+ */
+export function arrangeMergedPhotos(
+  merged: Diary,
+  local: Diary,
+  incoming: Diary,
+  { now, createId }: OverflowEntryOptions,
+): Diary {
+  const localEntries = new Map(local.entries.map((entry) => [entry.id, entry]));
+  const localPhotoIds = new Set(local.photos.map(({ id }) => id));
+  const mergedPhotosByEntry = groupPhotosByEntry(merged.photos);
+  const incomingPhotosByEntry = groupPhotosByEntry(incoming.photos);
+  const result: Diary = { entries: [], photos: [] };
+
+  for (const entry of merged.entries) {
+    const localEntry = localEntries.get(entry.id);
     const incomingPhotos = incomingPhotosByEntry.get(entry.id) ?? [];
+    const entryPhotos = mergedPhotosByEntry.get(entry.id) ?? [];
+    // Two phones that merge each other's backups each create an overflow entry for the same photos.
+    if (!localEntry && entryPhotos.length === 0 && isRedundantEntry(entry, incomingPhotos, local)) continue;
     const photos = [
-      ...(phonePhotosByEntry.get(entry.id) ?? []),
-      ...incomingPhotos.filter((photo) => !phonePhotoIds.has(photo.id)),
+      ...entryPhotos.filter(({ id }) => localPhotoIds.has(id)),
+      ...entryPhotos.filter(({ id }) => !localPhotoIds.has(id)),
     ];
     const overflowPhotos = photos.splice(MAX_PHOTOS_PER_ENTRY);
-    const orderedPhotos = phoneEntries.has(entry) ? photos : applyNewerLayout(photos, incomingPhotos);
-    merged.entries.push(entry);
-    merged.photos.push(...assignPhotos(orderedPhotos, entry.id));
+    const isIncomingNewer = !localEntry || isNewerRow(entry, localEntry);
+    result.entries.push(entry);
+    result.photos.push(
+      ...assignPhotos(isIncomingNewer ? applyNewerLayout(photos, incomingPhotos) : photos, entry.id),
+    );
 
     if (overflowPhotos.length > 0) {
       const overflowEntry = { ...entry, id: createId(), body: '', createdAt: now, updatedAt: now };
-      merged.entries.push(overflowEntry);
-      merged.photos.push(...assignPhotos(overflowPhotos, overflowEntry.id));
+      result.entries.push(overflowEntry);
+      result.photos.push(...assignPhotos(overflowPhotos, overflowEntry.id));
     }
   }
-  return merged;
+  return result;
 }

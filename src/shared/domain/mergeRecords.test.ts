@@ -1,14 +1,14 @@
 import * as fc from 'fast-check';
+import { weightRecordSchema } from '@/src/shared/weights/weightRecord';
 import {
   buildAppointment,
   buildDiaryEntry,
   buildDiaryPhoto,
   buildPregnancy,
-  buildRecordSet,
   buildWeightRecord,
 } from '@/tests/support/builders';
+import { buildRecordSet } from '@/tests/support/buildRecordSet';
 import { hasPregnancyConflict, mergeRecords } from './mergeRecords';
-import { weightRecordSchema } from './records';
 
 const LATER = '2025-07-01T00:00:00.000Z';
 const entry = buildDiaryEntry();
@@ -73,6 +73,32 @@ it("keeps the phone's settings and fills in missing ones", () => {
   );
 
   expect(settings).toEqual({ weightUnit: 'kg', heightCm: 165 });
+});
+
+it('fills a height that was saved as empty', () => {
+  const { settings } = mergeFields({ settings: { heightCm: null } }, { settings: { heightCm: 165 } });
+
+  expect(settings).toEqual({ heightCm: 165 });
+});
+
+it('fills the time that the newer appointment lacks', () => {
+  const appointment = buildAppointment({ time: '10:30' });
+
+  const { appointments } = mergeFields(
+    { appointments: [{ ...appointment, time: null, updatedAt: LATER }] },
+    { appointments: [appointment] },
+  );
+
+  expect(appointments).toMatchObject([{ time: '10:30' }]);
+});
+
+it('makes no empty entry when two phones merge a swapped photo back and forth', () => {
+  const firstPhone = mergeFields(buildDiary('abcdef'), buildDiary('abcdeg'));
+  const options = { pregnancySource: 'phone', now: LATER, createId: () => 'second overflow' };
+
+  const secondPhone = mergeRecords(buildRecordSet(buildDiary('abcdeg')), firstPhone, options);
+
+  expect(secondPhone.entries.map(({ id }) => getPhotoIds(secondPhone, id))).toEqual(['abcdeg', 'f']);
 });
 
 describe('photos', () => {

@@ -1,7 +1,8 @@
-import { mergeById, selectNewerRow } from './mergeById';
-import { mergeDiary, type OverflowEntryOptions } from './mergeDiary';
-import type { Pregnancy } from './records';
-import type { RecordSet } from './recordSet';
+import type { RecordRow, RecordType } from '@/src/shared/database/RecordType';
+import { fillMissingValues, isNewerRow } from '@/src/shared/database/versionedRows';
+import type { Pregnancy } from '@/src/shared/pregnancy/pregnancyRecord';
+import { buildRecordLists, RECORD_TYPES, type RecordSet } from '@/src/shared/records/recordTypes';
+import { arrangeMergedPhotos, type OverflowEntryOptions } from './mergeDiary';
 
 export type PregnancySource = 'phone' | 'backup';
 
@@ -11,32 +12,46 @@ interface MergeOptions extends OverflowEntryOptions {
 }
 
 /** Returns whether two separately created pregnancies disagree, so that no timestamp can decide between them. */
-export function hasPregnancyConflict(phone: Pregnancy | null, incoming: Pregnancy | null): boolean {
-  if (!phone || !incoming || phone.id === incoming.id) return false;
+export function hasPregnancyConflict(local: Pregnancy | null, incoming: Pregnancy | null): boolean {
+  if (!local || !incoming || local.id === incoming.id) return false;
   return (
-    phone.dueDate !== incoming.dueDate ||
-    phone.outcome !== incoming.outcome ||
-    phone.endDate !== incoming.endDate
+    local.dueDate !== incoming.dueDate ||
+    local.outcome !== incoming.outcome ||
+    local.endDate !== incoming.endDate
   );
 }
 
 function mergePregnancy(
-  phone: Pregnancy | null,
+  local: Pregnancy | null,
   incoming: Pregnancy | null,
   pregnancySource: PregnancySource,
 ): Pregnancy | null {
-  if (!phone || !incoming) return phone ?? incoming;
-  if (phone.id === incoming.id) return selectNewerRow(phone, incoming);
-  return hasPregnancyConflict(phone, incoming) && pregnancySource === 'backup' ? incoming : phone;
+  if (!local || !incoming) return local ?? incoming;
+  const prefersIncoming =
+    local.id === incoming.id
+      ? isNewerRow(incoming, local)
+      : hasPregnancyConflict(local, incoming) && pregnancySource === 'backup';
+  const [kept, other] = prefersIncoming ? [incoming, local] : [local, incoming];
+  return { ...kept, lmpDate: kept.lmpDate ?? other.lmpDate };
 }
 
-/** Returns the phone's records after Merge. Merging the same `incoming` again changes nothing. */
-export function mergeRecords(phone: RecordSet, incoming: RecordSet, options: MergeOptions): RecordSet {
+/** Returns every row of both lists, and the result of the type's merge rule where both have an id. */
+function mergeById(type: RecordType, localRows: RecordRow[], incomingRows: RecordRow[]): RecordRow[] {
+  const rows = new Map(localRows.map((row) => [row.id, row]));
+  for (const incomingRow of incomingRows) {
+    const localRow = rows.get(incomingRow.id);
+    rows.set(incomingRow.id, localRow ? type.mergeRows(localRow, incomingRow) : incomingRow);
+  }
+  return [...rows.values()];
+}
+
+/** Returns the local records after Merge. Merging the same `incoming` again changes nothing. */
+export function mergeRecords(local: RecordSet, incoming: RecordSet, options: MergeOptions): RecordSet {
+  const lists = buildRecordLists((key) => mergeById(RECORD_TYPES[key], local[key], incoming[key]));
   return {
-    pregnancy: mergePregnancy(phone.pregnancy, incoming.pregnancy, options.pregnancySource),
-    ...mergeDiary(phone, incoming, options),
-    weights: mergeById(phone.weights, incoming.weights),
-    appointments: mergeById(phone.appointments, incoming.appointments),
-    settings: { ...incoming.settings, ...phone.settings },
+    ...lists,
+    ...arrangeMergedPhotos(lists, local, incoming, options),
+    pregnancy: mergePregnancy(local.pregnancy, incoming.pregnancy, options.pregnancySource),
+    settings: fillMissingValues(local.settings, incoming.settings),
   };
 }

@@ -1,6 +1,6 @@
+import type { Pregnancy } from '@/src/shared/pregnancy/pregnancyRecord';
 import type { IsoDate } from './calendarDate';
 import { getGestationalAge } from './gestation';
-import type { Pregnancy } from './records';
 
 /** The fields of a pregnancy that decide how a date is labeled. */
 export type PregnancyTimeline = Pick<Pregnancy, 'dueDate' | 'endDate' | 'outcome'>;

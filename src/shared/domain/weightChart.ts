@@ -1,10 +1,10 @@
+import type { WeightRecord, WeightSubject } from '@/src/shared/weights/weightRecord';
 import { isDateInRange, type IsoDate } from './calendarDate';
 import { buildValueAxis, buildWeekAxis, getExtent, type Axis } from './chartScales';
 import { FETAL_WEIGHT_BAND } from './fetalWeightBand';
 import { DAYS_PER_WEEK, getGestationalAge, getRecordDateRange } from './gestation';
 import { convertToAmount, type Measure, type UnitSymbol } from './measures';
 import type { PregnancyTimeline } from './pregnancyPeriod';
-import type { WeightRecord, WeightSubject } from './records';
 import { buildWeightGainBand, clipBand, type ReferenceBand } from './referenceBands';
 import type { Preferences } from './settings';
 

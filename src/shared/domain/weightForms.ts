@@ -1,9 +1,9 @@
 import { z } from 'zod';
+import type { WeightRecord } from '@/src/shared/weights/weightRecord';
 import type { IsoDate } from './calendarDate';
 import { createRecordDateSchema, createTextSchema } from './formRules';
 import { createMeasureSchema, createOptionalMeasureSchema, type MeasureInput } from './measureInput';
 import { HEIGHT_MEASURES, WEIGHT_MEASURES, type Measure } from './measures';
-import type { WeightRecord } from './records';
 import type { Preferences } from './settings';
 
 export const MAX_WEIGHT_NOTE_LENGTH = 200;

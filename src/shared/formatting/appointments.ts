@@ -1,4 +1,4 @@
-import type { ClinicAppointment } from '@/src/shared/domain/records';
+import type { ClinicAppointment } from '@/src/shared/appointments/appointmentRecord';
 import { formatTime } from './dates';
 
 export const DEFAULT_APPOINTMENT_TITLE = 'Clinic visit';
@@ -8,7 +8,7 @@ function formatAppointmentTitle({ title }: ClinicAppointment): string {
 }
 
 /** "Midwife, 10:30 AM" */
-export function formatAppointmentWithTime(appointment: ClinicAppointment): string {
+export function formatAppointmentWithTime(appointment: ClinicAppointment, uses24HourClock: boolean): string {
   const title = formatAppointmentTitle(appointment);
-  return appointment.time ? `${title}, ${formatTime(appointment.time)}` : title;
+  return appointment.time ? `${title}, ${formatTime(appointment.time, uses24HourClock)}` : title;
 }

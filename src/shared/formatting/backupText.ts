@@ -1,28 +1,8 @@
-import { getLocalDate, type IsoDate, type IsoDateTime } from '@/src/shared/domain/calendarDate';
-import { RECORD_TABLES, type RecordCounts, type RecordTable } from '@/src/shared/domain/recordCounts';
-import type { Pregnancy } from '@/src/shared/domain/records';
+import type { IsoDateTime } from '@/src/shared/domain/calendarDate';
+import { getLocalDate, type LocalClock } from '@/src/shared/domain/timeZone';
+import type { Pregnancy } from '@/src/shared/pregnancy/pregnancyRecord';
 import { formatMediumDate, formatRelativeDate } from './dates';
-import { formatInteger, pluralizeNoun } from './numbers';
-
-const RECORD_NOUNS: Record<RecordTable, [singular: string, plural?: string]> = {
-  entries: ['entry', 'entries'],
-  photos: ['photo'],
-  weights: ['weight'],
-  appointments: ['appointment'],
-};
-
-export function formatRecordNoun(table: RecordTable, count: number): string {
-  return pluralizeNoun(count, ...RECORD_NOUNS[table]);
-}
-
-/** "3 entries, 1 photo and 2 weights", without the counts that are zero. Returns null if all are. */
-export function formatRecordCounts(counts: RecordCounts): string | null {
-  const parts = RECORD_TABLES.filter((table) => counts[table] > 0).map(
-    (table) => `${formatInteger(counts[table])} ${formatRecordNoun(table, counts[table])}`,
-  );
-  const lastPart = parts.pop() ?? null;
-  return parts.length > 0 ? `${parts.join(', ')} and ${lastPart}` : lastPart;
-}
+import { formatInteger } from './numbers';
 
 /** "12 KB", "35 MB" or "2 GB", rounded up. */
 export function formatByteCount(byteCount: number): string {
@@ -32,9 +12,9 @@ export function formatByteCount(byteCount: number): string {
 }
 
 /** "Last backup 12 days ago" or "No backup yet" */
-export function formatLastBackup(lastBackupAt: IsoDateTime | null, today: IsoDate): string {
+export function formatLastBackup(lastBackupAt: IsoDateTime | null, { today, timeZone }: LocalClock): string {
   if (lastBackupAt === null) return 'No backup yet';
-  return `Last backup ${formatRelativeDate(getLocalDate(new Date(lastBackupAt)), today)}`;
+  return `Last backup ${formatRelativeDate(getLocalDate(new Date(lastBackupAt), timeZone), today)}`;
 }
 
 /** "due Oct 10, 2025", "born Oct 3, 2025" or "ended Apr 1, 2025" */

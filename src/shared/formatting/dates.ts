@@ -36,15 +36,11 @@ export const formatFullDate = createDateFormatter({
 /** "Wednesday, June 25" */
 export const formatLongDate = createDateFormatter({ weekday: 'long', month: 'long', day: 'numeric' });
 
-const timeFormat = new Intl.DateTimeFormat(undefined, {
-  hour: 'numeric',
-  minute: '2-digit',
-  timeZone: 'UTC',
-});
+const twelveHourFormat = new Intl.DateTimeFormat(undefined, { hour: 'numeric', minute: '2-digit', hourCycle: 'h12', timeZone: 'UTC' });
 
-/** "10:30 AM" */
-export function formatTime(time: ClockTime): string {
-  return timeFormat.format(Date.parse(`2000-01-01T${time}:00Z`));
+/** "3:30 PM" or "15:30". The second is not left to `Intl`, which on Android prints 00:30 as 24:30. */
+export function formatTime(time: ClockTime, uses24HourClock: boolean): string {
+  return uses24HourClock ? time : twelveHourFormat.format(Date.parse(`2000-01-01T${time}:00Z`));
 }
 
 /** "between Apr 1, 2025 and Feb 25, 2026" */

@@ -1,4 +1,4 @@
-import type { PhotoKind } from '@/src/shared/domain/records';
+import type { PhotoKind } from '@/src/shared/diary/diaryRecords';
 
 export const PHOTO_KIND_LABELS: Record<PhotoKind, string> = {
   ultrasound: 'Ultrasound',

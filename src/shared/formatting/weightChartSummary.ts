@@ -1,9 +1,9 @@
 import { WEIGHT_MEASURES } from '@/src/shared/domain/measures';
 import type { PregnancyTimeline } from '@/src/shared/domain/pregnancyPeriod';
-import type { WeightRecord } from '@/src/shared/domain/records';
 import { interpolateBand, type ReferenceBand } from '@/src/shared/domain/referenceBands';
 import type { WeightUnit } from '@/src/shared/domain/settings';
 import { getFractionalWeek } from '@/src/shared/domain/weightChart';
+import type { WeightRecord } from '@/src/shared/weights/weightRecord';
 import { formatSpokenWeekLabel } from './gestationLabels';
 import { formatStoredValue } from './measures';
 import { formatCount } from './numbers';

@@ -1,7 +1,7 @@
 import { convertToAmount, roundToDecimals, WEIGHT_MEASURES } from '@/src/shared/domain/measures';
 import type { PregnancyTimeline } from '@/src/shared/domain/pregnancyPeriod';
-import type { WeightRecord, WeightSubject } from '@/src/shared/domain/records';
 import type { WeightUnit } from '@/src/shared/domain/settings';
+import type { WeightRecord, WeightSubject } from '@/src/shared/weights/weightRecord';
 import { formatAmount, formatStoredValue } from './measures';
 
 export const WEIGHT_SUBJECT_LABELS: Record<WeightSubject, string> = { mother: 'Mother', baby: 'Baby' };

@@ -1,6 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import type { BackupContext } from '@/src/shared/backup/BackupContext';
 import { useServices } from '@/src/shared/services/AppServices';
+import { endUndoRun } from '@/src/shared/stores/undoRun';
 import { useStorage } from './useStorage';
 
 export function useBackupContext(): BackupContext {
@@ -12,6 +13,8 @@ export function useBackupContext(): BackupContext {
 export function useReloadQueries(): () => Promise<void> {
   const queryClient = useQueryClient();
   return async () => {
+    // Undo must not bring a record back from before the change.
+    endUndoRun();
     await queryClient.invalidateQueries();
     queryClient.removeQueries({ type: 'inactive' });
   };

@@ -1,11 +1,12 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useCallback } from 'react';
-import type { RecordCounts } from '@/src/shared/domain/recordCounts';
-import { selectIsBackupOverdue, selectRecordCounts } from '@/src/shared/storage/backupRepository';
+import type { RecordCounts } from '@/src/shared/records/recordCounts';
+import { selectRecordCounts } from '@/src/shared/records/recordSetRepository';
+import { selectIsBackupOverdue } from '@/src/shared/storage/backupRepository';
 import { useSettings } from './useSettings';
 import { useStorage, useStorageQuery } from './useStorage';
-import { useToday } from './useToday';
+import { useLocalClock } from './useToday';
 
 /** Every kind of record changes the counts, so they are read for each screen and not cached. */
 export function useRecordCounts(): UseQueryResult<RecordCounts> {
@@ -21,9 +22,9 @@ export function useRecordCounts(): UseQueryResult<RecordCounts> {
 /** Checks again whenever the screen gains focus, since records change only on other screens. */
 export function useIsBackupOverdue(): boolean {
   const { lastBackupAt } = useSettings();
-  const today = useToday();
-  const { data, refetch } = useStorageQuery(['isBackupOverdue', lastBackupAt, today], (database) =>
-    selectIsBackupOverdue(database, lastBackupAt, today),
+  const localClock = useLocalClock();
+  const { data, refetch } = useStorageQuery(['isBackupOverdue', lastBackupAt, localClock], (database) =>
+    selectIsBackupOverdue(database, lastBackupAt, localClock),
   );
   useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]));
   return data ?? false;

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
-import { TaskCanceledError } from '@/src/shared/backup/errors';
-import type { TaskControl } from '@/src/shared/backup/taskControl';
+import { TaskCanceledError, type TaskControl } from '@/src/shared/backup/taskControl';
+import { showToast } from '@/src/shared/stores/toastStore';
 
 export interface CancelableTask<Input, Result> {
   /** Is ignored while the task runs. */
@@ -17,9 +17,10 @@ export interface CancelableTask<Input, Result> {
   error: Error | null;
 }
 
-/** Runs one task at a time with progress, and cancels it when the screen closes. */
+/** Runs one task at a time with progress, and cancels it when the screen closes. A cancel shows `canceledMessage`. */
 export function useCancelableTask<Input, Result>(
   runTask: (input: Input, control: TaskControl) => Promise<Result>,
+  canceledMessage: string,
 ): CancelableTask<Input, Result> {
   const activeController = useRef<AbortController | null>(null);
   const [percent, setPercent] = useState<number | null>(null);
@@ -38,7 +39,14 @@ export function useCancelableTask<Input, Result>(
       if (activeController.current) return;
       activeController.current = new AbortController();
       setPercent(null);
-      mutate({ input, signal: activeController.current.signal });
+      mutate(
+        { input, signal: activeController.current.signal },
+        {
+          onError(taskError) {
+            if (taskError instanceof TaskCanceledError) showToast(canceledMessage);
+          },
+        },
+      );
     },
     cancel: () => activeController.current?.abort(),
     reset,

@@ -1,11 +1,11 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useId } from 'react';
+import type { PhotoKind } from '@/src/shared/diary/diaryRecords';
 import { clampDate, type IsoDate } from '@/src/shared/domain/calendarDate';
 import type { DatedPhoto, DiaryEntryWithPhotos, PhotoFilter } from '@/src/shared/domain/diaryPhotos';
 import { buildSearchIndex, type SearchIndex } from '@/src/shared/domain/diarySearch';
 import type { DiarySummary } from '@/src/shared/domain/diarySummary';
 import { getRecordDateRange } from '@/src/shared/domain/gestation';
-import type { PhotoKind } from '@/src/shared/domain/records';
 import { selectDrafts, type DiaryDraft } from '@/src/shared/storage/diaryDraftRepository';
 import {
   selectDatedPhotos,

@@ -10,7 +10,6 @@ import {
 import { useServices } from '@/src/shared/services/AppServices';
 import { createDiaryEditSession, type DiaryEditSession } from '@/src/shared/storage/DiaryEditSession';
 import type { DiaryEdit } from '@/src/shared/storage/loadDiaryEdit';
-import { hideToast, useToastStore } from '@/src/shared/stores/toastStore';
 import { DRAFTS_KEY } from './useDiary';
 import { usePregnancy } from './usePregnancy';
 import { useStorage } from './useStorage';
@@ -19,12 +18,8 @@ interface DiaryForm {
   form: UseFormReturn<DiaryFormValues>;
   session: DiaryEditSession;
   hasChanges: boolean;
-  /** The last write of the draft failed, so the changes would not survive a kill. */
-  hasDraftError: boolean;
-}
-
-function hideActionToast(): void {
-  if (useToastStore.getState().toast?.action) hideToast();
+  /** Set if the last write of the draft failed, so the changes would not survive a kill. */
+  draftError: Error | null;
 }
 
 /** The editor's form. Each change is written to the draft at once, without rendering the caller. */
@@ -48,7 +43,7 @@ export function useDiaryForm(edit: DiaryEdit): DiaryForm {
     }),
   );
   const [hasChanges, setHasChanges] = useState(!areFormValuesEqual(initialValues, baseValues));
-  const [hasDraftError, setHasDraftError] = useState(false);
+  const [draftError, setDraftError] = useState<Error | null>(null);
 
   useEffect(
     () =>
@@ -57,8 +52,9 @@ export function useDiaryForm(edit: DiaryEdit): DiaryForm {
         callback({ values }) {
           setHasChanges(!areFormValuesEqual(values, baseValues));
           storage.runOperation(session.writeDraft).then(
-            () => setHasDraftError(false),
-            () => setHasDraftError(true),
+            () => setDraftError(null),
+            // Keeping the first error saves a render for each keystroke.
+            (error: Error) => setDraftError((previous) => previous ?? error),
           );
         },
       }),
@@ -75,11 +71,5 @@ export function useDiaryForm(edit: DiaryEdit): DiaryForm {
     [queryClient, session, storage],
   );
 
-  // The launch toast's Continue must not outlast opening a draft, nor a photo's Undo the cleanup of its file.
-  useEffect(() => {
-    hideActionToast();
-    return hideActionToast;
-  }, []);
-
-  return { form, session, hasChanges, hasDraftError };
+  return { form, session, hasChanges, draftError };
 }

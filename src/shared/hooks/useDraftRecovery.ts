@@ -22,8 +22,7 @@ export function useDraftRecovery(): void {
       clearPhotoCache(fileSystem);
       if (entryId === undefined) return;
       showToast('You have an unsaved diary entry.', {
-        label: 'Continue',
-        onPress: () => navigation.navigate('DiaryEditor', { entryId }),
+        action: { label: 'Continue', onPress: () => navigation.navigate('DiaryEditor', { entryId }) },
       });
     }
     recoverDraft().catch(reportError);

@@ -1,6 +1,8 @@
+import { t } from '@lingui/core/macro';
 import { useState } from 'react';
-import { saveFullBackup, shareArchive } from '@/src/shared/backup/deliverArchive';
-import type { ExportedFile } from '@/src/shared/backup/exportArchive';
+import { saveFullBackup, shareArchive, shareExportedFile } from '@/src/shared/backup/deliverArchive';
+import { deleteExportedFile, type ExportedFile } from '@/src/shared/backup/exportArchive';
+import { SystemUiError } from '@/src/shared/errors/SystemUiError';
 import { useServices } from '@/src/shared/services/AppServices';
 import { showToast } from '@/src/shared/stores/toastStore';
 import { useBackupContext } from './useBackupContext';
@@ -14,12 +16,22 @@ interface FullBackupTask extends CancelableTask<BackupDestination, ExportedFile 
   /** Whether `result` is known to be saved. The share sheet cannot tell, so she confirms it. */
   isConfirmed: boolean;
   confirmBackup: (file: ExportedFile) => void;
+  /** Deletes a shared file that reached nowhere, and clears `result`. */
+  discardBackup: (file: ExportedFile) => void;
 }
 
-export function useEpubExport(): CancelableTask<void, ExportedFile> {
+/** Makes and shares the book. Given the result of an earlier run, it shares that file again. */
+export function useEpubExport(): CancelableTask<ExportedFile | null, ExportedFile> {
   const context = useBackupContext();
   const { shareSheet } = useServices();
-  return useCancelableTask((_input: void, control) => shareArchive(context, shareSheet, 'epub', control));
+  return useCancelableTask(
+    async (file: ExportedFile | null, control) => {
+      if (!file) return shareArchive(context, shareSheet, 'epub', control);
+      await shareExportedFile(shareSheet, 'epub', file);
+      return file;
+    },
+    t`Canceled. No book was made.`,
+  );
 }
 
 export function useFullBackup(): FullBackupTask {
@@ -35,14 +47,24 @@ export function useFullBackup(): FullBackupTask {
     );
   }
 
-  const task = useCancelableTask(async (destination: BackupDestination, control) => {
-    if (destination === 'share') return shareArchive(context, shareSheet, 'fullBackup', control);
-    const directory = await directoryPicker.pickDirectory();
-    if (!directory) return null;
-    const file = await saveFullBackup(context, directory, control);
-    confirmBackup(file);
-    return file;
-  });
+  const task = useCancelableTask(
+    async (destination: BackupDestination, control) => {
+      if (destination === 'share') return shareArchive(context, shareSheet, 'fullBackup', control);
+      const directory = await directoryPicker.pickDirectory().catch((error: unknown) => {
+        throw new SystemUiError('directoryPicker', error);
+      });
+      if (!directory) return null;
+      const file = await saveFullBackup(context, directory, control);
+      confirmBackup(file);
+      return file;
+    },
+    t`Canceled. No backup was made.`,
+  );
 
-  return { ...task, isConfirmed: task.result?.uri === confirmedFile?.uri, confirmBackup };
+  function discardBackup(file: ExportedFile): void {
+    task.reset();
+    void deleteExportedFile(context.fileSystem, file);
+  }
+
+  return { ...task, discardBackup, isConfirmed: task.result?.uri === confirmedFile?.uri, confirmBackup };
 }

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import type { PhotoKind } from '@/src/shared/domain/records';
-import { formatCount } from '@/src/shared/formatting/numbers';
+import type { PhotoKind } from '@/src/shared/diary/diaryRecords';
+import { formatImportFailure, formatPickerFailure } from '@/src/shared/diary/photoImportText';
 import { useServices } from '@/src/shared/services/AppServices';
 import type { PhotoSource, SystemSettings } from '@/src/shared/services/photoServices';
 import type { DiaryEditSession } from '@/src/shared/storage/DiaryEditSession';
@@ -8,6 +8,7 @@ import { importPhoto } from '@/src/shared/storage/importPhoto';
 import { clearPhotoCache, deleteCachedPath } from '@/src/shared/storage/photoCache';
 import { showDialog } from '@/src/shared/stores/dialogStore';
 import { showToast } from '@/src/shared/stores/toastStore';
+import { useCrashReporter } from './useCrashReporter';
 import { useStorage } from './useStorage';
 
 const PERMISSION_TEXTS = {
@@ -21,13 +22,19 @@ export interface ImportProgress {
   totalCount: number;
 }
 
+interface FailedPhoto {
+  uri: string;
+  error: unknown;
+}
+
 export interface PhotoImport {
   /** Null when no picker is open and no photo is being added. */
   progress: ImportProgress | null;
   /** Camera photos that could not be stored. They exist nowhere else, so they are kept until the edit ends. */
-  failedCount: number;
+  failedPhotos: FailedPhoto[];
   pickPhotos: (source: PhotoSource, selectionLimit: number) => void;
-  retryFailedPhotos: () => void;
+  /** Resolves to the number of photos that failed again. */
+  retryFailedPhotos: () => Promise<number>;
 }
 
 async function explainDeniedPermission(source: PhotoSource, systemSettings: SystemSettings): Promise<void> {
@@ -44,11 +51,6 @@ async function explainDeniedPermission(source: PhotoSource, systemSettings: Syst
     .catch(() => showToast('Open your phone’s settings and choose Tenmoon.'));
 }
 
-function showImportFailure(photoCount: number): void {
-  const subject = photoCount === 1 ? 'The photo' : formatCount(photoCount, 'photo');
-  showToast(`${subject} couldn’t be saved. Your phone may be full. The rest of your entry is still here.`);
-}
-
 /** Adds picked photos of type `kind` to `session`, one at a time. `recoveredUris` are added on mount. */
 export function usePhotoImport(
   session: DiaryEditSession,
@@ -57,32 +59,35 @@ export function usePhotoImport(
 ): PhotoImport {
   const services = useServices();
   const storage = useStorage();
+  const { reportUnexpectedError } = useCrashReporter();
   const [progress, setProgress] = useState<ImportProgress | null>(null);
-  const [failedUris, setFailedUris] = useState<string[]>([]);
+  const [failedPhotos, setFailedPhotos] = useState<FailedPhoto[]>([]);
   const isRunning = useRef(false);
 
-  /** Returns the URIs that failed. */
-  async function importPhotos(uris: string[]): Promise<string[]> {
-    const rejectedUris: string[] = [];
+  async function importPhotos(uris: string[]): Promise<FailedPhoto[]> {
+    const failures: FailedPhoto[] = [];
     for (const [completedCount, uri] of uris.entries()) {
       setProgress({ completedCount, totalCount: uris.length });
       await importPhoto(services, uri, (image) =>
         storage.runOperation((database) => session.addPhoto(database, image, kind)),
-      ).catch(() => rejectedUris.push(uri));
+      ).catch((error: unknown) => failures.push({ uri, error }));
     }
-    if (rejectedUris.length > 0 && !session.isEnded()) showImportFailure(rejectedUris.length);
-    return rejectedUris;
+    for (const { error } of failures) reportUnexpectedError(error);
+    if (failures[0] && !session.isEnded()) showToast(formatImportFailure(failures.length, failures[0].error));
+    return failures;
   }
 
-  /** Returns the URIs to keep for a retry. */
-  async function pickAndImport(source: PhotoSource, selectionLimit: number): Promise<string[]> {
-    const result = await services.photoPicker.pickPhotos(source, selectionLimit).catch(() => null);
-    if (result === null) showImportFailure(1);
+  /** Returns the photos to keep for a retry. */
+  async function pickAndImport(source: PhotoSource, selectionLimit: number): Promise<FailedPhoto[]> {
+    const result = await services.photoPicker.pickPhotos(source, selectionLimit).catch((error: unknown) => {
+      reportUnexpectedError(error);
+      showToast(formatPickerFailure(source, error));
+    });
     if (result?.status === 'denied') void explainDeniedPermission(source, services.systemSettings);
-    const rejectedUris = result?.status === 'picked' ? await importPhotos(result.uris) : [];
-    if (source === 'camera') return [...failedUris, ...rejectedUris];
-    for (const uri of rejectedUris) deleteCachedPath(services.fileSystem, uri);
-    return failedUris;
+    const failures = result?.status === 'picked' ? await importPhotos(result.uris) : [];
+    if (source === 'camera') return [...failedPhotos, ...failures];
+    for (const { uri } of failures) deleteCachedPath(services.fileSystem, uri);
+    return failedPhotos;
   }
 
   /** A failed write does not stop the picker. The form reports it at its next change. */
@@ -91,19 +96,21 @@ export function usePhotoImport(
     await storage.runOperation(session.writeDraft).catch(() => undefined);
   }
 
-  async function runImport(task: () => Promise<string[]>): Promise<void> {
-    if (isRunning.current) return;
+  /** Resolves to the number of photos that are kept for a retry. */
+  async function runImport(task: () => Promise<FailedPhoto[]>): Promise<number> {
+    if (isRunning.current) return failedPhotos.length;
     isRunning.current = true;
     setProgress({ completedCount: 0, totalCount: 0 });
     await pinDraft(true);
-    const keptUris = await task();
-    if (keptUris.length === 0) {
+    const keptPhotos = await task();
+    if (keptPhotos.length === 0) {
       clearPhotoCache(services.fileSystem);
       await pinDraft(false);
     }
-    setFailedUris(keptUris);
+    setFailedPhotos(keptPhotos);
     setProgress(null);
     isRunning.current = false;
+    return keptPhotos.length;
   }
 
   const importRecoveredPhotos = useEffectEvent(() => {
@@ -113,8 +120,8 @@ export function usePhotoImport(
 
   return {
     progress,
-    failedCount: failedUris.length,
+    failedPhotos,
     pickPhotos: (source, selectionLimit) => void runImport(() => pickAndImport(source, selectionLimit)),
-    retryFailedPhotos: () => void runImport(() => importPhotos(failedUris)),
+    retryFailedPhotos: () => runImport(() => importPhotos(failedPhotos.map(({ uri }) => uri))),
   };
 }

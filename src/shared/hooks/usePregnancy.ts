@@ -1,11 +1,12 @@
 import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
 import { createContext } from 'react';
 import { v4 as createUuid } from 'uuid';
+import { saveVersionedRow } from '@/src/shared/database/versionedRows';
 import type { Dating } from '@/src/shared/domain/dating';
-import type { Pregnancy } from '@/src/shared/domain/records';
+import { PREGNANCY_TABLE, type Pregnancy } from '@/src/shared/pregnancy/pregnancyRecord';
 import { useServices } from '@/src/shared/services/AppServices';
 import { useRequiredContext } from '@/src/shared/services/useRequiredContext';
-import { selectPregnancy, upsertPregnancy } from '@/src/shared/storage/pregnancyRepository';
+import { selectPregnancy } from '@/src/shared/storage/pregnancyRepository';
 import { useStorageMutation, useStorageQuery } from './useStorage';
 
 export const PREGNANCY_KEY = ['pregnancy'];
@@ -26,13 +27,12 @@ export function usePregnancy(): Pregnancy {
 export function useSaveDating(): UseMutationResult<void, Error, Dating> {
   const { clock } = useServices();
   return useStorageMutation([PREGNANCY_KEY], async (database, dating) => {
-    const now = clock.getNow().toISOString();
     const stored = await selectPregnancy(database);
-    await upsertPregnancy(database, {
-      ...(stored ?? { id: createUuid(), endDate: null, outcome: null, createdAt: now }),
+    const fields = {
+      ...(stored ?? { id: createUuid(), endDate: null, outcome: null }),
       ...dating,
       lmpDate: dating.lmpDate ?? stored?.lmpDate ?? null,
-      updatedAt: now,
-    });
+    };
+    await saveVersionedRow(database, PREGNANCY_TABLE, fields, clock.getNow());
   });
 }

@@ -1,22 +1,30 @@
+import { t } from '@lingui/core/macro';
 import { useEffect } from 'react';
-import type { ArchiveContent } from '@/src/shared/backup/archiveSchemas';
 import { checkPickedFile, type CheckedArchive } from '@/src/shared/backup/checkPickedFile';
-import { restoreArchive, type RestoreChoice } from '@/src/shared/backup/restoreArchive';
-import { discardStagedArchive } from '@/src/shared/backup/stageArchive';
+import { restoreArchive } from '@/src/shared/backup/restoreArchive';
+import type { RestoreChoice } from '@/src/shared/backup/restorePlan';
+import { discardStagedArchive, type StagedArchive } from '@/src/shared/backup/stageArchive';
+import { SystemUiError } from '@/src/shared/errors/SystemUiError';
+import type { RecordChanges } from '@/src/shared/records/recordChanges';
 import { useServices } from '@/src/shared/services/AppServices';
 import { useBackupContext, useReloadQueries } from './useBackupContext';
 import { useCancelableTask, type CancelableTask } from './useCancelableTask';
 
 interface RestoreInput {
-  archive: ArchiveContent;
+  archive: StagedArchive;
   choice: RestoreChoice;
+}
+
+export interface RestoreResult {
+  changes: RecordChanges;
+  skippedPhotoCount: number;
 }
 
 interface RestoreTasks {
   /** Picks and checks a file. Its result is null if the picker was canceled. */
   check: CancelableTask<void, CheckedArchive | null>;
-  /** Uses up the checked file, whatever the outcome. Its result is the restored archive. */
-  restore: CancelableTask<RestoreInput, ArchiveContent>;
+  /** Uses up the checked file, whatever the outcome. */
+  restore: CancelableTask<RestoreInput, RestoreResult>;
 }
 
 export function useRestore(): RestoreTasks {
@@ -25,20 +33,27 @@ export function useRestore(): RestoreTasks {
   const reloadQueries = useReloadQueries();
   const { storage } = context;
 
-  const check = useCancelableTask(async (_input: void, control) => {
-    const uri = await services.documentPicker.pickDocument();
-    return uri === null ? null : checkPickedFile(context, uri, control);
-  });
+  const canceledMessage = t`Canceled. Nothing on this phone has changed.`;
 
-  const restore = useCancelableTask(async (input: RestoreInput, control) => {
+  const check = useCancelableTask(async (_input: void, control) => {
+    const uri = await services.documentPicker.pickDocument().catch((error: unknown) => {
+      throw new SystemUiError('documentPicker', error);
+    });
+    return uri === null ? null : checkPickedFile(context, uri, control);
+  }, canceledMessage);
+
+  const restore = useCancelableTask(async ({ archive, choice }: RestoreInput, control) => {
     check.reset();
-    await restoreArchive(context, input.archive, input.choice, control);
+    const changes = await restoreArchive(context, archive, choice, control);
     await reloadQueries();
-    return input.archive;
-  });
+    return { changes, skippedPhotoCount: archive.damage?.skippedPhotoCount ?? 0 };
+  }, canceledMessage);
 
   // Queued, so that it waits for a restore that is still running.
-  useEffect(() => () => void storage.runOperation(() => discardStagedArchive(services)), [storage, services]);
+  useEffect(
+    () => () => void storage.runOperation(() => discardStagedArchive(services)).catch(() => undefined),
+    [storage, services],
+  );
 
   return { check, restore };
 }

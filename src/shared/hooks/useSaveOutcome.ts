@@ -1,10 +1,10 @@
 import type { UseMutationResult } from '@tanstack/react-query';
 import { v4 as createUuid } from 'uuid';
-import type { Pregnancy } from '@/src/shared/domain/records';
+import { saveVersionedRow } from '@/src/shared/database/versionedRows';
+import { PREGNANCY_TABLE, type Pregnancy } from '@/src/shared/pregnancy/pregnancyRecord';
 import { useServices } from '@/src/shared/services/AppServices';
-import { upsertPregnancy } from '@/src/shared/storage/pregnancyRepository';
 import { runTransaction } from '@/src/shared/storage/sql';
-import { upsertWeight } from '@/src/shared/storage/weightRepository';
+import { WEIGHT_TYPE } from '@/src/shared/weights/weightRecord';
 import { PREGNANCY_KEY, usePregnancy } from './usePregnancy';
 import { useStorageMutation } from './useStorage';
 import { WEIGHTS_KEY } from './useWeights';
@@ -21,18 +21,15 @@ export function useSaveOutcome(): UseMutationResult<void, Error, OutcomeInput> {
     [PREGNANCY_KEY, WEIGHTS_KEY],
     (database, { outcome, endDate, birthWeightGrams }) =>
       runTransaction(database, async () => {
-        const now = clock.getNow().toISOString();
-        await upsertPregnancy(database, { ...pregnancy, outcome, endDate, updatedAt: now });
+        const now = clock.getNow();
+        await saveVersionedRow(database, PREGNANCY_TABLE, { ...pregnancy, outcome, endDate }, now);
         if (!birthWeightGrams || endDate === null) return;
-        await upsertWeight(database, {
-          id: createUuid(),
-          subject: 'baby',
-          date: endDate,
-          value: birthWeightGrams,
-          note: 'Birth weight',
-          createdAt: now,
-          updatedAt: now,
-        });
+        await saveVersionedRow(
+          database,
+          WEIGHT_TYPE,
+          { id: createUuid(), subject: 'baby', date: endDate, value: birthWeightGrams, note: 'Birth weight' },
+          now,
+        );
       }),
   );
 }

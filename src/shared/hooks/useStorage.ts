@@ -7,9 +7,9 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { createContext } from 'react';
+import type { AppStorage } from '@/src/shared/database/AppStorage';
 import type { SqlConnection } from '@/src/shared/services/Sqlite';
 import { useRequiredContext } from '@/src/shared/services/useRequiredContext';
-import type { AppStorage } from '@/src/shared/storage/openStorage';
 
 export const StorageContext = createContext<AppStorage | null>(null);
 

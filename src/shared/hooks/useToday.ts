@@ -1,10 +1,14 @@
 import { createContext } from 'react';
 import type { IsoDate } from '@/src/shared/domain/calendarDate';
+import type { LocalClock } from '@/src/shared/domain/timeZone';
 import { useRequiredContext } from '@/src/shared/services/useRequiredContext';
 
-export const TodayContext = createContext<IsoDate | null>(null);
+export const LocalClockContext = createContext<LocalClock | null>(null);
 
-/** Returns the phone's date. It changes at midnight and on resume. */
+export function useLocalClock(): LocalClock {
+  return useRequiredContext(LocalClockContext, 'LocalClockContext');
+}
+
 export function useToday(): IsoDate {
-  return useRequiredContext(TodayContext, 'TodayContext');
+  return useLocalClock().today;
 }

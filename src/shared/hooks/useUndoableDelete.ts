@@ -1,35 +1,33 @@
 import type { QueryKey, UseMutationResult } from '@tanstack/react-query';
-import type { SqlConnection } from '@/src/shared/services/Sqlite';
-import { showToast } from '@/src/shared/stores/toastStore';
+import type { RecordRow } from '@/src/shared/database/RecordType';
+import { deleteRow, upsertRows, type Table } from '@/src/shared/storage/sql';
+import { offerUndo } from '@/src/shared/stores/undoRun';
 import { useStorageMutation } from './useStorage';
 
 interface UndoableDeleteOptions<Row> {
   queryKey: QueryKey;
-  deleteRow: (database: SqlConnection, id: string) => Promise<void>;
-  upsertRow: (database: SqlConnection, row: Row) => Promise<void>;
-  /** The toast's text. */
-  message: string;
+  table: Table<Row>;
+  /** Returns the toast's text for `count` rows deleted in a run. */
+  formatMessage: (count: number) => string;
 }
 
-/** Deletes a row and shows a toast whose Undo stores it again, also after the calling screen has closed. */
-export function useUndoableDelete<Row extends { id: string }>({
+/** Deletes a row from its editor, and offers Undo on the screen that the editor returns to. */
+export function useUndoableDelete<Row extends RecordRow>({
   queryKey,
-  deleteRow,
-  upsertRow,
-  message,
+  table,
+  formatMessage,
 }: UndoableDeleteOptions<Row>): UseMutationResult<void, Error, Row> {
-  const { mutateAsync: restoreRow } = useStorageMutation([queryKey], upsertRow);
-
-  function offerUndo(toastMessage: string, row: Row): void {
-    showToast(toastMessage, {
-      label: 'Undo',
-      onPress: () =>
-        void restoreRow(row).catch(() => offerUndo('That couldn’t be brought back. Try again.', row)),
-    });
-  }
+  const { mutateAsync: restoreRow } = useStorageMutation([queryKey], (database, row: Row) =>
+    upsertRows(database, table, [row]),
+  );
 
   return useStorageMutation([queryKey], async (database, row: Row) => {
-    await deleteRow(database, row.id);
-    offerUndo(message, row);
+    await deleteRow(database, table, row.id);
+    offerUndo({
+      runKey: table.name,
+      undoDeletion: () => restoreRow(row),
+      formatMessage,
+      isForNextScreen: true,
+    });
   });
 }

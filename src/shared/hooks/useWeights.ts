@@ -1,12 +1,10 @@
+import { plural } from '@lingui/core/macro';
 import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
-import type { WeightRecord, WeightSubject } from '@/src/shared/domain/records';
-import {
-  deleteWeight,
-  selectLatestWeight,
-  selectWeights,
-  upsertWeight,
-} from '@/src/shared/storage/weightRepository';
-import { useStorageMutation, useStorageQuery } from './useStorage';
+import type { RowFields } from '@/src/shared/database/versionedRows';
+import { selectLatestWeight, selectWeights } from '@/src/shared/storage/weightRepository';
+import { WEIGHT_TYPE, type WeightRecord, type WeightSubject } from '@/src/shared/weights/weightRecord';
+import { useSaveRecord } from './useSaveRecord';
+import { useStorageQuery } from './useStorage';
 import { useUndoableDelete } from './useUndoableDelete';
 
 /** The prefix of every query that reads `weight_record`. */
@@ -23,15 +21,14 @@ export function useLatestWeight(subject: WeightSubject): UseQueryResult<WeightRe
   );
 }
 
-export function useSaveWeight(): UseMutationResult<void, Error, WeightRecord> {
-  return useStorageMutation([WEIGHTS_KEY], upsertWeight);
+export function useSaveWeight(): UseMutationResult<void, Error, RowFields<WeightRecord>> {
+  return useSaveRecord(WEIGHTS_KEY, WEIGHT_TYPE);
 }
 
 export function useDeleteWeight(): UseMutationResult<void, Error, WeightRecord> {
   return useUndoableDelete({
     queryKey: WEIGHTS_KEY,
-    deleteRow: deleteWeight,
-    upsertRow: upsertWeight,
-    message: 'Weight deleted',
+    table: WEIGHT_TYPE,
+    formatMessage: (count) => plural(count, { one: 'Weight deleted', other: '# weights deleted' }),
   });
 }

@@ -7,3 +7,8 @@ export function formatList(items: readonly string[]): string {
     return index === items.length - 1 ? t`${list} and ${item}` : t`${list}, ${item}`;
   }, '');
 }
+
+/** Joins whole sentences into a paragraph. Not every language separates them with a space. */
+export function joinSentences(sentences: readonly string[]): string {
+  return sentences.reduce((paragraph, sentence) => (paragraph ? t`${paragraph} ${sentence}` : sentence), '');
+}

@@ -1,6 +1,6 @@
+import type { PhotoKind } from '@/src/shared/diary/diaryRecords';
 import type { IsoDate } from '@/src/shared/domain/calendarDate';
 import type { PhotoFilter } from '@/src/shared/domain/diaryPhotos';
-import type { PhotoKind } from '@/src/shared/domain/records';
 
 export type DiaryParams = {
   DiaryEntry: { entryId: string };
@@ -17,4 +17,5 @@ export type DiaryParams = {
   /** `photoId` is the first page shown. */
   PhotoViewer: { photoId: string; filter: PhotoFilter };
   BellyComparison: undefined;
+  FoundPhotos: undefined;
 };

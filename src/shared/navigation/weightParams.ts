@@ -1,5 +1,5 @@
 import type { IsoDate } from '@/src/shared/domain/calendarDate';
-import type { WeightSubject } from '@/src/shared/domain/records';
+import type { WeightSubject } from '@/src/shared/weights/weightRecord';
 
 export type WeightParams = {
   WeightEditor: { subject: WeightSubject; weightId?: string; date?: IsoDate };

@@ -5,8 +5,8 @@ export interface DocumentPicker {
 
 export interface PickedDirectory {
   /**
-   * Copies the file `sourceUri` here under its own name, and returns the size of the copy in bytes. Rejects if
-   * that name exists.
+   * Copies the file `sourceUri` here, and returns the size of the copy in bytes. It never overwrites: for an
+   * existing name Android picks another, and iOS rejects.
    */
   copyFile(sourceUri: string): Promise<number>;
 }

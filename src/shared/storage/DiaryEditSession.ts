@@ -1,6 +1,6 @@
 import { v4 as createUuid } from 'uuid';
+import type { PhotoKind } from '@/src/shared/diary/diaryRecords';
 import { areFormValuesEqual, type DiaryFormValues, type FormPhoto } from '@/src/shared/domain/diaryForm';
-import type { PhotoKind } from '@/src/shared/domain/records';
 import type { Clock } from '@/src/shared/services/Clock';
 import type { FileSystem } from '@/src/shared/services/FileSystem';
 import type { ImageFile } from '@/src/shared/services/photoServices';
@@ -97,7 +97,7 @@ export function createDiaryEditSession(
       endWithWrite(database, values.photos, async () => {
         // A new `updatedAt` on an unchanged entry would win a merge against a real edit.
         if (isEntryStored && areFormValuesEqual(values, baseValues)) return;
-        await upsertEntry(database, entryId, values, clock.getNow().toISOString());
+        await upsertEntry(database, entryId, values, clock.getNow());
       }),
     deleteEntry: (database) => endWithWrite(database, [], () => deleteEntry(database, entryId)),
     discardDraft(database) {

@@ -1,9 +1,5 @@
-import {
-  buildAppointment,
-  buildDiaryEntry,
-  buildRecordSet,
-  buildWeightRecord,
-} from '@/tests/support/builders';
+import { buildAppointment, buildDiaryEntry, buildWeightRecord } from '@/tests/support/builders';
+import { buildRecordSet } from '@/tests/support/buildRecordSet';
 import { createTestStorage } from '@/tests/support/testStorage';
 import { selectIsBackupOverdue } from './backupRepository';
 
@@ -29,7 +25,7 @@ it.each([
   const { storage } = await createTestStorage(buildRecordSet(fields));
 
   const isOverdue = await storage.runOperation((database) =>
-    selectIsBackupOverdue(database, lastBackupAt, '2025-06-25'),
+    selectIsBackupOverdue(database, lastBackupAt, { today: '2025-06-25', timeZone: 'UTC' }),
   );
 
   expect(isOverdue).toBe(expectedResult);

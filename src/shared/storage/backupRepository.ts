@@ -1,26 +1,15 @@
-import {
-  addCalendarDays,
-  getLocalInstant,
-  type IsoDate,
-  type IsoDateTime,
-} from '@/src/shared/domain/calendarDate';
-import type { RecordCounts } from '@/src/shared/domain/recordCounts';
+import { addCalendarDays, type IsoDateTime } from '@/src/shared/domain/calendarDate';
+import { getLocalInstant, type LocalClock } from '@/src/shared/domain/timeZone';
+import { RECORD_TYPES } from '@/src/shared/records/recordTypes';
 import type { SqlConnection } from '@/src/shared/services/Sqlite';
-import { selectFirstRow } from './sql';
+import { getColumnNames, selectFirstRow } from './sql';
 
 const REMINDER_DAY_COUNT = 30;
 
-export async function selectRecordCounts(database: SqlConnection): Promise<RecordCounts> {
-  const counts = await selectFirstRow<RecordCounts>(
-    database,
-    `SELECT (SELECT count(*) FROM diary_entry) AS entries,
-            (SELECT count(*) FROM diary_photo) AS photos,
-            (SELECT count(*) FROM weight_record) AS weights,
-            (SELECT count(*) FROM clinic_appointment) AS appointments`,
-  );
-  if (!counts) throw new Error('The count query returned no row');
-  return counts;
-}
+const CREATION_TIMES_QUERY = Object.values(RECORD_TYPES)
+  .filter((type) => getColumnNames(type).includes('createdAt'))
+  .map(({ name }) => `SELECT createdAt FROM ${name}`)
+  .join(' UNION ALL ');
 
 /**
  * Returns whether records exist and the last backup, or without one the oldest record, is over 30 days old.
@@ -29,16 +18,17 @@ export async function selectRecordCounts(database: SqlConnection): Promise<Recor
 export async function selectIsBackupOverdue(
   database: SqlConnection,
   lastBackupAt: IsoDateTime | null,
-  today: IsoDate,
+  { today, timeZone }: Pick<LocalClock, 'today' | 'timeZone'>,
 ): Promise<boolean> {
-  const cutoff = getLocalInstant(addCalendarDays(today, -REMINDER_DAY_COUNT), '00:00').toISOString();
+  const cutoff = getLocalInstant(
+    addCalendarDays(today, -REMINDER_DAY_COUNT),
+    '00:00',
+    timeZone,
+  ).toISOString();
   if (lastBackupAt !== null && lastBackupAt >= cutoff) return false;
   const row = await selectFirstRow(
     database,
-    `SELECT 1 FROM (SELECT createdAt FROM diary_entry
-                    UNION ALL SELECT createdAt FROM weight_record
-                    UNION ALL SELECT createdAt FROM clinic_appointment)
-     WHERE coalesce(?, createdAt) < ? LIMIT 1`,
+    `SELECT 1 FROM (${CREATION_TIMES_QUERY}) WHERE coalesce(?, createdAt) < ? LIMIT 1`,
     [lastBackupAt, cutoff],
   );
   return row !== null;

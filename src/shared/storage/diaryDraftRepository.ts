@@ -1,3 +1,6 @@
+import { z } from 'zod';
+import { idSchema } from '@/src/shared/database/columnSchemas';
+import { isJson } from '@/src/shared/database/isJson';
 import type { IsoDateTime } from '@/src/shared/domain/calendarDate';
 import type { DiaryFormValues } from '@/src/shared/domain/diaryForm';
 import type { SqlConnection } from '@/src/shared/services/Sqlite';
@@ -14,14 +17,12 @@ export interface DiaryDraft extends DraftContent {
   hasStoredEntry: boolean;
 }
 
-interface DraftRow {
-  id: string;
-  /** `DraftContent` as JSON. */
-  content: string;
-  updatedAt: IsoDateTime;
-}
+/** `content` is `DraftContent` as JSON. */
+const draftRowSchema = z.object({ id: idSchema, content: z.string().refine(isJson), updatedAt: z.string() });
 
-const DRAFT_TABLE: Table<DraftRow> = { name: 'diary_draft', columns: ['id', 'content', 'updatedAt'] };
+type DraftRow = z.infer<typeof draftRowSchema>;
+
+export const DRAFT_TABLE: Table<DraftRow> = { name: 'diary_draft', schema: draftRowSchema };
 
 /** Returns every draft, the last written first. */
 export async function selectDrafts(database: SqlConnection): Promise<DiaryDraft[]> {

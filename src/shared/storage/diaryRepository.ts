@@ -1,11 +1,16 @@
-import type { IsoDateTime } from '@/src/shared/domain/calendarDate';
+import { getNextTimestamps } from '@/src/shared/database/versionedRows';
+import {
+  ENTRY_TYPE,
+  PHOTO_TYPE,
+  type DiaryEntry,
+  type DiaryPhoto,
+  type PhotoKind,
+} from '@/src/shared/diary/diaryRecords';
 import type { DiaryFormValues } from '@/src/shared/domain/diaryForm';
 import type { DatedPhoto, DiaryEntryWithPhotos, PhotoFilter } from '@/src/shared/domain/diaryPhotos';
 import { collapseWhitespace, EXCERPT_LENGTH, type DiarySummary } from '@/src/shared/domain/diarySummary';
-import type { DiaryEntry, DiaryPhoto, PhotoKind } from '@/src/shared/domain/records';
 import type { SqlConnection } from '@/src/shared/services/Sqlite';
 import { selectFirstRow, upsertRows } from './sql';
-import { ENTRY_TABLE, PHOTO_TABLE } from './tables';
 
 const NO_LIMIT = -1;
 
@@ -71,14 +76,14 @@ export async function upsertEntry(
   database: SqlConnection,
   entryId: string,
   { photos, ...fields }: DiaryFormValues,
-  now: IsoDateTime,
+  now: Date,
 ): Promise<void> {
-  const createdAt = (await selectEntry(database, entryId))?.createdAt ?? now;
-  await upsertRows(database, ENTRY_TABLE, [{ id: entryId, ...fields, createdAt, updatedAt: now }]);
+  const timestamps = getNextTimestamps(await selectEntry(database, entryId), now);
+  await upsertRows(database, ENTRY_TYPE, [{ id: entryId, ...fields, ...timestamps }]);
   await database.runStatement('DELETE FROM diary_photo WHERE entryId = ?', [entryId]);
   await upsertRows(
     database,
-    PHOTO_TABLE,
+    PHOTO_TYPE,
     photos.map((photo, order) => ({ ...photo, entryId, order })),
   );
 }

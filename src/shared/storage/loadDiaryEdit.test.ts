@@ -6,7 +6,8 @@ import {
   REPLACE,
   restoreBytes,
 } from '@/tests/support/archives';
-import { buildDiaryEntry, buildDiaryPhoto, buildRecordSet } from '@/tests/support/builders';
+import { buildDiaryEntry, buildDiaryPhoto } from '@/tests/support/builders';
+import { buildRecordSet } from '@/tests/support/buildRecordSet';
 import { createDiaryEditSession } from './DiaryEditSession';
 import { loadDiaryEdit } from './loadDiaryEdit';
 import { getPhotoUri } from './photoFiles';

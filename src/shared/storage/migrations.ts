@@ -1,3 +1,4 @@
+import { ExpectedError } from '@/src/shared/errors/failureCause';
 import type { SqlConnection } from '@/src/shared/services/Sqlite';
 import { runTransaction } from './sql';
 
@@ -69,15 +70,23 @@ const MIGRATIONS = [
    CREATE TABLE settings (
      key TEXT PRIMARY KEY NOT NULL,
      value TEXT NOT NULL
-   );`,
+  );`,
+
+  `CREATE TABLE found_photo (fileName TEXT PRIMARY KEY NOT NULL);`,
 ];
 
-export class NewerDatabaseError extends Error {
+export class NewerDatabaseError extends ExpectedError {
   override name = 'NewerDatabaseError';
 }
 
-/** Applies each missing migration in its own transaction. Writes nothing to a database from a newer app. */
-export async function migrateDatabase(database: SqlConnection): Promise<void> {
+/**
+ * Applies the missing migrations in one transaction, and for a new database `initializeDatabase` too. Writes
+ * nothing to a database from a newer app.
+ */
+export async function migrateDatabase(
+  database: SqlConnection,
+  initializeDatabase?: (database: SqlConnection) => Promise<void>,
+): Promise<void> {
   const [row] = await database.selectRows<{ user_version: number }>('PRAGMA user_version');
   const storedVersion = row?.user_version ?? 0;
   if (storedVersion > MIGRATIONS.length) {
@@ -85,10 +94,10 @@ export async function migrateDatabase(database: SqlConnection): Promise<void> {
       `user_version ${storedVersion} exceeds supported version ${MIGRATIONS.length}`,
     );
   }
-  for (const [index, migration] of MIGRATIONS.entries()) {
-    if (index < storedVersion) continue;
-    await runTransaction(database, () =>
-      database.executeScript(`${migration} PRAGMA user_version = ${index + 1};`),
-    );
-  }
+  if (storedVersion === MIGRATIONS.length) return;
+  await runTransaction(database, async () => {
+    for (const migration of MIGRATIONS.slice(storedVersion)) await database.executeScript(migration);
+    await database.executeScript(`PRAGMA user_version = ${MIGRATIONS.length}`);
+    if (storedVersion === 0) await initializeDatabase?.(database);
+  });
 }

@@ -1,5 +1,5 @@
 /** The picker's and the resizer's files in the cache directory. A picked original can hold her location. */
-import { deletePathIfPresent } from '@/src/shared/backup/temporaryFiles';
+import { deletePathIfPresent } from '@/src/shared/services/deletePathIfPresent';
 import type { FileSystem } from '@/src/shared/services/FileSystem';
 import type { PhotoPicker } from '@/src/shared/services/photoServices';
 

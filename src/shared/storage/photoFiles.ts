@@ -2,6 +2,8 @@ import { v4 as createUuid } from 'uuid';
 import type { FileSystem } from '@/src/shared/services/FileSystem';
 import type { SqlConnection } from '@/src/shared/services/Sqlite';
 
+const SIZE_BATCH_COUNT = 40;
+
 export function getPhotoDirectoryUri(fileSystem: FileSystem): string {
   return `${fileSystem.documentDirectoryUri}/photos`;
 }
@@ -15,21 +17,48 @@ export function createPhotoFileName(): string {
   return `${createUuid()}.jpg`;
 }
 
+/** Returns the photo files that no entry, no draft and no row of `found_photo` references. */
+export async function listUnreferencedPhotos(
+  database: SqlConnection,
+  fileSystem: FileSystem,
+): Promise<string[]> {
+  const rows = await database.selectRows<{ fileName: string }>(
+    `SELECT fileName FROM diary_photo
+     UNION ALL
+     SELECT fileName FROM found_photo
+     UNION ALL
+     SELECT photo.value ->> 'fileName' FROM diary_draft, json_each(diary_draft.content, '$.photos') AS photo`,
+  );
+  const referencedFileNames = new Set(rows.map((row) => row.fileName));
+  return fileSystem
+    .listDirectory(getPhotoDirectoryUri(fileSystem))
+    .filter((fileName) => !referencedFileNames.has(fileName));
+}
+
 /**
- * Deletes the photo files that neither `diary_photo` nor a draft's `photos[].fileName` references. No other
- * function deletes a stored photo. Call it inside a storage operation, so that no photo is being added meanwhile.
+ * Only this function and Delete all delete a stored photo. Call it inside a storage operation, so that no photo is
+ * being added meanwhile.
  */
 export async function deleteUnreferencedPhotos(
   database: SqlConnection,
   fileSystem: FileSystem,
 ): Promise<void> {
-  const rows = await database.selectRows<{ fileName: string }>(
-    `SELECT fileName FROM diary_photo
-     UNION ALL
-     SELECT photo.value ->> 'fileName' FROM diary_draft, json_each(diary_draft.content, '$.photos') AS photo`,
-  );
-  const referencedFileNames = new Set(rows.map((row) => row.fileName));
-  for (const fileName of fileSystem.listDirectory(getPhotoDirectoryUri(fileSystem))) {
-    if (!referencedFileNames.has(fileName)) fileSystem.deletePath(getPhotoUri(fileSystem, fileName));
+  for (const fileName of await listUnreferencedPhotos(database, fileSystem)) {
+    fileSystem.deletePath(getPhotoUri(fileSystem, fileName));
   }
+}
+
+/** Returns each file's size by name, which is 0 for a missing file. */
+export async function readPhotoSizes(
+  fileSystem: FileSystem,
+  fileNames: string[],
+): Promise<Map<string, number>> {
+  const sizes = new Map<string, number>();
+  for (const [index, fileName] of fileNames.entries()) {
+    // Each size costs about 1 ms on the JavaScript thread, so the loop lets the screen paint.
+    if (index % SIZE_BATCH_COUNT === SIZE_BATCH_COUNT - 1)
+      await new Promise((resolve) => setTimeout(resolve));
+    sizes.set(fileName, fileSystem.getFileSize(getPhotoUri(fileSystem, fileName)));
+  }
+  return sizes;
 }

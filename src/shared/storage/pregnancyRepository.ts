@@ -1,12 +1,7 @@
-import type { Pregnancy } from '@/src/shared/domain/records';
+import type { Pregnancy } from '@/src/shared/pregnancy/pregnancyRecord';
 import type { SqlConnection } from '@/src/shared/services/Sqlite';
-import { selectFirstRow, upsertRows } from './sql';
-import { PREGNANCY_TABLE } from './tables';
+import { selectFirstRow } from './sql';
 
 export function selectPregnancy(database: SqlConnection): Promise<Pregnancy | null> {
   return selectFirstRow(database, 'SELECT * FROM pregnancy');
-}
-
-export function upsertPregnancy(database: SqlConnection, pregnancy: Pregnancy): Promise<void> {
-  return upsertRows(database, PREGNANCY_TABLE, [pregnancy]);
 }

@@ -1,12 +1,23 @@
+import { z } from 'zod';
+import { isJson } from '@/src/shared/database/isJson';
 import type { Settings } from '@/src/shared/domain/settings';
 import type { SqlConnection } from '@/src/shared/services/Sqlite';
-import { upsertRows } from './sql';
-import { SETTINGS_TABLE, type SettingRow } from './tables';
+import { upsertRows, type Table } from './sql';
+
+/** `value` is JSON. */
+const settingRowSchema = z.object({ key: z.string(), value: z.string().refine(isJson) });
+
+type SettingRow = z.infer<typeof settingRowSchema>;
+
+export const SETTINGS_TABLE: Table<SettingRow> = { name: 'settings', schema: settingRowSchema };
+
+export function parseSettingRows(rows: SettingRow[]): Partial<Settings> {
+  return Object.fromEntries(rows.map(({ key, value }) => [key, JSON.parse(value)]));
+}
 
 /** Returns only the settings that are stored, without defaults. */
 export async function selectSettings(database: SqlConnection): Promise<Partial<Settings>> {
-  const rows = await database.selectRows<SettingRow>('SELECT * FROM settings');
-  return Object.fromEntries(rows.map(({ key, value }) => [key, JSON.parse(value)]));
+  return parseSettingRows(await database.selectRows('SELECT * FROM settings'));
 }
 
 export function upsertSettings(database: SqlConnection, settings: Partial<Settings>): Promise<void> {

@@ -1,4 +1,5 @@
-import { buildRecordSet, buildWeightRecord } from '@/tests/support/builders';
+import { buildWeightRecord } from '@/tests/support/builders';
+import { buildRecordSet } from '@/tests/support/buildRecordSet';
 import { createTestStorage } from '@/tests/support/testStorage';
 import { selectLatestWeight, selectWeights } from './weightRepository';
 

@@ -1,7 +1,6 @@
-import type { WeightRecord, WeightSubject } from '@/src/shared/domain/records';
 import type { SqlConnection } from '@/src/shared/services/Sqlite';
-import { selectFirstRow, upsertRows } from './sql';
-import { WEIGHT_TABLE } from './tables';
+import type { WeightRecord, WeightSubject } from '@/src/shared/weights/weightRecord';
+import { selectFirstRow } from './sql';
 
 /** Returns the weights of `subject`, earliest date first, and in order of creation within a date. */
 export function selectWeights(database: SqlConnection, subject: WeightSubject): Promise<WeightRecord[]> {
@@ -20,12 +19,4 @@ export function selectLatestWeight(
     'SELECT * FROM weight_record WHERE subject = ? ORDER BY date DESC, createdAt DESC, id DESC LIMIT 1',
     [subject],
   );
-}
-
-export function upsertWeight(database: SqlConnection, weight: WeightRecord): Promise<void> {
-  return upsertRows(database, WEIGHT_TABLE, [weight]);
-}
-
-export async function deleteWeight(database: SqlConnection, weightId: string): Promise<void> {
-  await database.runStatement('DELETE FROM weight_record WHERE id = ?', [weightId]);
 }

@@ -1,6 +1,7 @@
-import type { DiaryEntry, Pregnancy } from '@/src/shared/domain/records';
+import type { DiaryEntry } from '@/src/shared/diary/diaryRecords';
 import { formatFullDate, formatMediumDate } from '@/src/shared/formatting/dates';
 import { formatWeekLabel } from '@/src/shared/formatting/gestationLabels';
+import type { Pregnancy } from '@/src/shared/pregnancy/pregnancyRecord';
 
 export function getBookTitle({ outcome }: Pregnancy): string {
   return outcome === 'ended' ? 'My Diary' : 'My Pregnancy Diary';

@@ -9,9 +9,9 @@ import {
   buildAppointment,
   buildDiaryEntry,
   buildPregnancy,
-  buildRecordSet,
   buildWeightRecord,
 } from '@/tests/support/builders';
+import { buildRecordSet } from '@/tests/support/buildRecordSet';
 
 function buildDiary(dates, pregnancyFields = {}) {
   const entries = dates.map((date) => buildDiaryEntry({ date }));

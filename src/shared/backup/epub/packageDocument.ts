@@ -1,5 +1,6 @@
 import { v5 as createNameUuid } from 'uuid';
 import { FORMAT_IDENTIFIER, FORMAT_VERSION, type ArchiveRecords } from '@/src/shared/backup/archiveSchemas';
+import { assertJsonWithinLimits } from '@/src/shared/backup/structureCheck';
 import type { IsoDateTime } from '@/src/shared/domain/calendarDate';
 import { getBookTitle } from './bookText';
 import { COVER_IMAGE_PATH, METADATA_PREFIX, PHOTO_DIRECTORY, STYLESHEET_PATH } from './epubNames';
@@ -10,7 +11,9 @@ const NON_PORTABLE_CHARACTER = /[^\x21-\x7e]|[<>&]/g;
 
 /** Returns ASCII JSON without whitespace, which a tool that reformats the XML therefore cannot change. */
 function serializeJson(value: unknown): string {
-  return JSON.stringify(value).replace(
+  const text = JSON.stringify(value);
+  assertJsonWithinLimits(text);
+  return text.replace(
     NON_PORTABLE_CHARACTER,
     (character) => `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`,
   );

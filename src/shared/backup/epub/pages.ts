@@ -1,8 +1,8 @@
 import type { ArchiveRecords } from '@/src/shared/backup/archiveSchemas';
+import type { DiaryEntry, DiaryPhoto } from '@/src/shared/diary/diaryRecords';
 import { MONTH_COUNT } from '@/src/shared/domain/gestation';
 import { groupPhotosByEntry } from '@/src/shared/domain/mergeDiary';
 import { groupByPeriod, type PeriodGroup } from '@/src/shared/domain/pregnancyPeriod';
-import type { DiaryEntry, DiaryPhoto, Pregnancy } from '@/src/shared/domain/records';
 import { formatFullDate, formatMediumDate } from '@/src/shared/formatting/dates';
 import {
   formatMonthWeekRange,
@@ -12,6 +12,7 @@ import {
 import { formatCount } from '@/src/shared/formatting/numbers';
 import { PHOTO_KIND_LABELS } from '@/src/shared/formatting/photoKinds';
 import { joinDetails } from '@/src/shared/formatting/text';
+import type { Pregnancy } from '@/src/shared/pregnancy/pregnancyRecord';
 import { formatEntryDateSpan, formatOutcomeLine, getBookTitle } from './bookText';
 import { COVER_IMAGE_PATH, PHOTO_DIRECTORY, STYLESHEET_PATH } from './epubNames';
 import { buildMoonOrnament } from './illustrations';

@@ -10,6 +10,7 @@ import {
   type ParsedArchive,
 } from '@/src/shared/backup/archiveSchemas';
 import { ArchiveError } from '@/src/shared/backup/errors';
+import { assertJsonWithinLimits, createXmlCheck } from '@/src/shared/backup/structureCheck';
 import { CONTAINER_NAME, METADATA_PREFIX, PHOTO_DIRECTORY } from './epubNames';
 
 const containerSchema = z.object({
@@ -30,8 +31,19 @@ function parseXml(source: string): unknown {
     parseTagValue: false,
     // Decodes numeric character references too.
     htmlEntities: true,
+    // Parsing the text of these elements needs about 37 times its size in memory.
+    stopNodes: ['*.meta'],
     isArray: (name) => name === 'meta' || name === 'rootfile',
   }).parse(source);
+}
+
+/** The app escapes `<`, `>` and `&` in JSON, so a value has only the references that stand for its other characters. */
+function decodeMetaText(text: string): string {
+  return text
+    .replace(/[ \t\r\n]|<!\[CDATA\[|\]\]>/g, '')
+    .replaceAll('&quot;', '"')
+    .replaceAll('&apos;', "'")
+    .replace(/&#(x?[\da-f]+);/gi, (_reference, code: string) => String.fromCharCode(Number(`0${code}`)));
 }
 
 /** Returns each `<meta property>` value by property. The app writes no whitespace in one, so any is removed. */
@@ -39,20 +51,24 @@ function getMetadata(packageDocument: unknown): Map<string, string> {
   const metadata = new Map<string, string>();
   for (const element of packageSchema.safeParse(packageDocument).data?.package.metadata.meta ?? []) {
     const meta = metaSchema.safeParse(element).data;
-    if (meta) metadata.set(meta.property, meta['#text'].replace(/[ \t\r\n]/g, ''));
+    if (meta) metadata.set(meta.property, decodeMetaText(meta['#text']));
   }
   return metadata;
 }
 
 /** Reads the diary from the metadata of the EPUB whose entry names start with `rootPrefix`. */
 export async function parseEpub(readText: EntryTextReader, rootPrefix: string): Promise<ParsedArchive> {
-  const containerText = await readText(rootPrefix + CONTAINER_NAME);
+  const containerText = await readText(rootPrefix + CONTAINER_NAME, createXmlCheck());
   const { container } = parseOrReject(CONTAINER_NAME, () => containerSchema.parse(parseXml(containerText)));
   const packageName = rootPrefix + container.rootfiles.rootfile[0]['full-path'];
-  const packageText = await readText(packageName);
+  const packageText = await readText(packageName, createXmlCheck());
   const metadata = getMetadata(parseOrReject(packageName, () => parseXml(packageText)));
   const getValue = (name: string): string => metadata.get(`${METADATA_PREFIX}:${name}`) ?? '';
-  const parseJsonValue = (name: string): unknown => JSON.parse(getValue(name));
+
+  function parseJsonValue(name: string): unknown {
+    assertJsonWithinLimits(getValue(name));
+    return JSON.parse(getValue(name));
+  }
 
   if (getValue('format') !== FORMAT_IDENTIFIER) {
     throw new ArchiveError('otherBook', `${METADATA_PREFIX}:format is not ${FORMAT_IDENTIFIER}`);

@@ -1,99 +1,100 @@
-/** jszip loads only a whole archive and exposes no sizes, so the central directory is parsed here. */
-import { ArchiveError } from '@/src/shared/backup/errors';
-import { assertWithinLimit } from '@/src/shared/backup/limits';
+import { ArchiveError, isDamageError } from '@/src/shared/backup/errors';
+import { ARCHIVE_LIMITS, assertWithinLimit } from '@/src/shared/backup/limits';
 import type { FileReadHandle } from '@/src/shared/services/FileSystem';
 import { createDataView, sumByteCounts } from './bytes';
-import { CENTRAL_HEADER, END_RECORD, LOCAL_HEADER } from './zipLayout';
+import { parseCentralHeader, readExactBytes, readLocalHeader, type ZipEntry } from './zipHeaders';
+import { END_RECORD, FLAGS, LOCAL_HEADER, ZIP64_LOCATOR } from './zipLayout';
+
+/** jszip loads only a whole archive and exposes no sizes, so the central directory is parsed here. */
 
 const MAX_COMMENT_LENGTH = 0xffff;
+/** A ZIP64 archive writes this in place of a size or an offset, and the real value elsewhere. */
+const ZIP64_PLACEHOLDER = 0xffffffff;
 
-export interface ZipEntry {
-  /** The name with forward slashes. It comes from the archive, so it is never used as a path. */
-  name: string;
-  /** The declared uncompressed size. */
-  byteCount: number;
-  compressedByteCount: number;
-  isCompressed: boolean;
-  crc32: number;
-  localHeaderOffset: number;
-  centralHeader: Uint8Array;
+export interface ZipDirectory {
+  /** The archive's files by name, without its directories. */
+  entries: Map<string, ZipEntry>;
+  /** The central directory is missing or invalid, so `entries` holds only what a scan of the file has found. */
+  isDamaged: boolean;
 }
 
-export function decodeEntryName(bytes: Uint8Array): string {
-  return new TextDecoder().decode(bytes).replaceAll('\\', '/');
-}
-
-/** Returns exactly `length` bytes, or throws if the file ends before them. */
-export function readExactBytes(handle: FileReadHandle, offset: number, length: number): Uint8Array {
-  const bytes = handle.readBytes(offset, length);
-  if (bytes.length < length) {
-    throw new ArchiveError('damaged', `File ends within ${length} bytes of offset ${offset}`);
-  }
-  return bytes;
-}
-
-function readEndRecord(handle: FileReadHandle, fileByteCount: number): DataView {
+function readEndRecord(handle: FileReadHandle, fileByteCount: number): { view: DataView; isZip64: boolean } {
   const tailLength = Math.min(fileByteCount, END_RECORD.length + MAX_COMMENT_LENGTH);
   const tail = readExactBytes(handle, fileByteCount - tailLength, tailLength);
   const tailView = createDataView(tail);
   for (let offset = tailLength - END_RECORD.length; offset >= 0; offset--) {
-    if (tailView.getUint32(offset, true) === END_RECORD.signature) {
-      return createDataView(tail.subarray(offset));
-    }
+    if (tailView.getUint32(offset, true) !== END_RECORD.signature) continue;
+    const locatorOffset = offset - ZIP64_LOCATOR.length;
+    const isZip64 = locatorOffset >= 0 && tailView.getUint32(locatorOffset, true) === ZIP64_LOCATOR.signature;
+    return { view: createDataView(tail.subarray(offset)), isZip64 };
   }
   const head = createDataView(handle.readBytes(0, 4));
   const startsAsZip = head.byteLength === 4 && head.getUint32(0, true) === LOCAL_HEADER.signature;
   throw new ArchiveError(startsAsZip ? 'damaged' : 'unrecognized', 'No end of central directory record');
 }
 
-function parseCentralHeader(bytes: Uint8Array): ZipEntry {
-  const view = createDataView(bytes);
-  if (bytes.length < CENTRAL_HEADER.length || view.getUint32(0, true) !== CENTRAL_HEADER.signature) {
-    throw new ArchiveError('damaged', 'Invalid central directory header');
-  }
-  const nameEnd = CENTRAL_HEADER.length + view.getUint16(CENTRAL_HEADER.nameLength, true);
-  const headerLength =
-    nameEnd +
-    view.getUint16(CENTRAL_HEADER.extraLength, true) +
-    view.getUint16(CENTRAL_HEADER.commentLength, true);
-  return {
-    name: decodeEntryName(bytes.subarray(CENTRAL_HEADER.length, nameEnd)),
-    byteCount: view.getUint32(CENTRAL_HEADER.size, true),
-    compressedByteCount: view.getUint32(CENTRAL_HEADER.compressedSize, true),
-    isCompressed: view.getUint16(CENTRAL_HEADER.method, true) !== 0,
-    crc32: view.getUint32(CENTRAL_HEADER.crc32, true),
-    localHeaderOffset: view.getUint32(CENTRAL_HEADER.localHeaderOffset, true),
-    centralHeader: bytes.subarray(0, headerLength),
-  };
-}
-
-/** Returns the archive's files by name, without its directories. Reads no entry's content. */
-export function readZipDirectory(handle: FileReadHandle, fileByteCount: number): Map<string, ZipEntry> {
-  assertWithinLimit('fileTooLarge', fileByteCount);
-  const endRecord = readEndRecord(handle, fileByteCount);
-  const entryCount = endRecord.getUint16(END_RECORD.entryCount, true);
-  const directorySize = endRecord.getUint32(END_RECORD.directorySize, true);
-  const directoryOffset = endRecord.getUint32(END_RECORD.directoryOffset, true);
-  assertWithinLimit('tooManyEntries', entryCount);
+function readCentralDirectory(handle: FileReadHandle, fileByteCount: number): ZipEntry[] {
+  const { view, isZip64 } = readEndRecord(handle, fileByteCount);
+  const entryCount = view.getUint16(END_RECORD.entryCount, true);
+  const directorySize = view.getUint32(END_RECORD.directorySize, true);
+  const directoryOffset = view.getUint32(END_RECORD.directoryOffset, true);
+  if (isZip64 && directoryOffset === ZIP64_PLACEHOLDER) throw new ArchiveError('zip64', 'ZIP64 end record');
+  assertWithinLimit('maxEntryCount', entryCount);
   if (directoryOffset + directorySize > fileByteCount) {
     throw new ArchiveError('damaged', `Central directory exceeds fileByteCount ${fileByteCount}`);
   }
-  assertWithinLimit('textTooLarge', directorySize);
+  assertWithinLimit('maxTextByteCount', directorySize);
 
-  const entries = new Map<string, ZipEntry>();
+  const entries: ZipEntry[] = [];
   let remainingBytes = readExactBytes(handle, directoryOffset, directorySize);
-  for (let index = 0; index < entryCount; index++) {
-    const entry = parseCentralHeader(remainingBytes);
-    remainingBytes = remainingBytes.subarray(entry.centralHeader.length);
-    if (entries.has(entry.name)) throw new ArchiveError('damaged', `Entry ${index} has a duplicate name`);
-    if (entry.localHeaderOffset + entry.compressedByteCount > directoryOffset) {
-      throw new ArchiveError('damaged', `Entry ${index} extends into the central directory`);
+  while (entries.length < entryCount) {
+    const { entry, length } = parseCentralHeader(remainingBytes);
+    if ([entry.byteCount, entry.compressedByteCount, entry.localHeaderOffset].includes(ZIP64_PLACEHOLDER)) {
+      throw new ArchiveError('zip64', `Entry ${entries.length} has ZIP64 fields`);
     }
-    if (!entry.name.endsWith('/')) entries.set(entry.name, entry);
+    entries.push(entry);
+    remainingBytes = remainingBytes.subarray(length);
   }
   if (remainingBytes.length > 0) {
     throw new ArchiveError('damaged', `Central directory has more than ${entryCount} entries`);
   }
-  assertWithinLimit('fileTooLarge', sumByteCounts([...entries.values()]));
+  if (new Set(entries.map(({ name }) => name)).size < entryCount) {
+    throw new ArchiveError('damaged', 'Two entries have one name');
+  }
   return entries;
+}
+
+/** Returns the entries from the start of the file up to the first invalid header, as an interrupted copy leaves them. */
+function scanLocalHeaders(handle: FileReadHandle): ZipEntry[] {
+  const entries: ZipEntry[] = [];
+  let offset = 0;
+  try {
+    while (entries.length < ARCHIVE_LIMITS.maxEntryCount) {
+      const { entry, length } = readLocalHeader(handle, offset);
+      // Such a header has no sizes, so the next one cannot be found.
+      if (entry.flags & FLAGS.dataDescriptor) break;
+      entries.push(entry);
+      offset += length + entry.compressedByteCount;
+    }
+  } catch (error) {
+    if (!isDamageError(error)) throw error;
+  }
+  return entries;
+}
+
+function indexFiles(entries: ZipEntry[]): Map<string, ZipEntry> {
+  const files = entries.filter(({ name }) => !name.endsWith('/'));
+  assertWithinLimit('maxFileByteCount', sumByteCounts(files));
+  return new Map(files.map((entry) => [entry.name, entry]));
+}
+
+/** Reads no entry's content. */
+export function readZipDirectory(handle: FileReadHandle, fileByteCount: number): ZipDirectory {
+  assertWithinLimit('maxFileByteCount', fileByteCount);
+  try {
+    return { entries: indexFiles(readCentralDirectory(handle, fileByteCount)), isDamaged: false };
+  } catch (error) {
+    if (!isDamageError(error)) throw error;
+    return { entries: indexFiles(scanLocalHeaders(handle)), isDamaged: true };
+  }
 }

@@ -1,0 +1,30 @@
+import type { QueryClient } from '@tanstack/react-query';
+import { createCrashReporter, type CrashReporter } from '@/src/shared/crashReporting/CrashReporter';
+import { createStorage, type AppStorage } from '@/src/shared/database/AppStorage';
+import { activateLanguage } from '@/src/shared/i18n/activateLanguage';
+import { openAppDatabase } from '@/src/shared/recovery/openAppDatabase';
+import type { AppServices } from '@/src/shared/services/AppServices';
+import { createQueryClient } from './createQueryClient';
+
+/** What exists once for each process. Android mounts the root again after a font or language change. */
+export interface AppRuntime {
+  services: AppServices;
+  crashReporter: CrashReporter;
+  storage: AppStorage;
+  queryClient: QueryClient;
+}
+
+export function createAppRuntime(services: AppServices): AppRuntime {
+  activateLanguage();
+  const crashReporter = createCrashReporter(services);
+  services.uncaughtErrors.subscribe(crashReporter.reportError);
+  services.connectivity.subscribeToReconnect(() => void crashReporter.sendQueuedReports());
+  void crashReporter.sendQueuedReports();
+
+  return {
+    services,
+    crashReporter,
+    storage: createStorage(() => openAppDatabase(services), crashReporter.reportUnexpectedError),
+    queryClient: createQueryClient(crashReporter.reportUnexpectedError),
+  };
+}

@@ -1,0 +1,24 @@
+import { plural } from '@lingui/core/macro';
+import { z } from 'zod';
+import { dateSchema, idSchema, textSchema, timestampFields } from '@/src/shared/database/columnSchemas';
+import type { RecordType } from '@/src/shared/database/RecordType';
+import { mergeVersionedRows } from '@/src/shared/database/versionedRows';
+
+const clinicAppointmentSchema = z.object({
+  id: idSchema,
+  date: dateSchema,
+  time: z.iso.time({ precision: -1 }).nullable(),
+  title: textSchema,
+  note: textSchema,
+  ...timestampFields,
+});
+
+export type ClinicAppointment = z.infer<typeof clinicAppointmentSchema>;
+
+export const APPOINTMENT_TYPE: RecordType<ClinicAppointment> = {
+  name: 'clinic_appointment',
+  schema: clinicAppointmentSchema,
+  orderBy: 'date, time, id',
+  mergeRows: mergeVersionedRows,
+  formatNoun: (count) => plural(count, { one: 'appointment', other: 'appointments' }),
+};

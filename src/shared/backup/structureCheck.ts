@@ -1,0 +1,58 @@
+import { assertWithinLimit } from './limits';
+
+/** Receives a text's UTF-8 bytes in order, and throws as soon as parsing that text would exceed a limit. */
+export type StructureCheck = (chunk: Uint8Array) => void;
+
+const CHUNK_LENGTH = 0x10000;
+
+const QUOTE = 0x22;
+const COMMA = 0x2c;
+const LESS_THAN = 0x3c;
+const OPEN_BRACKET = 0x5b;
+const BACKSLASH = 0x5c;
+const OPEN_BRACE = 0x7b;
+
+function countBytes(bytes: Uint8Array, value: number): number {
+  let count = 0;
+  for (let index = bytes.indexOf(value); index >= 0; index = bytes.indexOf(value, index + 1)) count++;
+  return count;
+}
+
+export function createJsonCheck(): StructureCheck {
+  let containerCount = 0;
+  let valueCount = 0;
+  let isInString = false;
+  let isEscaped = false;
+
+  return (chunk) => {
+    for (let index = 0; index < chunk.length; index++) {
+      const byte = chunk[index];
+      if (isEscaped) isEscaped = false;
+      else if (byte === QUOTE) isInString = !isInString;
+      else if (isInString) isEscaped = byte === BACKSLASH;
+      else if (byte === COMMA) assertWithinLimit('maxValueCount', ++valueCount);
+      else if (byte === OPEN_BRACE || byte === OPEN_BRACKET)
+        assertWithinLimit('maxContainerCount', ++containerCount);
+    }
+  };
+}
+
+/** JSON inside the XML gets a rough count here, which includes the user's text, and its exact check later. */
+export function createXmlCheck(): StructureCheck {
+  let tagCount = 0;
+  let bracketCount = 0;
+
+  return (chunk) => {
+    tagCount += countBytes(chunk, LESS_THAN);
+    bracketCount += countBytes(chunk, OPEN_BRACE) + countBytes(chunk, OPEN_BRACKET);
+    assertWithinLimit('maxContainerCount', tagCount);
+    assertWithinLimit('maxValueCount', bracketCount);
+  };
+}
+
+export function assertJsonWithinLimits(text: string): void {
+  const checkChunk = createJsonCheck();
+  for (let offset = 0; offset < text.length; offset += CHUNK_LENGTH) {
+    checkChunk(new TextEncoder().encode(text.slice(offset, offset + CHUNK_LENGTH)));
+  }
+}

@@ -1,0 +1,40 @@
+import { t } from '@lingui/core/macro';
+import { useQueryClient, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import { useCancelableTask, type CancelableTask } from '@/src/shared/hooks/useCancelableTask';
+import { DIARY_KEY } from '@/src/shared/hooks/useDiary';
+import { useStorage, useStorageMutation, useStorageQuery } from '@/src/shared/hooks/useStorage';
+import { useServices } from '@/src/shared/services/AppServices';
+import { deleteUnreferencedPhotos } from '@/src/shared/storage/photoFiles';
+import { convertFoundPhotosToEntries, selectFoundPhotoNames, unregisterFoundPhotos } from './foundPhotos';
+
+const FOUND_PHOTOS_KEY = [...DIARY_KEY, 'foundPhotos'];
+
+export function useFoundPhotoNames(): UseQueryResult<string[]> {
+  return useStorageQuery(FOUND_PHOTOS_KEY, selectFoundPhotoNames);
+}
+
+/** The result is the number of photos that became part of the diary. */
+export function useKeepFoundPhotos(): CancelableTask<void, number> {
+  const services = useServices();
+  const storage = useStorage();
+  const queryClient = useQueryClient();
+
+  return useCancelableTask(
+    async (_input: void, control) => {
+      const count = await storage.runOperation((database) =>
+        convertFoundPhotosToEntries(services, database, control),
+      );
+      await queryClient.invalidateQueries({ queryKey: DIARY_KEY });
+      return count;
+    },
+    t`Canceled. Nothing on this phone has changed.`,
+  );
+}
+
+export function useDeleteFoundPhotos(): UseMutationResult<void, Error, string[]> {
+  const { fileSystem } = useServices();
+  return useStorageMutation([FOUND_PHOTOS_KEY], async (database, fileNames) => {
+    await unregisterFoundPhotos(database, fileNames);
+    await deleteUnreferencedPhotos(database, fileSystem);
+  });
+}

@@ -1,0 +1,56 @@
+import { v4 as createUuid } from 'uuid';
+import { getStagingDirectoryUri } from '@/src/shared/backup/temporaryFiles';
+import { getCrashReportDirectoryUri } from '@/src/shared/crashReporting/CrashReporter';
+import type { AppStorage, StorageServices } from '@/src/shared/database/AppStorage';
+import { runCleanupSteps } from '@/src/shared/errors/runCleanupSteps';
+import { deletePathIfPresent } from '@/src/shared/services/deletePathIfPresent';
+import type { FileSystem } from '@/src/shared/services/FileSystem';
+import { getPhotoDirectoryUri } from '@/src/shared/storage/photoFiles';
+
+/**
+ * Delete all removes whole files and reads none, so it works on a damaged database and on a full disk. Its commit
+ * point renames the photo directory. While that marker exists, no database is opened without being deleted first.
+ */
+
+const TRASH_NAME_PREFIX = 'trash-';
+
+function getMarkerUri(fileSystem: FileSystem): string {
+  return `${fileSystem.documentDirectoryUri}/delete-all-pending`;
+}
+
+function createDeletionSteps(fileSystem: FileSystem, directoryUri: string, namePrefix = ''): (() => void)[] {
+  return fileSystem
+    .listDirectory(directoryUri)
+    .filter((name) => name.startsWith(namePrefix))
+    .map((name) => () => deletePathIfPresent(fileSystem, `${directoryUri}/${name}`));
+}
+
+/** Deletes the photos that a Delete all has left, and returns the errors. */
+export function emptyTrash(fileSystem: FileSystem): Promise<unknown[]> {
+  return runCleanupSteps(createDeletionSteps(fileSystem, fileSystem.documentDirectoryUri, TRASH_NAME_PREFIX));
+}
+
+/** Rejects while a database or the marker remains. Resolves with the errors of the files that could not be deleted. */
+export async function finishPendingDeletion({ fileSystem, sqlite }: StorageServices): Promise<unknown[]> {
+  if (!fileSystem.hasPath(getMarkerUri(fileSystem))) return [];
+  for (const name of sqlite.listDatabases()) await sqlite.deleteDatabase(name);
+  const errors = await runCleanupSteps([
+    () => deletePathIfPresent(fileSystem, getStagingDirectoryUri(fileSystem)),
+    () => deletePathIfPresent(fileSystem, getCrashReportDirectoryUri(fileSystem)),
+    ...createDeletionSteps(fileSystem, fileSystem.cacheDirectoryUri),
+  ]);
+  // The marker is renamed before it is deleted, so that one undeletable photo cannot keep it.
+  const trashUri = `${fileSystem.documentDirectoryUri}/${TRASH_NAME_PREFIX}${createUuid()}`;
+  await fileSystem.moveDirectory(getMarkerUri(fileSystem), trashUri);
+  return [...errors, ...(await emptyTrash(fileSystem))];
+}
+
+/** Rejects only if nothing was deleted. Resolves with the errors of the steps that the next launch repeats. */
+export function deleteAllData(services: StorageServices, storage: AppStorage): Promise<unknown[]> {
+  const { fileSystem } = services;
+  return storage.runWhileClosed(async () => {
+    fileSystem.createDirectory(getPhotoDirectoryUri(fileSystem));
+    await fileSystem.moveDirectory(getPhotoDirectoryUri(fileSystem), getMarkerUri(fileSystem));
+    return finishPendingDeletion(services).catch((error: unknown) => [error]);
+  });
+}

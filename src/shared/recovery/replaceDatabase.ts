@@ -1,0 +1,44 @@
+import { v4 as createUuid } from 'uuid';
+import type { AppStorage, StorageServices } from '@/src/shared/database/AppStorage';
+import {
+  DATABASE_NAME,
+  runWithDatabase,
+  STAGING_DATABASE_NAME,
+  writeStagingDatabase,
+} from '@/src/shared/database/databaseFiles';
+import { registerFoundPhotos } from '@/src/shared/diary/foundPhotos';
+import { upsertRecordSet } from '@/src/shared/records/recordSetRepository';
+import { EMPTY_RECORD_SET, type RecordSet } from '@/src/shared/records/recordTypes';
+import { DRAFT_TABLE } from '@/src/shared/storage/diaryDraftRepository';
+import { getPhotoDirectoryUri } from '@/src/shared/storage/photoFiles';
+import { upsertRows, type SqlRow } from '@/src/shared/storage/sql';
+import { salvageData, type SalvagedData } from './salvageRecords';
+
+const NO_DATA: SalvagedData = { records: EMPTY_RECORD_SET, drafts: [] };
+
+/**
+ * Sets the database aside and creates a new one, with the old one's readable rows if `keepsRecords` is true. Every
+ * photo that those rows do not reference becomes a found photo. Resolves with the records that were kept.
+ */
+export function replaceDatabase(
+  { fileSystem, sqlite }: StorageServices,
+  storage: AppStorage,
+  keepsRecords: boolean,
+): Promise<RecordSet> {
+  return storage.runWhileClosed(async () => {
+    const { records, drafts } = keepsRecords
+      ? await runWithDatabase(sqlite, DATABASE_NAME, salvageData).catch(() => NO_DATA)
+      : NO_DATA;
+    fileSystem.createDirectory(getPhotoDirectoryUri(fileSystem));
+    await writeStagingDatabase(sqlite, async (database) => {
+      await upsertRecordSet(database, records);
+      await upsertRows<SqlRow>(database, DRAFT_TABLE, drafts);
+      await registerFoundPhotos(database, fileSystem);
+    });
+    if (sqlite.listDatabases().includes(DATABASE_NAME)) {
+      await sqlite.renameDatabase(DATABASE_NAME, `damaged-${createUuid()}.db`);
+    }
+    await sqlite.renameDatabase(STAGING_DATABASE_NAME, DATABASE_NAME);
+    return records;
+  });
+}
