@@ -7,7 +7,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { CrashReporterContext } from '@/src/shared/hooks/useCrashReporter';
 import { StorageContext } from '@/src/shared/hooks/useStorage';
-import { ServicesContext } from '@/src/shared/services/AppServices';
+import { ServicesContext } from '@/src/shared/services/useServices';
 import { FONT_ASSETS } from '@/src/shared/theme/typography';
 import type { AppRuntime } from './createAppRuntime';
 import { LaunchGate } from './LaunchGate';

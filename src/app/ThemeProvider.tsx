@@ -2,7 +2,7 @@ import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, useSyncExternalStore, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useColorScheme, useWindowDimensions, View } from 'react-native';
-import { useServices } from '@/src/shared/services/AppServices';
+import { useServices } from '@/src/shared/services/useServices';
 import { DARK_PALETTE, LIGHT_PALETTE } from '@/src/shared/theme/palette';
 import { ThemeContext } from '@/src/shared/theme/useTheme';
 

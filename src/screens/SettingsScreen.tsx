@@ -14,7 +14,7 @@ import { WEIGHT_UNIT_LABELS } from '@/src/shared/formatting/measures';
 import { usePregnancy } from '@/src/shared/hooks/usePregnancy';
 import { useSettings } from '@/src/shared/hooks/useSettings';
 import type { RootScreenProps } from '@/src/shared/navigation/routeParams';
-import { useServices } from '@/src/shared/services/AppServices';
+import { useServices } from '@/src/shared/services/useServices';
 
 export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>): ReactElement {
   const { appInfo } = useServices();

@@ -2,7 +2,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { clampDate, type DateRange, type IsoDate } from '@/src/shared/domain/calendarDate';
 import { formatFullDate } from '@/src/shared/formatting/dates';
 import { useToday } from '@/src/shared/hooks/useToday';
-import { useServices } from '@/src/shared/services/AppServices';
+import { useServices } from '@/src/shared/services/useServices';
 import { FieldError } from './FieldError';
 import { PickerField } from './PickerField';
 

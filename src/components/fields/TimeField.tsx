@@ -4,7 +4,7 @@ import { IconButton } from '@/src/components/buttons/IconButton';
 import type { ClockTime } from '@/src/shared/domain/calendarDate';
 import { formatTime } from '@/src/shared/formatting/dates';
 import { useLocalClock } from '@/src/shared/hooks/useToday';
-import { useServices } from '@/src/shared/services/AppServices';
+import { useServices } from '@/src/shared/services/useServices';
 import { SPACING } from '@/src/shared/theme/metrics';
 import { PickerField } from './PickerField';
 

@@ -5,7 +5,7 @@ import { AppText } from '@/src/components/text/AppText';
 import { getDefaultJump, getJumpDate, type CalendarJump } from '@/src/shared/domain/calendarJump';
 import { usePregnancy } from '@/src/shared/hooks/usePregnancy';
 import { useToday } from '@/src/shared/hooks/useToday';
-import { useServices } from '@/src/shared/services/AppServices';
+import { useServices } from '@/src/shared/services/useServices';
 import { useTheme } from '@/src/shared/theme/useTheme';
 import { JumpAnswer } from './JumpAnswer';
 import { JumpControls } from './JumpControls';

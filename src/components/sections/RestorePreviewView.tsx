@@ -18,13 +18,13 @@ import {
 } from '@/src/shared/backup/restorePlan';
 import { describeArchive, describeMerge, describeReplacement } from '@/src/shared/backup/restoreText';
 import { hasPregnancyConflict, type PregnancySource } from '@/src/shared/domain/mergeRecords';
-import { formatPregnancyStatus } from '@/src/shared/formatting/backupText';
+import { formatPregnancyStatus } from '@/src/shared/formatting/gestationLabels';
 import { useAnnouncement } from '@/src/shared/hooks/useAnnouncement';
 import { useLocalClock } from '@/src/shared/hooks/useToday';
 import { joinSentences } from '@/src/shared/i18n/formatList';
 import type { RecordChanges } from '@/src/shared/records/recordChanges';
 import { countRecords } from '@/src/shared/records/recordCounts';
-import { useServices } from '@/src/shared/services/AppServices';
+import { useServices } from '@/src/shared/services/useServices';
 import { showDialog } from '@/src/shared/stores/dialogStore';
 import { SPACING } from '@/src/shared/theme/metrics';
 

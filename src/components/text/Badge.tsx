@@ -9,7 +9,6 @@ const TONES = {
   tint: { background: 'surfaceTint', text: 'accent' },
   solid: { background: 'accent', text: 'onAccent' },
   success: { background: 'successTint', text: 'success' },
-  highlight: { background: 'highlightTint', text: 'textPrimary' },
 } satisfies Record<string, { background: ColorName; text: ColorName }>;
 
 export type BadgeTone = keyof typeof TONES;

@@ -16,7 +16,7 @@ import { formatList } from '@/src/shared/i18n/formatList';
 import { countRecords, formatRecordCounts } from '@/src/shared/records/recordCounts';
 import type { RecordSet } from '@/src/shared/records/recordTypes';
 import { replaceDatabase } from '@/src/shared/recovery/replaceDatabase';
-import { useServices } from '@/src/shared/services/AppServices';
+import { useServices } from '@/src/shared/services/useServices';
 import { showDialog } from '@/src/shared/stores/dialogStore';
 import { showToast } from '@/src/shared/stores/toastStore';
 

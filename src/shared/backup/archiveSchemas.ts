@@ -11,11 +11,9 @@ import {
   type RecordKey,
   type RecordLists,
 } from '@/src/shared/records/recordTypes';
+import { FORMAT_VERSION } from './archiveFormat';
 import { ArchiveError } from './errors';
 import type { StructureCheck } from './structureCheck';
-
-export const FORMAT_IDENTIFIER = 'pregcal-backup';
-export const FORMAT_VERSION = 1;
 
 export const exportedAtSchema = diaryEntrySchema.shape.createdAt;
 

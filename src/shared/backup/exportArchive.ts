@@ -8,7 +8,7 @@ import { selectRecordSet } from '@/src/shared/records/recordSetRepository';
 import { deletePathIfPresent } from '@/src/shared/services/deletePathIfPresent';
 import type { FileSystem } from '@/src/shared/services/FileSystem';
 import { getPhotoUri, readPhotoSizes } from '@/src/shared/storage/photoFiles';
-import type { ArchiveLayout } from './archiveLayout';
+import type { ArchiveLayout } from './archiveFormat';
 import type { ArchiveType } from './archiveSchemas';
 import type { BackupContext } from './BackupContext';
 import { buildEpub } from './epub/buildEpub';

@@ -3,13 +3,11 @@ import type { IsoDateTime } from '@/src/shared/domain/calendarDate';
 import { preferencesSchema } from '@/src/shared/domain/settings';
 import { countRecords } from '@/src/shared/records/recordCounts';
 import { RECORD_KEYS } from '@/src/shared/records/recordTypes';
-import type { ArchiveLayout } from './archiveLayout';
+import { FORMAT_IDENTIFIER, FORMAT_VERSION, type ArchiveLayout } from './archiveFormat';
 import {
   archiveRecordsSchema,
   assertSupportedVersion,
   exportedAtSchema,
-  FORMAT_IDENTIFIER,
-  FORMAT_VERSION,
   parseOrReject,
   type ArchiveRecords,
   type EntryTextReader,

@@ -1,7 +1,7 @@
 import { t } from '@lingui/core/macro';
 import { getLocalDate } from '@/src/shared/domain/timeZone';
-import { formatPregnancyStatus } from '@/src/shared/formatting/backupText';
 import { formatMediumDate } from '@/src/shared/formatting/dates';
+import { formatPregnancyStatus } from '@/src/shared/formatting/gestationLabels';
 import { joinDetails } from '@/src/shared/formatting/text';
 import { formatList, joinSentences } from '@/src/shared/i18n/formatList';
 import type { ChangeKind, RecordChanges, ValueName } from '@/src/shared/records/recordChanges';

@@ -3,7 +3,7 @@ import { useQueryClient, type UseMutationResult, type UseQueryResult } from '@ta
 import { useCancelableTask, type CancelableTask } from '@/src/shared/hooks/useCancelableTask';
 import { DIARY_KEY } from '@/src/shared/hooks/useDiary';
 import { useStorage, useStorageMutation, useStorageQuery } from '@/src/shared/hooks/useStorage';
-import { useServices } from '@/src/shared/services/AppServices';
+import { useServices } from '@/src/shared/services/useServices';
 import { deleteUnreferencedPhotos } from '@/src/shared/storage/photoFiles';
 import { convertFoundPhotosToEntries, selectFoundPhotoNames, unregisterFoundPhotos } from './foundPhotos';
 

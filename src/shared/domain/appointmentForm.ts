@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import type { ClinicAppointment } from '@/src/shared/appointments/appointmentRecord';
+import { createRecordDateSchema } from '@/src/shared/pregnancy/recordDateSchema';
 import type { IsoDate } from './calendarDate';
-import { createRecordDateSchema, createTextSchema } from './formRules';
+import { createTextSchema } from './formRules';
 
 export const MAX_APPOINTMENT_TITLE_LENGTH = 80;
 export const MAX_APPOINTMENT_NOTE_LENGTH = 1000;

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { diaryPhotoSchema, MAX_PHOTOS_PER_ENTRY } from '@/src/shared/diary/diaryRecords';
+import { createRecordDateSchema } from '@/src/shared/pregnancy/recordDateSchema';
 import type { IsoDate } from './calendarDate';
-import { createRecordDateSchema, createTextSchema } from './formRules';
+import { createTextSchema } from './formRules';
 
 export const MAX_TITLE_LENGTH = 80;
 export const MAX_BODY_LENGTH = 5000;

@@ -2,7 +2,6 @@ import { z } from 'zod';
 import { formatDateRange } from '@/src/shared/formatting/dates';
 import { formatCount, formatInteger } from '@/src/shared/formatting/numbers';
 import { isDateInRange, type DateRange, type IsoDate } from './calendarDate';
-import { getRecordDateRange } from './gestation';
 import { countCharacters, sanitizeText } from './text';
 
 /** Returns a rule that refuses text over `maxLength` code points and never truncates it. */
@@ -24,8 +23,4 @@ export function createDateSchema(range: DateRange, storedDate?: IsoDate): z.ZodS
   return z.string().refine((date) => date === storedDate || isDateInRange(date, range), {
     error: `Choose a date ${formatDateRange(range)}.`,
   });
-}
-
-export function createRecordDateSchema(dueDate: IsoDate, storedDate?: IsoDate): z.ZodString {
-  return createDateSchema(getRecordDateRange(dueDate), storedDate);
 }

@@ -1,4 +1,3 @@
-import type { WeightSubject } from '@/src/shared/weights/weightRecord';
 import type { WeightUnit } from './settings';
 
 export const UNIT_NAMES = {
@@ -56,7 +55,7 @@ const HEIGHT = {
   storedRange: { min: 100, max: 230 },
 } as const;
 
-export const WEIGHT_MEASURES: Record<WeightSubject, Record<WeightUnit, Measure>> = {
+export const WEIGHT_MEASURES: Record<'mother' | 'baby', Record<WeightUnit, Measure>> = {
   mother: {
     kg: { ...MOTHER_WEIGHT, unit: 'kg', unitSize: 1 },
     lb: { ...MOTHER_WEIGHT, unit: 'lb', unitSize: KILOGRAMS_PER_POUND },

@@ -1,7 +1,8 @@
 import { z } from 'zod';
+import { createRecordDateSchema } from '@/src/shared/pregnancy/recordDateSchema';
 import type { WeightRecord } from '@/src/shared/weights/weightRecord';
 import type { IsoDate } from './calendarDate';
-import { createRecordDateSchema, createTextSchema } from './formRules';
+import { createTextSchema } from './formRules';
 import { createMeasureSchema, createOptionalMeasureSchema, type MeasureInput } from './measureInput';
 import { HEIGHT_MEASURES, WEIGHT_MEASURES, type Measure } from './measures';
 import type { Preferences } from './settings';

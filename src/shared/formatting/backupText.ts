@@ -1,7 +1,6 @@
 import type { IsoDateTime } from '@/src/shared/domain/calendarDate';
 import { getLocalDate, type LocalClock } from '@/src/shared/domain/timeZone';
-import type { Pregnancy } from '@/src/shared/pregnancy/pregnancyRecord';
-import { formatMediumDate, formatRelativeDate } from './dates';
+import { formatRelativeDate } from './dates';
 import { formatInteger } from './numbers';
 
 /** "12 KB", "35 MB" or "2 GB", rounded up. */
@@ -15,10 +14,4 @@ export function formatByteCount(byteCount: number): string {
 export function formatLastBackup(lastBackupAt: IsoDateTime | null, { today, timeZone }: LocalClock): string {
   if (lastBackupAt === null) return 'No backup yet';
   return `Last backup ${formatRelativeDate(getLocalDate(new Date(lastBackupAt), timeZone), today)}`;
-}
-
-/** "due Oct 10, 2025", "born Oct 3, 2025" or "ended Apr 1, 2025" */
-export function formatPregnancyStatus({ dueDate, endDate, outcome }: Pregnancy): string {
-  if (endDate === null) return `due ${formatMediumDate(dueDate)}`;
-  return `${outcome === 'birth' ? 'born' : 'ended'} ${formatMediumDate(endDate)}`;
 }

@@ -10,6 +10,8 @@ import {
   type PregnancyPeriod,
   type PregnancyTimeline,
 } from '@/src/shared/domain/pregnancyPeriod';
+import type { Pregnancy } from '@/src/shared/pregnancy/pregnancyRecord';
+import { formatMediumDate } from './dates';
 import { formatCount } from './numbers';
 import { joinDetails } from './text';
 
@@ -96,4 +98,10 @@ export function formatDistanceFromDue(daysToDue: number): string {
   ]
     .filter(Boolean)
     .join(' ');
+}
+
+/** "due Oct 10, 2025", "born Oct 3, 2025" or "ended Apr 1, 2025" */
+export function formatPregnancyStatus({ dueDate, endDate, outcome }: Pregnancy): string {
+  if (endDate === null) return `due ${formatMediumDate(dueDate)}`;
+  return `${outcome === 'birth' ? 'born' : 'ended'} ${formatMediumDate(endDate)}`;
 }

@@ -7,7 +7,7 @@ import {
   createDiaryFormSchema,
   type DiaryFormValues,
 } from '@/src/shared/domain/diaryForm';
-import { useServices } from '@/src/shared/services/AppServices';
+import { useServices } from '@/src/shared/services/useServices';
 import { createDiaryEditSession, type DiaryEditSession } from '@/src/shared/storage/DiaryEditSession';
 import type { DiaryEdit } from '@/src/shared/storage/loadDiaryEdit';
 import { DRAFTS_KEY } from './useDiary';

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useRootNavigation } from '@/src/shared/navigation/useRootNavigation';
-import { useServices } from '@/src/shared/services/AppServices';
+import { useServices } from '@/src/shared/services/useServices';
 import { selectDrafts } from '@/src/shared/storage/diaryDraftRepository';
 import { clearPhotoCache, findInterruptedPhotoUris } from '@/src/shared/storage/photoCache';
 import { showToast } from '@/src/shared/stores/toastStore';

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { saveFullBackup, shareArchive, shareExportedFile } from '@/src/shared/backup/deliverArchive';
 import { deleteExportedFile, type ExportedFile } from '@/src/shared/backup/exportArchive';
 import { SystemUiError } from '@/src/shared/errors/SystemUiError';
-import { useServices } from '@/src/shared/services/AppServices';
+import { useServices } from '@/src/shared/services/useServices';
 import { showToast } from '@/src/shared/stores/toastStore';
 import { useBackupContext } from './useBackupContext';
 import { useCancelableTask, type CancelableTask } from './useCancelableTask';

@@ -1,8 +1,8 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { PhotoKind } from '@/src/shared/diary/diaryRecords';
 import { formatImportFailure, formatPickerFailure } from '@/src/shared/diary/photoImportText';
-import { useServices } from '@/src/shared/services/AppServices';
 import type { PhotoSource, SystemSettings } from '@/src/shared/services/photoServices';
+import { useServices } from '@/src/shared/services/useServices';
 import type { DiaryEditSession } from '@/src/shared/storage/DiaryEditSession';
 import { importPhoto } from '@/src/shared/storage/importPhoto';
 import { clearPhotoCache, deleteCachedPath } from '@/src/shared/storage/photoCache';

@@ -4,8 +4,8 @@ import { v4 as createUuid } from 'uuid';
 import { saveVersionedRow } from '@/src/shared/database/versionedRows';
 import type { Dating } from '@/src/shared/domain/dating';
 import { PREGNANCY_TABLE, type Pregnancy } from '@/src/shared/pregnancy/pregnancyRecord';
-import { useServices } from '@/src/shared/services/AppServices';
 import { useRequiredContext } from '@/src/shared/services/useRequiredContext';
+import { useServices } from '@/src/shared/services/useServices';
 import { selectPregnancy } from '@/src/shared/storage/pregnancyRepository';
 import { useStorageMutation, useStorageQuery } from './useStorage';
 

@@ -6,9 +6,10 @@ import type { RestoreChoice } from '@/src/shared/backup/restorePlan';
 import { discardStagedArchive, type StagedArchive } from '@/src/shared/backup/stageArchive';
 import { SystemUiError } from '@/src/shared/errors/SystemUiError';
 import type { RecordChanges } from '@/src/shared/records/recordChanges';
-import { useServices } from '@/src/shared/services/AppServices';
-import { useBackupContext, useReloadQueries } from './useBackupContext';
+import { useServices } from '@/src/shared/services/useServices';
+import { useBackupContext } from './useBackupContext';
 import { useCancelableTask, type CancelableTask } from './useCancelableTask';
+import { useReloadQueries } from './useReloadQueries';
 
 interface RestoreInput {
   archive: StagedArchive;

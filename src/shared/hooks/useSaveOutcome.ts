@@ -2,7 +2,7 @@ import type { UseMutationResult } from '@tanstack/react-query';
 import { v4 as createUuid } from 'uuid';
 import { saveVersionedRow } from '@/src/shared/database/versionedRows';
 import { PREGNANCY_TABLE, type Pregnancy } from '@/src/shared/pregnancy/pregnancyRecord';
-import { useServices } from '@/src/shared/services/AppServices';
+import { useServices } from '@/src/shared/services/useServices';
 import { runTransaction } from '@/src/shared/storage/sql';
 import { WEIGHT_TYPE } from '@/src/shared/weights/weightRecord';
 import { PREGNANCY_KEY, usePregnancy } from './usePregnancy';

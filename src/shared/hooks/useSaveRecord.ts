@@ -1,7 +1,7 @@
 import type { QueryKey, UseMutationResult } from '@tanstack/react-query';
 import type { RecordRow } from '@/src/shared/database/RecordType';
 import { saveVersionedRow, type RowFields, type VersionedRow } from '@/src/shared/database/versionedRows';
-import { useServices } from '@/src/shared/services/AppServices';
+import { useServices } from '@/src/shared/services/useServices';
 import type { Table } from '@/src/shared/storage/sql';
 import { useStorageMutation } from './useStorage';
 

@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { useServices } from '@/src/shared/services/AppServices';
+import { useServices } from '@/src/shared/services/useServices';
 import { getPhotoUri } from '@/src/shared/storage/photoFiles';
 import { showToast } from '@/src/shared/stores/toastStore';
 

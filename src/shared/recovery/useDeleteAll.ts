@@ -2,7 +2,7 @@ import { t } from '@lingui/core/macro';
 import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
 import { runCleanupSteps } from '@/src/shared/errors/runCleanupSteps';
 import { useStorage } from '@/src/shared/hooks/useStorage';
-import { useServices } from '@/src/shared/services/AppServices';
+import { useServices } from '@/src/shared/services/useServices';
 import { showToast } from '@/src/shared/stores/toastStore';
 import { endUndoRun } from '@/src/shared/stores/undoRun';
 import { deleteAllData } from './deleteAllData';

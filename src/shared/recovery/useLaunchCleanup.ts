@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { useCrashReporter } from '@/src/shared/hooks/useCrashReporter';
 import { useStorage } from '@/src/shared/hooks/useStorage';
-import { useServices } from '@/src/shared/services/AppServices';
+import { useServices } from '@/src/shared/services/useServices';
 import { deleteUnreferencedPhotos } from '@/src/shared/storage/photoFiles';
 import { deleteTemporaryFiles } from './deleteTemporaryFiles';
 

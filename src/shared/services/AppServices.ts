@@ -1,4 +1,4 @@
-import { createContext, type ComponentType } from 'react';
+import type { ComponentType } from 'react';
 import type { Clock } from './Clock';
 import type { CrashServices } from './crashServices';
 import type { DatePickerProps, TimePickerProps } from './DateTimePicker';
@@ -7,7 +7,6 @@ import type { PhotoServices } from './photoServices';
 import type { Sqlite } from './Sqlite';
 import type { TextSize } from './TextSize';
 import type { TransferServices } from './transferServices';
-import { useRequiredContext } from './useRequiredContext';
 
 /** Everything that the app needs from the phone and that a browser or Jest cannot supply. */
 export interface AppServices extends PhotoServices, TransferServices, CrashServices {
@@ -18,10 +17,4 @@ export interface AppServices extends PhotoServices, TransferServices, CrashServi
   /** A picker is open for as long as it is mounted. */
   DatePicker: ComponentType<DatePickerProps>;
   TimePicker: ComponentType<TimePickerProps>;
-}
-
-export const ServicesContext = createContext<AppServices | null>(null);
-
-export function useServices(): AppServices {
-  return useRequiredContext(ServicesContext, 'ServicesContext');
 }

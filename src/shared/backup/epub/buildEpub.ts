@@ -1,5 +1,5 @@
-import type { ArchiveLayout } from '@/src/shared/backup/archiveLayout';
-import type { ArchiveRecords } from '@/src/shared/backup/archiveSchemas';
+import type { ArchiveLayout } from '@/src/shared/backup/archiveFormat';
+import type { BookRecords } from '@/src/shared/book/BookRecords';
 import type { IsoDateTime } from '@/src/shared/domain/calendarDate';
 import { formatEntryDateSpan, getBookTitle } from './bookText';
 import {
@@ -22,8 +22,7 @@ const CONTAINER = xml`<container xmlns="urn:oasis:names:tc:opendocument:xmlns:co
 <rootfiles><rootfile full-path="${PACKAGE_NAME}" media-type="application/oebps-package+xml"/></rootfiles>
 </container>`;
 
-/** `records.entries` must be in date order. */
-export function buildEpub(records: ArchiveRecords, exportedAt: IsoDateTime): ArchiveLayout {
+export function buildEpub(records: BookRecords, exportedAt: IsoDateTime): ArchiveLayout {
   if (records.entries.length === 0) throw new Error('An EPUB requires at least one entry');
   const pages = buildPages(records);
   const cover = buildCoverImage(getBookTitle(records.pregnancy), formatEntryDateSpan(records.entries));

@@ -1,6 +1,7 @@
 import { v5 as createNameUuid } from 'uuid';
-import { FORMAT_IDENTIFIER, FORMAT_VERSION, type ArchiveRecords } from '@/src/shared/backup/archiveSchemas';
+import { FORMAT_IDENTIFIER, FORMAT_VERSION } from '@/src/shared/backup/archiveFormat';
 import { assertJsonWithinLimits } from '@/src/shared/backup/structureCheck';
+import type { BookRecords } from '@/src/shared/book/BookRecords';
 import type { IsoDateTime } from '@/src/shared/domain/calendarDate';
 import { getBookTitle } from './bookText';
 import { COVER_IMAGE_PATH, METADATA_PREFIX, PHOTO_DIRECTORY, STYLESHEET_PATH } from './epubNames';
@@ -20,7 +21,7 @@ function serializeJson(value: unknown): string {
 }
 
 /** An EPUB gets passed around, so it carries no weights, appointments or settings. */
-function buildRestoreMetadata({ pregnancy, entries, photos }: ArchiveRecords, exportedAt: string): Markup[] {
+function buildRestoreMetadata({ pregnancy, entries, photos }: BookRecords, exportedAt: string): Markup[] {
   const values = {
     format: FORMAT_IDENTIFIER,
     version: FORMAT_VERSION,
@@ -40,7 +41,7 @@ function buildManifestItem(id: string, href: string, mediaType: string, properti
 }
 
 export function buildPackageDocument(
-  records: ArchiveRecords,
+  records: BookRecords,
   pages: BookPage[],
   exportedAt: IsoDateTime,
 ): string {

@@ -1,4 +1,4 @@
-import type { ArchiveRecords } from '@/src/shared/backup/archiveSchemas';
+import type { BookRecords } from '@/src/shared/book/BookRecords';
 import type { DiaryEntry, DiaryPhoto } from '@/src/shared/diary/diaryRecords';
 import { MONTH_COUNT } from '@/src/shared/domain/gestation';
 import { groupPhotosByEntry } from '@/src/shared/domain/mergeDiary';
@@ -45,7 +45,7 @@ function buildCoverPage(title: string): BookPage {
   return { id: 'cover', properties: null, source: buildDocument('Cover', body) };
 }
 
-function buildTitlePage({ pregnancy, entries, photos }: ArchiveRecords): BookPage {
+function buildTitlePage({ pregnancy, entries, photos }: BookRecords): BookPage {
   const title = getBookTitle(pregnancy);
   const outcomeLine = formatOutcomeLine(pregnancy);
   const counts = joinDetails(
@@ -124,8 +124,8 @@ ${entries.map((entry) => buildArticle(pregnancy, entry, photosByEntry.get(entry.
   return { id: key, properties: month ? 'svg' : null, source: buildDocument(title, body) };
 }
 
-/** Returns the book's pages in reading order. `records.entries` must be in date order. */
-export function buildPages(records: ArchiveRecords): BookPage[] {
+/** Returns the book's pages in reading order. */
+export function buildPages(records: BookRecords): BookPage[] {
   const chapters = groupByPeriod(records.pregnancy, records.entries);
   const photosByEntry = groupPhotosByEntry(records.photos);
   return [

@@ -1,10 +1,10 @@
 import { XMLParser } from 'fast-xml-parser';
 import { z } from 'zod';
+import { FORMAT_IDENTIFIER } from '@/src/shared/backup/archiveFormat';
 import {
   archiveRecordsSchema,
   assertSupportedVersion,
   exportedAtSchema,
-  FORMAT_IDENTIFIER,
   parseOrReject,
   type EntryTextReader,
   type ParsedArchive,

@@ -1,3 +1,6 @@
+export const FORMAT_IDENTIFIER = 'pregcal-backup';
+export const FORMAT_VERSION = 1;
+
 /** The content of a file to export. */
 export interface ArchiveLayout {
   /** Text by ZIP entry name, in the order of writing. Photos follow it. */
