@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import * as fetalLength from '@/src/shared/domain/fetalLength';
+import * as fetalLength from '@/src/shared/pregnancy/fetalLength';
 import { createSeededServices, launchApp, pressButton, renderApp, restartApp } from './support/renderApp';
 
 afterEach(() => jest.restoreAllMocks());

@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
-import { getPhotoUri } from '@/src/shared/storage/photoFiles';
+import { getPhotoUri } from '@/src/shared/diary/photoFiles';
 import { buildDiary, openEntry, renderDiary } from './support/diary';
 import { pressButton } from './support/renderApp';
 

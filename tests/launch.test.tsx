@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { DATABASE_NAME } from '@/src/shared/database/databaseFiles';
+import { getPhotoUri } from '@/src/shared/diary/photoFiles';
 import { EMPTY_RECORD_SET } from '@/src/shared/records/recordTypes';
-import { getPhotoUri } from '@/src/shared/storage/photoFiles';
 import { createSeededServices, failOperations, launchApp, pressButton, renderApp } from './support/renderApp';
 
 it('opens Today when a pregnancy is stored', async () => {

@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { encodeFakeImage } from '@/dev/fakes/fakePhotoServices';
 import { DATABASE_NAME, runWithDatabase } from '@/src/shared/database/databaseFiles';
-import { getPhotoUri } from '@/src/shared/storage/photoFiles';
+import { getPhotoUri } from '@/src/shared/diary/photoFiles';
 import { buildFullRecordSet, createArchiveBytes } from '@/tests/support/archives';
 import { chooseFile, findHeading } from '@/tests/support/backupFlows';
 import { listPhotoFileNames } from '@/tests/support/diary';

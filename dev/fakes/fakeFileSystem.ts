@@ -1,4 +1,4 @@
-import { concatenateBytes } from '@/src/shared/backup/zip/bytes';
+import { concatenateBytes } from '@/src/shared/archive/bytes';
 import type { Clock } from '@/src/shared/services/Clock';
 import type { FileSystem } from '@/src/shared/services/FileSystem';
 import { createDiskFullError, type FakeDisk } from './FakeDisk';

@@ -1,7 +1,7 @@
 import { v4 as createUuid } from 'uuid';
+import { getPickerDirectoryUri, getResizerDirectoryUri } from '@/src/shared/diary/photoCache';
 import type { FileSystem } from '@/src/shared/services/FileSystem';
 import type { ImageSize, PhotoServices, PhotoSource } from '@/src/shared/services/photoServices';
-import { getPickerDirectoryUri, getResizerDirectoryUri } from '@/src/shared/storage/photoCache';
 
 /** The content of a fake image file, which is JSON followed by the JPEG end marker. */
 interface FakeImage extends ImageSize {

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { PickerDialog } from '@/src/components/modals/PickerDialog';
-import { clampDate } from '@/src/shared/domain/calendarDate';
+import { clampDate } from '@/src/shared/dates/calendarDate';
 import type { DatePickerProps, TimePickerProps } from '@/src/shared/services/DateTimePicker';
 import { useTheme } from '@/src/shared/theme/useTheme';
 

@@ -1,8 +1,8 @@
 import type { FakeServices } from '@/dev/fakes/createFakeServices';
 import { writeCachedImage, assertSelectionLimit } from '@/dev/fakes/fakePhotoServices';
+import { getPickerDirectoryUri, getResizerDirectoryUri } from '@/src/shared/diary/photoCache';
 import type { FileSystem } from '@/src/shared/services/FileSystem';
 import type { DecodedImage, PhotoServices } from '@/src/shared/services/photoServices';
-import { getPickerDirectoryUri, getResizerDirectoryUri } from '@/src/shared/storage/photoCache';
 import { chooseFiles, createBlob } from './browserFiles';
 import type { PreviewOptions } from './previewOptions';
 

@@ -2,7 +2,7 @@ import { createStore, del, entries, set } from 'idb-keyval';
 import { createFakeServices, type FakeServices } from '@/dev/fakes/createFakeServices';
 import { SAMPLE_TODAY } from '@/dev/sampleData/sampleDates';
 import { seedScenario } from '@/dev/sampleData/seedScenario';
-import { getLocalInstant } from '@/src/shared/domain/timeZone';
+import { getLocalInstant } from '@/src/shared/dates/timeZone';
 import type { AppServices } from '@/src/shared/services/AppServices';
 import { createBlob } from './browserFiles';
 import { createBrowserPhotoServices } from './browserPhotoServices';

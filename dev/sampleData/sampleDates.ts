@@ -1,4 +1,4 @@
-import type { IsoDate, IsoDateTime } from '@/src/shared/domain/calendarDate';
+import type { IsoDate, IsoDateTime } from '@/src/shared/dates/calendarDate';
 
 export const SAMPLE_DUE_DATE = '2025-10-10';
 export const SAMPLE_TODAY = '2025-06-25';

@@ -1,10 +1,10 @@
 import { v4 as createUuid } from 'uuid';
+import { addCalendarDays } from '@/src/shared/dates/calendarDate';
 import type { DiaryEntry, DiaryPhoto } from '@/src/shared/diary/diaryRecords';
-import { addCalendarDays } from '@/src/shared/domain/calendarDate';
-import { getGestationalAge } from '@/src/shared/domain/gestation';
+import { createPhotoFileName, getPhotoUri } from '@/src/shared/diary/photoFiles';
+import { getGestationalAge } from '@/src/shared/pregnancy/gestation';
 import type { RecordSet } from '@/src/shared/records/recordTypes';
 import type { FileSystem } from '@/src/shared/services/FileSystem';
-import { createPhotoFileName, getPhotoUri } from '@/src/shared/storage/photoFiles';
 import { buildSampleTimestamps, SAMPLE_DUE_DATE } from './sampleDates';
 import { SAMPLE_ENTRIES, type SampleEntry } from './sampleEntries';
 import { getSamplePhoto } from './samplePhotos';

@@ -1,4 +1,4 @@
-import type { IsoDate } from '@/src/shared/domain/calendarDate';
+import type { IsoDate } from '@/src/shared/dates/calendarDate';
 import type { SceneName } from './samplePhotos';
 
 export type SampleEntry = [date: IsoDate, title: string, body: string, scenes: SceneName[]];

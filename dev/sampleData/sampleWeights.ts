@@ -1,7 +1,7 @@
 import { v4 as createUuid } from 'uuid';
-import { getDateOfGestDay } from '@/src/shared/domain/gestation';
-import { roundToDecimals } from '@/src/shared/domain/measures';
-import type { Preferences } from '@/src/shared/domain/settings';
+import { roundToDecimals } from '@/src/shared/measures/measures';
+import { getDateOfGestDay } from '@/src/shared/pregnancy/gestation';
+import type { Preferences } from '@/src/shared/settings/settings';
 import type { WeightRecord, WeightSubject } from '@/src/shared/weights/weightRecord';
 import { buildSampleTimestamps, SAMPLE_DUE_DATE } from './sampleDates';
 

@@ -1,4 +1,4 @@
-import { addCalendarDays } from '@/src/shared/domain/calendarDate';
+import { addCalendarDays } from '@/src/shared/dates/calendarDate';
 import { storeWeightRecords } from '../support/storedRecords';
 import {
   createFailureStep,

@@ -2,10 +2,10 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import type { RecoveryDestination } from '@/src/screens/recovery/RecoveryOptions';
 import { RecoveryScreen } from '@/src/screens/recovery/RecoveryScreen';
-import { DEFAULT_SETTINGS } from '@/src/shared/domain/settings';
-import { useCrashReporter } from '@/src/shared/hooks/useCrashReporter';
-import { PregnancyContext, usePregnancyQuery } from '@/src/shared/hooks/usePregnancy';
-import { SettingsContext, useSettingsQuery } from '@/src/shared/hooks/useSettings';
+import { useCrashReporter } from '@/src/shared/crashReporting/useCrashReporter';
+import { PregnancyContext, usePregnancyQuery } from '@/src/shared/pregnancy/usePregnancy';
+import { DEFAULT_SETTINGS } from '@/src/shared/settings/settings';
+import { SettingsContext, useSettingsQuery } from '@/src/shared/settings/useSettings';
 import { ErrorBoundary } from './ErrorBoundary';
 import { RootNavigator } from './RootNavigator';
 

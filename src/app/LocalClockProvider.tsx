@@ -1,7 +1,7 @@
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { AppState } from 'react-native';
-import { getLocalDate } from '@/src/shared/domain/timeZone';
-import { LocalClockContext } from '@/src/shared/hooks/useToday';
+import { getLocalDate } from '@/src/shared/dates/timeZone';
+import { LocalClockContext } from '@/src/shared/dates/useToday';
 import { useServices } from '@/src/shared/services/useServices';
 
 const MILLISECONDS_PER_MINUTE = 60_000;

@@ -1,6 +1,6 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { useDiaryDrafts, useDiarySummaries, useStoredPhotoKinds } from '@/src/shared/hooks/useDiary';
-import { useWeights } from '@/src/shared/hooks/useWeights';
+import { useDiaryDrafts, useDiarySummaries, useStoredPhotoKinds } from '@/src/shared/diary/useDiary';
+import { useWeights } from '@/src/shared/weights/useWeights';
 
 /** Long enough for Today to be painted first. */
 const LOAD_DELAY_MS = 300;

@@ -1,5 +1,5 @@
 import { getCalendars } from 'expo-localization';
-import { isSupportedTimeZone } from '@/src/shared/domain/timeZone';
+import { isSupportedTimeZone } from '@/src/shared/dates/timeZone';
 import type { Clock } from '@/src/shared/services/Clock';
 
 const OFFSET_ID_PATTERN = /^GMT([+-])(\d\d):?\d\d$/;

@@ -9,6 +9,7 @@ import {
   type ImagePickerResult,
 } from 'expo-image-picker';
 import { openSettings } from 'expo-linking';
+import { getPickerDirectoryUri } from '@/src/shared/diary/photoCache';
 import type { FileSystem } from '@/src/shared/services/FileSystem';
 import type {
   DecodedImage,
@@ -16,7 +17,6 @@ import type {
   PhotoPickResult,
   PhotoServices,
 } from '@/src/shared/services/photoServices';
-import { getPickerDirectoryUri } from '@/src/shared/storage/photoCache';
 
 /** At quality 1 the picker copies the file without compressing it again. */
 const PICKER_OPTIONS: ImagePickerOptions = { mediaTypes: ['images'], quality: 1 };

@@ -2,8 +2,8 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { PickerDialog } from '@/src/components/modals/PickerDialog';
-import { addCalendarDays } from '@/src/shared/domain/calendarDate';
-import { getLocalDate, getLocalInstant } from '@/src/shared/domain/timeZone';
+import { addCalendarDays } from '@/src/shared/dates/calendarDate';
+import { getLocalDate, getLocalInstant } from '@/src/shared/dates/timeZone';
 import type { DatePickerProps, TimePickerProps } from '@/src/shared/services/DateTimePicker';
 import { useTheme } from '@/src/shared/theme/useTheme';
 import { deviceClock } from './deviceClock';

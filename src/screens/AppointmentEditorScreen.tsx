@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { AppointmentForm } from '@/src/components/forms/AppointmentForm';
 import { ScreenHeader } from '@/src/components/headers/ScreenHeader';
 import { QueryFallback } from '@/src/components/sections/QueryFallback';
-import { clampDate } from '@/src/shared/domain/calendarDate';
-import { getRecordDateRange } from '@/src/shared/domain/gestation';
-import { useAppointmentRecords } from '@/src/shared/hooks/useAppointmentRecords';
-import { usePregnancy } from '@/src/shared/hooks/usePregnancy';
-import { useToday } from '@/src/shared/hooks/useToday';
+import { useAppointmentRecords } from '@/src/shared/appointments/useAppointmentRecords';
+import { clampDate } from '@/src/shared/dates/calendarDate';
+import { useToday } from '@/src/shared/dates/useToday';
 import type { RootScreenProps } from '@/src/shared/navigation/routeParams';
+import { getRecordDateRange } from '@/src/shared/pregnancy/gestation';
+import { usePregnancy } from '@/src/shared/pregnancy/usePregnancy';
 
 export function AppointmentEditorScreen({ route }: RootScreenProps<'AppointmentEditor'>): ReactElement {
   const { dueDate } = usePregnancy();

@@ -9,8 +9,8 @@ import { AppointmentRow } from '@/src/components/lists/AppointmentRow';
 import { QueryFallback } from '@/src/components/sections/QueryFallback';
 import { StatusView } from '@/src/components/sections/StatusView';
 import type { ClinicAppointment } from '@/src/shared/appointments/appointmentRecord';
-import { useAppointmentRecords } from '@/src/shared/hooks/useAppointmentRecords';
-import { useToday } from '@/src/shared/hooks/useToday';
+import { useAppointmentRecords } from '@/src/shared/appointments/useAppointmentRecords';
+import { useToday } from '@/src/shared/dates/useToday';
 import type { RootScreenProps } from '@/src/shared/navigation/routeParams';
 
 interface AppointmentGroupProps {

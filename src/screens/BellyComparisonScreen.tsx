@@ -8,9 +8,9 @@ import { ScrollContent } from '@/src/components/layout/ScrollContent';
 import { PhotoChoiceStrip } from '@/src/components/photos/PhotoChoiceStrip';
 import { DiaryFallback } from '@/src/components/sections/DiaryFallback';
 import { Badge } from '@/src/components/text/Badge';
-import { formatDateGap, formatSpokenEntryDate } from '@/src/shared/formatting/diaryLabels';
-import { useDatedPhotos } from '@/src/shared/hooks/useDiary';
-import { usePregnancy } from '@/src/shared/hooks/usePregnancy';
+import { formatDateGap, formatSpokenEntryDate } from '@/src/shared/diary/diaryLabels';
+import { useDatedPhotos } from '@/src/shared/diary/useDiary';
+import { usePregnancy } from '@/src/shared/pregnancy/usePregnancy';
 import { SPACING } from '@/src/shared/theme/metrics';
 
 const TITLE = 'Side by side';

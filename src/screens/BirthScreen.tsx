@@ -12,16 +12,16 @@ import { SaveFooter } from '@/src/components/layout/SaveFooter';
 import { ScrollContent } from '@/src/components/layout/ScrollContent';
 import { AppText } from '@/src/components/text/AppText';
 import { Badge } from '@/src/components/text/Badge';
-import { createDateSchema } from '@/src/shared/domain/formRules';
-import { getEndDateRange } from '@/src/shared/domain/gestation';
-import { createOptionalMeasureSchema, EMPTY_MEASURE_INPUT } from '@/src/shared/domain/measureInput';
-import { WEIGHT_MEASURES } from '@/src/shared/domain/measures';
-import { formatWeekLabel } from '@/src/shared/formatting/gestationLabels';
+import { useToday } from '@/src/shared/dates/useToday';
+import { createDateSchema } from '@/src/shared/forms/formRules';
 import { useDiscardGuard } from '@/src/shared/hooks/useDiscardGuard';
-import { usePregnancy } from '@/src/shared/hooks/usePregnancy';
-import { useSaveOutcome } from '@/src/shared/hooks/useSaveOutcome';
-import { useSettings } from '@/src/shared/hooks/useSettings';
-import { useToday } from '@/src/shared/hooks/useToday';
+import { createOptionalMeasureSchema, EMPTY_MEASURE_INPUT } from '@/src/shared/measures/measureInput';
+import { WEIGHT_MEASURES } from '@/src/shared/measures/measures';
+import { useSaveOutcome } from '@/src/shared/outcome/useSaveOutcome';
+import { getEndDateRange } from '@/src/shared/pregnancy/gestation';
+import { formatWeekLabel } from '@/src/shared/pregnancy/gestationLabels';
+import { usePregnancy } from '@/src/shared/pregnancy/usePregnancy';
+import { useSettings } from '@/src/shared/settings/useSettings';
 import { SPACING } from '@/src/shared/theme/metrics';
 
 export function BirthScreen(): ReactElement {

@@ -5,15 +5,15 @@ import { IconButton } from '@/src/components/buttons/IconButton';
 import { ScreenHeader } from '@/src/components/headers/ScreenHeader';
 import { CalendarList, type CalendarTarget } from '@/src/components/lists/CalendarList';
 import { JumpBar } from '@/src/components/sections/JumpBar';
-import { isDateInRange, type IsoDate } from '@/src/shared/domain/calendarDate';
-import { getJumpDate, type CalendarJump } from '@/src/shared/domain/calendarJump';
-import { getCalendarRange } from '@/src/shared/domain/gestation';
-import { useDayMarks } from '@/src/shared/hooks/useDayMarks';
-import { usePregnancy } from '@/src/shared/hooks/usePregnancy';
-import { useScrollAnchor } from '@/src/shared/hooks/useScrollAnchor';
-import { useToday } from '@/src/shared/hooks/useToday';
+import { getJumpDate, type CalendarJump } from '@/src/shared/calendar/calendarJump';
+import { useDayMarks } from '@/src/shared/calendar/useDayMarks';
+import { useScrollAnchor } from '@/src/shared/calendar/useScrollAnchor';
+import { isDateInRange, type IsoDate } from '@/src/shared/dates/calendarDate';
+import { useToday } from '@/src/shared/dates/useToday';
 import type { TabParams } from '@/src/shared/navigation/routeParams';
 import { useRootNavigation } from '@/src/shared/navigation/useRootNavigation';
+import { getCalendarRange } from '@/src/shared/pregnancy/gestation';
+import { usePregnancy } from '@/src/shared/pregnancy/usePregnancy';
 
 export function CalendarScreen({ route }: BottomTabScreenProps<TabParams, 'Calendar'>): ReactElement {
   const navigation = useRootNavigation();

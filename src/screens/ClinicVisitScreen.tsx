@@ -7,11 +7,11 @@ import { ReturnDatesCard } from '@/src/components/cards/ReturnDatesCard';
 import { StatisticCard } from '@/src/components/cards/StatisticCard';
 import { ScreenHeader } from '@/src/components/headers/ScreenHeader';
 import { ScrollContent } from '@/src/components/layout/ScrollContent';
-import { countDaysBetween } from '@/src/shared/domain/calendarDate';
-import { formatFullDate, formatMonthDay } from '@/src/shared/formatting/dates';
-import { formatCountdown } from '@/src/shared/formatting/gestationLabels';
-import { usePregnancy } from '@/src/shared/hooks/usePregnancy';
-import { useToday } from '@/src/shared/hooks/useToday';
+import { countDaysBetween } from '@/src/shared/dates/calendarDate';
+import { formatFullDate, formatMonthDay } from '@/src/shared/dates/dateText';
+import { useToday } from '@/src/shared/dates/useToday';
+import { formatCountdown } from '@/src/shared/pregnancy/gestationLabels';
+import { usePregnancy } from '@/src/shared/pregnancy/usePregnancy';
 import { SPACING } from '@/src/shared/theme/metrics';
 
 /** Others read this screen, so it shows nothing from the diary. */

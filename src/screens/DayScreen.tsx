@@ -4,12 +4,12 @@ import { Button } from '@/src/components/buttons/Button';
 import { Row } from '@/src/components/layout/Row';
 import { DayRecordList } from '@/src/components/lists/DayRecordList';
 import { Sheet } from '@/src/components/modals/Sheet';
-import { countDaysBetween } from '@/src/shared/domain/calendarDate';
-import { formatFullDate } from '@/src/shared/formatting/dates';
-import { formatDistanceFromDue, formatWeekAndMonth } from '@/src/shared/formatting/gestationLabels';
-import { capitalizeText, joinDetails } from '@/src/shared/formatting/text';
-import { usePregnancy } from '@/src/shared/hooks/usePregnancy';
+import { countDaysBetween } from '@/src/shared/dates/calendarDate';
+import { formatFullDate } from '@/src/shared/dates/dateText';
+import { capitalizeText, joinDetails } from '@/src/shared/i18n/textFormat';
 import type { RootScreenProps } from '@/src/shared/navigation/routeParams';
+import { formatDistanceFromDue, formatWeekAndMonth } from '@/src/shared/pregnancy/gestationLabels';
+import { usePregnancy } from '@/src/shared/pregnancy/usePregnancy';
 
 export function DayScreen({ navigation, route }: RootScreenProps<'Day'>): ReactElement {
   const { date } = route.params;

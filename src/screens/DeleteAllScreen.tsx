@@ -9,15 +9,15 @@ import { TextField } from '@/src/components/fields/TextField';
 import { ScreenHeader } from '@/src/components/headers/ScreenHeader';
 import { ScrollContent } from '@/src/components/layout/ScrollContent';
 import { ListRow } from '@/src/components/lists/ListRow';
+import { formatLastBackup } from '@/src/shared/backup/backupText';
+import { useRecordCounts } from '@/src/shared/backup/useBackupStatus';
+import { useLocalClock } from '@/src/shared/dates/useToday';
 import { formatFailure } from '@/src/shared/errors/formatFailure';
-import { formatLastBackup } from '@/src/shared/formatting/backupText';
-import { useRecordCounts } from '@/src/shared/hooks/useBackupStatus';
-import { useSettings } from '@/src/shared/hooks/useSettings';
-import { useLocalClock } from '@/src/shared/hooks/useToday';
 import { formatList } from '@/src/shared/i18n/formatList';
 import type { RootScreenProps } from '@/src/shared/navigation/routeParams';
 import { formatRecordCounts } from '@/src/shared/records/recordCounts';
 import { useDeleteAll } from '@/src/shared/recovery/useDeleteAll';
+import { useSettings } from '@/src/shared/settings/useSettings';
 
 const CONFIRMATION_WORD = 'DELETE';
 

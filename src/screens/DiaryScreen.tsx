@@ -9,11 +9,11 @@ import { Row } from '@/src/components/layout/Row';
 import { DiaryEntriesSection } from '@/src/components/sections/DiaryEntriesSection';
 import { DiarySearchResults } from '@/src/components/sections/DiarySearchResults';
 import { PhotoGallery } from '@/src/components/sections/PhotoGallery';
-import type { GalleryKind } from '@/src/shared/domain/diaryPhotos';
+import type { GalleryKind } from '@/src/shared/diary/diaryPhotos';
+import { useDatedPhotos, useDiarySummaries, useStoredPhotoKinds } from '@/src/shared/diary/useDiary';
 import { useBackButton } from '@/src/shared/hooks/useBackButton';
-import { useDatedPhotos, useDiarySummaries, useStoredPhotoKinds } from '@/src/shared/hooks/useDiary';
-import { usePregnancy } from '@/src/shared/hooks/usePregnancy';
 import { useRootNavigation } from '@/src/shared/navigation/useRootNavigation';
+import { usePregnancy } from '@/src/shared/pregnancy/usePregnancy';
 
 type DiaryView = 'entries' | GalleryKind;
 

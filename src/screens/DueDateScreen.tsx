@@ -5,13 +5,13 @@ import { ScreenHeader } from '@/src/components/headers/ScreenHeader';
 import { ScrollContent } from '@/src/components/layout/ScrollContent';
 import { DatingSection } from '@/src/components/sections/DatingSection';
 import { Footnote } from '@/src/components/text/Footnote';
-import type { IsoDate } from '@/src/shared/domain/calendarDate';
-import { DEFAULT_DATING_INPUT, type Dating } from '@/src/shared/domain/dating';
-import { formatWeekLabel } from '@/src/shared/formatting/gestationLabels';
-import { useDatingForm } from '@/src/shared/hooks/useDatingForm';
+import type { IsoDate } from '@/src/shared/dates/calendarDate';
+import { useToday } from '@/src/shared/dates/useToday';
 import { useDiscardGuard } from '@/src/shared/hooks/useDiscardGuard';
-import { usePregnancy, useSaveDating } from '@/src/shared/hooks/usePregnancy';
-import { useToday } from '@/src/shared/hooks/useToday';
+import { DEFAULT_DATING_INPUT, type Dating } from '@/src/shared/pregnancy/dating';
+import { formatWeekLabel } from '@/src/shared/pregnancy/gestationLabels';
+import { useDatingForm } from '@/src/shared/pregnancy/useDatingForm';
+import { usePregnancy, useSaveDating } from '@/src/shared/pregnancy/usePregnancy';
 
 export function DueDateScreen(): ReactElement {
   const pregnancy = usePregnancy();

@@ -7,12 +7,12 @@ import { SaveError } from '@/src/components/fields/SaveError';
 import { ScreenHeader } from '@/src/components/headers/ScreenHeader';
 import { IconMedallion } from '@/src/components/illustrations/IconMedallion';
 import { ScrollContent } from '@/src/components/layout/ScrollContent';
-import { createDateSchema } from '@/src/shared/domain/formRules';
-import { getEndDateRange } from '@/src/shared/domain/gestation';
-import { usePregnancy } from '@/src/shared/hooks/usePregnancy';
-import { useSaveOutcome } from '@/src/shared/hooks/useSaveOutcome';
-import { useToday } from '@/src/shared/hooks/useToday';
+import { useToday } from '@/src/shared/dates/useToday';
+import { createDateSchema } from '@/src/shared/forms/formRules';
 import type { RootScreenProps } from '@/src/shared/navigation/routeParams';
+import { useSaveOutcome } from '@/src/shared/outcome/useSaveOutcome';
+import { getEndDateRange } from '@/src/shared/pregnancy/gestation';
+import { usePregnancy } from '@/src/shared/pregnancy/usePregnancy';
 
 export function EndingScreen({ navigation }: RootScreenProps<'Ending'>): ReactElement {
   const range = getEndDateRange(usePregnancy().dueDate, useToday());

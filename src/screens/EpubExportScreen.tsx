@@ -13,8 +13,8 @@ import { StatusView } from '@/src/components/sections/StatusView';
 import { TaskProgressView } from '@/src/components/sections/TaskProgressView';
 import { TaskResultView } from '@/src/components/sections/TaskResultView';
 import { Footnote } from '@/src/components/text/Footnote';
-import { useRecordCounts } from '@/src/shared/hooks/useBackupStatus';
-import { useEpubExport } from '@/src/shared/hooks/useExport';
+import { useRecordCounts } from '@/src/shared/backup/useBackupStatus';
+import { useEpubExport } from '@/src/shared/backup/useExport';
 import type { RootScreenProps } from '@/src/shared/navigation/routeParams';
 
 export function EpubExportScreen({ navigation }: RootScreenProps<'EpubExport'>): ReactElement {

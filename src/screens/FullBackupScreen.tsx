@@ -13,12 +13,12 @@ import { QueryFallback } from '@/src/components/sections/QueryFallback';
 import { TaskProgressView } from '@/src/components/sections/TaskProgressView';
 import { TaskResultView } from '@/src/components/sections/TaskResultView';
 import { Footnote } from '@/src/components/text/Footnote';
-import { formatLastBackup } from '@/src/shared/formatting/backupText';
-import { useRecordCounts } from '@/src/shared/hooks/useBackupStatus';
-import { useFullBackup } from '@/src/shared/hooks/useExport';
-import { useSettings } from '@/src/shared/hooks/useSettings';
-import { useLocalClock } from '@/src/shared/hooks/useToday';
+import { formatLastBackup } from '@/src/shared/backup/backupText';
+import { useRecordCounts } from '@/src/shared/backup/useBackupStatus';
+import { useFullBackup } from '@/src/shared/backup/useExport';
+import { useLocalClock } from '@/src/shared/dates/useToday';
 import type { RootScreenProps } from '@/src/shared/navigation/routeParams';
+import { useSettings } from '@/src/shared/settings/useSettings';
 
 export function FullBackupScreen({ navigation, route }: RootScreenProps<'FullBackup'>): ReactElement {
   const counts = useRecordCounts();

@@ -8,12 +8,12 @@ import { ScreenHeader } from '@/src/components/headers/ScreenHeader';
 import { SaveFooter } from '@/src/components/layout/SaveFooter';
 import { ScrollContent } from '@/src/components/layout/ScrollContent';
 import { AppText } from '@/src/components/text/AppText';
-import { createMeasureInput } from '@/src/shared/domain/measureInput';
-import { HEIGHT_MEASURES, WEIGHT_MEASURES } from '@/src/shared/domain/measures';
-import { createPrePregnancyFormSchema } from '@/src/shared/domain/weightForms';
 import { useDiscardGuard } from '@/src/shared/hooks/useDiscardGuard';
-import { useSaveSettings, useSettings } from '@/src/shared/hooks/useSettings';
+import { createMeasureInput } from '@/src/shared/measures/measureInput';
+import { HEIGHT_MEASURES, WEIGHT_MEASURES } from '@/src/shared/measures/measures';
+import { useSaveSettings, useSettings } from '@/src/shared/settings/useSettings';
 import { SPACING } from '@/src/shared/theme/metrics';
+import { createPrePregnancyFormSchema } from '@/src/shared/weights/weightForms';
 
 /** Asks for the two values that the mother's reference band needs. */
 export function PrePregnancyScreen(): ReactElement {

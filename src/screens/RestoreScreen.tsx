@@ -15,10 +15,10 @@ import { Footnote } from '@/src/components/text/Footnote';
 import { describeRejection, describeRestoreFailure } from '@/src/shared/backup/failureText';
 import type { RestoreChoice } from '@/src/shared/backup/restorePlan';
 import { describeRecovery, describeRestoreResult } from '@/src/shared/backup/restoreText';
+import { useRestore } from '@/src/shared/backup/useRestore';
 import { useBackButton } from '@/src/shared/hooks/useBackButton';
-import { usePregnancyQuery } from '@/src/shared/hooks/usePregnancy';
-import { useRestore } from '@/src/shared/hooks/useRestore';
 import type { RootScreenProps } from '@/src/shared/navigation/routeParams';
+import { usePregnancyQuery } from '@/src/shared/pregnancy/usePregnancy';
 import { showToast } from '@/src/shared/stores/toastStore';
 
 export function RestoreScreen({ navigation }: RootScreenProps<'Restore'>): ReactElement {

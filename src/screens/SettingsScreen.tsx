@@ -9,12 +9,12 @@ import { BrandSection } from '@/src/components/sections/BrandSection';
 import { OutcomeSection } from '@/src/components/sections/OutcomeSection';
 import { RecordsSection } from '@/src/components/sections/RecordsSection';
 import { Footnote } from '@/src/components/text/Footnote';
-import { formatFullDate } from '@/src/shared/formatting/dates';
-import { WEIGHT_UNIT_LABELS } from '@/src/shared/formatting/measures';
-import { usePregnancy } from '@/src/shared/hooks/usePregnancy';
-import { useSettings } from '@/src/shared/hooks/useSettings';
+import { formatFullDate } from '@/src/shared/dates/dateText';
+import { WEIGHT_UNIT_LABELS } from '@/src/shared/measures/measureText';
 import type { RootScreenProps } from '@/src/shared/navigation/routeParams';
+import { usePregnancy } from '@/src/shared/pregnancy/usePregnancy';
 import { useServices } from '@/src/shared/services/useServices';
+import { useSettings } from '@/src/shared/settings/useSettings';
 
 export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>): ReactElement {
   const { appInfo } = useServices();

@@ -12,11 +12,11 @@ import { FoundPhotosCard } from '@/src/components/diary/FoundPhotosCard';
 import { ScreenHeader } from '@/src/components/headers/ScreenHeader';
 import { ScrollContent } from '@/src/components/layout/ScrollContent';
 import { ListRow } from '@/src/components/lists/ListRow';
-import { EARLY_TERM_WEEK, getGestationalAge } from '@/src/shared/domain/gestation';
-import { formatLongDate } from '@/src/shared/formatting/dates';
-import { usePregnancy } from '@/src/shared/hooks/usePregnancy';
-import { useToday } from '@/src/shared/hooks/useToday';
+import { formatLongDate } from '@/src/shared/dates/dateText';
+import { useToday } from '@/src/shared/dates/useToday';
 import { useRootNavigation } from '@/src/shared/navigation/useRootNavigation';
+import { EARLY_TERM_WEEK, getGestationalAge } from '@/src/shared/pregnancy/gestation';
+import { usePregnancy } from '@/src/shared/pregnancy/usePregnancy';
 
 export function TodayScreen(): ReactElement {
   const navigation = useRootNavigation();

@@ -3,9 +3,9 @@ import { View } from 'react-native';
 import { RadioCard } from '@/src/components/fields/RadioCard';
 import { SaveError } from '@/src/components/fields/SaveError';
 import { Sheet } from '@/src/components/modals/Sheet';
-import { preferencesSchema, type WeightUnit } from '@/src/shared/domain/settings';
-import { WEIGHT_UNIT_LABELS } from '@/src/shared/formatting/measures';
-import { useSaveSettings, useSettings } from '@/src/shared/hooks/useSettings';
+import { WEIGHT_UNIT_LABELS } from '@/src/shared/measures/measureText';
+import { preferencesSchema, type WeightUnit } from '@/src/shared/settings/settings';
+import { useSaveSettings, useSettings } from '@/src/shared/settings/useSettings';
 
 const UNIT_DESCRIPTIONS: Record<WeightUnit, string> = {
   kg: 'Kilograms, grams and centimeters',

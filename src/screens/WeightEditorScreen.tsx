@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { WeightForm } from '@/src/components/forms/WeightForm';
 import { ScreenHeader } from '@/src/components/headers/ScreenHeader';
 import { QueryFallback } from '@/src/components/sections/QueryFallback';
-import { clampDate } from '@/src/shared/domain/calendarDate';
-import { getRecordDateRange } from '@/src/shared/domain/gestation';
-import { usePregnancy } from '@/src/shared/hooks/usePregnancy';
-import { useToday } from '@/src/shared/hooks/useToday';
-import { useWeights } from '@/src/shared/hooks/useWeights';
+import { clampDate } from '@/src/shared/dates/calendarDate';
+import { useToday } from '@/src/shared/dates/useToday';
 import type { RootScreenProps } from '@/src/shared/navigation/routeParams';
+import { getRecordDateRange } from '@/src/shared/pregnancy/gestation';
+import { usePregnancy } from '@/src/shared/pregnancy/usePregnancy';
+import { useWeights } from '@/src/shared/weights/useWeights';
 
 export function WeightEditorScreen({ route }: RootScreenProps<'WeightEditor'>): ReactElement {
   const { subject, weightId, date } = route.params;

@@ -5,10 +5,10 @@ import { ScreenHeader } from '@/src/components/headers/ScreenHeader';
 import { WeightList } from '@/src/components/lists/WeightList';
 import { QueryFallback } from '@/src/components/sections/QueryFallback';
 import { WeightsEmptyView } from '@/src/components/sections/WeightsEmptyView';
-import { usePregnancy } from '@/src/shared/hooks/usePregnancy';
-import { useLatestWeight, useWeights } from '@/src/shared/hooks/useWeights';
 import { useRootNavigation } from '@/src/shared/navigation/useRootNavigation';
-import { selectWeightSubject, useWeightSubjectStore } from '@/src/shared/stores/weightSubjectStore';
+import { usePregnancy } from '@/src/shared/pregnancy/usePregnancy';
+import { useLatestWeight, useWeights } from '@/src/shared/weights/useWeights';
+import { selectWeightSubject, useWeightSubjectStore } from '@/src/shared/weights/weightSubjectStore';
 
 export function WeightsScreen(): ReactElement {
   const navigation = useRootNavigation();

@@ -7,7 +7,7 @@ import { launchCameraAsync, launchImageLibraryAsync } from 'expo-image-picker';
 import { v4 as createUuid } from 'uuid';
 import { createDeviceFileSystem } from '@/src/device/deviceFileSystem';
 import { createDevicePhotoServices } from '@/src/device/devicePhotoServices';
-import { getPhotoUri } from '@/src/shared/storage/photoFiles';
+import { getPhotoUri } from '@/src/shared/diary/photoFiles';
 import { saveEntry } from '@/tests/support/diary';
 import {
   createSeededServices,

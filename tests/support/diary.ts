@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { readFakeImage } from '@/dev/fakes/fakePhotoServices';
-import { getPhotoDirectoryUri, getPhotoUri } from '@/src/shared/storage/photoFiles';
+import { getPhotoDirectoryUri, getPhotoUri } from '@/src/shared/diary/photoFiles';
 import { buildDiaryEntry, buildDiaryPhoto } from './builders';
 import { buildRecordSet } from './buildRecordSet';
 import { openTab, pressButton, readStoredRecords, renderApp } from './renderApp';

@@ -5,12 +5,12 @@ import { createDiskFullError } from '@/dev/fakes/FakeDisk';
 import { App } from '@/src/app/App';
 import { createAppRuntime } from '@/src/app/createAppRuntime';
 import { DATABASE_NAME, runWithDatabase } from '@/src/shared/database/databaseFiles';
-import { getLocalInstant } from '@/src/shared/domain/timeZone';
+import { getLocalInstant } from '@/src/shared/dates/timeZone';
 import { selectRecordSet } from '@/src/shared/records/recordSetRepository';
 import { useDialogStore } from '@/src/shared/stores/dialogStore';
 import { dismissToast } from '@/src/shared/stores/toastStore';
 import { endUndoRun } from '@/src/shared/stores/undoRun';
-import { selectWeightSubject } from '@/src/shared/stores/weightSubjectStore';
+import { selectWeightSubject } from '@/src/shared/weights/weightSubjectStore';
 import { buildRecordSet } from './buildRecordSet';
 import { seedStorage } from './testStorage';
 

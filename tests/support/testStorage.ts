@@ -3,11 +3,11 @@ import { createFakeFileSystem } from '@/dev/fakes/fakeFileSystem';
 import { createFakeSqlite } from '@/dev/fakes/fakeSqlite';
 import { loadSqlJs } from '@/dev/fakes/loadSqlJs';
 import { createStorage } from '@/src/shared/database/AppStorage';
+import { deleteUnreferencedPhotos, getPhotoUri } from '@/src/shared/diary/photoFiles';
 import { upsertRecordSet } from '@/src/shared/records/recordSetRepository';
 import { EMPTY_RECORD_SET } from '@/src/shared/records/recordTypes';
 import { deleteTemporaryFiles } from '@/src/shared/recovery/deleteTemporaryFiles';
 import { openAppDatabase } from '@/src/shared/recovery/openAppDatabase';
-import { deleteUnreferencedPhotos, getPhotoUri } from '@/src/shared/storage/photoFiles';
 
 /** Returns bytes with JPEG start and end markers around `label`, so that each photo has distinct content. */
 function createPhotoBytes(label) {

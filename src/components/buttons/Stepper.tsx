@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/src/components/text/AppText';
-import { formatInteger } from '@/src/shared/formatting/numbers';
+import { formatInteger } from '@/src/shared/i18n/numbers';
 import { IconButton } from './IconButton';
 import { playSelectionHaptic } from './playSelectionHaptic';
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { WEIGHT_SUBJECT_LABELS } from '@/src/shared/formatting/weights';
 import { weightRecordSchema, type WeightSubject } from '@/src/shared/weights/weightRecord';
+import { WEIGHT_SUBJECT_LABELS } from '@/src/shared/weights/weightText';
 import { SegmentedControl } from './SegmentedControl';
 
 const OPTIONS = weightRecordSchema.shape.subject.options.map((value) => ({

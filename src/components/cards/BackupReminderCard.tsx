@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { ListRow } from '@/src/components/lists/ListRow';
-import { formatLastBackup } from '@/src/shared/formatting/backupText';
-import { useIsBackupOverdue } from '@/src/shared/hooks/useBackupStatus';
-import { useSettings } from '@/src/shared/hooks/useSettings';
-import { useLocalClock } from '@/src/shared/hooks/useToday';
+import { formatLastBackup } from '@/src/shared/backup/backupText';
+import { useIsBackupOverdue } from '@/src/shared/backup/useBackupStatus';
+import { useLocalClock } from '@/src/shared/dates/useToday';
 import { useRootNavigation } from '@/src/shared/navigation/useRootNavigation';
+import { useSettings } from '@/src/shared/settings/useSettings';
 import { RowCard } from './RowCard';
 
 /** Renders nothing unless a backup is overdue. */

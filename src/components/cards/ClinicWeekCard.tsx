@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '@/src/components/text/AppText';
-import { getPregnancyPeriod } from '@/src/shared/domain/pregnancyPeriod';
-import { formatFullDate } from '@/src/shared/formatting/dates';
+import { formatFullDate } from '@/src/shared/dates/dateText';
+import { useToday } from '@/src/shared/dates/useToday';
+import { capitalizeText } from '@/src/shared/i18n/textFormat';
 import {
   formatMonthAndTrimester,
   formatSpokenWeekLabel,
   formatWeekLabel,
-} from '@/src/shared/formatting/gestationLabels';
-import { capitalizeText } from '@/src/shared/formatting/text';
-import { usePregnancy } from '@/src/shared/hooks/usePregnancy';
-import { useToday } from '@/src/shared/hooks/useToday';
+} from '@/src/shared/pregnancy/gestationLabels';
+import { getPregnancyPeriod } from '@/src/shared/pregnancy/pregnancyPeriod';
+import { usePregnancy } from '@/src/shared/pregnancy/usePregnancy';
 import { SPACING } from '@/src/shared/theme/metrics';
 import { Card } from './Card';
 

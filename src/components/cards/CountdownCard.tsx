@@ -6,12 +6,12 @@ import { MonthProgressIndicator } from '@/src/components/illustrations/MonthProg
 import { Row } from '@/src/components/layout/Row';
 import { GestationSummary } from '@/src/components/sections/GestationSummary';
 import { AppText } from '@/src/components/text/AppText';
-import { DUE_GEST_DAY, getGestationalAge } from '@/src/shared/domain/gestation';
-import { formatMonthDay } from '@/src/shared/formatting/dates';
-import { formatCountdown } from '@/src/shared/formatting/gestationLabels';
-import { capitalizeText, joinDetails } from '@/src/shared/formatting/text';
-import { usePregnancy } from '@/src/shared/hooks/usePregnancy';
-import { useToday } from '@/src/shared/hooks/useToday';
+import { formatMonthDay } from '@/src/shared/dates/dateText';
+import { useToday } from '@/src/shared/dates/useToday';
+import { capitalizeText, joinDetails } from '@/src/shared/i18n/textFormat';
+import { DUE_GEST_DAY, getGestationalAge } from '@/src/shared/pregnancy/gestation';
+import { formatCountdown } from '@/src/shared/pregnancy/gestationLabels';
+import { usePregnancy } from '@/src/shared/pregnancy/usePregnancy';
 import { SPACING } from '@/src/shared/theme/metrics';
 import { Card } from './Card';
 

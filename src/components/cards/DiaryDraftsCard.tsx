@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { ListRow } from '@/src/components/lists/ListRow';
-import { collapseWhitespace } from '@/src/shared/domain/diarySummary';
-import { formatShortDate } from '@/src/shared/formatting/dates';
-import { formatDiaryTitle } from '@/src/shared/formatting/diaryLabels';
-import { joinDetails } from '@/src/shared/formatting/text';
+import { formatShortDate } from '@/src/shared/dates/dateText';
+import type { DiaryDraft } from '@/src/shared/diary/diaryDraftRepository';
+import { formatDiaryTitle } from '@/src/shared/diary/diaryLabels';
+import { collapseWhitespace } from '@/src/shared/diary/diarySummary';
+import { joinDetails } from '@/src/shared/i18n/textFormat';
 import { useRootNavigation } from '@/src/shared/navigation/useRootNavigation';
-import type { DiaryDraft } from '@/src/shared/storage/diaryDraftRepository';
 import { RowCard } from './RowCard';
 
 interface DiaryDraftsCardProps {

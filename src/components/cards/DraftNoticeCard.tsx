@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '@/src/components/text/AppText';
 import { Icon } from '@/src/components/text/Icon';
-import type { DiaryEdit } from '@/src/shared/storage/loadDiaryEdit';
+import type { DiaryEdit } from '@/src/shared/diary/loadDiaryEdit';
 import { SPACING } from '@/src/shared/theme/metrics';
 import { useTheme } from '@/src/shared/theme/useTheme';
 import { Card } from './Card';

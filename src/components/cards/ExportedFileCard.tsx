@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '@/src/components/text/AppText';
 import { Footnote } from '@/src/components/text/Footnote';
+import { formatByteCount } from '@/src/shared/backup/backupText';
 import type { ExportedFile } from '@/src/shared/backup/exportArchive';
-import { formatByteCount } from '@/src/shared/formatting/backupText';
-import { formatCount } from '@/src/shared/formatting/numbers';
+import { formatCount } from '@/src/shared/i18n/numbers';
 import { SPACING } from '@/src/shared/theme/metrics';
 import { Card } from './Card';
 

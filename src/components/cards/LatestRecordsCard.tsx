@@ -3,17 +3,17 @@ import { StyleSheet, View } from 'react-native';
 import { PressableView } from '@/src/components/buttons/PressableView';
 import { PhotoThumbnail } from '@/src/components/photos/PhotoThumbnail';
 import { AppText } from '@/src/components/text/AppText';
-import { formatDiaryTitle } from '@/src/shared/formatting/diaryLabels';
-import { formatWeekLabel } from '@/src/shared/formatting/gestationLabels';
-import { formatWeight } from '@/src/shared/formatting/weights';
-import { useLatestDiarySummary } from '@/src/shared/hooks/useDiary';
-import { usePregnancy } from '@/src/shared/hooks/usePregnancy';
-import { useSettings } from '@/src/shared/hooks/useSettings';
-import { useLatestWeight } from '@/src/shared/hooks/useWeights';
+import { formatDiaryTitle } from '@/src/shared/diary/diaryLabels';
+import { useLatestDiarySummary } from '@/src/shared/diary/useDiary';
 import { useRootNavigation } from '@/src/shared/navigation/useRootNavigation';
-import { selectWeightSubject } from '@/src/shared/stores/weightSubjectStore';
+import { formatWeekLabel } from '@/src/shared/pregnancy/gestationLabels';
+import { usePregnancy } from '@/src/shared/pregnancy/usePregnancy';
+import { useSettings } from '@/src/shared/settings/useSettings';
 import { MIN_TOUCH_SIZE, SPACING } from '@/src/shared/theme/metrics';
 import { useTheme } from '@/src/shared/theme/useTheme';
+import { useLatestWeight } from '@/src/shared/weights/useWeights';
+import { selectWeightSubject } from '@/src/shared/weights/weightSubjectStore';
+import { formatWeight } from '@/src/shared/weights/weightText';
 import { Card } from './Card';
 
 function LatestEntry(): ReactElement {

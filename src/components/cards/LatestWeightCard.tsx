@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { IconButton } from '@/src/components/buttons/IconButton';
-import { formatMonthDay } from '@/src/shared/formatting/dates';
-import { formatWeekLabel } from '@/src/shared/formatting/gestationLabels';
-import { joinDetails } from '@/src/shared/formatting/text';
-import { formatWeight, formatWeightChange, WEIGHT_SUBJECT_LABELS } from '@/src/shared/formatting/weights';
-import { usePregnancy } from '@/src/shared/hooks/usePregnancy';
-import { useSettings } from '@/src/shared/hooks/useSettings';
-import { useWeights } from '@/src/shared/hooks/useWeights';
+import { formatMonthDay } from '@/src/shared/dates/dateText';
+import { joinDetails } from '@/src/shared/i18n/textFormat';
 import { useRootNavigation } from '@/src/shared/navigation/useRootNavigation';
+import { formatWeekLabel } from '@/src/shared/pregnancy/gestationLabels';
+import { usePregnancy } from '@/src/shared/pregnancy/usePregnancy';
+import { useSettings } from '@/src/shared/settings/useSettings';
+import { useWeights } from '@/src/shared/weights/useWeights';
 import type { WeightSubject } from '@/src/shared/weights/weightRecord';
+import { formatWeight, formatWeightChange, WEIGHT_SUBJECT_LABELS } from '@/src/shared/weights/weightText';
 import { StatisticCard } from './StatisticCard';
 
 interface LatestWeightCardProps {

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { AppointmentRow } from '@/src/components/lists/AppointmentRow';
 import { ListRow } from '@/src/components/lists/ListRow';
-import { useAppointmentRecords } from '@/src/shared/hooks/useAppointmentRecords';
-import { useToday } from '@/src/shared/hooks/useToday';
+import { useAppointmentRecords } from '@/src/shared/appointments/useAppointmentRecords';
+import { useToday } from '@/src/shared/dates/useToday';
 import { useRootNavigation } from '@/src/shared/navigation/useRootNavigation';
 import { RowCard } from './RowCard';
 

@@ -5,11 +5,11 @@ import { IconMedallion } from '@/src/components/illustrations/IconMedallion';
 import { Row } from '@/src/components/layout/Row';
 import { AppText } from '@/src/components/text/AppText';
 import { Badge } from '@/src/components/text/Badge';
-import type { IsoDate } from '@/src/shared/domain/calendarDate';
-import { getPregnancyPeriod } from '@/src/shared/domain/pregnancyPeriod';
-import { formatFullDate } from '@/src/shared/formatting/dates';
-import { formatWeekLabel } from '@/src/shared/formatting/gestationLabels';
-import { usePregnancy } from '@/src/shared/hooks/usePregnancy';
+import type { IsoDate } from '@/src/shared/dates/calendarDate';
+import { formatFullDate } from '@/src/shared/dates/dateText';
+import { formatWeekLabel } from '@/src/shared/pregnancy/gestationLabels';
+import { getPregnancyPeriod } from '@/src/shared/pregnancy/pregnancyPeriod';
+import { usePregnancy } from '@/src/shared/pregnancy/usePregnancy';
 import { SPACING } from '@/src/shared/theme/metrics';
 import { Card } from './Card';
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/src/components/text/AppText';
 import type { ArchiveType } from '@/src/shared/backup/archiveSchemas';
-import { formatInteger } from '@/src/shared/formatting/numbers';
+import { formatInteger } from '@/src/shared/i18n/numbers';
 import { formatRecordCount, type RecordCounts } from '@/src/shared/records/recordCounts';
 import { RECORD_KEYS, RECORD_TYPES, type RecordKey } from '@/src/shared/records/recordTypes';
 import { RADIUS, SPACING } from '@/src/shared/theme/metrics';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { G, Line, Text } from 'react-native-svg';
-import type { WeightChartData } from '@/src/shared/domain/weightChart';
-import { formatDecimal } from '@/src/shared/formatting/measures';
+import { formatDecimal } from '@/src/shared/measures/measureText';
 import type { FontStyle } from '@/src/shared/theme/typography';
 import { useTheme } from '@/src/shared/theme/useTheme';
+import type { WeightChartData } from '@/src/shared/weights/weightChart';
 import { LABEL_GAP, type ChartGeometry } from './chartGeometry';
 
 /** The drop from a label's center to its baseline, as a share of the font size. */

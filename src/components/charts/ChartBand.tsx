@@ -1,7 +1,7 @@
 import { useId, type ReactElement } from 'react';
 import { ClipPath, Defs, G, Path, Rect } from 'react-native-svg';
-import type { ReferenceBand } from '@/src/shared/domain/referenceBands';
 import { useTheme } from '@/src/shared/theme/useTheme';
+import type { ReferenceBand } from '@/src/shared/weights/referenceBands';
 import { buildLinePath, type ChartGeometry } from './chartGeometry';
 
 export const BAND_OPACITY = 0.18;

@@ -1,6 +1,6 @@
-import { createLinearScale } from '@/src/shared/domain/chartScales';
-import type { WeightChartData, WeightChartPoint } from '@/src/shared/domain/weightChart';
-import { formatDecimal } from '@/src/shared/formatting/measures';
+import { createLinearScale } from '@/src/shared/charts/chartScales';
+import { formatDecimal } from '@/src/shared/measures/measureText';
+import type { WeightChartData, WeightChartPoint } from '@/src/shared/weights/weightChart';
 
 /** The approximate width of a digit, as a share of the font size. */
 const DIGIT_WIDTH_RATIO = 0.6;

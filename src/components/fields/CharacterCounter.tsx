@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { AppText } from '@/src/components/text/AppText';
-import { countCharacters } from '@/src/shared/domain/text';
-import { formatInteger } from '@/src/shared/formatting/numbers';
+import { formatInteger } from '@/src/shared/i18n/numbers';
+import { countCharacters } from '@/src/shared/i18n/textInput';
 
 interface CharacterCounterProps {
   text: string;

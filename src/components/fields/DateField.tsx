@@ -1,7 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { clampDate, type DateRange, type IsoDate } from '@/src/shared/domain/calendarDate';
-import { formatFullDate } from '@/src/shared/formatting/dates';
-import { useToday } from '@/src/shared/hooks/useToday';
+import { clampDate, type DateRange, type IsoDate } from '@/src/shared/dates/calendarDate';
+import { formatFullDate } from '@/src/shared/dates/dateText';
+import { useToday } from '@/src/shared/dates/useToday';
 import { useServices } from '@/src/shared/services/useServices';
 import { FieldError } from './FieldError';
 import { PickerField } from './PickerField';

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/src/components/buttons/Button';
-import type { DatingMethod } from '@/src/shared/domain/dating';
+import type { DatingMethod } from '@/src/shared/pregnancy/dating';
 import { SPACING } from '@/src/shared/theme/metrics';
 import { RadioCard } from './RadioCard';
 

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/src/components/text/AppText';
-import type { MeasureInput } from '@/src/shared/domain/measureInput';
-import { UNIT_NAMES, type Measure } from '@/src/shared/domain/measures';
-import { capitalizeText } from '@/src/shared/formatting/text';
+import { capitalizeText } from '@/src/shared/i18n/textFormat';
+import type { MeasureInput } from '@/src/shared/measures/measureInput';
+import { UNIT_NAMES, type Measure } from '@/src/shared/measures/measures';
 import { SPACING } from '@/src/shared/theme/metrics';
 import { FieldError } from './FieldError';
 import { TextField } from './TextField';

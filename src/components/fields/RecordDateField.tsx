@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { Badge } from '@/src/components/text/Badge';
-import type { IsoDate } from '@/src/shared/domain/calendarDate';
-import { getRecordDateRange } from '@/src/shared/domain/gestation';
-import { formatWeekLabel } from '@/src/shared/formatting/gestationLabels';
-import { usePregnancy } from '@/src/shared/hooks/usePregnancy';
+import type { IsoDate } from '@/src/shared/dates/calendarDate';
+import { getRecordDateRange } from '@/src/shared/pregnancy/gestation';
+import { formatWeekLabel } from '@/src/shared/pregnancy/gestationLabels';
+import { usePregnancy } from '@/src/shared/pregnancy/usePregnancy';
 import { DateField } from './DateField';
 
 interface RecordDateFieldProps {

@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/src/components/buttons/IconButton';
-import type { ClockTime } from '@/src/shared/domain/calendarDate';
-import { formatTime } from '@/src/shared/formatting/dates';
-import { useLocalClock } from '@/src/shared/hooks/useToday';
+import type { ClockTime } from '@/src/shared/dates/calendarDate';
+import { formatTime } from '@/src/shared/dates/dateText';
+import { useLocalClock } from '@/src/shared/dates/useToday';
 import { useServices } from '@/src/shared/services/useServices';
 import { SPACING } from '@/src/shared/theme/metrics';
 import { PickerField } from './PickerField';

@@ -11,18 +11,18 @@ import { ScreenHeader } from '@/src/components/headers/ScreenHeader';
 import { SaveFooter } from '@/src/components/layout/SaveFooter';
 import { ScrollContent } from '@/src/components/layout/ScrollContent';
 import { Divider } from '@/src/components/lists/Divider';
-import type { ClinicAppointment } from '@/src/shared/appointments/appointmentRecord';
 import {
   createAppointmentSchema,
   MAX_APPOINTMENT_NOTE_LENGTH,
   MAX_APPOINTMENT_TITLE_LENGTH,
   type AppointmentValues,
-} from '@/src/shared/domain/appointmentForm';
-import type { IsoDate } from '@/src/shared/domain/calendarDate';
-import { DEFAULT_APPOINTMENT_TITLE } from '@/src/shared/formatting/appointments';
-import { useDeleteAppointment, useSaveAppointment } from '@/src/shared/hooks/useAppointmentRecords';
+} from '@/src/shared/appointments/appointmentForm';
+import type { ClinicAppointment } from '@/src/shared/appointments/appointmentRecord';
+import { DEFAULT_APPOINTMENT_TITLE } from '@/src/shared/appointments/appointmentText';
+import { useDeleteAppointment, useSaveAppointment } from '@/src/shared/appointments/useAppointmentRecords';
+import type { IsoDate } from '@/src/shared/dates/calendarDate';
 import { useDiscardGuard } from '@/src/shared/hooks/useDiscardGuard';
-import { usePregnancy } from '@/src/shared/hooks/usePregnancy';
+import { usePregnancy } from '@/src/shared/pregnancy/usePregnancy';
 
 interface AppointmentFormProps {
   /** The appointment to edit, read once at mount. Undefined adds one on `defaultDate`. */

@@ -13,17 +13,17 @@ import { ScreenHeader } from '@/src/components/headers/ScreenHeader';
 import { SaveFooter } from '@/src/components/layout/SaveFooter';
 import { ScrollContent } from '@/src/components/layout/ScrollContent';
 import { Divider } from '@/src/components/lists/Divider';
-import type { IsoDate } from '@/src/shared/domain/calendarDate';
-import { createMeasureInput } from '@/src/shared/domain/measureInput';
-import { WEIGHT_MEASURES } from '@/src/shared/domain/measures';
-import { createWeightFormSchema, MAX_WEIGHT_NOTE_LENGTH } from '@/src/shared/domain/weightForms';
-import { isEstimatedWeight } from '@/src/shared/formatting/weights';
+import type { IsoDate } from '@/src/shared/dates/calendarDate';
 import { useDiscardGuard } from '@/src/shared/hooks/useDiscardGuard';
-import { usePregnancy } from '@/src/shared/hooks/usePregnancy';
-import { useSettings } from '@/src/shared/hooks/useSettings';
-import { useDeleteWeight, useSaveWeight } from '@/src/shared/hooks/useWeights';
-import { selectWeightSubject } from '@/src/shared/stores/weightSubjectStore';
+import { createMeasureInput } from '@/src/shared/measures/measureInput';
+import { WEIGHT_MEASURES } from '@/src/shared/measures/measures';
+import { usePregnancy } from '@/src/shared/pregnancy/usePregnancy';
+import { useSettings } from '@/src/shared/settings/useSettings';
+import { useDeleteWeight, useSaveWeight } from '@/src/shared/weights/useWeights';
+import { createWeightFormSchema, MAX_WEIGHT_NOTE_LENGTH } from '@/src/shared/weights/weightForms';
 import type { WeightRecord, WeightSubject } from '@/src/shared/weights/weightRecord';
+import { selectWeightSubject } from '@/src/shared/weights/weightSubjectStore';
+import { isEstimatedWeight } from '@/src/shared/weights/weightText';
 
 const VALUE_LABELS: Record<WeightSubject, string> = { mother: 'Your weight', baby: 'Baby’s weight' };
 

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
-import { getBookTitle } from '@/src/shared/backup/epub/bookText';
-import { buildCoverImage } from '@/src/shared/backup/epub/illustrations';
-import { usePregnancy } from '@/src/shared/hooks/usePregnancy';
+import { getBookTitle } from '@/src/shared/book/bookText';
+import { buildCoverImage } from '@/src/shared/book/illustrations';
+import { usePregnancy } from '@/src/shared/pregnancy/usePregnancy';
 import { useTheme } from '@/src/shared/theme/useTheme';
 
 /** A miniature of the EPUB's own cover. */

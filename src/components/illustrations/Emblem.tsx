@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import Svg, { Circle, G, Path } from 'react-native-svg';
-import { MONTH_NUMBERS } from '@/src/shared/domain/gestation';
+import { MONTH_NUMBERS } from '@/src/shared/pregnancy/gestation';
 import { useTheme } from '@/src/shared/theme/useTheme';
 import { MoonShape } from './Moon';
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { getProgressFraction } from '@/src/shared/domain/gestation';
+import { getProgressFraction } from '@/src/shared/pregnancy/gestation';
 import { RADIUS } from '@/src/shared/theme/metrics';
 import { useTheme } from '@/src/shared/theme/useTheme';
 

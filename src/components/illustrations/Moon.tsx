@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import Svg, { Circle, Path } from 'react-native-svg';
-import { buildMoonPath } from '@/src/shared/theme/moonPath';
+import { buildMoonPath } from '@/src/shared/pregnancy/moonPath';
 import { useTheme } from '@/src/shared/theme/useTheme';
 
 interface MoonProps {

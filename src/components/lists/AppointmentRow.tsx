@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import type { ClinicAppointment } from '@/src/shared/appointments/appointmentRecord';
-import { formatAppointmentWithTime } from '@/src/shared/formatting/appointments';
-import { formatRelativeDate, formatShortDate } from '@/src/shared/formatting/dates';
-import { formatWeekLabel } from '@/src/shared/formatting/gestationLabels';
-import { capitalizeText, joinDetails } from '@/src/shared/formatting/text';
-import { usePregnancy } from '@/src/shared/hooks/usePregnancy';
-import { useLocalClock } from '@/src/shared/hooks/useToday';
+import { formatAppointmentWithTime } from '@/src/shared/appointments/appointmentText';
+import { formatRelativeDate, formatShortDate } from '@/src/shared/dates/dateText';
+import { useLocalClock } from '@/src/shared/dates/useToday';
+import { capitalizeText, joinDetails } from '@/src/shared/i18n/textFormat';
 import { useRootNavigation } from '@/src/shared/navigation/useRootNavigation';
+import { formatWeekLabel } from '@/src/shared/pregnancy/gestationLabels';
+import { usePregnancy } from '@/src/shared/pregnancy/usePregnancy';
 import { ListRow } from './ListRow';
 
 interface AppointmentRowProps {

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/src/components/buttons/Button';
 import { AppText } from '@/src/components/text/AppText';
-import { LAST_CALENDAR_GEST_DAY } from '@/src/shared/domain/gestation';
 import { useRootNavigation } from '@/src/shared/navigation/useRootNavigation';
+import { LAST_CALENDAR_GEST_DAY } from '@/src/shared/pregnancy/gestation';
 import { SPACING } from '@/src/shared/theme/metrics';
 
 interface CalendarBoundaryProps {

@@ -1,11 +1,11 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions, type ListRenderItemInfo } from 'react-native';
-import { clampDate, type IsoDate } from '@/src/shared/domain/calendarDate';
-import { buildCalendarItems, type CalendarItem } from '@/src/shared/domain/calendarItems';
-import type { DayMarks } from '@/src/shared/domain/dayMarks';
-import { getCalendarRange } from '@/src/shared/domain/gestation';
-import { usePregnancy } from '@/src/shared/hooks/usePregnancy';
-import { useToday } from '@/src/shared/hooks/useToday';
+import { buildCalendarItems, type CalendarItem } from '@/src/shared/calendar/calendarItems';
+import type { DayMarks } from '@/src/shared/calendar/dayMarks';
+import { clampDate, type IsoDate } from '@/src/shared/dates/calendarDate';
+import { useToday } from '@/src/shared/dates/useToday';
+import { getCalendarRange } from '@/src/shared/pregnancy/gestation';
+import { usePregnancy } from '@/src/shared/pregnancy/usePregnancy';
 import { RADIUS, SPACING } from '@/src/shared/theme/metrics';
 import { useTheme } from '@/src/shared/theme/useTheme';
 import { CalendarBoundary } from './CalendarBoundary';

@@ -2,19 +2,19 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PressableView } from '@/src/components/buttons/PressableView';
 import { AppText } from '@/src/components/text/AppText';
-import type { IsoDate } from '@/src/shared/domain/calendarDate';
-import type { DayMarks } from '@/src/shared/domain/dayMarks';
-import { getGestationalAge } from '@/src/shared/domain/gestation';
-import { formatAppointmentWithTime } from '@/src/shared/formatting/appointments';
-import { formatMonthDay, formatShortDate, formatWeekday } from '@/src/shared/formatting/dates';
+import { formatAppointmentWithTime } from '@/src/shared/appointments/appointmentText';
+import type { DayMarks } from '@/src/shared/calendar/dayMarks';
+import type { IsoDate } from '@/src/shared/dates/calendarDate';
+import { formatMonthDay, formatShortDate, formatWeekday } from '@/src/shared/dates/dateText';
+import { useLocalClock } from '@/src/shared/dates/useToday';
+import { capitalizeText } from '@/src/shared/i18n/textFormat';
+import { getGestationalAge } from '@/src/shared/pregnancy/gestation';
 import {
   formatMonthLabel,
   formatSpokenWeekLabel,
   formatWeekLabel,
-} from '@/src/shared/formatting/gestationLabels';
-import { capitalizeText } from '@/src/shared/formatting/text';
-import { usePregnancy } from '@/src/shared/hooks/usePregnancy';
-import { useLocalClock } from '@/src/shared/hooks/useToday';
+} from '@/src/shared/pregnancy/gestationLabels';
+import { usePregnancy } from '@/src/shared/pregnancy/usePregnancy';
 import { SPACING } from '@/src/shared/theme/metrics';
 import { useTheme } from '@/src/shared/theme/useTheme';
 import { getCalendarRowHeight, MAX_DETAIL_SCALE } from './calendarMetrics';

@@ -5,10 +5,10 @@ import { DiaryEntryCard } from '@/src/components/cards/DiaryEntryCard';
 import { Moon } from '@/src/components/illustrations/Moon';
 import { Row } from '@/src/components/layout/Row';
 import { AppText } from '@/src/components/text/AppText';
-import type { DiarySummary } from '@/src/shared/domain/diarySummary';
-import { groupByPeriod, type PregnancyPeriod } from '@/src/shared/domain/pregnancyPeriod';
-import { formatPeriodTitle } from '@/src/shared/formatting/gestationLabels';
-import { usePregnancy } from '@/src/shared/hooks/usePregnancy';
+import type { DiarySummary } from '@/src/shared/diary/diarySummary';
+import { formatPeriodTitle } from '@/src/shared/pregnancy/gestationLabels';
+import { groupByPeriod, type PregnancyPeriod } from '@/src/shared/pregnancy/pregnancyPeriod';
+import { usePregnancy } from '@/src/shared/pregnancy/usePregnancy';
 import { SPACING } from '@/src/shared/theme/metrics';
 
 type ListItem = DiarySummary | { id: string; period: PregnancyPeriod };

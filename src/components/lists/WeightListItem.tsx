@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/src/components/text/AppText';
-import { formatLongDate, formatShortDate } from '@/src/shared/formatting/dates';
-import { formatSpokenWeekLabel, formatWeekLabel } from '@/src/shared/formatting/gestationLabels';
-import { joinDetails } from '@/src/shared/formatting/text';
-import { formatWeight } from '@/src/shared/formatting/weights';
-import { usePregnancy } from '@/src/shared/hooks/usePregnancy';
-import { useSettings } from '@/src/shared/hooks/useSettings';
+import { formatLongDate, formatShortDate } from '@/src/shared/dates/dateText';
+import { joinDetails } from '@/src/shared/i18n/textFormat';
 import { useRootNavigation } from '@/src/shared/navigation/useRootNavigation';
+import { formatSpokenWeekLabel, formatWeekLabel } from '@/src/shared/pregnancy/gestationLabels';
+import { usePregnancy } from '@/src/shared/pregnancy/usePregnancy';
+import { useSettings } from '@/src/shared/settings/useSettings';
 import { RADIUS, SPACING } from '@/src/shared/theme/metrics';
 import { useTheme } from '@/src/shared/theme/useTheme';
 import type { WeightRecord } from '@/src/shared/weights/weightRecord';
+import { formatWeight } from '@/src/shared/weights/weightText';
 import { Divider } from './Divider';
 import { ListRow } from './ListRow';
 

@@ -1,8 +1,8 @@
 import type { BadgeTone } from '@/src/components/text/Badge';
 import type { IconName } from '@/src/components/text/Icon';
-import type { IsoDate } from '@/src/shared/domain/calendarDate';
-import { getMilestoneStartingOn } from '@/src/shared/domain/milestones';
-import type { PregnancyTimeline } from '@/src/shared/domain/pregnancyPeriod';
+import type { IsoDate } from '@/src/shared/dates/calendarDate';
+import { getMilestoneStartingOn } from '@/src/shared/pregnancy/milestones';
+import type { PregnancyTimeline } from '@/src/shared/pregnancy/pregnancyPeriod';
 
 export interface DayTag {
   label: string;

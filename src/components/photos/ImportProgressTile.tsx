@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { AppText } from '@/src/components/text/AppText';
+import type { ImportProgress } from '@/src/shared/diary/usePhotoImport';
 import { useAnnouncement } from '@/src/shared/hooks/useAnnouncement';
-import type { ImportProgress } from '@/src/shared/hooks/usePhotoImport';
 import { RADIUS, SPACING } from '@/src/shared/theme/metrics';
 import { useTheme } from '@/src/shared/theme/useTheme';
 

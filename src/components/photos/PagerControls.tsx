@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/src/components/buttons/IconButton';
 import { Badge } from '@/src/components/text/Badge';
 import type { DiaryPhoto } from '@/src/shared/diary/diaryRecords';
-import { PHOTO_KIND_LABELS } from '@/src/shared/formatting/photoKinds';
-import { joinDetails } from '@/src/shared/formatting/text';
-import type { PhotoPaging } from '@/src/shared/hooks/usePhotoPaging';
+import { PHOTO_KIND_LABELS } from '@/src/shared/diary/photoKinds';
+import type { PhotoPaging } from '@/src/shared/diary/usePhotoPaging';
+import { joinDetails } from '@/src/shared/i18n/textFormat';
 import { SPACING } from '@/src/shared/theme/metrics';
 
 interface PagerControlsProps {

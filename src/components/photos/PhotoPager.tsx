@@ -7,8 +7,8 @@ import {
   type NativeSyntheticEvent,
 } from 'react-native';
 import type { DiaryPhoto } from '@/src/shared/diary/diaryRecords';
-import { PHOTO_KIND_LABELS } from '@/src/shared/formatting/photoKinds';
-import type { PhotoPaging } from '@/src/shared/hooks/usePhotoPaging';
+import { PHOTO_KIND_LABELS } from '@/src/shared/diary/photoKinds';
+import type { PhotoPaging } from '@/src/shared/diary/usePhotoPaging';
 import { ZoomablePhoto } from './ZoomablePhoto';
 
 interface PhotoPagerProps {

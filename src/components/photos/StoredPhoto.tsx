@@ -3,8 +3,8 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/src/components/text/AppText';
 import { Icon } from '@/src/components/text/Icon';
+import { getPhotoUri } from '@/src/shared/diary/photoFiles';
 import { useServices } from '@/src/shared/services/useServices';
-import { getPhotoUri } from '@/src/shared/storage/photoFiles';
 import { SPACING } from '@/src/shared/theme/metrics';
 import { useTheme } from '@/src/shared/theme/useTheme';
 

@@ -4,7 +4,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import type { DiaryPhoto } from '@/src/shared/diary/diaryRecords';
-import { clampZoom, NO_ZOOM, scaleZoom } from '@/src/shared/domain/photoZoom';
+import { clampZoom, NO_ZOOM, scaleZoom } from '@/src/shared/diary/photoZoom';
 import type { ImageSize } from '@/src/shared/services/photoServices';
 import { StoredPhoto } from './StoredPhoto';
 

@@ -6,11 +6,11 @@ import { DatingMethodField } from '@/src/components/fields/DatingMethodField';
 import { StepperField } from '@/src/components/fields/StepperField';
 import { Row } from '@/src/components/layout/Row';
 import { Badge } from '@/src/components/text/Badge';
-import type { IsoDate } from '@/src/shared/domain/calendarDate';
-import type { DatingMethod } from '@/src/shared/domain/dating';
-import { formatFullDate } from '@/src/shared/formatting/dates';
+import type { IsoDate } from '@/src/shared/dates/calendarDate';
+import { formatFullDate } from '@/src/shared/dates/dateText';
 import { useAnnouncement } from '@/src/shared/hooks/useAnnouncement';
-import type { DatingForm } from '@/src/shared/hooks/useDatingForm';
+import type { DatingMethod } from '@/src/shared/pregnancy/dating';
+import type { DatingForm } from '@/src/shared/pregnancy/useDatingForm';
 
 const DATE_LABELS: Record<DatingMethod, string> = {
   dueDate: 'Due date',

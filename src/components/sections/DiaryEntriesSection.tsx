@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { DiaryDraftsCard } from '@/src/components/cards/DiaryDraftsCard';
 import { PhotoPrints } from '@/src/components/illustrations/PhotoPrints';
 import { DiaryEntryList } from '@/src/components/lists/DiaryEntryList';
-import { useDiaryDrafts, useDiarySummaries } from '@/src/shared/hooks/useDiary';
-import { usePregnancy } from '@/src/shared/hooks/usePregnancy';
+import { useDiaryDrafts, useDiarySummaries } from '@/src/shared/diary/useDiary';
+import { usePregnancy } from '@/src/shared/pregnancy/usePregnancy';
 import { QueryFallback } from './QueryFallback';
 import { StatusView } from './StatusView';
 

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { Row } from '@/src/components/layout/Row';
 import { AppText } from '@/src/components/text/AppText';
 import { Badge } from '@/src/components/text/Badge';
+import { formatFullDate } from '@/src/shared/dates/dateText';
 import type { DiaryEntry } from '@/src/shared/diary/diaryRecords';
-import { formatFullDate } from '@/src/shared/formatting/dates';
-import { formatWeekAndMonth } from '@/src/shared/formatting/gestationLabels';
-import { usePregnancy } from '@/src/shared/hooks/usePregnancy';
+import { formatWeekAndMonth } from '@/src/shared/pregnancy/gestationLabels';
+import { usePregnancy } from '@/src/shared/pregnancy/usePregnancy';
 
 interface DiaryEntryTextProps {
   entry: DiaryEntry;

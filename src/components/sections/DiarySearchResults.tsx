@@ -4,11 +4,11 @@ import { ScrollContent } from '@/src/components/layout/ScrollContent';
 import { DiaryEntryList } from '@/src/components/lists/DiaryEntryList';
 import { AppText } from '@/src/components/text/AppText';
 import { Icon } from '@/src/components/text/Icon';
-import { searchSummaries } from '@/src/shared/domain/diarySearch';
-import type { DiarySummary } from '@/src/shared/domain/diarySummary';
-import { formatCount } from '@/src/shared/formatting/numbers';
+import { searchSummaries } from '@/src/shared/diary/diarySearch';
+import type { DiarySummary } from '@/src/shared/diary/diarySummary';
+import { useDiarySearchIndex } from '@/src/shared/diary/useDiary';
 import { useAnnouncement } from '@/src/shared/hooks/useAnnouncement';
-import { useDiarySearchIndex } from '@/src/shared/hooks/useDiary';
+import { formatCount } from '@/src/shared/i18n/numbers';
 import { SPACING } from '@/src/shared/theme/metrics';
 import { QueryFallback } from './QueryFallback';
 

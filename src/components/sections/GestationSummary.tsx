@@ -5,16 +5,16 @@ import { getSizeComparison } from '@/src/components/illustrations/sizeComparison
 import { Row } from '@/src/components/layout/Row';
 import { AppText } from '@/src/components/text/AppText';
 import { Badge } from '@/src/components/text/Badge';
-import { getFetalLength, LAST_FETAL_LENGTH_WEEK } from '@/src/shared/domain/fetalLength';
-import { getCalendarRange, getGestationalAge } from '@/src/shared/domain/gestation';
-import type { WeightUnit } from '@/src/shared/domain/settings';
-import { formatFullDate } from '@/src/shared/formatting/dates';
-import { formatMonthAndTrimester, formatSpokenWeekLabel } from '@/src/shared/formatting/gestationLabels';
-import { formatLength } from '@/src/shared/formatting/measures';
-import { formatCount, formatInteger, pluralizeNoun } from '@/src/shared/formatting/numbers';
-import { usePregnancy } from '@/src/shared/hooks/usePregnancy';
-import { useSettings } from '@/src/shared/hooks/useSettings';
-import { useToday } from '@/src/shared/hooks/useToday';
+import { formatFullDate } from '@/src/shared/dates/dateText';
+import { useToday } from '@/src/shared/dates/useToday';
+import { formatCount, formatInteger, pluralizeNoun } from '@/src/shared/i18n/numbers';
+import { formatLength } from '@/src/shared/measures/measureText';
+import { getFetalLength, LAST_FETAL_LENGTH_WEEK } from '@/src/shared/pregnancy/fetalLength';
+import { getCalendarRange, getGestationalAge } from '@/src/shared/pregnancy/gestation';
+import { formatMonthAndTrimester, formatSpokenWeekLabel } from '@/src/shared/pregnancy/gestationLabels';
+import { usePregnancy } from '@/src/shared/pregnancy/usePregnancy';
+import type { WeightUnit } from '@/src/shared/settings/settings';
+import { useSettings } from '@/src/shared/settings/useSettings';
 import { SPACING } from '@/src/shared/theme/metrics';
 import { useTheme } from '@/src/shared/theme/useTheme';
 

@@ -5,9 +5,9 @@ import { SegmentedControl } from '@/src/components/buttons/SegmentedControl';
 import { Stepper } from '@/src/components/buttons/Stepper';
 import { StepperField } from '@/src/components/fields/StepperField';
 import { Row } from '@/src/components/layout/Row';
-import { LAST_JUMP_WEEK, type CalendarJump } from '@/src/shared/domain/calendarJump';
-import { MONTH_NUMBERS } from '@/src/shared/domain/gestation';
-import { formatInteger } from '@/src/shared/formatting/numbers';
+import { LAST_JUMP_WEEK, type CalendarJump } from '@/src/shared/calendar/calendarJump';
+import { formatInteger } from '@/src/shared/i18n/numbers';
+import { MONTH_NUMBERS } from '@/src/shared/pregnancy/gestation';
 import { SPACING } from '@/src/shared/theme/metrics';
 
 const MAX_WEEKS_FROM_DUE = 40;

@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 import { RowCard } from '@/src/components/cards/RowCard';
 import { SectionHeading } from '@/src/components/headers/SectionHeading';
 import { ListRow } from '@/src/components/lists/ListRow';
+import { formatFullDate } from '@/src/shared/dates/dateText';
 import { formatFailure } from '@/src/shared/errors/formatFailure';
-import { formatFullDate } from '@/src/shared/formatting/dates';
-import { usePregnancy } from '@/src/shared/hooks/usePregnancy';
-import { useSaveOutcome } from '@/src/shared/hooks/useSaveOutcome';
 import { useRootNavigation } from '@/src/shared/navigation/useRootNavigation';
+import { useSaveOutcome } from '@/src/shared/outcome/useSaveOutcome';
+import { usePregnancy } from '@/src/shared/pregnancy/usePregnancy';
 import { showDialog } from '@/src/shared/stores/dialogStore';
 import { showToast } from '@/src/shared/stores/toastStore';
 

@@ -4,12 +4,12 @@ import { FLOATING_ACTIONS_CLEARANCE } from '@/src/components/buttons/FloatingAct
 import { PressableView } from '@/src/components/buttons/PressableView';
 import { DatedPhotoCard } from '@/src/components/cards/DatedPhotoCard';
 import { PhotoPrints } from '@/src/components/illustrations/PhotoPrints';
-import type { GalleryKind } from '@/src/shared/domain/diaryPhotos';
-import { formatSpokenEntryDate } from '@/src/shared/formatting/diaryLabels';
-import { PHOTO_KIND_LABELS } from '@/src/shared/formatting/photoKinds';
-import { useDatedPhotos } from '@/src/shared/hooks/useDiary';
-import { usePregnancy } from '@/src/shared/hooks/usePregnancy';
+import { formatSpokenEntryDate } from '@/src/shared/diary/diaryLabels';
+import type { GalleryKind } from '@/src/shared/diary/diaryPhotos';
+import { PHOTO_KIND_LABELS } from '@/src/shared/diary/photoKinds';
+import { useDatedPhotos } from '@/src/shared/diary/useDiary';
 import { useRootNavigation } from '@/src/shared/navigation/useRootNavigation';
+import { usePregnancy } from '@/src/shared/pregnancy/usePregnancy';
 import { SPACING } from '@/src/shared/theme/metrics';
 import { QueryFallback } from './QueryFallback';
 import { StatusView } from './StatusView';

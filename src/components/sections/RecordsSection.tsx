@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { RowCard } from '@/src/components/cards/RowCard';
 import { SectionHeading } from '@/src/components/headers/SectionHeading';
 import { ListRow } from '@/src/components/lists/ListRow';
-import { formatLastBackup } from '@/src/shared/formatting/backupText';
-import { useSettings } from '@/src/shared/hooks/useSettings';
-import { useLocalClock } from '@/src/shared/hooks/useToday';
+import { formatLastBackup } from '@/src/shared/backup/backupText';
+import { useLocalClock } from '@/src/shared/dates/useToday';
 import { useRootNavigation } from '@/src/shared/navigation/useRootNavigation';
+import { useSettings } from '@/src/shared/settings/useSettings';
 
 export function RecordsSection(): ReactElement {
   const navigation = useRootNavigation();

@@ -17,11 +17,11 @@ import {
   type RestoreChoice,
 } from '@/src/shared/backup/restorePlan';
 import { describeArchive, describeMerge, describeReplacement } from '@/src/shared/backup/restoreText';
-import { hasPregnancyConflict, type PregnancySource } from '@/src/shared/domain/mergeRecords';
-import { formatPregnancyStatus } from '@/src/shared/formatting/gestationLabels';
+import { useLocalClock } from '@/src/shared/dates/useToday';
 import { useAnnouncement } from '@/src/shared/hooks/useAnnouncement';
-import { useLocalClock } from '@/src/shared/hooks/useToday';
 import { joinSentences } from '@/src/shared/i18n/formatList';
+import { formatPregnancyStatus } from '@/src/shared/pregnancy/gestationLabels';
+import { hasPregnancyConflict, type PregnancySource } from '@/src/shared/records/mergeRecords';
 import type { RecordChanges } from '@/src/shared/records/recordChanges';
 import { countRecords } from '@/src/shared/records/recordCounts';
 import { useServices } from '@/src/shared/services/useServices';

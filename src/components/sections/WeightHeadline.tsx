@@ -2,15 +2,15 @@ import { Fragment, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Row } from '@/src/components/layout/Row';
 import { AppText } from '@/src/components/text/AppText';
-import { convertToAmount, WEIGHT_MEASURES } from '@/src/shared/domain/measures';
-import type { PregnancyTimeline } from '@/src/shared/domain/pregnancyPeriod';
-import { formatSpokenWeekLabel, formatWeekLabel } from '@/src/shared/formatting/gestationLabels';
-import { getAmountParts } from '@/src/shared/formatting/measures';
-import { formatWeight, formatWeightChange, isEstimatedWeight } from '@/src/shared/formatting/weights';
-import { usePregnancy } from '@/src/shared/hooks/usePregnancy';
-import { useSettings } from '@/src/shared/hooks/useSettings';
+import { convertToAmount, WEIGHT_MEASURES } from '@/src/shared/measures/measures';
+import { getAmountParts } from '@/src/shared/measures/measureText';
+import { formatSpokenWeekLabel, formatWeekLabel } from '@/src/shared/pregnancy/gestationLabels';
+import type { PregnancyTimeline } from '@/src/shared/pregnancy/pregnancyPeriod';
+import { usePregnancy } from '@/src/shared/pregnancy/usePregnancy';
+import { useSettings } from '@/src/shared/settings/useSettings';
 import { useTheme } from '@/src/shared/theme/useTheme';
 import type { WeightRecord } from '@/src/shared/weights/weightRecord';
+import { formatWeight, formatWeightChange, isEstimatedWeight } from '@/src/shared/weights/weightText';
 
 /** Below this window width the number shrinks, so that "142.9 lb" fits beside the change. */
 const NARROW_WIDTH = 360;

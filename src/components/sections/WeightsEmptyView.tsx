@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { Button } from '@/src/components/buttons/Button';
 import { WeightIllustration } from '@/src/components/illustrations/WeightIllustration';
-import { WEIGHT_UNIT_LABELS } from '@/src/shared/formatting/measures';
-import { usePregnancy } from '@/src/shared/hooks/usePregnancy';
-import { useSettings } from '@/src/shared/hooks/useSettings';
+import { WEIGHT_UNIT_LABELS } from '@/src/shared/measures/measureText';
 import { useRootNavigation } from '@/src/shared/navigation/useRootNavigation';
 import type { Pregnancy } from '@/src/shared/pregnancy/pregnancyRecord';
+import { usePregnancy } from '@/src/shared/pregnancy/usePregnancy';
+import { useSettings } from '@/src/shared/settings/useSettings';
 import type { WeightSubject } from '@/src/shared/weights/weightRecord';
 import { StatusView } from './StatusView';
 

@@ -8,9 +8,9 @@ import { IconMedallion } from '@/src/components/illustrations/IconMedallion';
 import { DialogHost } from '@/src/components/modals/DialogHost';
 import { StatusView } from '@/src/components/sections/StatusView';
 import type { IconName } from '@/src/components/text/Icon';
+import { NewerDatabaseError } from '@/src/shared/database/migrations';
 import { getFailureCause } from '@/src/shared/errors/failureCause';
 import { formatFailure } from '@/src/shared/errors/formatFailure';
-import { NewerDatabaseError } from '@/src/shared/storage/migrations';
 import { RecoveryOptions, type RecoveryDestination } from './RecoveryOptions';
 
 interface RecoveryScreenProps {

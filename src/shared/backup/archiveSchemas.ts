@@ -1,9 +1,11 @@
 import { z } from 'zod';
+import { ArchiveError } from '@/src/shared/archive/archiveErrors';
+import { FORMAT_VERSION } from '@/src/shared/archive/archiveFormat';
+import type { StructureCheck } from '@/src/shared/archive/structureCheck';
 import type { RecordRow } from '@/src/shared/database/RecordType';
+import type { IsoDateTime } from '@/src/shared/dates/calendarDate';
 import { diaryEntrySchema, MAX_PHOTOS_PER_ENTRY } from '@/src/shared/diary/diaryRecords';
-import type { IsoDateTime } from '@/src/shared/domain/calendarDate';
-import { groupPhotosByEntry } from '@/src/shared/domain/mergeDiary';
-import { preferencesSchema } from '@/src/shared/domain/settings';
+import { groupPhotosByEntry } from '@/src/shared/diary/mergeDiary';
 import { pregnancySchema } from '@/src/shared/pregnancy/pregnancyRecord';
 import {
   mapRecordTypes,
@@ -11,9 +13,7 @@ import {
   type RecordKey,
   type RecordLists,
 } from '@/src/shared/records/recordTypes';
-import { FORMAT_VERSION } from './archiveFormat';
-import { ArchiveError } from './errors';
-import type { StructureCheck } from './structureCheck';
+import { preferencesSchema } from '@/src/shared/settings/settings';
 
 export const exportedAtSchema = diaryEntrySchema.shape.createdAt;
 

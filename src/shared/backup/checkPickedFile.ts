@@ -1,8 +1,8 @@
 import { runCleanupSteps } from '@/src/shared/errors/runCleanupSteps';
+import type { TaskControl } from '@/src/shared/tasks/taskControl';
 import type { BackupContext } from './BackupContext';
 import { readStorageSnapshot, type StorageSnapshot } from './restorePlan';
 import { stageArchive, type StagedArchive } from './stageArchive';
-import type { TaskControl } from './taskControl';
 
 export interface CheckedArchive {
   archive: StagedArchive;

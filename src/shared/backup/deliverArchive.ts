@@ -1,11 +1,11 @@
+import { CopyFailedError } from '@/src/shared/archive/archiveErrors';
+import { EPUB_MIME_TYPE } from '@/src/shared/book/epubNames';
 import { SystemUiError } from '@/src/shared/errors/SystemUiError';
 import type { PickedDirectory, ShareOptions, ShareSheet } from '@/src/shared/services/transferServices';
+import type { TaskControl } from '@/src/shared/tasks/taskControl';
 import type { ArchiveType } from './archiveSchemas';
 import type { BackupContext } from './BackupContext';
-import { EPUB_MIME_TYPE } from './epub/epubNames';
-import { CopyFailedError } from './errors';
 import { deleteExportedFile, exportArchive, type ExportedFile } from './exportArchive';
-import type { TaskControl } from './taskControl';
 
 /** Android's storage providers would append `.zip` to the name of an `application/zip` file. */
 const SHARE_OPTIONS: Record<ArchiveType, ShareOptions> = {

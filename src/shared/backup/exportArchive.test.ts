@@ -1,5 +1,6 @@
+import { getPhotoUri } from '@/src/shared/diary/photoFiles';
 import { InsufficientSpaceError } from '@/src/shared/errors/failureCause';
-import { getPhotoUri } from '@/src/shared/storage/photoFiles';
+import { TaskCanceledError } from '@/src/shared/tasks/taskControl';
 import {
   buildFullRecordSet,
   createArchiveBytes,
@@ -12,7 +13,6 @@ import {
 import { buildDiaryEntry, buildDiaryPhoto } from '@/tests/support/builders';
 import { buildRecordSet } from '@/tests/support/buildRecordSet';
 import { exportArchive } from './exportArchive';
-import { TaskCanceledError } from './taskControl';
 
 function listCacheUris({ fileSystem }) {
   return [...fileSystem.files.keys()].filter((uri) => uri.startsWith(fileSystem.cacheDirectoryUri));

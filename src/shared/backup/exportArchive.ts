@@ -1,22 +1,22 @@
 import { v4 as createUuid } from 'uuid';
-import type { IsoDateTime } from '@/src/shared/domain/calendarDate';
-import { getLocalDateTime } from '@/src/shared/domain/timeZone';
-import { assertFreeSpace } from '@/src/shared/errors/assertFreeSpace';
+import type { ArchiveLayout } from '@/src/shared/archive/archiveFormat';
+import { assertWithinLimit } from '@/src/shared/archive/limits';
+import { calculateZipByteCount, writeZip, type ZipSource } from '@/src/shared/archive/writeZip';
+import { buildEpub } from '@/src/shared/book/buildEpub';
+import type { IsoDateTime } from '@/src/shared/dates/calendarDate';
+import { getLocalDateTime } from '@/src/shared/dates/timeZone';
+import { getPhotoUri, readPhotoSizes } from '@/src/shared/diary/photoFiles';
 import { ExpectedError } from '@/src/shared/errors/failureCause';
 import { runCleanupSteps } from '@/src/shared/errors/runCleanupSteps';
 import { selectRecordSet } from '@/src/shared/records/recordSetRepository';
+import { assertFreeSpace } from '@/src/shared/services/assertFreeSpace';
 import { deletePathIfPresent } from '@/src/shared/services/deletePathIfPresent';
 import type { FileSystem } from '@/src/shared/services/FileSystem';
-import { getPhotoUri, readPhotoSizes } from '@/src/shared/storage/photoFiles';
-import type { ArchiveLayout } from './archiveFormat';
+import type { TaskControl } from '@/src/shared/tasks/taskControl';
 import type { ArchiveType } from './archiveSchemas';
 import type { BackupContext } from './BackupContext';
-import { buildEpub } from './epub/buildEpub';
 import { buildFullBackup } from './fullBackup';
-import { assertWithinLimit } from './limits';
-import type { TaskControl } from './taskControl';
 import { getExportDirectoryUri } from './temporaryFiles';
-import { calculateZipByteCount, writeZip, type ZipSource } from './zip/writeZip';
 
 const LAYOUT_BUILDERS = { fullBackup: buildFullBackup, epub: buildEpub };
 

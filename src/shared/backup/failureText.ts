@@ -1,11 +1,16 @@
 import { t } from '@lingui/core/macro';
+import {
+  ArchiveError,
+  CopyFailedError,
+  type ArchiveErrorReason,
+  type LimitName,
+} from '@/src/shared/archive/archiveErrors';
+import { ARCHIVE_LIMITS } from '@/src/shared/archive/limits';
 import { getFailureCause, InsufficientSpaceError } from '@/src/shared/errors/failureCause';
 import { formatFailureAdvice } from '@/src/shared/errors/formatFailure';
 import { SystemUiError, type SystemUi } from '@/src/shared/errors/SystemUiError';
-import { formatByteCount } from '@/src/shared/formatting/backupText';
-import { formatInteger } from '@/src/shared/formatting/numbers';
-import { ArchiveError, CopyFailedError, type ArchiveErrorReason, type LimitName } from './errors';
-import { ARCHIVE_LIMITS } from './limits';
+import { formatInteger } from '@/src/shared/i18n/numbers';
+import { formatByteCount } from './backupText';
 
 interface FailureText {
   title: string;

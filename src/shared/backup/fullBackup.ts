@@ -1,9 +1,11 @@
 import { z } from 'zod';
-import type { IsoDateTime } from '@/src/shared/domain/calendarDate';
-import { preferencesSchema } from '@/src/shared/domain/settings';
+import { ArchiveError } from '@/src/shared/archive/archiveErrors';
+import { FORMAT_IDENTIFIER, FORMAT_VERSION, type ArchiveLayout } from '@/src/shared/archive/archiveFormat';
+import { assertJsonWithinLimits, createJsonCheck } from '@/src/shared/archive/structureCheck';
+import type { IsoDateTime } from '@/src/shared/dates/calendarDate';
 import { countRecords } from '@/src/shared/records/recordCounts';
 import { RECORD_KEYS } from '@/src/shared/records/recordTypes';
-import { FORMAT_IDENTIFIER, FORMAT_VERSION, type ArchiveLayout } from './archiveFormat';
+import { preferencesSchema } from '@/src/shared/settings/settings';
 import {
   archiveRecordsSchema,
   assertSupportedVersion,
@@ -13,8 +15,6 @@ import {
   type EntryTextReader,
   type ParsedArchive,
 } from './archiveSchemas';
-import { ArchiveError } from './errors';
-import { assertJsonWithinLimits, createJsonCheck } from './structureCheck';
 
 export const MANIFEST_NAME = 'manifest.json';
 const DATA_NAME = 'data.json';

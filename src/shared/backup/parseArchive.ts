@@ -1,13 +1,13 @@
-import type { ZipDirectory } from '@/src/shared/backup/zip/readZipDirectory';
-import type { ZipEntry } from '@/src/shared/backup/zip/zipHeaders';
+import { ArchiveError } from '@/src/shared/archive/archiveErrors';
+import type { ZipDirectory } from '@/src/shared/archive/readZipDirectory';
+import { readZipEntry } from '@/src/shared/archive/readZipEntry';
+import type { StructureCheck } from '@/src/shared/archive/structureCheck';
+import type { ZipEntry } from '@/src/shared/archive/zipHeaders';
+import { CONTAINER_NAME } from '@/src/shared/book/epubNames';
 import type { FileReadHandle } from '@/src/shared/services/FileSystem';
 import { parseOrReject, type ParsedArchive } from './archiveSchemas';
-import { CONTAINER_NAME } from './epub/epubNames';
-import { parseEpub } from './epub/parseEpub';
-import { ArchiveError } from './errors';
 import { MANIFEST_NAME, parseFullBackup } from './fullBackup';
-import type { StructureCheck } from './structureCheck';
-import { readZipEntry } from './zip/readZipEntry';
+import { parseEpub } from './parseEpub';
 
 const ARCHIVE_NAME_PATTERN = /\.(pregbackup|epub|zip)$/i;
 

@@ -1,4 +1,5 @@
-import { getPhotoUri } from '@/src/shared/storage/photoFiles';
+import { getPhotoUri } from '@/src/shared/diary/photoFiles';
+import { TaskCanceledError } from '@/src/shared/tasks/taskControl';
 import {
   AWKWARD_TEXT,
   buildFullRecordSet,
@@ -19,7 +20,6 @@ import { buildDiaryEntry, buildDiaryPhoto, buildPregnancy } from '@/tests/suppor
 import { buildRecordSet } from '@/tests/support/buildRecordSet';
 import { restoreArchive } from './restoreArchive';
 import { discardStagedArchive } from './stageArchive';
-import { TaskCanceledError } from './taskControl';
 
 /** Restores a file of `sourceRecords` onto a phone that holds `phoneRecords`, and returns all three states. */
 async function transferRecords({ sourceRecords, phoneRecords, type = 'fullBackup', choice = REPLACE }) {

@@ -1,16 +1,16 @@
 import { writeStagingDatabase } from '@/src/shared/database/databaseFiles';
+import { runTransaction } from '@/src/shared/database/sql';
+import { deleteUnreferencedPhotos, getPhotoUri } from '@/src/shared/diary/photoFiles';
 import { runCleanupSteps } from '@/src/shared/errors/runCleanupSteps';
 import type { RecordChanges } from '@/src/shared/records/recordChanges';
 import { RECORD_SET_TABLE_NAMES, upsertRecordSet } from '@/src/shared/records/recordSetRepository';
 import type { RecordSet } from '@/src/shared/records/recordTypes';
 import type { FileSystem } from '@/src/shared/services/FileSystem';
 import type { SqlConnection } from '@/src/shared/services/Sqlite';
-import { deleteUnreferencedPhotos, getPhotoUri } from '@/src/shared/storage/photoFiles';
-import { runTransaction } from '@/src/shared/storage/sql';
+import { reportProgress, type TaskControl } from '@/src/shared/tasks/taskControl';
 import type { ArchiveContent } from './archiveSchemas';
 import type { BackupContext } from './BackupContext';
 import { planRestore, readStorageSnapshot, type RestoreChoice } from './restorePlan';
-import { reportProgress, type TaskControl } from './taskControl';
 import { deleteStagingFiles, getStagingDirectoryUri } from './temporaryFiles';
 import { unregisterRestoredPhotos } from './unregisterRestoredPhotos';
 

@@ -1,12 +1,12 @@
 import { v4 as createUuid } from 'uuid';
 import type { DiaryPhoto } from '@/src/shared/diary/diaryRecords';
-import { mergeRecords, type PregnancySource } from '@/src/shared/domain/mergeRecords';
+import { readPhotoSizes } from '@/src/shared/diary/photoFiles';
+import { mergeRecords, type PregnancySource } from '@/src/shared/records/mergeRecords';
 import { compareRecordSets, type RecordChanges } from '@/src/shared/records/recordChanges';
 import { selectRecordSet } from '@/src/shared/records/recordSetRepository';
 import { RECORD_KEYS, type RecordSet } from '@/src/shared/records/recordTypes';
 import type { FileSystem } from '@/src/shared/services/FileSystem';
 import type { SqlConnection } from '@/src/shared/services/Sqlite';
-import { readPhotoSizes } from '@/src/shared/storage/photoFiles';
 import type { ArchiveContent } from './archiveSchemas';
 
 export type RestoreChoice = { mode: 'replace' } | { mode: 'merge'; pregnancySource: PregnancySource };

@@ -1,9 +1,9 @@
 import { t } from '@lingui/core/macro';
-import { getLocalDate } from '@/src/shared/domain/timeZone';
-import { formatMediumDate } from '@/src/shared/formatting/dates';
-import { formatPregnancyStatus } from '@/src/shared/formatting/gestationLabels';
-import { joinDetails } from '@/src/shared/formatting/text';
+import { formatMediumDate } from '@/src/shared/dates/dateText';
+import { getLocalDate } from '@/src/shared/dates/timeZone';
 import { formatList, joinSentences } from '@/src/shared/i18n/formatList';
+import { joinDetails } from '@/src/shared/i18n/textFormat';
+import { formatPregnancyStatus } from '@/src/shared/pregnancy/gestationLabels';
 import type { ChangeKind, RecordChanges, ValueName } from '@/src/shared/records/recordChanges';
 import { formatRecordCount, formatRecordCounts } from '@/src/shared/records/recordCounts';
 import type { ArchiveContent, ArchiveType } from './archiveSchemas';

@@ -1,4 +1,5 @@
 import * as fc from 'fast-check';
+import { ArchiveError } from '@/src/shared/archive/archiveErrors';
 import { getStagingDirectoryUri } from '@/src/shared/backup/temporaryFiles';
 import {
   buildFullRecordSet,
@@ -8,7 +9,6 @@ import {
   unzipBytes,
   zipFiles,
 } from '@/tests/support/archives';
-import { ArchiveError } from './errors';
 
 const FUZZ_PARAMETERS = { seed: 20251010, numRuns: 200 };
 

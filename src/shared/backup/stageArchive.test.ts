@@ -1,4 +1,5 @@
 import { InsufficientSpaceError } from '@/src/shared/errors/failureCause';
+import { TaskCanceledError } from '@/src/shared/tasks/taskControl';
 import {
   buildFullRecordSet,
   createArchiveBytes,
@@ -15,7 +16,6 @@ import {
 } from '@/tests/support/archives';
 import { buildDiaryEntry } from '@/tests/support/builders';
 import { buildRecordSet } from '@/tests/support/buildRecordSet';
-import { TaskCanceledError } from './taskControl';
 
 const OPF_NAME = 'EPUB/package.opf';
 const records = buildFullRecordSet();

@@ -1,20 +1,20 @@
-import type { ZipEntry } from '@/src/shared/backup/zip/zipHeaders';
+import { isDamageError } from '@/src/shared/archive/archiveErrors';
+import { sumByteCounts } from '@/src/shared/archive/bytes';
+import { assertWithinLimit } from '@/src/shared/archive/limits';
+import { readZipDirectory } from '@/src/shared/archive/readZipDirectory';
+import { readZipEntry } from '@/src/shared/archive/readZipEntry';
+import type { ZipEntry } from '@/src/shared/archive/zipHeaders';
 import type { StorageServices } from '@/src/shared/database/AppStorage';
 import type { DiaryPhoto } from '@/src/shared/diary/diaryRecords';
-import { assertFreeSpace } from '@/src/shared/errors/assertFreeSpace';
+import { createPhotoFileName } from '@/src/shared/diary/photoFiles';
 import { ExpectedError } from '@/src/shared/errors/failureCause';
 import { runCleanupSteps } from '@/src/shared/errors/runCleanupSteps';
+import { assertFreeSpace } from '@/src/shared/services/assertFreeSpace';
 import type { FileReadHandle, FileSystem } from '@/src/shared/services/FileSystem';
-import { createPhotoFileName } from '@/src/shared/storage/photoFiles';
+import { reportProgress, type TaskControl } from '@/src/shared/tasks/taskControl';
 import type { ArchiveContent, ArchiveRecords } from './archiveSchemas';
-import { isDamageError } from './errors';
-import { assertWithinLimit } from './limits';
 import { parseArchive } from './parseArchive';
-import { reportProgress, type TaskControl } from './taskControl';
 import { deleteStagingFiles, getStagingDirectoryUri } from './temporaryFiles';
-import { sumByteCounts } from './zip/bytes';
-import { readZipDirectory } from './zip/readZipDirectory';
-import { readZipEntry } from './zip/readZipEntry';
 
 export interface StagedArchive extends ArchiveContent {
   /** Set if the records verified but the file did not. `records` then lacks the unreadable photos. */

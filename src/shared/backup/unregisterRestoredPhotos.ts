@@ -1,9 +1,9 @@
-import { calculateCrc32 } from '@/src/shared/backup/zip/crc32';
+import { calculateCrc32 } from '@/src/shared/archive/crc32';
 import type { DiaryPhoto } from '@/src/shared/diary/diaryRecords';
 import { selectFoundPhotoNames, unregisterFoundPhotos } from '@/src/shared/diary/foundPhotos';
+import { getPhotoUri } from '@/src/shared/diary/photoFiles';
 import type { FileSystem } from '@/src/shared/services/FileSystem';
 import type { SqlConnection } from '@/src/shared/services/Sqlite';
-import { getPhotoUri } from '@/src/shared/storage/photoFiles';
 
 /** Unregisters each found photo of which a restore has stored a copy, so that the user is not offered it again. */
 export async function unregisterRestoredPhotos(

@@ -1,4 +1,4 @@
-import type { SqlRow, Table } from '@/src/shared/storage/sql';
+import type { SqlRow, Table } from './sql';
 
 export type RecordRow = SqlRow & { id: string };
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { sanitizeText } from '@/src/shared/domain/text';
+import { sanitizeText } from '@/src/shared/i18n/textInput';
 
 /**
  * The columns of stored records. They check no text length, decimal count or date window, so that the app accepts

@@ -1,5 +1,5 @@
 import type { SqlConnection, Sqlite } from '@/src/shared/services/Sqlite';
-import { migrateDatabase } from '@/src/shared/storage/migrations';
+import { migrateDatabase } from './migrations';
 
 export const DATABASE_NAME = 'tenmoon.db';
 

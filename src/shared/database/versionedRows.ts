@@ -1,7 +1,7 @@
-import type { IsoDateTime } from '@/src/shared/domain/calendarDate';
+import type { IsoDateTime } from '@/src/shared/dates/calendarDate';
 import type { SqlConnection } from '@/src/shared/services/Sqlite';
-import { selectFirstRow, upsertRows, type SqlRow, type Table } from '@/src/shared/storage/sql';
 import type { RecordRow } from './RecordType';
+import { selectFirstRow, upsertRows, type SqlRow, type Table } from './sql';
 
 /** Rows whose `updatedAt` decides a merge. */
 

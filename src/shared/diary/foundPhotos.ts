@@ -1,15 +1,15 @@
 import { v4 as createUuid } from 'uuid';
-import { reportProgress, type TaskControl } from '@/src/shared/backup/taskControl';
-import type { IsoDate } from '@/src/shared/domain/calendarDate';
-import type { FormPhoto } from '@/src/shared/domain/diaryForm';
-import { getLocalDate } from '@/src/shared/domain/timeZone';
+import { runTransaction } from '@/src/shared/database/sql';
+import type { IsoDate } from '@/src/shared/dates/calendarDate';
+import { getLocalDate } from '@/src/shared/dates/timeZone';
 import type { AppServices } from '@/src/shared/services/AppServices';
 import type { FileSystem } from '@/src/shared/services/FileSystem';
 import type { SqlConnection } from '@/src/shared/services/Sqlite';
-import { upsertEntry } from '@/src/shared/storage/diaryRepository';
-import { getPhotoUri, listUnreferencedPhotos } from '@/src/shared/storage/photoFiles';
-import { runTransaction } from '@/src/shared/storage/sql';
+import { reportProgress, type TaskControl } from '@/src/shared/tasks/taskControl';
+import type { FormPhoto } from './diaryForm';
 import { MAX_PHOTOS_PER_ENTRY } from './diaryRecords';
+import { upsertEntry } from './diaryRepository';
+import { getPhotoUri, listUnreferencedPhotos } from './photoFiles';
 
 /** Photo files that are older than the database. A row of `found_photo` protects each until the user decides. */
 

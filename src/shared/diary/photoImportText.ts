@@ -1,9 +1,9 @@
 import { plural, t } from '@lingui/core/macro';
 import { getFailureCause } from '@/src/shared/errors/failureCause';
 import { formatFailure } from '@/src/shared/errors/formatFailure';
-import { formatInteger } from '@/src/shared/formatting/numbers';
+import { formatInteger } from '@/src/shared/i18n/numbers';
 import type { PhotoSource } from '@/src/shared/services/photoServices';
-import { UnreadableImageError } from '@/src/shared/storage/importPhoto';
+import { UnreadableImageError } from './importPhoto';
 
 export function formatImportFailure(photoCount: number, error: unknown): string {
   if (error instanceof UnreadableImageError) {

@@ -1,11 +1,11 @@
 import { t } from '@lingui/core/macro';
 import { useQueryClient, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
-import { useCancelableTask, type CancelableTask } from '@/src/shared/hooks/useCancelableTask';
-import { DIARY_KEY } from '@/src/shared/hooks/useDiary';
-import { useStorage, useStorageMutation, useStorageQuery } from '@/src/shared/hooks/useStorage';
+import { useStorage, useStorageMutation, useStorageQuery } from '@/src/shared/database/useStorage';
 import { useServices } from '@/src/shared/services/useServices';
-import { deleteUnreferencedPhotos } from '@/src/shared/storage/photoFiles';
+import { useCancelableTask, type CancelableTask } from '@/src/shared/tasks/useCancelableTask';
 import { convertFoundPhotosToEntries, selectFoundPhotoNames, unregisterFoundPhotos } from './foundPhotos';
+import { deleteUnreferencedPhotos } from './photoFiles';
+import { DIARY_KEY } from './useDiary';
 
 const FOUND_PHOTOS_KEY = [...DIARY_KEY, 'foundPhotos'];
 

@@ -1,6 +1,6 @@
+import type { IsoDate } from '@/src/shared/dates/calendarDate';
+import type { PhotoFilter } from '@/src/shared/diary/diaryPhotos';
 import type { PhotoKind } from '@/src/shared/diary/diaryRecords';
-import type { IsoDate } from '@/src/shared/domain/calendarDate';
-import type { PhotoFilter } from '@/src/shared/domain/diaryPhotos';
 
 export type DiaryParams = {
   DiaryEntry: { entryId: string };

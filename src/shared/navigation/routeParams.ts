@@ -1,6 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { IsoDate } from '@/src/shared/domain/calendarDate';
+import type { IsoDate } from '@/src/shared/dates/calendarDate';
 import type { BackupParams } from './backupParams';
 import type { DiaryParams } from './diaryParams';
 import type { WeightParams } from './weightParams';

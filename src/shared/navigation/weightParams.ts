@@ -1,4 +1,4 @@
-import type { IsoDate } from '@/src/shared/domain/calendarDate';
+import type { IsoDate } from '@/src/shared/dates/calendarDate';
 import type { WeightSubject } from '@/src/shared/weights/weightRecord';
 
 export type WeightParams = {

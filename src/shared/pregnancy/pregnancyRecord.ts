@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { dateSchema, idSchema, timestampFields } from '@/src/shared/database/columnSchemas';
-import type { Table } from '@/src/shared/storage/sql';
+import type { Table } from '@/src/shared/database/sql';
 
 export const pregnancySchema = z
   .object({

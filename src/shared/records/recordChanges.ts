@@ -1,5 +1,5 @@
 import type { RecordRow } from '@/src/shared/database/RecordType';
-import { DEFAULT_SETTINGS, type Preferences } from '@/src/shared/domain/settings';
+import { DEFAULT_SETTINGS, type Preferences } from '@/src/shared/settings/settings';
 import type { RecordCounts } from './recordCounts';
 import { mapRecordTypes, type RecordSet } from './recordTypes';
 

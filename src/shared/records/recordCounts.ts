@@ -1,5 +1,5 @@
 import { t } from '@lingui/core/macro';
-import { formatInteger } from '@/src/shared/formatting/numbers';
+import { formatInteger } from '@/src/shared/i18n/numbers';
 import { mapRecordTypes, RECORD_KEYS, RECORD_TYPES, type RecordKey, type RecordLists } from './recordTypes';
 
 export type RecordCounts = Record<RecordKey, number>;

@@ -1,9 +1,9 @@
 import type { RecordRow } from '@/src/shared/database/RecordType';
+import { runTransaction, selectFirstRow, upsertRows } from '@/src/shared/database/sql';
 import { PREGNANCY_TABLE } from '@/src/shared/pregnancy/pregnancyRecord';
+import { selectPregnancy } from '@/src/shared/pregnancy/pregnancyRepository';
 import type { SqlConnection } from '@/src/shared/services/Sqlite';
-import { selectPregnancy } from '@/src/shared/storage/pregnancyRepository';
-import { selectSettings, SETTINGS_TABLE, upsertSettings } from '@/src/shared/storage/settingsRepository';
-import { runTransaction, selectFirstRow, upsertRows } from '@/src/shared/storage/sql';
+import { selectSettings, SETTINGS_TABLE, upsertSettings } from '@/src/shared/settings/settingsRepository';
 import type { RecordCounts } from './recordCounts';
 import { readRecordLists, RECORD_KEYS, RECORD_TYPES, type RecordSet } from './recordTypes';
 

@@ -1,4 +1,4 @@
-import { getColumnNames } from '@/src/shared/storage/sql';
+import { getColumnNames } from '@/src/shared/database/sql';
 import { createTestStorage } from '@/tests/support/testStorage';
 import { RECORD_SET_TABLE_NAMES } from './recordSetRepository';
 import { RECORD_KEYS, RECORD_TYPES } from './recordTypes';

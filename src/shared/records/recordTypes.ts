@@ -1,8 +1,8 @@
 import { APPOINTMENT_TYPE, type ClinicAppointment } from '@/src/shared/appointments/appointmentRecord';
 import type { RecordRow, RecordType } from '@/src/shared/database/RecordType';
 import { ENTRY_TYPE, PHOTO_TYPE, type DiaryEntry, type DiaryPhoto } from '@/src/shared/diary/diaryRecords';
-import type { Settings } from '@/src/shared/domain/settings';
 import type { Pregnancy } from '@/src/shared/pregnancy/pregnancyRecord';
+import type { Settings } from '@/src/shared/settings/settings';
 import { WEIGHT_TYPE, type WeightRecord } from '@/src/shared/weights/weightRecord';
 
 export interface RecordLists {

@@ -2,10 +2,10 @@ import { v4 as createUuid } from 'uuid';
 import { getStagingDirectoryUri } from '@/src/shared/backup/temporaryFiles';
 import { getCrashReportDirectoryUri } from '@/src/shared/crashReporting/CrashReporter';
 import type { AppStorage, StorageServices } from '@/src/shared/database/AppStorage';
+import { getPhotoDirectoryUri } from '@/src/shared/diary/photoFiles';
 import { runCleanupSteps } from '@/src/shared/errors/runCleanupSteps';
 import { deletePathIfPresent } from '@/src/shared/services/deletePathIfPresent';
 import type { FileSystem } from '@/src/shared/services/FileSystem';
-import { getPhotoDirectoryUri } from '@/src/shared/storage/photoFiles';
 
 /**
  * Delete all removes whole files and reads none, so it works on a damaged database and on a full disk. Its commit

@@ -1,9 +1,9 @@
 import { DATABASE_NAME } from '@/src/shared/database/databaseFiles';
+import { NewerDatabaseError } from '@/src/shared/database/migrations';
+import { runTransaction, upsertRows } from '@/src/shared/database/sql';
 import { ENTRY_TYPE } from '@/src/shared/diary/diaryRecords';
 import { PREGNANCY_TABLE } from '@/src/shared/pregnancy/pregnancyRecord';
 import { selectRecordSet } from '@/src/shared/records/recordSetRepository';
-import { NewerDatabaseError } from '@/src/shared/storage/migrations';
-import { runTransaction, upsertRows } from '@/src/shared/storage/sql';
 import { buildDiaryEntry, buildDiaryPhoto, buildPregnancy } from '@/tests/support/builders';
 import { buildRecordSet } from '@/tests/support/buildRecordSet';
 import { createAppStorage, createTestStorage } from '@/tests/support/testStorage';

@@ -1,11 +1,11 @@
 import type { StorageServices } from '@/src/shared/database/AppStorage';
 import { DATABASE_NAME } from '@/src/shared/database/databaseFiles';
+import { migrateDatabase } from '@/src/shared/database/migrations';
+import { selectFirstRow } from '@/src/shared/database/sql';
 import { registerFoundPhotos } from '@/src/shared/diary/foundPhotos';
+import { getPhotoDirectoryUri } from '@/src/shared/diary/photoFiles';
 import { DamagedDatabaseError } from '@/src/shared/errors/failureCause';
 import type { SqlConnection } from '@/src/shared/services/Sqlite';
-import { migrateDatabase } from '@/src/shared/storage/migrations';
-import { getPhotoDirectoryUri } from '@/src/shared/storage/photoFiles';
-import { selectFirstRow } from '@/src/shared/storage/sql';
 import { finishPendingDeletion } from './deleteAllData';
 
 /** Finds damage before any screen or cleanup trusts the rows. */

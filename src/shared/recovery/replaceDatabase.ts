@@ -6,12 +6,12 @@ import {
   STAGING_DATABASE_NAME,
   writeStagingDatabase,
 } from '@/src/shared/database/databaseFiles';
+import { upsertRows, type SqlRow } from '@/src/shared/database/sql';
+import { DRAFT_TABLE } from '@/src/shared/diary/diaryDraftRepository';
 import { registerFoundPhotos } from '@/src/shared/diary/foundPhotos';
+import { getPhotoDirectoryUri } from '@/src/shared/diary/photoFiles';
 import { upsertRecordSet } from '@/src/shared/records/recordSetRepository';
 import { EMPTY_RECORD_SET, type RecordSet } from '@/src/shared/records/recordTypes';
-import { DRAFT_TABLE } from '@/src/shared/storage/diaryDraftRepository';
-import { getPhotoDirectoryUri } from '@/src/shared/storage/photoFiles';
-import { upsertRows, type SqlRow } from '@/src/shared/storage/sql';
 import { salvageData, type SalvagedData } from './salvageRecords';
 
 const NO_DATA: SalvagedData = { records: EMPTY_RECORD_SET, drafts: [] };

@@ -1,10 +1,10 @@
-import { preferencesSchema } from '@/src/shared/domain/settings';
+import { selectFirstRow, type SqlRow, type Table } from '@/src/shared/database/sql';
+import { DRAFT_TABLE } from '@/src/shared/diary/diaryDraftRepository';
 import { PREGNANCY_TABLE } from '@/src/shared/pregnancy/pregnancyRecord';
 import { readRecordLists, RECORD_TYPES, type RecordSet } from '@/src/shared/records/recordTypes';
 import type { SqlConnection } from '@/src/shared/services/Sqlite';
-import { DRAFT_TABLE } from '@/src/shared/storage/diaryDraftRepository';
-import { parseSettingRows, SETTINGS_TABLE } from '@/src/shared/storage/settingsRepository';
-import { selectFirstRow, type SqlRow, type Table } from '@/src/shared/storage/sql';
+import { preferencesSchema } from '@/src/shared/settings/settings';
+import { parseSettingRows, SETTINGS_TABLE } from '@/src/shared/settings/settingsRepository';
 
 export interface SalvagedData {
   records: RecordSet;

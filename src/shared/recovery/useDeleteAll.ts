@@ -1,7 +1,7 @@
 import { t } from '@lingui/core/macro';
 import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
+import { useStorage } from '@/src/shared/database/useStorage';
 import { runCleanupSteps } from '@/src/shared/errors/runCleanupSteps';
-import { useStorage } from '@/src/shared/hooks/useStorage';
 import { useServices } from '@/src/shared/services/useServices';
 import { showToast } from '@/src/shared/stores/toastStore';
 import { endUndoRun } from '@/src/shared/stores/undoRun';

@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
-import { useCrashReporter } from '@/src/shared/hooks/useCrashReporter';
-import { useStorage } from '@/src/shared/hooks/useStorage';
+import { useCrashReporter } from '@/src/shared/crashReporting/useCrashReporter';
+import { useStorage } from '@/src/shared/database/useStorage';
+import { deleteUnreferencedPhotos } from '@/src/shared/diary/photoFiles';
 import { useServices } from '@/src/shared/services/useServices';
-import { deleteUnreferencedPhotos } from '@/src/shared/storage/photoFiles';
 import { deleteTemporaryFiles } from './deleteTemporaryFiles';
 
 /** The photo cleanup lists every photo, so it waits until the first screen is painted. */

@@ -1,4 +1,4 @@
-import type { ClockTime, DateRange, IsoDate } from '@/src/shared/domain/calendarDate';
+import type { ClockTime, DateRange, IsoDate } from '@/src/shared/dates/calendarDate';
 
 interface PickerProps<Value> {
   title: string;

@@ -1,6 +1,6 @@
 import { createContext } from 'react';
+import { useRequiredContext } from '@/src/shared/hooks/useRequiredContext';
 import type { AppServices } from './AppServices';
-import { useRequiredContext } from './useRequiredContext';
 
 export const ServicesContext = createContext<AppServices | null>(null);
 

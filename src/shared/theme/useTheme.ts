@@ -1,5 +1,5 @@
 import { createContext } from 'react';
-import { useRequiredContext } from '@/src/shared/services/useRequiredContext';
+import { useRequiredContext } from '@/src/shared/hooks/useRequiredContext';
 import type { Palette } from './palette';
 
 export interface Theme {

@@ -1,0 +1,26 @@
+import { plural } from '@lingui/core/macro';
+import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
+import { useSaveRecord } from '@/src/shared/database/useSaveRecord';
+import { useStorageQuery } from '@/src/shared/database/useStorage';
+import { useUndoableDelete } from '@/src/shared/database/useUndoableDelete';
+import type { RowFields } from '@/src/shared/database/versionedRows';
+import { APPOINTMENT_TYPE, type ClinicAppointment } from './appointmentRecord';
+import { selectAppointments } from './appointmentRepository';
+
+const APPOINTMENTS_KEY = ['clinicAppointments'];
+
+export function useAppointmentRecords(): UseQueryResult<ClinicAppointment[]> {
+  return useStorageQuery(APPOINTMENTS_KEY, selectAppointments);
+}
+
+export function useSaveAppointment(): UseMutationResult<void, Error, RowFields<ClinicAppointment>> {
+  return useSaveRecord(APPOINTMENTS_KEY, APPOINTMENT_TYPE);
+}
+
+export function useDeleteAppointment(): UseMutationResult<void, Error, ClinicAppointment> {
+  return useUndoableDelete({
+    queryKey: APPOINTMENTS_KEY,
+    table: APPOINTMENT_TYPE,
+    formatMessage: (count) => plural(count, { one: 'Appointment deleted', other: '# appointments deleted' }),
+  });
+}

@@ -1,0 +1,113 @@
+import { v4 as createUuid } from 'uuid';
+import { runTransaction } from '@/src/shared/database/sql';
+import type { Clock } from '@/src/shared/services/Clock';
+import type { FileSystem } from '@/src/shared/services/FileSystem';
+import type { ImageFile } from '@/src/shared/services/photoServices';
+import type { SqlConnection } from '@/src/shared/services/Sqlite';
+import { deleteDraft, upsertDraft } from './diaryDraftRepository';
+import { areFormValuesEqual, type DiaryFormValues, type FormPhoto } from './diaryForm';
+import type { PhotoKind } from './diaryRecords';
+import { deleteEntry, upsertEntry } from './diaryRepository';
+import type { DiaryEdit } from './loadDiaryEdit';
+import { clearPhotoCache } from './photoCache';
+import { createPhotoFileName, deleteUnreferencedPhotos, getPhotoUri } from './photoFiles';
+
+interface EditedForm {
+  getValues: () => DiaryFormValues;
+  setPhotos: (photos: FormPhoto[]) => void;
+}
+
+/**
+ * Every write of one open editor. A method that takes `database` is one storage operation. It reads the form when
+ * it runs, not when it is queued, so an older write never replaces a newer one.
+ */
+export interface DiaryEditSession {
+  /** True after a save, a delete or a discard. No draft is written from then on. */
+  isEnded: () => boolean;
+  /** A pinned draft is stored even without changes, so that a photo recovered after a kill finds its entry. */
+  setDraftPinned: (isPinned: boolean) => void;
+  /** Stores the form as the draft, or deletes the draft when the form has no changes. */
+  writeDraft: (database: SqlConnection) => Promise<void>;
+  /** Moves `image` into the photo directory, and appends it to the draft and then to the form. */
+  addPhoto: (database: SqlConnection, image: ImageFile, kind: PhotoKind) => Promise<void>;
+  saveEntry: (database: SqlConnection, values: DiaryFormValues) => Promise<void>;
+  deleteEntry: (database: SqlConnection) => Promise<void>;
+  discardDraft: (database: SqlConnection) => Promise<void>;
+  /** Deletes the files that the edit left unused. Runs when the editor unmounts, and keeps an unfinished draft. */
+  cleanUpFiles: (database: SqlConnection) => Promise<void>;
+}
+
+export function createDiaryEditSession(
+  { clock, fileSystem }: { clock: Clock; fileSystem: FileSystem },
+  { draftId, entryId, isEntryStored, baseRevision, baseValues, draftStatus }: DiaryEdit,
+  form: EditedForm,
+): DiaryEditSession {
+  let isEnded = false;
+  let isDraftPinned = false;
+  const editedFileNames = baseValues.photos.map(({ fileName }) => fileName);
+  let entryPhotos = baseValues.photos;
+  /** Null while the stored draft may differ from the form. */
+  let writtenValues: DiaryFormValues | null = null;
+
+  async function writeValues(database: SqlConnection, values: DiaryFormValues): Promise<void> {
+    if (isEnded || (writtenValues && areFormValuesEqual(values, writtenValues))) return;
+    if (!isDraftPinned && areFormValuesEqual(values, baseValues)) await deleteDraft(database, draftId);
+    else await upsertDraft(database, draftId, { ...values, baseRevision }, clock.getNow().toISOString());
+    writtenValues = values;
+  }
+
+  async function endWithWrite(
+    database: SqlConnection,
+    resultingPhotos: FormPhoto[],
+    writeEntry: () => Promise<void>,
+  ): Promise<void> {
+    if (isEnded) return;
+    await runTransaction(database, async () => {
+      await writeEntry();
+      await deleteDraft(database, draftId);
+    });
+    isEnded = true;
+    entryPhotos = resultingPhotos;
+  }
+
+  /** A resumed draft may have dropped photos before this session began. */
+  function mayHaveUnusedFiles(): boolean {
+    const entryFileNames = entryPhotos.map(({ fileName }) => fileName);
+    return draftStatus !== 'none' || editedFileNames.some((fileName) => !entryFileNames.includes(fileName));
+  }
+
+  return {
+    isEnded: () => isEnded,
+    setDraftPinned(isPinned) {
+      isDraftPinned = isPinned;
+      writtenValues = null;
+    },
+    writeDraft: (database) => writeValues(database, form.getValues()),
+    async addPhoto(database, { uri, width, height }, kind) {
+      if (isEnded) return;
+      const photo = { id: createUuid(), kind, fileName: createPhotoFileName(), width, height };
+      editedFileNames.push(photo.fileName);
+      await fileSystem.moveFile(uri, getPhotoUri(fileSystem, photo.fileName));
+      const values = form.getValues();
+      await writeValues(database, { ...values, photos: [...values.photos, photo] });
+      // The form is read again, because she can remove a photo during the write.
+      form.setPhotos([...form.getValues().photos, photo]);
+    },
+    saveEntry: (database, values) =>
+      endWithWrite(database, values.photos, async () => {
+        // A new `updatedAt` on an unchanged entry would win a merge against a real edit.
+        if (isEntryStored && areFormValuesEqual(values, baseValues)) return;
+        await upsertEntry(database, entryId, values, clock.getNow());
+      }),
+    deleteEntry: (database) => endWithWrite(database, [], () => deleteEntry(database, entryId)),
+    discardDraft(database) {
+      isEnded = true;
+      return deleteDraft(database, draftId);
+    },
+    async cleanUpFiles(database) {
+      if (isEnded) clearPhotoCache(fileSystem);
+      // It lists the whole photo directory on the JavaScript thread, which most saves do not need.
+      if (mayHaveUnusedFiles()) await deleteUnreferencedPhotos(database, fileSystem);
+    },
+  };
+}

@@ -1,0 +1,57 @@
+import { z } from 'zod';
+import type { IsoDate } from '@/src/shared/dates/calendarDate';
+import { createTextSchema } from '@/src/shared/forms/formRules';
+import { createRecordDateSchema } from '@/src/shared/pregnancy/recordDateSchema';
+import { diaryPhotoSchema, MAX_PHOTOS_PER_ENTRY } from './diaryRecords';
+
+export const MAX_TITLE_LENGTH = 80;
+export const MAX_BODY_LENGTH = 5000;
+
+/** Its order is its index in the form's `photos`. */
+const formPhotoSchema = diaryPhotoSchema.omit({ entryId: true, order: true });
+
+export type FormPhoto = z.infer<typeof formPhotoSchema>;
+
+export interface DiaryFormValues {
+  date: IsoDate;
+  title: string;
+  body: string;
+  photos: FormPhoto[];
+}
+
+export function createDiaryFormSchema(
+  dueDate: IsoDate,
+  storedDate: IsoDate,
+): z.ZodType<DiaryFormValues, DiaryFormValues> {
+  return z
+    .object({
+      date: createRecordDateSchema(dueDate, storedDate),
+      title: createTextSchema(MAX_TITLE_LENGTH),
+      body: createTextSchema(MAX_BODY_LENGTH),
+      photos: z.array(formPhotoSchema).max(MAX_PHOTOS_PER_ENTRY, {
+        error: `An entry holds up to ${MAX_PHOTOS_PER_ENTRY} photos. Remove some to save.`,
+      }),
+    })
+    .refine(({ title, body, photos }) => photos.length > 0 || `${title}${body}`.trim() !== '', {
+      path: ['body'],
+      error: 'Add a title, a few words or a photo.',
+    });
+}
+
+export function areFormValuesEqual(first: DiaryFormValues, second: DiaryFormValues): boolean {
+  return (
+    first.date === second.date &&
+    first.title === second.title &&
+    first.body === second.body &&
+    first.photos.length === second.photos.length &&
+    first.photos.every(
+      ({ id, kind }, index) => id === second.photos[index]?.id && kind === second.photos[index].kind,
+    )
+  );
+}
+
+/** Returns `photos` with `photo` at `index`, moving it if it is already there. */
+export function insertPhoto(photos: readonly FormPhoto[], photo: FormPhoto, index: number): FormPhoto[] {
+  const otherPhotos = photos.filter(({ id }) => id !== photo.id);
+  return [...otherPhotos.slice(0, index), photo, ...otherPhotos.slice(index)];
+}

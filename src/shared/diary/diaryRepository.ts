@@ -1,0 +1,88 @@
+import { selectFirstRow, upsertRows } from '@/src/shared/database/sql';
+import { getNextTimestamps } from '@/src/shared/database/versionedRows';
+import type { SqlConnection } from '@/src/shared/services/Sqlite';
+import type { DiaryFormValues } from './diaryForm';
+import type { DatedPhoto, DiaryEntryWithPhotos, PhotoFilter } from './diaryPhotos';
+import { ENTRY_TYPE, PHOTO_TYPE, type DiaryEntry, type DiaryPhoto, type PhotoKind } from './diaryRecords';
+import { collapseWhitespace, EXCERPT_LENGTH, type DiarySummary } from './diarySummary';
+
+const NO_LIMIT = -1;
+
+/** Returns at most `limit` summaries, newest first. The order is that of `diary_entry_by_date`, so nothing is sorted. */
+export async function selectDiarySummaries(
+  database: SqlConnection,
+  limit = NO_LIMIT,
+): Promise<DiarySummary[]> {
+  const rows = await database.selectRows<DiarySummary>(
+    `SELECT id, date, title, substr(ltrim(body, char(9, 10, 13, 32)), 1, ${EXCERPT_LENGTH}) AS excerpt,
+       (SELECT count(*) FROM diary_photo WHERE entryId = entry.id) AS photoCount,
+       (SELECT fileName FROM diary_photo WHERE entryId = entry.id ORDER BY "order" LIMIT 1) AS thumbnailFileName
+     FROM diary_entry AS entry ORDER BY date DESC, createdAt DESC LIMIT ?`,
+    [limit],
+  );
+  return rows.map((row) => ({ ...row, excerpt: collapseWhitespace(row.excerpt) }));
+}
+
+export function selectEntryTexts(
+  database: SqlConnection,
+): Promise<Pick<DiaryEntry, 'id' | 'title' | 'body'>[]> {
+  return database.selectRows('SELECT id, title, body FROM diary_entry');
+}
+
+export async function selectEntry(
+  database: SqlConnection,
+  entryId: string,
+): Promise<DiaryEntryWithPhotos | null> {
+  const entry = await selectFirstRow<DiaryEntry>(database, 'SELECT * FROM diary_entry WHERE id = ?', [
+    entryId,
+  ]);
+  if (!entry) return null;
+  const photos = await database.selectRows<DiaryPhoto>(
+    'SELECT * FROM diary_photo WHERE entryId = ? ORDER BY "order"',
+    [entryId],
+  );
+  return { ...entry, photos };
+}
+
+/** Returns the matching photos, oldest first. */
+export function selectDatedPhotos(database: SqlConnection, filter: PhotoFilter): Promise<DatedPhoto[]> {
+  const [column, value] = 'kind' in filter ? ['kind', filter.kind] : ['entryId', filter.entryId];
+  return database.selectRows(
+    `SELECT photo.*, entry.date FROM diary_photo AS photo JOIN diary_entry AS entry ON entry.id = photo.entryId
+     WHERE photo.${column} = ? ORDER BY entry.date, entry.createdAt, entry.id, photo."order"`,
+    [value],
+  );
+}
+
+export async function selectStoredPhotoKinds(database: SqlConnection): Promise<PhotoKind[]> {
+  const rows = await database.selectRows<{ kind: PhotoKind }>('SELECT DISTINCT kind FROM diary_photo');
+  return rows.map(({ kind }) => kind);
+}
+
+export function selectPhotosById(database: SqlConnection, photoIds: string[]): Promise<DiaryPhoto[]> {
+  return database.selectRows('SELECT * FROM diary_photo WHERE id IN (SELECT value FROM json_each(?))', [
+    JSON.stringify(photoIds),
+  ]);
+}
+
+/** Creates or updates the entry `entryId`, and replaces its photo rows. Call it inside a transaction. */
+export async function upsertEntry(
+  database: SqlConnection,
+  entryId: string,
+  { photos, ...fields }: DiaryFormValues,
+  now: Date,
+): Promise<void> {
+  const timestamps = getNextTimestamps(await selectEntry(database, entryId), now);
+  await upsertRows(database, ENTRY_TYPE, [{ id: entryId, ...fields, ...timestamps }]);
+  await database.runStatement('DELETE FROM diary_photo WHERE entryId = ?', [entryId]);
+  await upsertRows(
+    database,
+    PHOTO_TYPE,
+    photos.map((photo, order) => ({ ...photo, entryId, order })),
+  );
+}
+
+/** Deletes the entry and, by cascade, its photo rows. */
+export function deleteEntry(database: SqlConnection, entryId: string): Promise<void> {
+  return database.runStatement('DELETE FROM diary_entry WHERE id = ?', [entryId]);
+}

@@ -1,0 +1,17 @@
+import type { DiaryEntry } from './diaryRecords';
+
+/** In code points. */
+export const EXCERPT_LENGTH = 160;
+
+/** What a list shows of an entry. */
+export interface DiarySummary extends Pick<DiaryEntry, 'id' | 'date' | 'title'> {
+  /** A short part of the text, on one line. */
+  excerpt: string;
+  photoCount: number;
+  /** The first photo, or null for an entry without photos. */
+  thumbnailFileName: string | null;
+}
+
+export function collapseWhitespace(text: string): string {
+  return text.replace(/\s+/g, ' ').trim();
+}

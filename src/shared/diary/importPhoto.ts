@@ -1,0 +1,57 @@
+import { ExpectedError } from '@/src/shared/errors/failureCause';
+import { assertFreeSpace } from '@/src/shared/services/assertFreeSpace';
+import type { FileSystem } from '@/src/shared/services/FileSystem';
+import type { ImageFile, PhotoResizer } from '@/src/shared/services/photoServices';
+import { getStoredPhotoSize } from './diaryPhotos';
+import { deleteCachedPath } from './photoCache';
+
+const JPEG_QUALITY = 0.8;
+
+const JPEG_END_MARKER = 0xffd9;
+
+/** The picked file is no image that the phone can decode. */
+export class UnreadableImageError extends ExpectedError {
+  override name = 'UnreadableImageError';
+}
+
+async function resizePhoto(photoResizer: PhotoResizer, sourceUri: string): Promise<ImageFile> {
+  const image = await photoResizer.decodeImage(sourceUri).catch((error: unknown) => {
+    throw new UnreadableImageError(String(error));
+  });
+  try {
+    return await image.saveJpeg(getStoredPhotoSize(image), JPEG_QUALITY);
+  } finally {
+    image.release();
+  }
+}
+
+/** Android's encoder ignores a failed write, so a full disk can leave a truncated file without an error. */
+function assertCompleteJpeg(fileSystem: FileSystem, uri: string): void {
+  const handle = fileSystem.openForReading(uri);
+  try {
+    const [highByte = 0, lowByte = 0] = handle.readBytes(Math.max(fileSystem.getFileSize(uri) - 2, 0), 2);
+    if (highByte * 0x100 + lowByte !== JPEG_END_MARKER) throw new Error('The JPEG has no end marker');
+  } finally {
+    handle.close();
+  }
+}
+
+/** Resizes the picked file `sourceUri` and passes the result to `storeImage`. Deletes the source only on success. */
+export async function importPhoto(
+  { fileSystem, photoResizer }: { fileSystem: FileSystem; photoResizer: PhotoResizer },
+  sourceUri: string,
+  storeImage: (image: ImageFile) => Promise<void>,
+): Promise<void> {
+  let image: ImageFile | undefined;
+  try {
+    image = await resizePhoto(photoResizer, sourceUri);
+    assertCompleteJpeg(fileSystem, image.uri);
+    await storeImage(image);
+  } catch (error) {
+    if (!(error instanceof UnreadableImageError)) assertFreeSpace(fileSystem, 0);
+    throw error;
+  } finally {
+    if (image) deleteCachedPath(fileSystem, image.uri);
+  }
+  deleteCachedPath(fileSystem, sourceUri);
+}

@@ -1,0 +1,107 @@
+import { v4 as createUuid } from 'uuid';
+import type { IsoDate } from '@/src/shared/dates/calendarDate';
+import type { SqlConnection } from '@/src/shared/services/Sqlite';
+import { selectDrafts, type DiaryDraft } from './diaryDraftRepository';
+import type { DiaryFormValues, FormPhoto } from './diaryForm';
+import type { DiaryEntryWithPhotos } from './diaryPhotos';
+import { selectEntry, selectPhotosById } from './diaryRepository';
+
+/** What the editor starts from, and where it writes. */
+export interface DiaryEdit {
+  draftId: string;
+  /** The entry that Save writes. It differs from `draftId` only for a conflicting draft. */
+  entryId: string;
+  isEntryStored: boolean;
+  baseRevision: string | null;
+  /** The values that count as unchanged. */
+  baseValues: DiaryFormValues;
+  initialValues: DiaryFormValues;
+  /** A draft conflicts when a restore changed its entry. Saving it creates a second entry. */
+  draftStatus: 'none' | 'resumed' | 'conflicting';
+}
+
+interface EditRequest {
+  entryId?: string;
+  date?: IsoDate;
+  /** The date of a new entry when `date` is not given. */
+  defaultDate: IsoDate;
+}
+
+/** Merge can add photos without changing `updatedAt`. File names are left out, since a restore renames files. */
+function getRevision({ updatedAt, photos }: DiaryEntryWithPhotos): string {
+  return JSON.stringify([updatedAt, ...photos.map(({ id }) => id)]);
+}
+
+function startNewEdit(date: IsoDate, entryId = createUuid()): DiaryEdit {
+  const values = { date, title: '', body: '', photos: [] };
+  return {
+    draftId: entryId,
+    entryId,
+    isEntryStored: false,
+    baseRevision: null,
+    baseValues: values,
+    initialValues: values,
+    draftStatus: 'none',
+  };
+}
+
+function startStoredEdit(entry: DiaryEntryWithPhotos): DiaryEdit {
+  const { id, date, title, body } = entry;
+  const values = { date, title, body, photos: entry.photos.map(({ entryId, order, ...photo }) => photo) };
+  return {
+    ...startNewEdit(date, id),
+    isEntryStored: true,
+    baseRevision: getRevision(entry),
+    baseValues: values,
+    initialValues: values,
+  };
+}
+
+/** Points each photo at the file that a restore gave it, and leaves a photo with any other entry that holds it. */
+async function reconcilePhotos(
+  database: SqlConnection,
+  photos: FormPhoto[],
+  entryId: string,
+): Promise<FormPhoto[]> {
+  const storedPhotos = await selectPhotosById(
+    database,
+    photos.map(({ id }) => id),
+  );
+  return photos.flatMap((photo) => {
+    const storedPhoto = storedPhotos.find(({ id }) => id === photo.id);
+    if (!storedPhoto) return photo;
+    return storedPhoto.entryId === entryId ? { ...photo, fileName: storedPhoto.fileName } : [];
+  });
+}
+
+async function resumeDraft(database: SqlConnection, draft: DiaryDraft): Promise<DiaryEdit> {
+  const { id, date, title, body, baseRevision } = draft;
+  const entry = await selectEntry(database, id);
+  const isConflicting = entry !== null && getRevision(entry) !== baseRevision;
+  const edit =
+    entry && !isConflicting ? startStoredEdit(entry) : startNewEdit(date, isConflicting ? createUuid() : id);
+  return {
+    ...edit,
+    draftId: id,
+    baseRevision,
+    initialValues: { date, title, body, photos: await reconcilePhotos(database, draft.photos, edit.entryId) },
+    draftStatus: isConflicting ? 'conflicting' : 'resumed',
+  };
+}
+
+/**
+ * Resumes the draft of `entryId`. Without `entryId`, resumes the latest draft of a new entry, on `date` if that is
+ * given. Returns null when `entryId` names neither an entry nor a draft.
+ */
+export async function loadDiaryEdit(
+  database: SqlConnection,
+  { entryId, date, defaultDate }: EditRequest,
+): Promise<DiaryEdit | null> {
+  const draft = (await selectDrafts(database)).find((candidate) =>
+    entryId ? candidate.id === entryId : !candidate.hasStoredEntry && (!date || candidate.date === date),
+  );
+  if (draft) return resumeDraft(database, draft);
+  if (!entryId) return startNewEdit(date ?? defaultDate);
+  const entry = await selectEntry(database, entryId);
+  return entry && startStoredEdit(entry);
+}

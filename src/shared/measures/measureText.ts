@@ -1,0 +1,55 @@
+import type { WeightUnit } from '@/src/shared/settings/settings';
+import {
+  CENTIMETERS_PER_INCH,
+  convertToAmount,
+  splitAmount,
+  type Measure,
+  type UnitSymbol,
+} from './measures';
+
+const fixedDecimalFormat = new Intl.NumberFormat(undefined, {
+  minimumFractionDigits: 1,
+  maximumFractionDigits: 1,
+});
+const optionalDecimalFormat = new Intl.NumberFormat(undefined, { maximumFractionDigits: 1 });
+
+export const WEIGHT_UNIT_LABELS: Record<WeightUnit, string> = { kg: 'kg and g', lb: 'lb and oz' };
+
+interface AmountPart {
+  numberText: string;
+  unit: UnitSymbol;
+}
+
+/** "62" or "62.5", in the phone's region. */
+export function formatDecimal(value: number): string {
+  return optionalDecimalFormat.format(value);
+}
+
+/** Formats a number of `measure.unit`, without the symbol. */
+export function formatAmountNumber(measure: Measure, amount: number): string {
+  return measure.hasFixedDecimal ? fixedDecimalFormat.format(amount) : formatDecimal(amount);
+}
+
+/** Returns one part for "64.8 kg" or "5.3 oz", and two for "7 lb 8 oz". */
+export function getAmountParts(measure: Measure, amount: number): AmountPart[] {
+  const { majorCount, remainder } = splitAmount(measure, amount);
+  const minorPart = { numberText: formatAmountNumber(measure, remainder), unit: measure.unit };
+  if (!measure.majorUnit || majorCount === 0) return [minorPart];
+  return [{ numberText: formatDecimal(majorCount), unit: measure.majorUnit.symbol }, minorPart];
+}
+
+export function formatAmount(measure: Measure, amount: number): string {
+  return getAmountParts(measure, amount)
+    .map(({ numberText, unit }) => `${numberText} ${unit}`)
+    .join(' ');
+}
+
+export function formatStoredValue(measure: Measure, storedValue: number): string {
+  return formatAmount(measure, convertToAmount(measure, storedValue));
+}
+
+/** "30 cm" or "11.8 in" */
+export function formatLength(lengthCm: number, weightUnit: WeightUnit): string {
+  if (weightUnit === 'kg') return `${formatDecimal(lengthCm)} cm`;
+  return `${formatDecimal(lengthCm / CENTIMETERS_PER_INCH)} in`;
+}

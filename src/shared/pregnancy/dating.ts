@@ -1,0 +1,97 @@
+import {
+  addCalendarDays,
+  countDaysBetween,
+  isDateInRange,
+  type DateRange,
+  type IsoDate,
+} from '@/src/shared/dates/calendarDate';
+import { formatDateRange } from '@/src/shared/dates/dateText';
+import { calculateDueDateFromLmp, DAYS_PER_WEEK, DUE_GEST_DAY } from './gestation';
+import type { Pregnancy } from './pregnancyRecord';
+
+const MAX_DAYS_PAST_DUE = 30;
+const MAX_DAYS_TO_DUE = 300;
+const DAYS_FROM_CONCEPTION_TO_DUE = 266;
+const STANDARD_CYCLE_DAYS = 28;
+
+export type DatingMethod = 'dueDate' | 'lmp' | 'transfer' | 'scan' | 'conception' | 'cycle';
+
+export type Dating = Pick<Pregnancy, 'dueDate' | 'basis' | 'lmpDate'>;
+
+/** What she has entered. Each method keeps its own date, so that switching methods loses nothing. */
+export interface DatingInput {
+  method: DatingMethod;
+  dates: Partial<Record<DatingMethod, IsoDate>>;
+  embryoAgeDays: number;
+  scanWeek: number;
+  scanDayOfWeek: number;
+  cycleLengthDays: number;
+}
+
+type DatingResult = { dating: Dating; error: null } | { dating: null; error: string };
+
+export const DEFAULT_DATING_INPUT: DatingInput = {
+  method: 'dueDate',
+  dates: {},
+  embryoAgeDays: 5,
+  scanWeek: 8,
+  scanDayOfWeek: 0,
+  cycleLengthDays: STANDARD_CYCLE_DAYS,
+};
+
+/** `isPastEvent` marks a date that cannot be in the future. A transfer can be planned. */
+const METHOD_RULES: Record<DatingMethod, { dateName: string; isPastEvent: boolean }> = {
+  dueDate: { dateName: 'your due date', isPastEvent: false },
+  lmp: { dateName: 'your last period', isPastEvent: true },
+  cycle: { dateName: 'your last period', isPastEvent: true },
+  transfer: { dateName: 'the transfer', isPastEvent: false },
+  scan: { dateName: 'the scan', isPastEvent: true },
+  conception: { dateName: 'conception', isPastEvent: true },
+};
+
+function calculateDueDate(input: DatingInput, date: IsoDate): IsoDate {
+  switch (input.method) {
+    case 'dueDate':
+      return date;
+    case 'lmp':
+      return calculateDueDateFromLmp(date);
+    case 'cycle':
+      return addCalendarDays(calculateDueDateFromLmp(date), input.cycleLengthDays - STANDARD_CYCLE_DAYS);
+    case 'conception':
+      return addCalendarDays(date, DAYS_FROM_CONCEPTION_TO_DUE);
+    case 'transfer':
+      return addCalendarDays(date, DAYS_FROM_CONCEPTION_TO_DUE - input.embryoAgeDays);
+    case 'scan':
+      return addCalendarDays(date, DUE_GEST_DAY - input.scanWeek * DAYS_PER_WEEK - input.scanDayOfWeek);
+  }
+}
+
+/** Returns the dates for `input.method` that give a due date from 30 days ago to 300 days ahead. */
+function getAllowedRange(input: DatingInput, today: IsoDate): DateRange {
+  const offsetDays = countDaysBetween(today, calculateDueDate(input, today));
+  const lastDate = addCalendarDays(today, MAX_DAYS_TO_DUE - offsetDays);
+  return {
+    firstDate: addCalendarDays(today, -MAX_DAYS_PAST_DUE - offsetDays),
+    lastDate: METHOD_RULES[input.method].isPastEvent && lastDate > today ? today : lastDate,
+  };
+}
+
+/** Returns the dating to store, or the message that says why `input` is refused. */
+export function resolveDating(input: DatingInput, today: IsoDate): DatingResult {
+  const { method } = input;
+  const { dateName, isPastEvent } = METHOD_RULES[method];
+  const date = input.dates[method];
+  if (!date) return { dating: null, error: 'Choose a date first.' };
+
+  const range = getAllowedRange(input, today);
+  if (!isDateInRange(date, range)) {
+    const reason = isPastEvent && date > today ? 'That date is in the future. ' : '';
+    return { dating: null, error: `${reason}For ${dateName}, choose a date ${formatDateRange(range)}.` };
+  }
+  const dating: Dating = {
+    dueDate: calculateDueDate(input, date),
+    basis: method === 'lmp' ? 'lmp' : 'dueDate',
+    lmpDate: method === 'lmp' || method === 'cycle' ? date : null,
+  };
+  return { dating, error: null };
+}

@@ -1,0 +1,28 @@
+import { z } from 'zod';
+import type { IsoDate, IsoDateTime } from '@/src/shared/dates/calendarDate';
+
+/** The settings that a full backup carries. */
+export const preferencesSchema = z.object({
+  weightUnit: z.enum(['kg', 'lb']),
+  heightCm: z.number().positive().nullable(),
+  prePregnancyWeightKg: z.number().positive().nullable(),
+  referenceBandsVisible: z.boolean(),
+});
+
+export type Preferences = z.infer<typeof preferencesSchema>;
+export type WeightUnit = Preferences['weightUnit'];
+
+/** Preferences, plus device state that is not backed up. */
+export interface Settings extends Preferences {
+  lastBackupAt: IsoDateTime | null;
+  calendarScrollAnchor: IsoDate | null;
+}
+
+export const DEFAULT_SETTINGS: Settings = {
+  weightUnit: 'kg',
+  heightCm: null,
+  prePregnancyWeightKg: null,
+  referenceBandsVisible: true,
+  lastBackupAt: null,
+  calendarScrollAnchor: null,
+};

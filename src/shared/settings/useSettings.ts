@@ -1,0 +1,22 @@
+import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
+import { createContext } from 'react';
+import { useStorageMutation, useStorageQuery } from '@/src/shared/database/useStorage';
+import { useRequiredContext } from '@/src/shared/hooks/useRequiredContext';
+import type { Settings } from './settings';
+import { selectSettings, upsertSettings } from './settingsRepository';
+
+const SETTINGS_KEY = ['settings'];
+
+export const SettingsContext = createContext<Settings | null>(null);
+
+export function useSettingsQuery(): UseQueryResult<Partial<Settings>> {
+  return useStorageQuery(SETTINGS_KEY, selectSettings);
+}
+
+export function useSettings(): Settings {
+  return useRequiredContext(SettingsContext, 'SettingsContext');
+}
+
+export function useSaveSettings(): UseMutationResult<void, Error, Partial<Settings>> {
+  return useStorageMutation([SETTINGS_KEY], upsertSettings);
+}

@@ -1,0 +1,102 @@
+import { buildValueAxis, buildWeekAxis, getExtent, type Axis } from '@/src/shared/charts/chartScales';
+import { isDateInRange, type IsoDate } from '@/src/shared/dates/calendarDate';
+import { convertToAmount, type Measure, type UnitSymbol } from '@/src/shared/measures/measures';
+import { DAYS_PER_WEEK, getGestationalAge, getRecordDateRange } from '@/src/shared/pregnancy/gestation';
+import type { PregnancyTimeline } from '@/src/shared/pregnancy/pregnancyPeriod';
+import type { Preferences } from '@/src/shared/settings/settings';
+import { FETAL_WEIGHT_BAND } from './fetalWeightBand';
+import { buildWeightGainBand, clipBand, type ReferenceBand } from './referenceBands';
+import type { WeightRecord, WeightSubject } from './weightRecord';
+
+/** The value axis covers the band for this long after the last record. Later weeks would flatten early points. */
+const BAND_LOOKAHEAD_WEEKS = 4;
+
+export interface WeightChartPoint {
+  weight: WeightRecord;
+  week: number;
+  value: number;
+}
+
+/** Everything that the graph draws. Weeks are fractional, and values are in `unit`. */
+export interface WeightChartData {
+  unit: UnitSymbol;
+  points: WeightChartPoint[];
+  band: ReferenceBand;
+  todayWeek: number | null;
+  weekAxis: Axis;
+  valueAxis: Axis;
+}
+
+interface WeightChartOptions {
+  /** At least one, sorted by date. */
+  weights: readonly WeightRecord[];
+  measure: Measure;
+  /** In stored values. */
+  band: ReferenceBand;
+  timeline: PregnancyTimeline;
+  today: IsoDate;
+}
+
+export function getFractionalWeek(dueDate: IsoDate, date: IsoDate): number {
+  return getGestationalAge(dueDate, date).gestDay / DAYS_PER_WEEK;
+}
+
+/** Returns the band in stored values, up to `endDate`. It is empty when hidden, unknown, or after a loss. */
+export function getVisibleBand(
+  subject: WeightSubject,
+  { dueDate, endDate, outcome }: PregnancyTimeline,
+  { heightCm, prePregnancyWeightKg, referenceBandsVisible }: Preferences,
+): ReferenceBand {
+  if (!referenceBandsVisible || outcome === 'ended') return [];
+  const weeks = { min: 0, max: endDate === null ? Infinity : getFractionalWeek(dueDate, endDate) };
+  if (subject === 'baby') return clipBand(FETAL_WEIGHT_BAND, weeks);
+  if (heightCm === null || prePregnancyWeightKg === null) return [];
+  return clipBand(buildWeightGainBand(heightCm, prePregnancyWeightKg), weeks);
+}
+
+/** Returns pounds in place of ounces once a record reaches one. `size` is the count of `measure.unit` in it. */
+function getAxisUnit(
+  measure: Measure,
+  weights: readonly WeightRecord[],
+): { symbol: UnitSymbol; size: number } {
+  const { majorUnit, unit } = measure;
+  const maxAmount = convertToAmount(measure, getExtent(weights.map(({ value }) => value)).max);
+  return majorUnit && maxAmount >= majorUnit.size ? majorUnit : { symbol: unit, size: 1 };
+}
+
+export function buildWeightChartData({
+  weights,
+  measure,
+  band,
+  timeline,
+  today,
+}: WeightChartOptions): WeightChartData {
+  const { dueDate, outcome } = timeline;
+  const axisUnit = getAxisUnit(measure, weights);
+  const convertToAxisValue = (value: number): number => convertToAmount(measure, value) / axisUnit.size;
+
+  const points = weights.map((weight) => ({
+    weight,
+    week: getFractionalWeek(dueDate, weight.date),
+    value: convertToAxisValue(weight.value),
+  }));
+  const weeks = points.map(({ week }) => week);
+  const hasTodayLine = outcome === null && isDateInRange(today, getRecordDateRange(dueDate));
+  const todayWeek = hasTodayLine ? getFractionalWeek(dueDate, today) : null;
+  const weekAxis = buildWeekAxis(todayWeek === null ? weeks : [...weeks, todayWeek]);
+
+  const axisBand = clipBand(band, weekAxis).map(({ week, low, high, median }) => ({
+    week,
+    low: convertToAxisValue(low),
+    high: convertToAxisValue(high),
+    median: median && convertToAxisValue(median),
+  }));
+  const nearbyBand = clipBand(axisBand, {
+    min: weekAxis.min,
+    max: getExtent(weeks).max + BAND_LOOKAHEAD_WEEKS,
+  });
+  const values = [...points.map(({ value }) => value), ...nearbyBand.flatMap(({ low, high }) => [low, high])];
+  const valueAxis = buildValueAxis(values, 1 / 10 ** measure.decimalCount);
+
+  return { unit: axisUnit.symbol, points, band: axisBand, todayWeek, weekAxis, valueAxis };
+}

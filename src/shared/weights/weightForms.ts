@@ -1,0 +1,54 @@
+import { z } from 'zod';
+import type { IsoDate } from '@/src/shared/dates/calendarDate';
+import { createTextSchema } from '@/src/shared/forms/formRules';
+import {
+  createMeasureSchema,
+  createOptionalMeasureSchema,
+  type MeasureInput,
+} from '@/src/shared/measures/measureInput';
+import { HEIGHT_MEASURES, WEIGHT_MEASURES, type Measure } from '@/src/shared/measures/measures';
+import { createRecordDateSchema } from '@/src/shared/pregnancy/recordDateSchema';
+import type { Preferences } from '@/src/shared/settings/settings';
+import type { WeightRecord } from './weightRecord';
+
+export const MAX_WEIGHT_NOTE_LENGTH = 200;
+
+type WeightFormInput = { date: IsoDate; value: MeasureInput; note: string };
+type WeightFormOutput = Pick<WeightRecord, 'date' | 'value' | 'note'>;
+
+type PrePregnancyFormInput = { heightCm: MeasureInput; prePregnancyWeightKg: MeasureInput };
+type PrePregnancyFormOutput = Pick<Preferences, 'heightCm' | 'prePregnancyWeightKg'>;
+
+export function createWeightFormSchema(
+  measure: Measure,
+  dueDate: IsoDate,
+  storedWeight?: WeightRecord,
+): z.ZodType<WeightFormOutput, WeightFormInput> {
+  return z.object({
+    date: createRecordDateSchema(dueDate, storedWeight?.date),
+    value: createMeasureSchema(measure, storedWeight?.value),
+    note: createTextSchema(MAX_WEIGHT_NOTE_LENGTH),
+  });
+}
+
+/** The band needs both values, so the form takes both or neither. */
+export function createPrePregnancyFormSchema(
+  stored: Preferences,
+): z.ZodType<PrePregnancyFormOutput, PrePregnancyFormInput> {
+  return z
+    .object({
+      heightCm: createOptionalMeasureSchema(HEIGHT_MEASURES[stored.weightUnit], stored.heightCm),
+      prePregnancyWeightKg: createOptionalMeasureSchema(
+        WEIGHT_MEASURES.mother[stored.weightUnit],
+        stored.prePregnancyWeightKg,
+      ),
+    })
+    .refine(({ heightCm, prePregnancyWeightKg }) => heightCm !== null || prePregnancyWeightKg === null, {
+      path: ['heightCm'],
+      error: 'Add your height too, or leave both empty.',
+    })
+    .refine(({ heightCm, prePregnancyWeightKg }) => prePregnancyWeightKg !== null || heightCm === null, {
+      path: ['prePregnancyWeightKg'],
+      error: 'Add your weight too, or leave both empty.',
+    });
+}
