@@ -3,8 +3,8 @@ import { openTab, pickValue, renderApp } from './support/renderApp';
 
 const mockRenderedDates = [];
 
-jest.mock('@/src/components/lists/CalendarRow', () => {
-  const { CalendarRow } = jest.requireActual('@/src/components/lists/CalendarRow');
+jest.mock('@/src/screens/calendar/CalendarRow', () => {
+  const { CalendarRow } = jest.requireActual('@/src/screens/calendar/CalendarRow');
   function RecordingRow(props) {
     mockRenderedDates.push(props.date);
     return CalendarRow.type(props);

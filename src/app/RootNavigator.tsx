@@ -6,7 +6,7 @@ import {
 } from '@react-navigation/native';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useRef, type ReactElement } from 'react';
-import { SetupScreen } from '@/src/screens/SetupScreen';
+import { SetupScreen } from '@/src/screens/pregnancy/SetupScreen';
 import type { RootStackParams } from '@/src/shared/navigation/routeParams';
 import { useLaunchCleanup } from '@/src/shared/recovery/useLaunchCleanup';
 import { updateToastForNewRoute } from '@/src/shared/stores/toastStore';

@@ -1,10 +1,10 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { CalendarScreen } from '@/src/screens/CalendarScreen';
+import { CalendarScreen } from '@/src/screens/calendar/CalendarScreen';
+import { DiaryScreen } from '@/src/screens/diary/DiaryScreen';
 import { useDraftRecovery } from '@/src/screens/diary/useDraftRecovery';
-import { DiaryScreen } from '@/src/screens/DiaryScreen';
-import { TodayScreen } from '@/src/screens/TodayScreen';
-import { WeightsScreen } from '@/src/screens/WeightsScreen';
+import { TodayScreen } from '@/src/screens/today/TodayScreen';
+import { WeightsScreen } from '@/src/screens/weights/WeightsScreen';
 import type { TabParams } from '@/src/shared/navigation/routeParams';
 import { TabBar } from './TabBar';
 import { TabDataLoader } from './TabDataLoader';

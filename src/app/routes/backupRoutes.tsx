@@ -1,7 +1,7 @@
-import { DeleteAllScreen } from '@/src/screens/DeleteAllScreen';
-import { EpubExportScreen } from '@/src/screens/EpubExportScreen';
-import { FullBackupScreen } from '@/src/screens/FullBackupScreen';
-import { RestoreScreen } from '@/src/screens/RestoreScreen';
+import { DeleteAllScreen } from '@/src/screens/backup/DeleteAllScreen';
+import { FullBackupScreen } from '@/src/screens/backup/FullBackupScreen';
+import { RestoreScreen } from '@/src/screens/backup/RestoreScreen';
+import { EpubExportScreen } from '@/src/screens/book/EpubExportScreen';
 import { RootStack } from './RootStack';
 
 /** Routes that need a pregnancy. */

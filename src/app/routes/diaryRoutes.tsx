@@ -1,8 +1,8 @@
-import { BellyComparisonScreen } from '@/src/screens/BellyComparisonScreen';
+import { BellyComparisonScreen } from '@/src/screens/diary/BellyComparisonScreen';
+import { DiaryEditorScreen } from '@/src/screens/diary/DiaryEditorScreen';
+import { DiaryEntryScreen } from '@/src/screens/diary/DiaryEntryScreen';
 import { FoundPhotosScreen } from '@/src/screens/diary/FoundPhotosScreen';
-import { DiaryEditorScreen } from '@/src/screens/DiaryEditorScreen';
-import { DiaryEntryScreen } from '@/src/screens/DiaryEntryScreen';
-import { PhotoViewerScreen } from '@/src/screens/PhotoViewerScreen';
+import { PhotoViewerScreen } from '@/src/screens/diary/PhotoViewerScreen';
 import { RootStack } from './RootStack';
 
 /** From iOS 26 a swipe anywhere goes back, which would take the drag from a zoomed photo. The edge still does. */

@@ -1,15 +1,15 @@
-import { AppointmentEditorScreen } from '@/src/screens/AppointmentEditorScreen';
-import { AppointmentsScreen } from '@/src/screens/AppointmentsScreen';
-import { BirthScreen } from '@/src/screens/BirthScreen';
-import { ClinicVisitScreen } from '@/src/screens/ClinicVisitScreen';
-import { CountingGuideScreen } from '@/src/screens/CountingGuideScreen';
-import { DayScreen } from '@/src/screens/DayScreen';
-import { DueDateScreen } from '@/src/screens/DueDateScreen';
-import { EndingScreen } from '@/src/screens/EndingScreen';
-import { LicensesScreen } from '@/src/screens/LicensesScreen';
-import { PrivacyScreen } from '@/src/screens/PrivacyScreen';
-import { SettingsScreen } from '@/src/screens/SettingsScreen';
-import { SourcesScreen } from '@/src/screens/SourcesScreen';
+import { CountingGuideScreen } from '@/src/screens/calendar/CountingGuideScreen';
+import { DayScreen } from '@/src/screens/calendar/DayScreen';
+import { AppointmentEditorScreen } from '@/src/screens/clinic/AppointmentEditorScreen';
+import { AppointmentsScreen } from '@/src/screens/clinic/AppointmentsScreen';
+import { ClinicVisitScreen } from '@/src/screens/clinic/ClinicVisitScreen';
+import { BirthScreen } from '@/src/screens/pregnancy/BirthScreen';
+import { DueDateScreen } from '@/src/screens/pregnancy/DueDateScreen';
+import { EndingScreen } from '@/src/screens/pregnancy/EndingScreen';
+import { LicensesScreen } from '@/src/screens/settings/LicensesScreen';
+import { PrivacyScreen } from '@/src/screens/settings/PrivacyScreen';
+import { SettingsScreen } from '@/src/screens/settings/SettingsScreen';
+import { SourcesScreen } from '@/src/screens/settings/SourcesScreen';
 import { RootStack, SHEET_OPTIONS } from './RootStack';
 
 export const pregnancyRoutes = (

@@ -1,6 +1,6 @@
-import { PrePregnancyScreen } from '@/src/screens/PrePregnancyScreen';
-import { UnitsScreen } from '@/src/screens/UnitsScreen';
-import { WeightEditorScreen } from '@/src/screens/WeightEditorScreen';
+import { UnitsScreen } from '@/src/screens/settings/UnitsScreen';
+import { PrePregnancyScreen } from '@/src/screens/weights/PrePregnancyScreen';
+import { WeightEditorScreen } from '@/src/screens/weights/WeightEditorScreen';
 import { RootStack, SHEET_OPTIONS } from './RootStack';
 
 export const weightRoutes = (

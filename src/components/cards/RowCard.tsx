@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { DividedList } from '@/src/components/lists/DividedList';
+import { DividedList } from '@/src/components/layout/DividedList';
 import { SPACING } from '@/src/shared/theme/metrics';
 import { Card } from './Card';
 

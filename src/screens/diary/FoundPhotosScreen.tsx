@@ -4,10 +4,9 @@ import { Button } from '@/src/components/buttons/Button';
 import { IntroCard } from '@/src/components/cards/IntroCard';
 import { FieldError } from '@/src/components/fields/FieldError';
 import { ScreenHeader } from '@/src/components/headers/ScreenHeader';
-import { PhotoPrints } from '@/src/components/illustrations/PhotoPrints';
 import { ScrollContent } from '@/src/components/layout/ScrollContent';
-import { TaskProgressView } from '@/src/components/sections/TaskProgressView';
-import { TaskResultView } from '@/src/components/sections/TaskResultView';
+import { TaskProgressView } from '@/src/components/status/TaskProgressView';
+import { TaskResultView } from '@/src/components/status/TaskResultView';
 import { Footnote } from '@/src/components/text/Footnote';
 import { formatFoundPhotoCount } from '@/src/shared/diary/photoImportText';
 import {
@@ -19,6 +18,7 @@ import { formatFailure } from '@/src/shared/errors/formatFailure';
 import type { RootScreenProps } from '@/src/shared/navigation/routeParams';
 import { formatRecordCount } from '@/src/shared/records/recordCounts';
 import { showDialog } from '@/src/shared/stores/dialogStore';
+import { PhotoPrints } from './PhotoPrints';
 
 export function FoundPhotosScreen({ navigation }: RootScreenProps<'FoundPhotos'>): ReactElement {
   const fileNames = useFoundPhotoNames().data ?? [];

@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Card } from '@/src/components/cards/Card';
+import { AppText } from '@/src/components/text/AppText';
+import { Footnote } from '@/src/components/text/Footnote';
+import { formatByteCount } from '@/src/shared/backup/backupText';
+import type { ExportedFile } from '@/src/shared/backup/exportArchive';
+import { formatCount } from '@/src/shared/i18n/numbers';
+import { SPACING } from '@/src/shared/theme/metrics';
+
+interface ExportedFileCardProps {
+  file: ExportedFile;
+}
+
+export function ExportedFileCard({ file }: ExportedFileCardProps): ReactElement {
+  const { fileName, byteCount, missingPhotoCount } = file;
+  return (
+    <Card style={styles.card}>
+      <AppText variant="captionLabel" align="center" maxScale={1.4}>
+        {fileName}
+      </AppText>
+      <Footnote text={formatByteCount(byteCount)} />
+      {missingPhotoCount > 0 && (
+        <AppText variant="captionLabel" color="accent" align="center">
+          {`Left out: ${formatCount(missingPhotoCount, 'photo')} that this phone no longer has.`}
+        </AppText>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.xs, marginBottom: SPACING.md },
+});

@@ -1,0 +1,42 @@
+import { t } from '@lingui/core/macro';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button } from '@/src/components/buttons/Button';
+import { formatFailure } from '@/src/shared/errors/formatFailure';
+import { SPACING } from '@/src/shared/theme/metrics';
+import { useTheme } from '@/src/shared/theme/useTheme';
+import { FieldError } from './FieldError';
+import { SaveError } from './SaveError';
+
+interface SaveFooterProps {
+  onSave: () => void;
+  isBusy: boolean;
+  saveError: Error | null;
+  deleteError?: Error | null;
+}
+
+/** A Save button that stays above the keyboard, within reach of a thumb. The iOS decimal keypad has no return key. */
+export function SaveFooter({ onSave, isBusy, saveError, deleteError }: SaveFooterProps): ReactElement {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  return (
+    <KeyboardStickyView offset={{ opened: insets.bottom }}>
+      <View
+        style={[
+          styles.footer,
+          { backgroundColor: colors.background, paddingBottom: insets.bottom + SPACING.sm },
+        ]}
+      >
+        <SaveError error={saveError} />
+        <FieldError message={deleteError && formatFailure(t`This couldn’t be deleted.`, deleteError)} />
+        <Button label="Save" isBusy={isBusy} onPress={onSave} />
+      </View>
+    </KeyboardStickyView>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
+});

@@ -1,0 +1,81 @@
+import type { ReactElement } from 'react';
+import { ExportedFileCard } from '@/src/components/backup/ExportedFileCard';
+import { ExportFailureView } from '@/src/components/backup/ExportFailureView';
+import { RecordCountTiles } from '@/src/components/backup/RecordCountTiles';
+import { Button } from '@/src/components/buttons/Button';
+import { IntroCard } from '@/src/components/cards/IntroCard';
+import { ScreenHeader } from '@/src/components/headers/ScreenHeader';
+import { ScrollContent } from '@/src/components/layout/ScrollContent';
+import { IconMedallion } from '@/src/components/status/IconMedallion';
+import { QueryFallback } from '@/src/components/status/QueryFallback';
+import { StatusView } from '@/src/components/status/StatusView';
+import { TaskProgressView } from '@/src/components/status/TaskProgressView';
+import { TaskResultView } from '@/src/components/status/TaskResultView';
+import { Footnote } from '@/src/components/text/Footnote';
+import { useRecordCounts } from '@/src/shared/backup/useBackupStatus';
+import { useEpubExport } from '@/src/shared/backup/useExport';
+import type { RootScreenProps } from '@/src/shared/navigation/routeParams';
+import { BookCoverPreview } from './BookCoverPreview';
+
+export function EpubExportScreen({ navigation }: RootScreenProps<'EpubExport'>): ReactElement {
+  const counts = useRecordCounts();
+  const task = useEpubExport();
+  const file = task.result;
+
+  function renderBody(): ReactElement {
+    if (task.percent !== null) {
+      return <TaskProgressView title="Making your book" percent={task.percent} onCancel={task.cancel} />;
+    }
+    if (task.error) return <ExportFailureView error={task.error} onRetry={task.reset} />;
+    if (file) {
+      return (
+        <TaskResultView
+          outcome="success"
+          title="Your book is ready"
+          message="Open it in an e-book reader on any phone or computer."
+        >
+          <ExportedFileCard file={file} />
+          <Button label="Done" onPress={() => navigation.goBack()} />
+          <Button label="Share again" variant="text" onPress={() => task.start(file)} />
+        </TaskResultView>
+      );
+    }
+    if (!counts.data) return <QueryFallback query={counts} />;
+    if (counts.data.entries === 0) {
+      return (
+        <StatusView
+          illustration={<IconMedallion icon="book-open-blank-variant-outline" />}
+          title="Nothing to export yet"
+          message="The book is made from your diary, and your diary has no entries."
+        >
+          <Button label="Open the diary" onPress={() => navigation.popTo('Tabs', { screen: 'Diary' })} />
+        </StatusView>
+      );
+    }
+    return (
+      <ScrollContent>
+        <IntroCard
+          illustration={<BookCoverPreview />}
+          title="Your diary as a book"
+          message="A chapter for each month, with your words and photos."
+        >
+          <RecordCountTiles counts={counts.data} type="epub" />
+        </IntroCard>
+        <Button
+          label="Make and share the book"
+          icon="export-variant"
+          isBusy={task.isRunning}
+          onPress={() => task.start(null)}
+        />
+        <Footnote text="It holds your diary and dates, but no weights or appointments. Anyone with the file can read it." />
+      </ScrollContent>
+    );
+  }
+
+  return (
+    <>
+      <ScreenHeader title="Export diary" exit="back" />
+      {renderBody()}
+    </>
+  );
+}

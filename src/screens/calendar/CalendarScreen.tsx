@@ -1,0 +1,75 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import { useState, type ReactElement } from 'react';
+import { Chip } from '@/src/components/buttons/Chip';
+import { IconButton } from '@/src/components/buttons/IconButton';
+import { ScreenHeader } from '@/src/components/headers/ScreenHeader';
+import { getJumpDate, type CalendarJump } from '@/src/shared/calendar/calendarJump';
+import { useDayMarks } from '@/src/shared/calendar/useDayMarks';
+import { useScrollAnchor } from '@/src/shared/calendar/useScrollAnchor';
+import { isDateInRange, type IsoDate } from '@/src/shared/dates/calendarDate';
+import { useToday } from '@/src/shared/dates/useToday';
+import type { TabParams } from '@/src/shared/navigation/routeParams';
+import { useRootNavigation } from '@/src/shared/navigation/useRootNavigation';
+import { getCalendarRange } from '@/src/shared/pregnancy/gestation';
+import { usePregnancy } from '@/src/shared/pregnancy/usePregnancy';
+import { CalendarList, type CalendarTarget } from './CalendarList';
+import { JumpBar } from './JumpBar';
+
+export function CalendarScreen({ route }: BottomTabScreenProps<TabParams, 'Calendar'>): ReactElement {
+  const navigation = useRootNavigation();
+  const { dueDate } = usePregnancy();
+  const today = useToday();
+  const marksByDate = useDayMarks();
+  const { openingDate, saveAnchor } = useScrollAnchor();
+  const [jump, setJump] = useState<CalendarJump | null>(null);
+  const [target, setTarget] = useState<CalendarTarget | null>({ date: openingDate, flashId: null });
+  const [handledRequestId, setHandledRequestId] = useState<string>();
+
+  function flashDate(date: IsoDate): void {
+    setTarget((previous) => ({ date, flashId: (previous?.flashId ?? 0) + 1 }));
+  }
+
+  function changeJump(nextJump: CalendarJump | null): void {
+    setJump(nextJump);
+    if (nextJump) flashDate(getJumpDate(dueDate, nextJump));
+    else setTarget(null);
+  }
+
+  function jumpToToday(): void {
+    // Outside the list there is no row for today, so the answer says where it lies.
+    setJump(isDateInRange(today, getCalendarRange(dueDate)) ? null : { type: 'date', date: today });
+    flashDate(today);
+  }
+
+  const requestId = route.params?.todayRequestId;
+  if (requestId !== undefined && requestId !== handledRequestId) {
+    setHandledRequestId(requestId);
+    jumpToToday();
+  }
+
+  return (
+    <>
+      <ScreenHeader
+        title="Calendar"
+        actions={
+          <>
+            <IconButton
+              icon="information-variant"
+              label="About counting"
+              onPress={() => navigation.navigate('CountingGuide')}
+            />
+            <Chip label="Today" aria-label="Go to today" onPress={jumpToToday} />
+          </>
+        }
+      >
+        <JumpBar jump={jump} onChange={changeJump} />
+      </ScreenHeader>
+      <CalendarList
+        target={target}
+        marksByDate={marksByDate}
+        onPressDate={(date) => navigation.navigate('Day', { date })}
+        onCenterDateChange={saveAnchor}
+      />
+    </>
+  );
+}

@@ -1,0 +1,82 @@
+import type { ReactElement } from 'react';
+import { PhotoThumbnail } from '@/src/components/diary/PhotoThumbnail';
+import { DividedList } from '@/src/components/layout/DividedList';
+import { ListRow } from '@/src/components/lists/ListRow';
+import { formatAppointmentWithTime } from '@/src/shared/appointments/appointmentText';
+import { useAppointmentRecords } from '@/src/shared/appointments/useAppointmentRecords';
+import type { IsoDate } from '@/src/shared/dates/calendarDate';
+import { useLocalClock } from '@/src/shared/dates/useToday';
+import { formatDiaryTitle } from '@/src/shared/diary/diaryLabels';
+import { useDiarySummaries } from '@/src/shared/diary/useDiary';
+import { formatCount } from '@/src/shared/i18n/numbers';
+import { useRootNavigation } from '@/src/shared/navigation/useRootNavigation';
+import { getMilestonesIncluding } from '@/src/shared/pregnancy/milestones';
+import { usePregnancy } from '@/src/shared/pregnancy/usePregnancy';
+import { useSettings } from '@/src/shared/settings/useSettings';
+import { useWeights } from '@/src/shared/weights/useWeights';
+import { formatWeight, formatWeightSubject } from '@/src/shared/weights/weightText';
+
+interface DayRecordListProps {
+  date: IsoDate;
+}
+
+/** The entries, weights, appointments and milestones of `date`. Opening one replaces the day sheet. */
+export function DayRecordList({ date }: DayRecordListProps): ReactElement {
+  const navigation = useRootNavigation();
+  const pregnancy = usePregnancy();
+  const { weightUnit } = useSettings();
+  const { uses24HourClock } = useLocalClock();
+  const entries = useDiarySummaries();
+  const motherWeights = useWeights('mother');
+  const babyWeights = useWeights('baby');
+  const appointments = useAppointmentRecords();
+  const failedQueries = [entries, motherWeights, babyWeights, appointments].filter((query) => query.isError);
+
+  function filterByDate<Item extends { date: IsoDate }>(items: Item[] | undefined): Item[] {
+    return items?.filter((item) => item.date === date) ?? [];
+  }
+
+  return (
+    <DividedList>
+      {filterByDate(entries.data).map((entry) => (
+        <ListRow
+          key={entry.id}
+          leading={<PhotoThumbnail fileName={entry.thumbnailFileName} size={52} />}
+          title={formatDiaryTitle(entry)}
+          subtitle={entry.photoCount > 0 ? formatCount(entry.photoCount, 'photo') : 'Diary entry'}
+          onPress={() => navigation.replace('DiaryEntry', { entryId: entry.id })}
+        />
+      ))}
+      {[...filterByDate(motherWeights.data), ...filterByDate(babyWeights.data)].map((weight) => (
+        <ListRow
+          key={weight.id}
+          icon={weight.subject === 'mother' ? 'scale-bathroom' : 'baby-face-outline'}
+          title={formatWeight(weight, weightUnit)}
+          subtitle={formatWeightSubject(pregnancy, weight)}
+          onPress={() => navigation.replace('WeightEditor', { subject: weight.subject, weightId: weight.id })}
+        />
+      ))}
+      {filterByDate(appointments.data).map((appointment) => (
+        <ListRow
+          key={appointment.id}
+          icon="calendar-clock-outline"
+          iconColor="success"
+          title={formatAppointmentWithTime(appointment, uses24HourClock)}
+          subtitle="Appointment"
+          onPress={() => navigation.replace('AppointmentEditor', { appointmentId: appointment.id })}
+        />
+      ))}
+      {getMilestonesIncluding(pregnancy, date).map(({ title, description }) => (
+        <ListRow key={title} icon="flag-variant-outline" title={title} subtitle={description} />
+      ))}
+      {failedQueries.length > 0 && (
+        <ListRow
+          icon="refresh"
+          title="Some records didn’t open"
+          subtitle="Try again"
+          onPress={() => failedQueries.forEach((query) => void query.refetch())}
+        />
+      )}
+    </DividedList>
+  );
+}

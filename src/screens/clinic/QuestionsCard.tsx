@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppointmentRow } from '@/src/components/appointments/AppointmentRow';
+import { Card } from '@/src/components/cards/Card';
+import { DividedList } from '@/src/components/layout/DividedList';
+import { ListRow } from '@/src/components/lists/ListRow';
+import { AppText } from '@/src/components/text/AppText';
+import { useAppointmentRecords } from '@/src/shared/appointments/useAppointmentRecords';
+import { useToday } from '@/src/shared/dates/useToday';
+import { useRootNavigation } from '@/src/shared/navigation/useRootNavigation';
+import { SPACING } from '@/src/shared/theme/metrics';
+
+/** The notes of today's appointments, or else of those on the next date that has any. */
+export function QuestionsCard(): ReactElement {
+  const navigation = useRootNavigation();
+  const today = useToday();
+  const { data: appointments = [] } = useAppointmentRecords();
+  const nextDate = appointments.find(({ date }) => date >= today)?.date;
+  return (
+    <Card style={styles.card}>
+      <AppText role="heading" variant="heading">
+        Your questions
+      </AppText>
+      <DividedList>
+        {appointments
+          .filter(({ date }) => date === nextDate)
+          .map((appointment) => (
+            <View key={appointment.id}>
+              <AppointmentRow appointment={appointment} />
+              <AppText color={appointment.note ? 'textPrimary' : 'textSecondary'} style={styles.note}>
+                {appointment.note || 'No questions yet. Open the appointment to add some.'}
+              </AppText>
+            </View>
+          ))}
+        {nextDate === undefined && (
+          <ListRow
+            icon="comment-plus-outline"
+            title="Add an appointment"
+            subtitle="Its questions will be waiting here"
+            onPress={() => navigation.navigate('AppointmentEditor', {})}
+          />
+        )}
+        {appointments.length > 0 && (
+          <ListRow
+            icon="format-list-bulleted"
+            title="All appointments"
+            onPress={() => navigation.navigate('Appointments')}
+          />
+        )}
+      </DividedList>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0, paddingBottom: SPACING.xs },
+  note: { paddingBottom: SPACING.lg },
+});

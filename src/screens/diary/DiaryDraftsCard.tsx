@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { RowCard } from '@/src/components/cards/RowCard';
+import { ListRow } from '@/src/components/lists/ListRow';
+import { formatShortDate } from '@/src/shared/dates/dateText';
+import type { DiaryDraft } from '@/src/shared/diary/diaryDraftRepository';
+import { formatDiaryTitle } from '@/src/shared/diary/diaryLabels';
+import { collapseWhitespace } from '@/src/shared/diary/diarySummary';
+import { joinDetails } from '@/src/shared/i18n/textFormat';
+import { useRootNavigation } from '@/src/shared/navigation/useRootNavigation';
+
+interface DiaryDraftsCardProps {
+  drafts: DiaryDraft[];
+}
+
+export function DiaryDraftsCard({ drafts }: DiaryDraftsCardProps): ReactElement {
+  const navigation = useRootNavigation();
+  return (
+    <RowCard>
+      {drafts.map(({ id, date, title, body, photos }) => (
+        <ListRow
+          key={id}
+          icon="file-document-edit-outline"
+          title="Continue your draft"
+          titleColor="accent"
+          subtitle={joinDetails(
+            formatShortDate(date),
+            formatDiaryTitle({
+              title: '',
+              excerpt: collapseWhitespace(title) || collapseWhitespace(body),
+              photoCount: photos.length,
+            }),
+          )}
+          onPress={() => navigation.navigate('DiaryEditor', { entryId: id })}
+        />
+      ))}
+    </RowCard>
+  );
+}

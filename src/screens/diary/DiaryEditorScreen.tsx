@@ -1,0 +1,150 @@
+import { plural, t } from '@lingui/core/macro';
+import { useEffect, type ReactElement } from 'react';
+import { Controller } from 'react-hook-form';
+import { Button } from '@/src/components/buttons/Button';
+import { Card } from '@/src/components/cards/Card';
+import { FieldError } from '@/src/components/fields/FieldError';
+import { SaveError } from '@/src/components/fields/SaveError';
+import { ScreenHeader } from '@/src/components/headers/ScreenHeader';
+import { ScrollContent } from '@/src/components/layout/ScrollContent';
+import { RecordDateField } from '@/src/components/pregnancy/RecordDateField';
+import { useStorage, useStorageMutation } from '@/src/shared/database/useStorage';
+import type { DiaryEdit } from '@/src/shared/diary/loadDiaryEdit';
+import { DIARY_KEY, useDiaryEdit } from '@/src/shared/diary/useDiary';
+import { useDiaryForm } from '@/src/shared/diary/useDiaryForm';
+import { usePhotoImport } from '@/src/shared/diary/usePhotoImport';
+import { formatFailure } from '@/src/shared/errors/formatFailure';
+import { useDiscardGuard } from '@/src/shared/hooks/useDiscardGuard';
+import type { RootScreenProps } from '@/src/shared/navigation/routeParams';
+import { showDialog } from '@/src/shared/stores/dialogStore';
+import { showToast } from '@/src/shared/stores/toastStore';
+import { DiaryFallback } from './DiaryFallback';
+import { DiaryPhotosField } from './DiaryPhotosField';
+import { DiaryTextFields } from './DiaryTextFields';
+import { DraftNoticeCard } from './DraftNoticeCard';
+
+/** Save and Delete close these too, since they show the entry as it was. */
+const DIARY_ROUTE_NAMES = ['DiaryEditor', 'DiaryEntry', 'PhotoViewer'];
+
+async function confirmSaveWithoutPhotos(photoCount: number): Promise<boolean> {
+  const choice = await showDialog({
+    title: plural(photoCount, { one: 'Save without the new photo?', other: 'Save without # new photos?' }),
+    message: plural(photoCount, {
+      one: 'It still couldn’t be stored, and this is its only copy. Saving now loses it for good.',
+      other:
+        'They still couldn’t be stored, and these are their only copies. Saving now loses them for good.',
+    }),
+    actions: [
+      {
+        label: plural(photoCount, { one: 'Save without it', other: 'Save without them' }),
+        value: 'save',
+        variant: 'danger',
+      },
+    ],
+    cancelLabel: t`Keep editing`,
+  });
+  return choice === 'save';
+}
+
+type DiaryEditorScreenProps = RootScreenProps<'DiaryEditor'>;
+
+function DiaryEditor({
+  edit,
+  navigation,
+  route,
+}: DiaryEditorScreenProps & { edit: DiaryEdit }): ReactElement {
+  const storage = useStorage();
+  const { form, session, hasChanges, draftError } = useDiaryForm(edit);
+  const photoImport = usePhotoImport(session, route.params.photoKind ?? 'other', route.params.recoveredUris);
+  const saving = useStorageMutation([DIARY_KEY], session.saveEntry);
+  const deletion = useStorageMutation<void>([DIARY_KEY], session.deleteEntry);
+  const isImporting = photoImport.progress !== null;
+  const hasFailedPhotos = photoImport.failedPhotos.length > 0;
+  const isFinished = saving.isSuccess || deletion.isSuccess;
+
+  useDiscardGuard(!isFinished && (hasChanges || isImporting || hasFailedPhotos), () => {
+    storage
+      .runOperation(session.discardDraft)
+      .catch((error) => showToast(formatFailure(t`The draft couldn’t be deleted.`, error)));
+  });
+
+  // In an effect, so that the discard guard is already off.
+  useEffect(() => {
+    if (!isFinished) return;
+    const { routes, index } = navigation.getState();
+    navigation.pop(index - routes.findLastIndex(({ name }) => !DIARY_ROUTE_NAMES.includes(name)));
+  }, [isFinished, navigation]);
+
+  async function submitForm(): Promise<void> {
+    const failedCount = hasFailedPhotos ? await photoImport.retryFailedPhotos() : 0;
+    await form.handleSubmit(async (values) => {
+      if (failedCount === 0 || (await confirmSaveWithoutPhotos(failedCount))) saving.mutate(values);
+    })();
+  }
+
+  async function confirmDeletion(): Promise<void> {
+    const hasPhotos = edit.baseValues.photos.length > 0 || form.getValues('photos').length > 0;
+    const choice = await showDialog({
+      title: 'Delete this entry?',
+      message: `${hasPhotos ? 'The entry and its photos' : 'It'} will be deleted from this phone. This can’t be undone.`,
+      actions: [{ label: 'Delete', value: 'delete', variant: 'danger' }],
+    });
+    if (choice === null) return;
+    deletion.mutate(undefined, {
+      onError: (error) => showToast(formatFailure(t`The entry couldn’t be deleted.`, error)),
+    });
+  }
+
+  return (
+    <>
+      <ScreenHeader
+        title={edit.isEntryStored ? 'Edit entry' : 'New entry'}
+        exit="close"
+        actions={
+          <Button
+            label="Save"
+            isCompact
+            isDisabled={isImporting}
+            isBusy={saving.isPending}
+            onPress={() => void submitForm()}
+          />
+        }
+      >
+        <SaveError error={saving.error} />
+        <FieldError
+          message={
+            draftError && !saving.isError ? formatFailure(t`Your draft isn’t being kept.`, draftError) : null
+          }
+        />
+      </ScreenHeader>
+      <ScrollContent>
+        {edit.draftStatus !== 'none' && <DraftNoticeCard draftStatus={edit.draftStatus} />}
+        <Card>
+          <Controller
+            control={form.control}
+            name="date"
+            render={({ field, fieldState }) => (
+              <RecordDateField
+                value={field.value}
+                onChange={field.onChange}
+                error={fieldState.error?.message}
+              />
+            )}
+          />
+        </Card>
+        <DiaryTextFields form={form} />
+        <DiaryPhotosField form={form} photoImport={photoImport} />
+        {edit.isEntryStored && (
+          <Button label="Delete entry" variant="dangerText" onPress={() => void confirmDeletion()} />
+        )}
+      </ScrollContent>
+    </>
+  );
+}
+
+export function DiaryEditorScreen(props: DiaryEditorScreenProps): ReactElement {
+  const { entryId, date } = props.route.params;
+  const editQuery = useDiaryEdit(entryId, date);
+  if (!editQuery.data) return <DiaryFallback title="Diary" query={editQuery} />;
+  return <DiaryEditor edit={editQuery.data} {...props} />;
+}

@@ -1,0 +1,106 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button } from '@/src/components/buttons/Button';
+import { IconButton } from '@/src/components/buttons/IconButton';
+import { Card } from '@/src/components/cards/Card';
+import { ScreenHeader } from '@/src/components/headers/ScreenHeader';
+import { ScrollContent } from '@/src/components/layout/ScrollContent';
+import { useDiaryEntry } from '@/src/shared/diary/useDiary';
+import { usePhotoPaging } from '@/src/shared/diary/usePhotoPaging';
+import { useSharePhoto } from '@/src/shared/diary/useSharePhoto';
+import type { RootScreenProps } from '@/src/shared/navigation/routeParams';
+import { RADIUS, SPACING } from '@/src/shared/theme/metrics';
+import { useTheme } from '@/src/shared/theme/useTheme';
+import { DiaryEntryText } from './DiaryEntryText';
+import { DiaryFallback } from './DiaryFallback';
+import { PagerControls } from './PagerControls';
+import { PhotoHeader } from './PhotoHeader';
+import { PhotoPager } from './PhotoPager';
+
+/** Leaves the title and the first lines of the text in view. */
+const PAGER_HEIGHT_FRACTION = 0.48;
+
+export function DiaryEntryScreen({ navigation, route }: RootScreenProps<'DiaryEntry'>): ReactElement {
+  const { entryId } = route.params;
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
+  const sharePhoto = useSharePhoto();
+  const entryQuery = useDiaryEntry(entryId);
+  const entry = entryQuery.data;
+  const paging = usePhotoPaging(entry?.photos.length ?? 0);
+  if (!entry) return <DiaryFallback title="Diary" query={entryQuery} />;
+
+  const editButton = (
+    <Button
+      label="Edit"
+      icon="pencil-outline"
+      variant="secondary"
+      isCompact
+      onPress={() => navigation.navigate('DiaryEditor', { entryId })}
+    />
+  );
+  const photo = entry.photos[paging.index];
+  if (!photo) {
+    return (
+      <>
+        <ScreenHeader title="Diary" exit="back" actions={editButton} />
+        <ScrollContent>
+          <Card style={styles.page}>
+            <DiaryEntryText entry={entry} />
+          </Card>
+        </ScrollContent>
+      </>
+    );
+  }
+
+  const openViewer = (): void =>
+    navigation.navigate('PhotoViewer', { photoId: photo.id, filter: { entryId } });
+  return (
+    <>
+      <PhotoHeader
+        actions={
+          <>
+            <IconButton icon="arrow-expand" label="Show full screen" onPress={openViewer} />
+            <IconButton
+              icon="export-variant"
+              label="Share photo"
+              onPress={() => sharePhoto(photo.fileName)}
+            />
+            {editButton}
+          </>
+        }
+      />
+      <ScrollView
+        bounces={false}
+        scrollEnabled={!paging.isZoomed}
+        style={{ backgroundColor: colors.photoBackdrop }}
+        contentContainerStyle={styles.content}
+      >
+        <PhotoPager
+          photos={entry.photos}
+          paging={paging}
+          height={Math.round(height * PAGER_HEIGHT_FRACTION)}
+          onPhotoPress={openViewer}
+        />
+        <PagerControls photos={entry.photos} paging={paging} />
+        <View
+          style={[
+            styles.page,
+            styles.sheet,
+            { backgroundColor: colors.surface, paddingBottom: insets.bottom + SPACING.xl },
+          ]}
+        >
+          <DiaryEntryText entry={entry} />
+        </View>
+      </ScrollView>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+  page: { gap: SPACING.sm, padding: SPACING.xl },
+  sheet: { flexGrow: 1, borderTopLeftRadius: RADIUS.sheet, borderTopRightRadius: RADIUS.sheet },
+});

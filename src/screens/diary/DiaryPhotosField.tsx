@@ -1,0 +1,126 @@
+import { plural, t } from '@lingui/core/macro';
+import { useId, type ReactElement } from 'react';
+import { useController, type UseFormReturn } from 'react-hook-form';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { Button } from '@/src/components/buttons/Button';
+import { Card } from '@/src/components/cards/Card';
+import { FieldError } from '@/src/components/fields/FieldError';
+import { Row } from '@/src/components/layout/Row';
+import { AppText } from '@/src/components/text/AppText';
+import { insertPhoto, type DiaryFormValues, type FormPhoto } from '@/src/shared/diary/diaryForm';
+import { MAX_PHOTOS_PER_ENTRY, type PhotoKind } from '@/src/shared/diary/diaryRecords';
+import type { PhotoImport } from '@/src/shared/diary/usePhotoImport';
+import { formatFailure } from '@/src/shared/errors/formatFailure';
+import type { PhotoSource } from '@/src/shared/services/photoServices';
+import { offerUndo } from '@/src/shared/stores/undoRun';
+import { SPACING } from '@/src/shared/theme/metrics';
+import { EditablePhoto } from './EditablePhoto';
+import { ImportProgressTile } from './ImportProgressTile';
+
+interface DiaryPhotosFieldProps {
+  form: UseFormReturn<DiaryFormValues>;
+  photoImport: PhotoImport;
+}
+
+export function DiaryPhotosField({ form, photoImport }: DiaryPhotosFieldProps): ReactElement {
+  const { progress, failedPhotos, pickPhotos, retryFailedPhotos } = photoImport;
+  const {
+    field: { value: photos, onChange },
+    fieldState: { error },
+  } = useController({ control: form.control, name: 'photos', rules: { deps: 'body' } });
+  const undoRunKey = useId();
+  const freeCount = MAX_PHOTOS_PER_ENTRY - photos.length;
+
+  // A dialog or a toast can stay open while photos are added, so each change starts from the form's current value.
+  function movePhoto(photo: FormPhoto, index: number): void {
+    onChange(insertPhoto(form.getValues('photos'), photo, index));
+  }
+
+  function changeKind(photoId: string, kind: PhotoKind): void {
+    onChange(form.getValues('photos').map((photo) => (photo.id === photoId ? { ...photo, kind } : photo)));
+  }
+
+  function removePhoto(photo: FormPhoto, index: number): void {
+    onChange(form.getValues('photos').filter(({ id }) => id !== photo.id));
+    offerUndo({
+      runKey: undoRunKey,
+      undoDeletion: () => movePhoto(photo, index),
+      formatMessage: (count) => plural(count, { one: 'Photo removed', other: '# photos removed' }),
+    });
+  }
+
+  function openPicker(source: PhotoSource): void {
+    Keyboard.dismiss();
+    pickPhotos(source, freeCount);
+  }
+
+  const pickerButtonProps = {
+    variant: 'secondary',
+    isCompact: true,
+    isDisabled: progress !== null || freeCount <= 0,
+    style: styles.pickerButton,
+  } as const;
+  return (
+    <Card testID="photos-field">
+      <Row style={styles.titleRow}>
+        <AppText role="heading" variant="label">
+          Photos
+        </AppText>
+        <AppText variant="caption" color={freeCount < 0 ? 'danger' : 'textSecondary'}>
+          {`${photos.length} of ${MAX_PHOTOS_PER_ENTRY}`}
+        </AppText>
+      </Row>
+      <Row>
+        <Button
+          label="Camera"
+          icon="camera-outline"
+          onPress={() => openPicker('camera')}
+          {...pickerButtonProps}
+        />
+        <Button
+          label="Library"
+          icon="image-multiple-outline"
+          onPress={() => openPicker('library')}
+          {...pickerButtonProps}
+        />
+      </Row>
+      <FieldError message={error?.message} />
+      {failedPhotos[0] && !progress && (
+        <>
+          <FieldError
+            message={formatFailure(t`A new photo isn’t in this entry yet.`, failedPhotos[0].error)}
+          />
+          <Button label="Try again" icon="refresh" isCompact onPress={() => void retryFailedPhotos()} />
+        </>
+      )}
+      {(photos.length > 0 || progress !== null) && (
+        <View style={styles.grid}>
+          {photos.map((photo, index) => (
+            <View key={photo.id} style={styles.cell}>
+              <EditablePhoto
+                photo={photo}
+                index={index}
+                isLast={index === photos.length - 1}
+                onKindChange={(kind) => changeKind(photo.id, kind)}
+                onMove={(newIndex) => movePhoto(photo, newIndex)}
+                onRemove={() => removePhoto(photo, index)}
+              />
+            </View>
+          ))}
+          {progress && (
+            <View style={styles.cell}>
+              <ImportProgressTile progress={progress} />
+            </View>
+          )}
+        </View>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  titleRow: { justifyContent: 'space-between' },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -SPACING.xs, marginBottom: -SPACING.sm },
+  cell: { width: '50%', paddingHorizontal: SPACING.xs },
+  pickerButton: { flexGrow: 1 },
+});

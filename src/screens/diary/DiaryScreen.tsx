@@ -1,0 +1,106 @@
+import { useState, type ReactElement } from 'react';
+import { Button } from '@/src/components/buttons/Button';
+import { Chip } from '@/src/components/buttons/Chip';
+import { FloatingActions } from '@/src/components/buttons/FloatingActions';
+import { IconButton } from '@/src/components/buttons/IconButton';
+import { SearchField } from '@/src/components/fields/SearchField';
+import { ScreenHeader } from '@/src/components/headers/ScreenHeader';
+import { Row } from '@/src/components/layout/Row';
+import type { GalleryKind } from '@/src/shared/diary/diaryPhotos';
+import { useDatedPhotos, useDiarySummaries, useStoredPhotoKinds } from '@/src/shared/diary/useDiary';
+import { useBackButton } from '@/src/shared/hooks/useBackButton';
+import { useRootNavigation } from '@/src/shared/navigation/useRootNavigation';
+import { usePregnancy } from '@/src/shared/pregnancy/usePregnancy';
+import { DiaryEntriesSection } from './DiaryEntriesSection';
+import { DiarySearchResults } from './DiarySearchResults';
+import { PhotoGallery } from './PhotoGallery';
+
+type DiaryView = 'entries' | GalleryKind;
+
+const VIEW_LABELS = { entries: 'Entries', ultrasound: 'Ultrasounds', belly: 'Belly' };
+const GALLERY_KINDS = ['ultrasound', 'belly'] as const;
+
+/** After a loss, a gallery is offered only when it holds her photos. */
+function useAvailableViews(hasEntries: boolean): DiaryView[] {
+  const { outcome } = usePregnancy();
+  const storedKinds = useStoredPhotoKinds().data ?? [];
+  if (!hasEntries) return ['entries'];
+  return ['entries', ...GALLERY_KINDS.filter((kind) => outcome !== 'ended' || storedKinds.includes(kind))];
+}
+
+function CompareButton(): ReactElement | null {
+  const navigation = useRootNavigation();
+  const photoCount = useDatedPhotos({ kind: 'belly' }).data?.length ?? 0;
+
+  if (photoCount < 2) return null;
+  return (
+    <Button
+      label="Compare"
+      icon="compare"
+      variant="secondary"
+      isCompact
+      onPress={() => navigation.navigate('BellyComparison')}
+    />
+  );
+}
+
+export function DiaryScreen(): ReactElement {
+  const navigation = useRootNavigation();
+  const summaries = useDiarySummaries().data;
+  const hasEntries = Boolean(summaries?.length);
+  const views = useAvailableViews(hasEntries);
+  const [selectedView, setSelectedView] = useState<DiaryView>('entries');
+  const [searchText, setSearchText] = useState<string | null>(null);
+  const isSearching = searchText !== null && hasEntries;
+  const view = views.includes(selectedView) ? selectedView : 'entries';
+
+  useBackButton(isSearching ? () => setSearchText(null) : null);
+
+  if (summaries && isSearching) {
+    return (
+      <>
+        <ScreenHeader
+          title="Diary"
+          actions={<IconButton icon="close" label="Close search" onPress={() => setSearchText(null)} />}
+        >
+          <SearchField label="Search titles and text" value={searchText} onChangeText={setSearchText} />
+        </ScreenHeader>
+        <DiarySearchResults summaries={summaries} searchText={searchText} />
+      </>
+    );
+  }
+
+  return (
+    <>
+      <ScreenHeader
+        title="Diary"
+        actions={hasEntries && <IconButton icon="magnify" label="Search" onPress={() => setSearchText('')} />}
+      >
+        {views.length > 1 && (
+          <Row role="radiogroup" aria-label="Show">
+            {views.map((option) => (
+              <Chip
+                key={option}
+                role="radio"
+                aria-checked={option === view}
+                label={VIEW_LABELS[option]}
+                isActive={option === view}
+                onPress={() => setSelectedView(option)}
+              />
+            ))}
+          </Row>
+        )}
+      </ScreenHeader>
+      {view === 'entries' ? <DiaryEntriesSection /> : <PhotoGallery key={view} kind={view} />}
+      {/* Add stays mounted while the content loads and changes, because a remount would cancel a tap. */}
+      <FloatingActions>
+        {view === 'belly' && <CompareButton />}
+        <Button
+          label="Add"
+          icon="plus"
+          onPress={() => navigation.navigate('DiaryEditor', view === 'entries' ? {} : { photoKind: view })}
+        />
+      </FloatingActions>
+    </>
+  );
+}

@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { ScrollContent } from '@/src/components/layout/ScrollContent';
+import { QueryFallback } from '@/src/components/status/QueryFallback';
+import { AppText } from '@/src/components/text/AppText';
+import { Icon } from '@/src/components/text/Icon';
+import { searchSummaries } from '@/src/shared/diary/diarySearch';
+import type { DiarySummary } from '@/src/shared/diary/diarySummary';
+import { useDiarySearchIndex } from '@/src/shared/diary/useDiary';
+import { useAnnouncement } from '@/src/shared/hooks/useAnnouncement';
+import { formatCount } from '@/src/shared/i18n/numbers';
+import { SPACING } from '@/src/shared/theme/metrics';
+import { DiaryEntryList } from './DiaryEntryList';
+
+interface DiarySearchResultsProps {
+  summaries: DiarySummary[];
+  searchText: string;
+}
+
+export function DiarySearchResults({ summaries, searchText }: DiarySearchResultsProps): ReactElement {
+  const indexQuery = useDiarySearchIndex();
+  const matches = indexQuery.data && searchSummaries(summaries, indexQuery.data, searchText);
+  const matchCountText = matches && formatCount(matches.length, 'entry', 'entries');
+  useAnnouncement(matchCountText);
+
+  if (!matches) return <QueryFallback query={indexQuery} />;
+  if (matches.length === 0) {
+    // It stays at the top, since the keyboard would cover a centered `StatusView`.
+    return (
+      <ScrollContent style={styles.noMatches}>
+        <Icon name="text-search" size={48} />
+        <AppText role="heading" variant="heading" align="center">
+          Nothing found
+        </AppText>
+        <AppText color="textSecondary" align="center">
+          Try fewer words, or a part of a word.
+        </AppText>
+      </ScrollContent>
+    );
+  }
+  return (
+    <DiaryEntryList
+      summaries={matches}
+      header={
+        <AppText variant="captionLabel" color="textSecondary" style={styles.matchCount}>
+          {matchCountText}
+        </AppText>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  noMatches: { alignItems: 'center', gap: SPACING.sm, paddingTop: 2 * SPACING.xl },
+  matchCount: { paddingHorizontal: SPACING.xs },
+});

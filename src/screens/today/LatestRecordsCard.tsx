@@ -1,0 +1,101 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { PressableView } from '@/src/components/buttons/PressableView';
+import { Card } from '@/src/components/cards/Card';
+import { PhotoThumbnail } from '@/src/components/diary/PhotoThumbnail';
+import { AppText } from '@/src/components/text/AppText';
+import { formatDiaryTitle } from '@/src/shared/diary/diaryLabels';
+import { useLatestDiarySummary } from '@/src/shared/diary/useDiary';
+import { useRootNavigation } from '@/src/shared/navigation/useRootNavigation';
+import { formatWeekLabel } from '@/src/shared/pregnancy/gestationLabels';
+import { usePregnancy } from '@/src/shared/pregnancy/usePregnancy';
+import { useSettings } from '@/src/shared/settings/useSettings';
+import { MIN_TOUCH_SIZE, SPACING } from '@/src/shared/theme/metrics';
+import { useTheme } from '@/src/shared/theme/useTheme';
+import { useLatestWeight } from '@/src/shared/weights/useWeights';
+import { selectWeightSubject } from '@/src/shared/weights/weightSubjectStore';
+import { formatWeight } from '@/src/shared/weights/weightText';
+
+function LatestEntry(): ReactElement {
+  const navigation = useRootNavigation();
+  const pregnancy = usePregnancy();
+  const { data: entry, isPending } = useLatestDiarySummary();
+  const caption = entry ? `Latest entry · ${formatWeekLabel(pregnancy, entry.date)}` : 'Diary';
+  const title = entry ? formatDiaryTitle(entry) : 'Write your first entry';
+  return (
+    <PressableView
+      aria-label={`${caption}, ${title}`}
+      onPress={() =>
+        entry
+          ? navigation.navigate('DiaryEntry', { entryId: entry.id })
+          : navigation.navigate('DiaryEditor', {})
+      }
+      style={styles.entry}
+    >
+      <PhotoThumbnail fileName={entry?.thumbnailFileName ?? null} size={64} />
+      <View style={styles.entryText}>
+        <AppText variant="caption" color="textSecondary">
+          {caption}
+        </AppText>
+        <AppText variant="label" numberOfLines={2}>
+          {!isPending && title}
+        </AppText>
+      </View>
+    </PressableView>
+  );
+}
+
+/** Her own latest weight, or the baby's while she has logged none. */
+function LatestWeight(): ReactElement {
+  const navigation = useRootNavigation();
+  const { weightUnit } = useSettings();
+  const motherQuery = useLatestWeight('mother');
+  const babyQuery = useLatestWeight('baby');
+  const weight = motherQuery.data ?? babyQuery.data;
+  const caption = weight?.subject === 'baby' ? 'Baby' : 'Weight';
+  const value = weight ? formatWeight(weight, weightUnit) : 'Add';
+
+  function openWeights(): void {
+    if (!weight) return navigation.navigate('WeightEditor', { subject: 'mother' });
+    selectWeightSubject(weight.subject);
+    navigation.navigate('Tabs', { screen: 'Weights' });
+  }
+
+  return (
+    <PressableView aria-label={`${caption}, ${value}`} onPress={openWeights} style={styles.weight}>
+      <AppText variant="caption" color="textSecondary">
+        {caption}
+      </AppText>
+      <AppText variant="heading" color={weight ? 'textPrimary' : 'accent'}>
+        {(weight || !babyQuery.isPending) && value}
+      </AppText>
+    </PressableView>
+  );
+}
+
+export function LatestRecordsCard(): ReactElement {
+  const { colors, isNarrow } = useTheme();
+  return (
+    <Card style={[styles.card, !isNarrow && styles.row]}>
+      <View style={!isNarrow && styles.entryText}>
+        <LatestEntry />
+      </View>
+      <View style={[styles.divider, { backgroundColor: colors.surfaceTint }]} />
+      <LatestWeight />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: SPACING.md },
+  row: { flexDirection: 'row' },
+  entry: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  entryText: { flex: 1 },
+  divider: { minWidth: 1, minHeight: 1 },
+  weight: {
+    minWidth: 64,
+    minHeight: MIN_TOUCH_SIZE,
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.xs,
+  },
+});

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { AppointmentRow } from '@/src/components/appointments/AppointmentRow';
+import { RowCard } from '@/src/components/cards/RowCard';
+import { ListRow } from '@/src/components/lists/ListRow';
+import { useAppointmentRecords } from '@/src/shared/appointments/useAppointmentRecords';
+import { useToday } from '@/src/shared/dates/useToday';
+import { useRootNavigation } from '@/src/shared/navigation/useRootNavigation';
+
+export function NextAppointmentCard(): ReactElement | null {
+  const navigation = useRootNavigation();
+  const today = useToday();
+  const { data: appointments } = useAppointmentRecords();
+  if (!appointments) return null;
+
+  const nextAppointment = appointments.find(({ date }) => date >= today);
+  return (
+    <RowCard>
+      {nextAppointment ? (
+        <AppointmentRow appointment={nextAppointment} />
+      ) : (
+        <ListRow
+          icon="calendar-plus"
+          iconColor="success"
+          title="Add an appointment"
+          subtitle="Keep the date and your questions"
+          onPress={() => navigation.navigate('AppointmentEditor', {})}
+        />
+      )}
+    </RowCard>
+  );
+}

@@ -1,0 +1,74 @@
+import { t } from '@lingui/core/macro';
+import type { ReactElement } from 'react';
+import { v4 as createUuid } from 'uuid';
+import { IconButton } from '@/src/components/buttons/IconButton';
+import { RowCard } from '@/src/components/cards/RowCard';
+import { FoundPhotosCard } from '@/src/components/diary/FoundPhotosCard';
+import { ScreenHeader } from '@/src/components/headers/ScreenHeader';
+import { ScrollContent } from '@/src/components/layout/ScrollContent';
+import { ListRow } from '@/src/components/lists/ListRow';
+import { formatLongDate } from '@/src/shared/dates/dateText';
+import { useToday } from '@/src/shared/dates/useToday';
+import { useRootNavigation } from '@/src/shared/navigation/useRootNavigation';
+import { EARLY_TERM_WEEK, getGestationalAge } from '@/src/shared/pregnancy/gestation';
+import { usePregnancy } from '@/src/shared/pregnancy/usePregnancy';
+import { BackupReminderCard } from './BackupReminderCard';
+import { CountdownCard } from './CountdownCard';
+import { LatestRecordsCard } from './LatestRecordsCard';
+import { NextAppointmentCard } from './NextAppointmentCard';
+import { OutcomeCard } from './OutcomeCard';
+
+export function TodayScreen(): ReactElement {
+  const navigation = useRootNavigation();
+  const { dueDate, endDate, outcome } = usePregnancy();
+  const today = useToday();
+  const isBirthOffered = outcome === null && getGestationalAge(dueDate, today).week >= EARLY_TERM_WEEK;
+
+  function openCalendarAtToday(): void {
+    navigation.navigate('Tabs', { screen: 'Calendar', params: { todayRequestId: createUuid() } });
+  }
+
+  return (
+    <>
+      <ScreenHeader
+        title="Today"
+        overline={formatLongDate(today)}
+        actions={
+          <>
+            <IconButton
+              icon="stethoscope"
+              label="Clinic visit"
+              onPress={() => navigation.navigate('ClinicVisit')}
+            />
+            <IconButton icon="cog-outline" label="Settings" onPress={() => navigation.navigate('Settings')} />
+          </>
+        }
+      />
+      {/* A new outcome starts at the top of the screen. */}
+      <ScrollContent key={outcome}>
+        <FoundPhotosCard
+          subtitle={t`Choose how to keep them`}
+          onPress={() => navigation.navigate('FoundPhotos')}
+        />
+        {endDate === null ? (
+          <CountdownCard onOpenCalendar={openCalendarAtToday} />
+        ) : (
+          <OutcomeCard endDate={endDate} />
+        )}
+        <BackupReminderCard />
+        {isBirthOffered && (
+          <RowCard>
+            <ListRow
+              icon="baby-face-outline"
+              title="Baby has arrived"
+              subtitle="When the day comes, record it here"
+              onPress={() => navigation.navigate('Birth')}
+            />
+          </RowCard>
+        )}
+        {outcome !== 'ended' && <LatestRecordsCard />}
+        <NextAppointmentCard />
+      </ScrollContent>
+    </>
+  );
+}

@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Divider } from '@/src/components/layout/Divider';
+import { ListRow } from '@/src/components/lists/ListRow';
+import { AppText } from '@/src/components/text/AppText';
+import { formatLongDate, formatShortDate } from '@/src/shared/dates/dateText';
+import { joinDetails } from '@/src/shared/i18n/textFormat';
+import { useRootNavigation } from '@/src/shared/navigation/useRootNavigation';
+import { formatSpokenWeekLabel, formatWeekLabel } from '@/src/shared/pregnancy/gestationLabels';
+import { usePregnancy } from '@/src/shared/pregnancy/usePregnancy';
+import { useSettings } from '@/src/shared/settings/useSettings';
+import { RADIUS, SPACING } from '@/src/shared/theme/metrics';
+import { useTheme } from '@/src/shared/theme/useTheme';
+import type { WeightRecord } from '@/src/shared/weights/weightRecord';
+import { formatWeight } from '@/src/shared/weights/weightText';
+
+interface WeightListItemProps {
+  weight: WeightRecord;
+  isFirst: boolean;
+  isLast: boolean;
+}
+
+/** One slice of a card, since a virtualized list cannot wrap its rows in a `RowCard`. */
+export function WeightListItem({ weight, isFirst, isLast }: WeightListItemProps): ReactElement {
+  const navigation = useRootNavigation();
+  const pregnancy = usePregnancy();
+  const { weightUnit } = useSettings();
+  const { colors, isLargeText } = useTheme();
+  const { id, subject, date, note } = weight;
+  const weightText = formatWeight(weight, weightUnit);
+  const dateText = formatShortDate(date);
+  const spokenParts = [weightText, formatLongDate(date), formatSpokenWeekLabel(pregnancy, date), note];
+  return (
+    <View
+      style={[
+        styles.item,
+        { backgroundColor: colors.surface },
+        isFirst && styles.first,
+        isLast && styles.last,
+      ]}
+    >
+      {!isFirst && <Divider />}
+      <ListRow
+        title={isLargeText ? weightText : dateText}
+        subtitle={joinDetails(isLargeText && dateText, formatWeekLabel(pregnancy, date), note)}
+        trailing={isLargeText ? undefined : <AppText variant="heading">{weightText}</AppText>}
+        accessibilityLabel={spokenParts.filter(Boolean).join(', ')}
+        onPress={() => navigation.navigate('WeightEditor', { subject, weightId: id })}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  item: { paddingHorizontal: SPACING.lg },
+  first: { borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
+  last: { borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
+});

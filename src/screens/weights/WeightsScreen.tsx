@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { Button } from '@/src/components/buttons/Button';
+import { ScreenHeader } from '@/src/components/headers/ScreenHeader';
+import { QueryFallback } from '@/src/components/status/QueryFallback';
+import { useRootNavigation } from '@/src/shared/navigation/useRootNavigation';
+import { usePregnancy } from '@/src/shared/pregnancy/usePregnancy';
+import { useLatestWeight, useWeights } from '@/src/shared/weights/useWeights';
+import { selectWeightSubject, useWeightSubjectStore } from '@/src/shared/weights/weightSubjectStore';
+import { WeightList } from './WeightList';
+import { WeightsEmptyView } from './WeightsEmptyView';
+import { WeightSubjectSwitch } from './WeightSubjectSwitch';
+
+export function WeightsScreen(): ReactElement {
+  const navigation = useRootNavigation();
+  const { outcome } = usePregnancy();
+  const { data: latestBabyWeight, isError: isBabyWeightUnknown } = useLatestWeight('baby');
+  const chosenSubject = useWeightSubjectStore((state) => state.subject);
+
+  // After a loss, the switch remains only to reach stored records.
+  const hasSwitch = outcome !== 'ended' || Boolean(latestBabyWeight) || isBabyWeightUnknown;
+  const subject = hasSwitch ? chosenSubject : 'mother';
+  const weightsQuery = useWeights(subject);
+  const weights = weightsQuery.data;
+
+  function openEditor(): void {
+    navigation.navigate('WeightEditor', { subject });
+  }
+
+  return (
+    <>
+      <ScreenHeader
+        title="Weights"
+        actions={<Button label="Add" icon="plus" isCompact onPress={openEditor} />}
+      >
+        {hasSwitch && <WeightSubjectSwitch value={subject} onChange={selectWeightSubject} />}
+      </ScreenHeader>
+      {!weights && <QueryFallback query={weightsQuery} />}
+      {weights?.length === 0 && <WeightsEmptyView subject={subject} onAdd={openEditor} />}
+      {weights && weights.length > 0 && <WeightList key={subject} weights={weights} />}
+    </>
+  );
+}
