@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { pressButton, renderApp } from './support/renderApp';
+import { pressButton, renderApp } from '@/tests/support/renderApp';
 
 beforeEach(async () => {
   await renderApp();

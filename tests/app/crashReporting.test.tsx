@@ -1,6 +1,12 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import * as fetalLength from '@/src/shared/pregnancy/fetalLength';
-import { createSeededServices, launchApp, pressButton, renderApp, restartApp } from './support/renderApp';
+import {
+  createSeededServices,
+  launchApp,
+  pressButton,
+  renderApp,
+  restartApp,
+} from '@/tests/support/renderApp';
 
 afterEach(() => jest.restoreAllMocks());
 

@@ -1,7 +1,12 @@
 import { screen } from '@testing-library/react-native';
+import {
+  buildAppointment,
+  buildDiaryEntry,
+  buildPregnancy,
+  buildWeightRecord,
+} from '@/tests/support/builders';
 import { buildRecordSet } from '@/tests/support/buildRecordSet';
-import { buildAppointment, buildDiaryEntry, buildPregnancy, buildWeightRecord } from './support/builders';
-import { pressButton, renderApp } from './support/renderApp';
+import { pressButton, renderApp } from '@/tests/support/renderApp';
 
 async function openClinicVisit(overrides) {
   await renderApp({ records: buildRecordSet(overrides) });

@@ -1,8 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import { getPhotoUri } from '@/src/shared/diary/photoFiles';
-import { buildDiary, openEntry, renderDiary } from './support/diary';
-import { pressButton } from './support/renderApp';
+import { buildDiary, openEntry, renderDiary } from '@/tests/support/diary';
+import { pressButton } from '@/tests/support/renderApp';
 
 const records = buildDiary({ title: 'She waved', body: 'Five fingers', kinds: ['ultrasound', 'belly'] });
 let services;

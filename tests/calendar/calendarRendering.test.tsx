@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { openTab, pickValue, renderApp } from './support/renderApp';
+import { openTab, pickValue, renderApp } from '@/tests/support/renderApp';
 
 const mockRenderedDates = [];
 

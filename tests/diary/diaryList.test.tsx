@@ -1,6 +1,6 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
+import { buildPregnancy } from '@/tests/support/builders';
 import { buildRecordSet } from '@/tests/support/buildRecordSet';
-import { buildPregnancy } from './support/builders';
 import {
   buildDiary,
   buildImage,
@@ -8,7 +8,7 @@ import {
   pickImages,
   renderDiary,
   saveEntry,
-} from './support/diary';
+} from '@/tests/support/diary';
 import {
   createSeededServices,
   failOperations,
@@ -18,7 +18,7 @@ import {
   pressControl,
   readStoredRecords,
   typeText,
-} from './support/renderApp';
+} from '@/tests/support/renderApp';
 
 const LOSS = { outcome: 'ended', endDate: '2025-06-01' };
 

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
+import { buildAppointment, buildDiaryEntry, buildWeightRecord } from '@/tests/support/builders';
 import { buildRecordSet } from '@/tests/support/buildRecordSet';
-import { buildAppointment, buildDiaryEntry, buildWeightRecord } from './support/builders';
-import { openTab, pressButton, renderApp } from './support/renderApp';
+import { openTab, pressButton, renderApp } from '@/tests/support/renderApp';
 
 const date = '2025-06-23';
 const records = buildRecordSet({

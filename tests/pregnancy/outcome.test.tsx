@@ -1,7 +1,14 @@
 import { screen } from '@testing-library/react-native';
+import { buildDiaryEntry, buildPregnancy, buildWeightRecord } from '@/tests/support/builders';
 import { buildRecordSet } from '@/tests/support/buildRecordSet';
-import { buildDiaryEntry, buildPregnancy, buildWeightRecord } from './support/builders';
-import { openTab, pickValue, pressButton, readStoredRecords, renderApp, typeText } from './support/renderApp';
+import {
+  openTab,
+  pickValue,
+  pressButton,
+  readStoredRecords,
+  renderApp,
+  typeText,
+} from '@/tests/support/renderApp';
 
 const BORN = { outcome: 'birth', endDate: '2025-10-03' };
 const ENDED = { outcome: 'ended', endDate: '2025-06-20' };

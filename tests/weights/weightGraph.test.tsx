@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { buildPregnancy, buildWeightRecord } from './support/builders';
-import { pressButton, pressControl, readStoredRecords, typeText } from './support/renderApp';
-import { addMotherWeight, findGraph, openWeightsTab, saveAndCloseForm } from './support/weightSteps';
+import { buildPregnancy, buildWeightRecord } from '@/tests/support/builders';
+import { pressButton, pressControl, readStoredRecords, typeText } from '@/tests/support/renderApp';
+import { addMotherWeight, findGraph, openWeightsTab, saveAndCloseForm } from '@/tests/support/weightSteps';
 
 const MOTHER_WEIGHT = buildWeightRecord({ date: '2025-05-23', value: 59.3 });
 const BABY_WEIGHT = buildWeightRecord({ subject: 'baby', date: '2025-06-20', value: 702 });

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { buildWeightRecord } from './support/builders';
+import { buildWeightRecord } from '@/tests/support/builders';
 import {
   pickValue,
   pressButton,
@@ -8,8 +8,8 @@ import {
   restartApp,
   openTab,
   typeText,
-} from './support/renderApp';
-import { addMotherWeight, findGraph, openWeightsTab, saveAndCloseForm } from './support/weightSteps';
+} from '@/tests/support/renderApp';
+import { addMotherWeight, findGraph, openWeightsTab, saveAndCloseForm } from '@/tests/support/weightSteps';
 
 async function readStoredWeights(services) {
   return (await readStoredRecords(services)).weights;

@@ -10,8 +10,8 @@ import {
   renderDiary,
   renderNewEntry,
   saveEntry,
-} from './support/diary';
-import { pressButton, readStoredRecords, typeText } from './support/renderApp';
+} from '@/tests/support/diary';
+import { pressButton, readStoredRecords, typeText } from '@/tests/support/renderApp';
 
 async function chooseKind(position, label) {
   await pressButton(new RegExp(`^Type of photo ${position},`));

@@ -2,6 +2,12 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { DATABASE_NAME, runWithDatabase } from '@/src/shared/database/databaseFiles';
 import { EMPTY_RECORD_SET } from '@/src/shared/records/recordTypes';
 import {
+  buildFullRecordSet,
+  createArchiveBytes,
+  editEntryJson,
+  readSnapshot,
+} from '@/tests/support/archives';
+import {
   chooseFileFromSettings,
   confirmDeleteAll,
   chooseFile,
@@ -10,6 +16,7 @@ import {
   openSettingsRow,
   pauseFileSystem,
 } from '@/tests/support/backupFlows';
+import { buildDiaryEntry, buildPregnancy } from '@/tests/support/builders';
 import {
   failOperations,
   pressButton,
@@ -17,8 +24,6 @@ import {
   readStoredRecords,
   renderApp,
 } from '@/tests/support/renderApp';
-import { buildFullRecordSet, createArchiveBytes, editEntryJson, readSnapshot } from './support/archives';
-import { buildDiaryEntry, buildPregnancy } from './support/builders';
 
 function readStorageState(services) {
   const runOperation = (operation) => runWithDatabase(services.sqlite, DATABASE_NAME, operation);

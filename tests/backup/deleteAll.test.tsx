@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { EMPTY_RECORD_SET } from '@/src/shared/records/recordTypes';
+import { buildFullRecordSet } from '@/tests/support/archives';
 import { confirmDeleteAll, listFileUris, openSettingsRow } from '@/tests/support/backupFlows';
 import {
   failOperations,
@@ -8,7 +9,6 @@ import {
   renderApp,
   typeText,
 } from '@/tests/support/renderApp';
-import { buildFullRecordSet } from './support/archives';
 
 async function openSettings() {
   const services = await renderApp({ records: buildFullRecordSet() });

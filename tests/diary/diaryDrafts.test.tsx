@@ -10,8 +10,8 @@ import {
   renderNewEntry,
   saveEntry,
   waitForEditorClosed,
-} from './support/diary';
-import { launchApp, openTab, pressButton, readStoredRecords, typeText } from './support/renderApp';
+} from '@/tests/support/diary';
+import { launchApp, openTab, pressButton, readStoredRecords, typeText } from '@/tests/support/renderApp';
 
 /** A killed process runs no unmount effects, so the database closes before the tree is removed. */
 async function killAndRelaunch(services) {

@@ -2,7 +2,13 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { DATABASE_NAME } from '@/src/shared/database/databaseFiles';
 import { getPhotoUri } from '@/src/shared/diary/photoFiles';
 import { EMPTY_RECORD_SET } from '@/src/shared/records/recordTypes';
-import { createSeededServices, failOperations, launchApp, pressButton, renderApp } from './support/renderApp';
+import {
+  createSeededServices,
+  failOperations,
+  launchApp,
+  pressButton,
+  renderApp,
+} from '@/tests/support/renderApp';
 
 it('opens Today when a pregnancy is stored', async () => {
   await renderApp();

@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { findHeading } from '@/tests/support/backupFlows';
+import { buildAppointment } from '@/tests/support/builders';
 import { buildRecordSet } from '@/tests/support/buildRecordSet';
-import { buildAppointment } from './support/builders';
 import {
   failOperations,
   pickValue,
@@ -9,7 +9,7 @@ import {
   readStoredRecords,
   renderApp,
   typeText,
-} from './support/renderApp';
+} from '@/tests/support/renderApp';
 
 const appointment = buildAppointment({ date: '2025-07-04', time: '10:30', title: 'Midwife' });
 

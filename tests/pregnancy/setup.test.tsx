@@ -7,7 +7,7 @@ import {
   pressControl,
   readStoredRecords,
   renderApp,
-} from './support/renderApp';
+} from '@/tests/support/renderApp';
 
 function renderSetup() {
   return renderApp({ today: '2025-05-01', records: EMPTY_RECORD_SET });

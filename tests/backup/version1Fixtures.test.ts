@@ -7,12 +7,12 @@ import { createFakeSqlite } from '@/dev/fakes/fakeSqlite';
 import { loadSqlJs } from '@/dev/fakes/loadSqlJs';
 import { DATABASE_NAME } from '@/src/shared/database/databaseFiles';
 import { selectRecordSet } from '@/src/shared/records/recordSetRepository';
+import expectedRecords from '@/tests/fixtures/version1/records.json';
+import { createBackupContext, readSnapshot, restoreBytes } from '@/tests/support/archives';
 import { createAppStorage } from '@/tests/support/testStorage';
-import expectedRecords from './fixtures/version1/records.json';
-import { createBackupContext, readSnapshot, restoreBytes } from './support/archives';
 
 function readFixture(name) {
-  return new Uint8Array(fs.readFileSync(path.join(__dirname, 'fixtures/version1', name)));
+  return new Uint8Array(fs.readFileSync(path.join(__dirname, '../fixtures/version1', name)));
 }
 
 async function restoreFixture(name) {

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { AWKWARD_TEXT } from './support/archives';
+import { AWKWARD_TEXT } from '@/tests/support/archives';
 import {
   buildDiary,
   listPhotoFileNames,
@@ -8,8 +8,8 @@ import {
   renderNewEntry,
   saveEntry,
   waitForEditorClosed,
-} from './support/diary';
-import { pickValue, pressButton, readStoredRecords, typeText } from './support/renderApp';
+} from '@/tests/support/diary';
+import { pickValue, pressButton, readStoredRecords, typeText } from '@/tests/support/renderApp';
 
 async function readEntries(services) {
   return (await readStoredRecords(services)).entries;

@@ -1,7 +1,13 @@
 import { screen } from '@testing-library/react-native';
+import { buildDiaryEntry, buildPregnancy } from '@/tests/support/builders';
 import { buildRecordSet } from '@/tests/support/buildRecordSet';
-import { buildDiaryEntry, buildPregnancy } from './support/builders';
-import { pickValue, pressButton, pressControl, readStoredRecords, renderApp } from './support/renderApp';
+import {
+  pickValue,
+  pressButton,
+  pressControl,
+  readStoredRecords,
+  renderApp,
+} from '@/tests/support/renderApp';
 
 const records = buildRecordSet({
   pregnancy: buildPregnancy({ basis: 'lmp', lmpDate: '2025-01-03' }),

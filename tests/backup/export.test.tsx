@@ -1,8 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { buildFullRecordSet } from '@/tests/support/archives';
+import { findHeading, listFileUris, openSettingsRow, pauseFileSystem } from '@/tests/support/backupFlows';
 import { listCacheUris } from '@/tests/support/diary';
 import { failOperations, pressButton, readStoredRecords, renderApp } from '@/tests/support/renderApp';
-import { buildFullRecordSet } from './support/archives';
-import { findHeading, listFileUris, openSettingsRow, pauseFileSystem } from './support/backupFlows';
 
 async function openWithRecords(rowName, records = buildFullRecordSet()) {
   const services = await renderApp({ records });

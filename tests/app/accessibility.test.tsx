@@ -1,9 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, BackHandler } from 'react-native';
 import { EMPTY_RECORD_SET } from '@/src/shared/records/recordTypes';
+import { buildAppointment } from '@/tests/support/builders';
 import { buildRecordSet } from '@/tests/support/buildRecordSet';
 import { pickValue, openTab, pressButton, renderApp, typeText } from '@/tests/support/renderApp';
-import { buildAppointment } from './support/builders';
 
 async function openAppointment() {
   await renderApp({ records: buildRecordSet({ appointments: [buildAppointment()] }) });

@@ -1,6 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { createDiskFullError } from '@/dev/fakes/FakeDisk';
-import { failOperations, pressButton, readStoredRecords, typeText } from '@/tests/support/renderApp';
 import {
   buildDiary,
   buildImage,
@@ -11,7 +10,8 @@ import {
   renderDiary,
   renderNewEntry,
   saveEntry,
-} from './support/diary';
+} from '@/tests/support/diary';
+import { failOperations, pressButton, readStoredRecords, typeText } from '@/tests/support/renderApp';
 
 /** A test of each group shows that the operation succeeds once this many writes are allowed. */
 const IMPORT_WRITE_COUNT = 7;

@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { buildRecordSet } from '@/tests/support/buildRecordSet';
-import { getCenteredDate, scrollCalendarTo } from './support/calendar';
+import { getCenteredDate, scrollCalendarTo } from '@/tests/support/calendar';
 import {
   openTab,
   pickValue,
@@ -10,7 +10,7 @@ import {
   readStoredRecords,
   renderApp,
   restartApp,
-} from './support/renderApp';
+} from '@/tests/support/renderApp';
 
 async function renderCalendar(options) {
   const services = await renderApp(options);
