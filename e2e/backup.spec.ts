@@ -58,7 +58,7 @@ function testZip(path) {
   return execFileSync('unzip', ['-tq', path], { encoding: 'utf8' });
 }
 
-test('acceptance check 10: the diary returns from a downloaded EPUB', async ({ page }) => {
+test('the diary returns from a downloaded EPUB', async ({ page }) => {
   const expectedData = await openSampleSettings(page);
   const path = await downloadEpub(page);
   await deleteAllData(page);
@@ -68,7 +68,7 @@ test('acceptance check 10: the diary returns from a downloaded EPUB', async ({ p
   expect(await readStoredData(page)).toEqual({ ...expectedData, weight_record: [], clinic_appointment: [] });
 });
 
-test('acceptance check 11: a renamed text file is rejected and changes nothing', async ({ page }) => {
+test('a renamed text file is rejected and changes nothing', async ({ page }) => {
   const expectedData = await openSampleSettings(page);
   await pressButton(page, /^Restore from a file/);
 
@@ -78,7 +78,7 @@ test('acceptance check 11: a renamed text file is rejected and changes nothing',
   expect(await readStoredData(page)).toEqual(expectedData);
 });
 
-test('acceptance check 12: everything returns from a downloaded backup', async ({ page }) => {
+test('everything returns from a downloaded backup', async ({ page }) => {
   const expectedData = await openSampleSettings(page);
   const path = await downloadBackup(page);
   await deleteAllData(page);

@@ -25,7 +25,7 @@ async function openCalendar(page, options = {}) {
   await openTab(page, 'Calendar');
 }
 
-test('acceptance check 3: 6 weeks before due centers Fri 2025-08-29, 34w0d, month 9', async ({ page }) => {
+test('6 weeks before due centers Fri 2025-08-29, 34w0d, month 9', async ({ page }) => {
   await openCalendar(page);
 
   await pressButton(page, 'From due');
@@ -36,7 +36,7 @@ test('acceptance check 3: 6 weeks before due centers Fri 2025-08-29, 34w0d, mont
   await expect(getRow(page, /^Fri, Aug 29/)).toHaveText('FriAug 2934w0dMonth 9');
 });
 
-test('acceptance check 4: month 8 starts on 2025-07-18 at 28w0d', async ({ page }) => {
+test('month 8 starts on 2025-07-18 at 28w0d', async ({ page }) => {
   await openCalendar(page);
 
   await pressButton(page, 'Month');

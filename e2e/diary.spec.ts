@@ -29,7 +29,7 @@ async function inspectStoredFiles(page) {
   );
 }
 
-test('acceptance check 6: stores real JPEGs upright, within 1,600 px and without EXIF', async ({ page }) => {
+test('stores real JPEGs upright, within 1,600 px and without EXIF', async ({ page }) => {
   await openPreview(page, { scenario: 'empty' });
   await openNewEntry(page);
   await pickFiles(page, 'Library', [
@@ -55,9 +55,7 @@ test('acceptance check 6: stores real JPEGs upright, within 1,600 px and without
   ]);
 });
 
-test('acceptance check 7: offers the settings when the camera is denied, and saves the text', async ({
-  page,
-}) => {
+test('offers the settings when the camera is denied, and saves the text', async ({ page }) => {
   await openPreview(page, { scenario: 'empty', fault: 'camera-denied' });
   await openNewEntry(page);
 

@@ -4,9 +4,7 @@ import { restartPreview } from './support/storedRecords';
 
 test.beforeEach(({ page }) => openPreview(page, { today: '2025-05-01' }));
 
-test('acceptance check 1: a due date leads to Today with month 5, 16w6d and 162 days to go', async ({
-  page,
-}) => {
+test('a due date leads to Today with month 5, 16w6d and 162 days to go', async ({ page }) => {
   await pickValue(page, /^Due date/, '2025-10-10');
   await pressButton(page, 'Save');
 
@@ -15,7 +13,7 @@ test('acceptance check 1: a due date leads to Today with month 5, 16w6d and 162 
   await expect(page.getByText('162 days to go')).toBeVisible();
 });
 
-test('acceptance check 2: a last period of 2025-01-03 stores the due date 2025-10-10', async ({ page }) => {
+test('a last period of 2025-01-03 stores the due date 2025-10-10', async ({ page }) => {
   await pressControl(page, 'radio', 'Calculate from last period');
   await pickValue(page, /^First day/, '2025-01-03');
   await pressButton(page, 'Save');
@@ -27,7 +25,7 @@ test('acceptance check 2: a last period of 2025-01-03 stores the due date 2025-1
   await expect(page.getByRole('button', { name: 'Due date, Fri, Oct 10, 2025' })).toBeVisible();
 });
 
-test('acceptance check 5: a due date 400 days ahead is blocked with the allowed range', async ({ page }) => {
+test('a due date 400 days ahead is blocked with the allowed range', async ({ page }) => {
   await pickValue(page, /^Due date/, '2026-06-05');
   await pressButton(page, 'Save');
 

@@ -56,7 +56,7 @@ export function createFakeFileSystem(disk: FakeDisk, options: FakeFileSystemOpti
     options.onFileChange?.(uri, bytes);
   }
 
-  function removeFile(uri: string): void {
+  function deleteFile(uri: string): void {
     if (files.delete(uri)) options.onFileChange?.(uri, null);
   }
 
@@ -101,12 +101,12 @@ export function createFakeFileSystem(disk: FakeDisk, options: FakeFileSystemOpti
     deletePath(uri) {
       beginOperation('deletePath', uri);
       if (!hasPath(uri)) throw new Error(`ENOENT: no such file or directory ${uri}`);
-      removeFile(uri);
+      deleteFile(uri);
       if (!directories.delete(uri)) return;
       for (const childUri of [...directories, ...files.keys()]) {
         if (!childUri.startsWith(`${uri}/`)) continue;
         directories.delete(childUri);
-        removeFile(childUri);
+        deleteFile(childUri);
       }
     },
     async readFile(uri) {
@@ -122,7 +122,7 @@ export function createFakeFileSystem(disk: FakeDisk, options: FakeFileSystemOpti
       beginOperation('moveFile', destinationUri, true);
       assertMissing(destinationUri);
       setFile(destinationUri, getFile(sourceUri));
-      removeFile(sourceUri);
+      deleteFile(sourceUri);
     },
     async moveDirectory(sourceUri, destinationUri) {
       beginOperation('moveDirectory', destinationUri);
@@ -134,7 +134,7 @@ export function createFakeFileSystem(disk: FakeDisk, options: FakeFileSystemOpti
         const movedUri = destinationUri + uri.slice(sourceUri.length);
         if (directories.delete(uri)) addDirectory(movedUri);
         else setFile(movedUri, getFile(uri));
-        removeFile(uri);
+        deleteFile(uri);
       }
     },
     openForReading(uri) {

@@ -20,7 +20,7 @@ const LONG_BODY = 'We talked until it was dark, and then we talked some more. ðŸ
 
 const openDiary = createTabStep('Diary');
 const openScanEntry = (page) => openEntry(page, 'She waved at us');
-const removePhotoFiles = createSqlStep("UPDATE diary_photo SET fileName = id || '.jpg'");
+const deletePhotoFiles = createSqlStep("UPDATE diary_photo SET fileName = id || '.jpg'");
 const openScanEditor = [openScanEntry, 'Edit'];
 const leaveDraft = [openScanEditor, createFillStep('Text', 'A whole hand, and then'), restartPreview];
 const writeLongEntry = [
@@ -52,7 +52,7 @@ export const DIARY_STATES = [
   ),
   defineState('diary-draft', SAMPLE, leaveDraft, openDiary),
   defineState('diary-long-text', SAMPLE, writeLongEntry),
-  defineState('diary-missing-photos', SAMPLE, removePhotoFiles, openDiary),
+  defineState('diary-missing-photos', SAMPLE, deletePhotoFiles, openDiary),
   defineState('diary-after-birth', SAMPLE, createOutcomeStep('birth', '2025-06-18'), openDiary),
   defineState('diary-after-loss', SAMPLE, createOutcomeStep('ended', '2025-06-18'), openDiary),
   defineState('diary-empty-after-loss', EMPTY, createOutcomeStep('ended', '2025-06-18'), openDiary),
@@ -85,7 +85,7 @@ export const DIARY_STATES = [
     /^The afternoon/,
     createScrollStep(LONG_TITLE),
   ),
-  defineState('diary-entry-missing-photo', SAMPLE, removePhotoFiles, openScanEntry),
+  defineState('diary-entry-missing-photo', SAMPLE, deletePhotoFiles, openScanEntry),
   defineState(
     'diary-entry-gone',
     SAMPLE,

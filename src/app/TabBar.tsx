@@ -1,3 +1,5 @@
+import type { MessageDescriptor } from '@lingui/core';
+import { msg, t } from '@lingui/core/macro';
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
@@ -10,11 +12,11 @@ import type { TabParams } from '@/src/shared/navigation/routeParams';
 import { RADIUS, SPACING } from '@/src/shared/theme/metrics';
 import { useTheme } from '@/src/shared/theme/useTheme';
 
-const TAB_ICONS: Record<keyof TabParams, IconName> = {
-  Today: 'moon-waning-crescent',
-  Calendar: 'calendar-month-outline',
-  Diary: 'book-heart-outline',
-  Weights: 'chart-line',
+const TABS: Record<keyof TabParams, { icon: IconName; label: MessageDescriptor }> = {
+  Today: { icon: 'moon-waning-crescent', label: msg`Today` },
+  Calendar: { icon: 'calendar-month-outline', label: msg`Calendar` },
+  Diary: { icon: 'book-heart-outline', label: msg`Diary` },
+  Weights: { icon: 'chart-line', label: msg`Weights` },
 };
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
@@ -27,12 +29,13 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
       <View role="tablist" style={[styles.bar, themedStyle, { paddingBottom: insets.bottom }]}>
         {state.routes.map((route, index) => {
           const isSelected = index === state.index;
+          const { icon, label } = TABS[route.name as keyof TabParams];
           const color = isSelected ? 'accent' : 'textSecondary';
           return (
             <PressableView
               key={route.key}
               role="tab"
-              aria-label={route.name}
+              aria-label={t(label)}
               aria-selected={isSelected}
               onPress={() => {
                 navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
@@ -41,10 +44,10 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
               style={styles.tab}
             >
               <View style={[styles.pill, isSelected && { backgroundColor: colors.surfaceTint }]}>
-                <Icon name={TAB_ICONS[route.name as keyof TabParams]} color={color} />
+                <Icon name={icon} color={color} />
               </View>
               <AppText variant="smallLabel" color={color} maxScale={1.25}>
-                {route.name}
+                {t(label)}
               </AppText>
             </PressableView>
           );

@@ -7,21 +7,19 @@ import { TodayScreen } from '@/src/screens/today/TodayScreen';
 import { WeightsScreen } from '@/src/screens/weights/WeightsScreen';
 import type { TabParams } from '@/src/shared/navigation/routeParams';
 import { TabBar } from './TabBar';
-import { TabDataLoader } from './TabDataLoader';
+import { useTabPrefetch } from './useTabPrefetch';
 
 const Tabs = createBottomTabNavigator<TabParams>();
 
 export function TabNavigator(): ReactElement {
   useDraftRecovery();
+  useTabPrefetch();
   return (
-    <>
-      <TabDataLoader />
-      <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
-        <Tabs.Screen name="Today" component={TodayScreen} />
-        <Tabs.Screen name="Calendar" component={CalendarScreen} />
-        <Tabs.Screen name="Diary" component={DiaryScreen} />
-        <Tabs.Screen name="Weights" component={WeightsScreen} />
-      </Tabs.Navigator>
-    </>
+    <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+      <Tabs.Screen name="Today" component={TodayScreen} />
+      <Tabs.Screen name="Calendar" component={CalendarScreen} />
+      <Tabs.Screen name="Diary" component={DiaryScreen} />
+      <Tabs.Screen name="Weights" component={WeightsScreen} />
+    </Tabs.Navigator>
   );
 }

@@ -1,7 +1,4 @@
-import { MutationCache, notifyManager, QueryClient } from '@tanstack/react-query';
-
-// The default, a timer, spreads one save over several frames: one for each query and one for the mutation.
-notifyManager.setScheduler(queueMicrotask);
+import { MutationCache, QueryClient } from '@tanstack/react-query';
 
 /** Stored data changes only through the app's own mutations, and never needs the network. */
 export function createQueryClient(onMutationError: (error: Error) => void): QueryClient {

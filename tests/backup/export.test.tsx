@@ -97,7 +97,7 @@ describe('the full backup', () => {
     expect(await findHeading('Was the file saved?')).toBeOnTheScreen();
   });
 
-  it('counts after Share once she confirms', async () => {
+  it('counts after Share once the user confirms', async () => {
     const services = await openWithRecords(/^Full backup/);
 
     await pressButton('Share');
@@ -106,7 +106,7 @@ describe('the full backup', () => {
     await waitFor(async () => expect(await readLastBackupAt(services)).toMatch(/^2025-06-25T12:0/));
   });
 
-  it('does not count after Share if she says no', async () => {
+  it('does not count after Share if the user says no', async () => {
     const services = await openWithRecords(/^Full backup/);
 
     await pressButton('Share');

@@ -38,7 +38,7 @@ async function restoreFromSetup(services, bytes) {
   await findHeading('Today');
 }
 
-it('acceptance check 10: three entries return from an EPUB with their photos', async () => {
+it('three entries return from an EPUB with their photos', async () => {
   const records = buildFullRecordSet();
   records.entries.push(buildDiaryEntry());
   const services = await renderApp({ records });
@@ -54,7 +54,7 @@ it('acceptance check 10: three entries return from an EPUB with their photos', a
   expect(await readStorageState(services)).toMatchObject({ entries, photos });
 });
 
-it('acceptance check 11: a renamed text file is rejected and changes nothing', async () => {
+it('a renamed text file is rejected and changes nothing', async () => {
   const records = buildFullRecordSet();
 
   const services = await chooseFileFromSettings(new TextEncoder().encode('A shopping list'), records);
@@ -63,7 +63,7 @@ it('acceptance check 11: a renamed text file is rejected and changes nothing', a
   expect(await readStoredRecords(services)).toEqual(records);
 });
 
-it('acceptance check 12: everything returns from a full backup', async () => {
+it('everything returns from a full backup', async () => {
   const services = await renderApp({ records: buildFullRecordSet() });
   const expectedSnapshot = await readStorageState(services);
   await openSettingsRow(/^Full backup/);
@@ -110,7 +110,7 @@ it('has its own message for too little space', async () => {
 });
 
 describe('the preview', () => {
-  it('shows the counts and the ending', async () => {
+  it('shows the counts and the loss', async () => {
     const pregnancy = buildPregnancy({ outcome: 'ended', endDate: '2025-06-24' });
 
     await chooseFileFromSettings(await createArchiveBytes(buildFullRecordSet({ pregnancy })));
@@ -147,10 +147,10 @@ describe('the preview', () => {
 });
 
 it('replaces records only after a second confirmation', async () => {
-  const [phoneRecords, backupRecords] = [buildFullRecordSet(), buildFullRecordSet()];
-  const services = await chooseFileFromSettings(await createArchiveBytes(backupRecords), phoneRecords);
+  const [localRecords, backupRecords] = [buildFullRecordSet(), buildFullRecordSet()];
+  const services = await chooseFileFromSettings(await createArchiveBytes(backupRecords), localRecords);
   await pressButton('Replace all');
-  expect(await readStoredRecords(services)).toEqual(phoneRecords);
+  expect(await readStoredRecords(services)).toEqual(localRecords);
 
   await pressButton('Replace');
 
@@ -174,7 +174,7 @@ describe('Merge with another due date', () => {
     expect((await mergeRecords(await openConflict())).pregnancy.dueDate).toBe('2025-11-11');
   });
 
-  it("keeps the phone's if she chooses it", async () => {
+  it("keeps the phone's if the user chooses it", async () => {
     const services = await openConflict();
 
     await pressControl('radio', 'This phone’s');

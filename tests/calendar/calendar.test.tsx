@@ -18,7 +18,7 @@ async function renderCalendar(options) {
   return services;
 }
 
-it('acceptance check 3: 6 weeks before due centers Fri 2025-08-29, 34w0d, month 9', async () => {
+it('6 weeks before due centers Fri 2025-08-29, 34w0d, month 9', async () => {
   await renderCalendar();
 
   await pressButton('From due');
@@ -33,7 +33,7 @@ it('acceptance check 3: 6 weeks before due centers Fri 2025-08-29, 34w0d, month 
   ).toBeOnTheScreen();
 });
 
-it('acceptance check 4: month 8 starts on 2025-07-18 at 28w0d', async () => {
+it('month 8 starts on 2025-07-18 at 28w0d', async () => {
   await renderCalendar();
 
   await pressButton('Month');
@@ -98,7 +98,7 @@ it('opens at today without an anchor', async () => {
   expect(getCenteredDate()).toBe('2025-06-25');
 });
 
-it('opens after a restart where she left it', async () => {
+it('opens after a restart where the user left it', async () => {
   const services = await renderCalendar();
   scrollCalendarTo(0);
   await waitFor(async () =>

@@ -69,7 +69,7 @@ it('refuses a title over 80 characters without cutting it', async () => {
   expect((await readStoredRecords(services)).appointments).toEqual([appointment]);
 });
 
-it('keeps her text when the save fails', async () => {
+it('keeps the text when the save fails', async () => {
   const services = await openStoredAppointment();
   await typeText('Questions and notes', 'Can I fly?');
   failOperations(services, /INSERT/);

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { AWKWARD_TEXT } from '@/tests/support/archives';
+import { SPECIAL_CHARACTER_TEXT } from '@/tests/support/archives';
 import {
   buildDiary,
   listPhotoFileNames,
@@ -74,10 +74,12 @@ describe('a new entry', () => {
   it('stores text exactly, without NUL and lone surrogates', async () => {
     const services = await renderNewEntry();
 
-    await typeText('Text', `\0'); DROP TABLE diary_entry; --\ud83d${AWKWARD_TEXT} `);
+    await typeText('Text', `\0'); DROP TABLE diary_entry; --\ud83d${SPECIAL_CHARACTER_TEXT} `);
     await saveEntry();
 
-    expect((await readEntries(services))[0].body).toBe(`'); DROP TABLE diary_entry; --${AWKWARD_TEXT} `);
+    expect((await readEntries(services))[0].body).toBe(
+      `'); DROP TABLE diary_entry; --${SPECIAL_CHARACTER_TEXT} `,
+    );
   });
 
   it('is stored once after a double tap on Save', async () => {

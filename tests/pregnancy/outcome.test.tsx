@@ -72,7 +72,7 @@ describe('a birth', () => {
   });
 });
 
-describe('an ending', () => {
+describe('a loss', () => {
   const ASSUMING_WORDS = /baby|mother|congratulations|to go|due|trimester|size|window/i;
 
   it('keeps every record', async () => {

@@ -28,7 +28,7 @@ async function pressRepeatedly(name, pressCount) {
   for (let index = 0; index < pressCount; index += 1) await pressButton(name);
 }
 
-it('acceptance check 1: a due date leads to Today with month 5, 16w6d and 162 days to go', async () => {
+it('a due date leads to Today with month 5, 16w6d and 162 days to go', async () => {
   await renderSetup();
 
   await pickValue(/^Due date/, '2025-10-10');
@@ -39,7 +39,7 @@ it('acceptance check 1: a due date leads to Today with month 5, 16w6d and 162 da
   expect(screen.getByText('162 days to go')).toBeOnTheScreen();
 });
 
-it('acceptance check 2: a last period of 2025-01-03 stores the due date 2025-10-10', async () => {
+it('a last period of 2025-01-03 stores the due date 2025-10-10', async () => {
   const services = await renderSetup();
 
   await pressControl('radio', 'Calculate from last period');
@@ -52,7 +52,7 @@ it('acceptance check 2: a last period of 2025-01-03 stores the due date 2025-10-
   });
 });
 
-it('acceptance check 5: a due date 400 days ahead is blocked with the allowed range', async () => {
+it('a due date 400 days ahead is blocked with the allowed range', async () => {
   const services = await renderSetup();
 
   await pickValue(/^Due date/, '2026-06-05');

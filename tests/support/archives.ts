@@ -8,7 +8,7 @@ import { buildAppointment, buildDiaryEntry, buildDiaryPhoto, buildWeightRecord }
 import { buildRecordSet } from './buildRecordSet';
 import { createTestStorage } from './testStorage';
 
-export const AWKWARD_TEXT =
+export const SPECIAL_CHARACTER_TEXT =
   '<3 & 👶 赤ちゃん ↳ ]]> "quoted"  twice\n\nשלום עולם\r\n\t\u0007\uFFFE<script>x</script>';
 export const EXPORTED_AT = '2025-06-25T09:30:05.000Z';
 export const PICKED_URI = 'file:///cache/picked';

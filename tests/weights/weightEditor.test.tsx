@@ -16,7 +16,7 @@ async function readStoredWeights(services) {
 }
 
 describe('adding', () => {
-  it('acceptance check 8: two weights give two points and +3.5 kg', async () => {
+  it('two weights give two points and +3.5 kg', async () => {
     await openWeightsTab();
 
     await addMotherWeight('60.0', '2025-03-14');
@@ -26,7 +26,7 @@ describe('adding', () => {
     expect(screen.getAllByTestId('chart-point')).toHaveLength(2);
   });
 
-  it('acceptance check 9: 250 kg is refused with the range', async () => {
+  it('250 kg is refused with the range', async () => {
     const services = await openWeightsTab();
     await pressButton('Add');
     await typeText('Your weight', '250');

@@ -58,7 +58,7 @@ describe('reference bands', () => {
     expect(screen.getByText(/^WHO 10th–90th percentile.*For one baby/)).toBeOnTheScreen();
   });
 
-  it('draws the mother’s band once she gives her height and starting weight', async () => {
+  it('draws the mother’s band once the user gives a height and starting weight', async () => {
     await openWeightsTab({ weights: [MOTHER_WEIGHT] });
     await pressButton(/^See the usual range/);
 
@@ -153,7 +153,7 @@ describe('after a loss', () => {
 
   it.each([
     ['no weights', [], 'Add your first weight'],
-    ['her own weights', [MOTHER_WEIGHT], 'first entry'],
+    ['the mother’s weights', [MOTHER_WEIGHT], 'first entry'],
   ])('assumes no baby and offers no range with %s', async (_case, weights, loadedText) => {
     await openWeightsTab({ pregnancy, weights });
 

@@ -5,7 +5,7 @@ import { AppointmentsScreen } from '@/src/screens/clinic/AppointmentsScreen';
 import { ClinicVisitScreen } from '@/src/screens/clinic/ClinicVisitScreen';
 import { BirthScreen } from '@/src/screens/pregnancy/BirthScreen';
 import { DueDateScreen } from '@/src/screens/pregnancy/DueDateScreen';
-import { EndingScreen } from '@/src/screens/pregnancy/EndingScreen';
+import { LossScreen } from '@/src/screens/pregnancy/LossScreen';
 import { LicensesScreen } from '@/src/screens/settings/LicensesScreen';
 import { PrivacyScreen } from '@/src/screens/settings/PrivacyScreen';
 import { SettingsScreen } from '@/src/screens/settings/SettingsScreen';
@@ -22,7 +22,7 @@ export const pregnancyRoutes = (
     <RootStack.Screen name="Settings" component={SettingsScreen} />
     <RootStack.Screen name="DueDate" component={DueDateScreen} />
     <RootStack.Screen name="Birth" component={BirthScreen} />
-    <RootStack.Screen name="Ending" component={EndingScreen} />
+    <RootStack.Screen name="Loss" component={LossScreen} />
     <RootStack.Screen name="Privacy" component={PrivacyScreen} />
     <RootStack.Screen name="Sources" component={SourcesScreen} />
     <RootStack.Screen name="Licenses" component={LicensesScreen} />

@@ -7,7 +7,7 @@ import { useLocalClock } from '@/src/shared/dates/useToday';
 import { capitalizeText, joinDetails } from '@/src/shared/i18n/textFormat';
 import { useRootNavigation } from '@/src/shared/navigation/useRootNavigation';
 import { formatWeekLabel } from '@/src/shared/pregnancy/gestationLabels';
-import { usePregnancy } from '@/src/shared/pregnancy/usePregnancy';
+import { usePregnancy, usePregnancyPolicy } from '@/src/shared/pregnancy/usePregnancy';
 
 interface AppointmentRowProps {
   appointment: ClinicAppointment;
@@ -17,6 +17,7 @@ interface AppointmentRowProps {
 export function AppointmentRow({ appointment }: AppointmentRowProps): ReactElement {
   const navigation = useRootNavigation();
   const pregnancy = usePregnancy();
+  const { isCountdownVisible } = usePregnancyPolicy();
   const { today, uses24HourClock } = useLocalClock();
   const { id, date } = appointment;
   return (
@@ -27,7 +28,7 @@ export function AppointmentRow({ appointment }: AppointmentRowProps): ReactEleme
       subtitle={joinDetails(
         date >= today && capitalizeText(formatRelativeDate(date, today)),
         formatShortDate(date),
-        pregnancy.outcome === null && formatWeekLabel(pregnancy, date),
+        isCountdownVisible && formatWeekLabel(pregnancy, date),
       )}
       onPress={() => navigation.navigate('AppointmentEditor', { appointmentId: id })}
     />

@@ -1,3 +1,5 @@
+import type { MessageDescriptor } from '@lingui/core';
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '@/src/components/cards/Card';
@@ -8,8 +10,8 @@ import { SPACING } from '@/src/shared/theme/metrics';
 
 export interface ArticleTopic {
   icon: IconName;
-  heading: string;
-  body: string;
+  heading: MessageDescriptor;
+  body: MessageDescriptor;
 }
 
 interface ArticleProps {
@@ -26,14 +28,14 @@ export function Article({ introduction, topics }: ArticleProps): ReactElement {
         <AppText color="textSecondary">{introduction}</AppText>
       </View>
       {topics.map(({ icon, heading, body }) => (
-        <Card key={heading} style={styles.card}>
+        <Card key={heading.id} style={styles.card}>
           <View style={styles.headingRow}>
             <Icon name={icon} />
             <AppText role="heading" variant="heading" style={styles.heading}>
-              {heading}
+              {t(heading)}
             </AppText>
           </View>
-          <AppText>{body}</AppText>
+          <AppText>{t(body)}</AppText>
         </Card>
       ))}
     </ScrollContent>

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { Button } from '@/src/components/buttons/Button';
 import { TaskResultView } from '@/src/components/status/TaskResultView';
@@ -11,7 +12,7 @@ interface ExportFailureViewProps {
 export function ExportFailureView({ error, onRetry }: ExportFailureViewProps): ReactElement {
   return (
     <TaskResultView outcome="failure" {...describeExportFailure(error)}>
-      <Button label="Try again" onPress={onRetry} />
+      <Button label={t`Try again`} onPress={onRetry} />
     </TaskResultView>
   );
 }

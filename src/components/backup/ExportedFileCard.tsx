@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card } from '@/src/components/cards/Card';
@@ -5,7 +6,8 @@ import { AppText } from '@/src/components/text/AppText';
 import { Footnote } from '@/src/components/text/Footnote';
 import { formatByteCount } from '@/src/shared/backup/backupText';
 import type { ExportedFile } from '@/src/shared/backup/exportArchive';
-import { formatCount } from '@/src/shared/i18n/numbers';
+import { formatRowCount } from '@/src/shared/database/RecordType';
+import { PHOTO_TYPE } from '@/src/shared/diary/diaryRecords';
 import { SPACING } from '@/src/shared/theme/metrics';
 
 interface ExportedFileCardProps {
@@ -14,6 +16,7 @@ interface ExportedFileCardProps {
 
 export function ExportedFileCard({ file }: ExportedFileCardProps): ReactElement {
   const { fileName, byteCount, missingPhotoCount } = file;
+  const missingPhotos = formatRowCount(PHOTO_TYPE, missingPhotoCount);
   return (
     <Card style={styles.card}>
       <AppText variant="captionLabel" align="center" maxScale={1.4}>
@@ -22,7 +25,7 @@ export function ExportedFileCard({ file }: ExportedFileCardProps): ReactElement 
       <Footnote text={formatByteCount(byteCount)} />
       {missingPhotoCount > 0 && (
         <AppText variant="captionLabel" color="accent" align="center">
-          {`Left out: ${formatCount(missingPhotoCount, 'photo')} that this phone no longer has.`}
+          {t`Left out: ${missingPhotos} that this phone no longer has.`}
         </AppText>
       )}
     </Card>

@@ -2,8 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/src/components/text/AppText';
 import type { ArchiveType } from '@/src/shared/backup/archiveSchemas';
+import { formatRowCount } from '@/src/shared/database/RecordType';
 import { formatInteger } from '@/src/shared/i18n/numbers';
-import { formatRecordCount, type RecordCounts } from '@/src/shared/records/recordCounts';
+import type { RecordCounts } from '@/src/shared/records/recordCounts';
 import { RECORD_KEYS, RECORD_TYPES, type RecordKey } from '@/src/shared/records/recordTypes';
 import { RADIUS, SPACING } from '@/src/shared/theme/metrics';
 import { useTheme } from '@/src/shared/theme/useTheme';
@@ -29,7 +30,7 @@ export function RecordCountTiles({ counts, type }: RecordCountTilesProps): React
           key={key}
           accessible
           role="group"
-          aria-label={formatRecordCount(key, counts[key])}
+          aria-label={formatRowCount(RECORD_TYPES[key], counts[key])}
           style={[styles.tile, { backgroundColor: colors.background }]}
         >
           <AppText variant="title">{formatInteger(counts[key])}</AppText>

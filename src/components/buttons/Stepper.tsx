@@ -1,3 +1,4 @@
+import { msg, t } from '@lingui/core/macro';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/src/components/text/AppText';
@@ -7,9 +8,14 @@ import { playSelectionHaptic } from './playSelectionHaptic';
 
 const REPEAT_INTERVAL_MS = 130;
 
+const BUTTON_LABELS = {
+  weeks: { decrease: msg`Fewer weeks`, increase: msg`More weeks` },
+  days: { decrease: msg`Fewer days`, increase: msg`More days` },
+};
+
 interface StepperProps {
-  /** What is counted, in the plural: "weeks". */
-  unitName: string;
+  /** What is counted. */
+  unit: keyof typeof BUTTON_LABELS;
   value: number;
   min: number;
   max: number;
@@ -17,7 +23,7 @@ interface StepperProps {
 }
 
 /** Minus and plus buttons that repeat while held. */
-export function Stepper({ unitName, value, min, max, onChange }: StepperProps): ReactElement {
+export function Stepper({ unit, value, min, max, onChange }: StepperProps): ReactElement {
   const [heldStep, setHeldStep] = useState<number | null>(null);
 
   function applyStep(step: number): void {
@@ -40,7 +46,7 @@ export function Stepper({ unitName, value, min, max, onChange }: StepperProps): 
     <View style={styles.stepper}>
       <IconButton
         icon="minus"
-        label={`Fewer ${unitName}`}
+        label={t(BUTTON_LABELS[unit].decrease)}
         isDisabled={value <= min}
         onPress={() => applyStep(-1)}
         onLongPress={() => setHeldStep(-1)}
@@ -51,7 +57,7 @@ export function Stepper({ unitName, value, min, max, onChange }: StepperProps): 
       </AppText>
       <IconButton
         icon="plus"
-        label={`More ${unitName}`}
+        label={t(BUTTON_LABELS[unit].increase)}
         isDisabled={value >= max}
         onPress={() => applyStep(1)}
         onLongPress={() => setHeldStep(1)}

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { Image } from 'expo-image';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -33,9 +34,12 @@ export function StoredPhoto({ fileName, contentFit, isFullSize = false }: Stored
           color={isFullSize ? 'onPhotoBackdrop' : 'textSecondary'}
         />
         {isFullSize && (
-          <AppText color="onPhotoBackdrop" align="center" maxScale={1.3} style={styles.message}>
-            This photo can’t be found on this phone. A backup may still have it.
-          </AppText>
+          <AppText
+            color="onPhotoBackdrop"
+            align="center"
+            maxScale={1.3}
+            style={styles.message}
+          >{t`This photo can’t be found on this phone. A backup may still have it.`}</AppText>
         )}
       </View>
     );

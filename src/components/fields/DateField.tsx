@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { clampDate, type DateRange, type IsoDate } from '@/src/shared/dates/calendarDate';
 import { formatFullDate } from '@/src/shared/dates/dateText';
@@ -36,7 +37,7 @@ export function DateField({
       <PickerField
         label={label}
         valueText={value && formatFullDate(value)}
-        placeholder="Choose a date"
+        placeholder={t`Choose a date`}
         icon="calendar-edit"
         accessory={accessory}
         onPress={() => setIsPickerOpen(true)}

@@ -1,9 +1,11 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/src/components/text/AppText';
 import { capitalizeText } from '@/src/shared/i18n/textFormat';
 import type { MeasureInput } from '@/src/shared/measures/measureInput';
-import { UNIT_NAMES, type Measure } from '@/src/shared/measures/measures';
+import type { Measure } from '@/src/shared/measures/measures';
+import { formatUnitName } from '@/src/shared/measures/measureText';
 import { SPACING } from '@/src/shared/theme/metrics';
 import { FieldError } from './FieldError';
 import { TextField } from './TextField';
@@ -27,6 +29,7 @@ export function MeasureField({
   autoFocus,
 }: MeasureFieldProps): ReactElement {
   const { unit, majorUnit } = measure;
+  const unitName = formatUnitName(unit);
   const amountProps = {
     variant: 'title',
     inputMode: 'decimal',
@@ -40,7 +43,7 @@ export function MeasureField({
       <TextField
         {...amountProps}
         label={label}
-        accessibilityHint={`In ${UNIT_NAMES[unit]}`}
+        accessibilityHint={t`In ${unitName}`}
         error={error}
         autoFocus={autoFocus}
       />
@@ -52,7 +55,7 @@ export function MeasureField({
       <View style={styles.inputs}>
         <View style={styles.input}>
           <TextField
-            label={capitalizeText(UNIT_NAMES[majorUnit.symbol])}
+            label={capitalizeText(formatUnitName(majorUnit.symbol))}
             variant="title"
             inputMode="numeric"
             suffix={majorUnit.symbol}
@@ -62,7 +65,7 @@ export function MeasureField({
           />
         </View>
         <View style={styles.input}>
-          <TextField {...amountProps} label={capitalizeText(UNIT_NAMES[unit])} />
+          <TextField {...amountProps} label={capitalizeText(unitName)} />
         </View>
       </View>
       <FieldError message={error} />

@@ -31,7 +31,7 @@ export function SaveFooter({ onSave, isBusy, saveError, deleteError }: SaveFoote
       >
         <SaveError error={saveError} />
         <FieldError message={deleteError && formatFailure(t`This couldn’t be deleted.`, deleteError)} />
-        <Button label="Save" isBusy={isBusy} onPress={onSave} />
+        <Button label={t`Save`} isBusy={isBusy} onPress={onSave} />
       </View>
     </KeyboardStickyView>
   );

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/src/components/buttons/IconButton';
@@ -23,17 +24,19 @@ export function TimeField({ value, onChange }: TimeFieldProps): ReactElement {
     <View style={styles.row}>
       <View style={styles.field}>
         <PickerField
-          label="Time (optional)"
+          label={t`Time (optional)`}
           valueText={value && formatTime(value, uses24HourClock)}
-          placeholder="Add a time"
+          placeholder={t`Add a time`}
           icon="clock-edit-outline"
           onPress={() => setIsPickerOpen(true)}
         />
       </View>
-      {value !== null && <IconButton icon="close" label="Remove the time" onPress={() => onChange(null)} />}
+      {value !== null && (
+        <IconButton icon="close" label={t`Remove the time`} onPress={() => onChange(null)} />
+      )}
       {isPickerOpen && (
         <TimePicker
-          title="Time"
+          title={t`Time`}
           initialValue={value ?? SUGGESTED_TIME}
           onConfirm={(time) => {
             setIsPickerOpen(false);

@@ -1,3 +1,4 @@
+import { msg, t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -8,8 +9,8 @@ import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/src/shared/theme/metrics';
 import { useTheme } from '@/src/shared/theme/useTheme';
 
 const EXIT_BUTTONS = {
-  back: { icon: 'arrow-left', label: 'Back' },
-  close: { icon: 'close', label: 'Close' },
+  back: { icon: 'arrow-left', label: msg`Back` },
+  close: { icon: 'close', label: msg`Close` },
 } as const;
 
 interface ScreenHeaderProps {
@@ -48,7 +49,13 @@ export function ScreenHeader({
       ]}
     >
       <View style={styles.titleRow}>
-        {exit && <IconButton {...EXIT_BUTTONS[exit]} onPress={onExit ?? (() => navigation.goBack())} />}
+        {exit && (
+          <IconButton
+            icon={EXIT_BUTTONS[exit].icon}
+            label={t(EXIT_BUTTONS[exit].label)}
+            onPress={onExit ?? (() => navigation.goBack())}
+          />
+        )}
         <View style={styles.titles}>
           {overline && (
             <AppText variant="caption" color="textSecondary" maxScale={1.3}>

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 import { Button } from '@/src/components/buttons/Button';
@@ -32,7 +33,7 @@ function CurrentDialog(): ReactElement | null {
       {dialog.actions.map(({ label, variant }, index) => (
         <Button key={label} label={label} variant={variant} onPress={() => closeDialog(index)} />
       ))}
-      <Button label={dialog.cancelLabel ?? 'Cancel'} variant="text" onPress={() => closeDialog(null)} />
+      <Button label={dialog.cancelLabel ?? t`Cancel`} variant="text" onPress={() => closeDialog(null)} />
     </DialogFrame>
   );
 }

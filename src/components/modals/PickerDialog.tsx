@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement, ReactNode } from 'react';
 import { Modal } from 'react-native';
 import { Button } from '@/src/components/buttons/Button';
@@ -16,8 +17,8 @@ export function PickerDialog({ title, onConfirm, onDismiss, children }: PickerDi
     <Modal transparent aria-label={title} animationType="fade" onRequestClose={onDismiss}>
       <DialogFrame title={title} onDismiss={onDismiss}>
         {children}
-        <Button label="Done" onPress={onConfirm} />
-        <Button label="Cancel" variant="text" onPress={onDismiss} />
+        <Button label={t`Done`} onPress={onConfirm} />
+        <Button label={t`Cancel`} variant="text" onPress={onDismiss} />
       </DialogFrame>
     </Modal>
   );

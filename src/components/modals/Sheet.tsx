@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -66,7 +67,7 @@ export function Sheet({ title, subtitle, children }: SheetProps): ReactElement {
               >
                 {title}
               </AppText>
-              <IconButton icon="close" label="Close" onPress={closeSheet} />
+              <IconButton icon="close" label={t`Close`} onPress={closeSheet} />
             </View>
           </View>
         </GestureDetector>

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/src/components/text/AppText';
@@ -14,9 +15,7 @@ export function BrandSection({ markSize, children }: BrandSectionProps): ReactEl
   return (
     <View style={styles.section}>
       <MaternityMark size={markSize} />
-      <AppText role="heading" variant="title" style={styles.name}>
-        Tenmoon
-      </AppText>
+      <AppText role="heading" variant="title" style={styles.name}>{t`Tenmoon`}</AppText>
       {children}
     </View>
   );

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { DateField } from '@/src/components/fields/DateField';
 import { Badge } from '@/src/components/text/Badge';
@@ -17,7 +18,7 @@ export function RecordDateField({ value, onChange, error }: RecordDateFieldProps
   const pregnancy = usePregnancy();
   return (
     <DateField
-      label="Date"
+      label={t`Date`}
       value={value}
       onChange={onChange}
       range={getRecordDateRange(pregnancy.dueDate)}

@@ -14,10 +14,10 @@ export function LoadErrorView({ error, onRetry }: LoadErrorViewProps): ReactElem
   return (
     <StatusView
       illustration={<IconMedallion icon="book-alert-outline" />}
-      title="Your records didn’t open"
+      title={t`Your records didn’t open`}
       message={formatFailure(t`Nothing has been changed or deleted.`, error)}
     >
-      <Button label="Retry" onPress={onRetry} />
+      <Button label={t`Retry`} onPress={onRetry} />
     </StatusView>
   );
 }

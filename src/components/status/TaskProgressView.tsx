@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -56,9 +57,9 @@ export function TaskProgressView({ title, percent, onCancel }: TaskProgressViewP
     <StatusView
       illustration={ring}
       title={title}
-      message={isFinishing ? 'Almost done.' : 'Keep Tenmoon open until this is done.'}
+      message={isFinishing ? t`Almost done.` : t`Keep Tenmoon open until this is done.`}
     >
-      <Button label="Cancel" variant="secondary" isDisabled={isFinishing} onPress={onCancel} />
+      <Button label={t`Cancel`} variant="secondary" isDisabled={isFinishing} onPress={onCancel} />
     </StatusView>
   );
 }

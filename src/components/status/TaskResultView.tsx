@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement, ReactNode } from 'react';
 import type { IconName } from '@/src/components/text/Icon';
 import { useAnnouncement } from '@/src/shared/hooks/useAnnouncement';
@@ -19,7 +20,7 @@ interface TaskResultViewProps {
 
 /** The end of an export or a restore, which the screen reader announces. */
 export function TaskResultView({ outcome, title, message, children }: TaskResultViewProps): ReactElement {
-  useAnnouncement(`${title}. ${message}`);
+  useAnnouncement(t`${title}. ${message}`);
   const tone = outcome === 'success' ? 'success' : 'accent';
   return (
     <StatusView

@@ -26,29 +26,29 @@ export function DeleteAllScreen({ navigation }: RootScreenProps<'DeleteAll'>): R
   const deleteAll = useDeleteAll();
   const lastBackup = formatLastBackup(useSettings().lastBackupAt, useLocalClock());
   const [typedText, setTypedText] = useState('');
-  const records = (counts && formatList(formatRecordCounts(counts))) || 'all records';
+  const records = (counts && formatList(formatRecordCounts(counts))) || t`all records`;
   const typedWord = typedText.trim();
   const needsCapitals =
     typedWord !== CONFIRMATION_WORD && typedWord.normalize('NFKC').toUpperCase() === CONFIRMATION_WORD;
   return (
     <>
-      <ScreenHeader title="Delete all data" exit="back" />
+      <ScreenHeader title={t`Delete all data`} exit="back" />
       <ScrollContent>
         <IntroCard
-          title="This can’t be undone"
-          message={`It removes ${records} from this phone, with your dates, drafts and settings. Files that you saved elsewhere stay.`}
+          title={t`This can’t be undone`}
+          message={t`It removes ${records} from this phone, with your dates, drafts and settings. Files that you saved elsewhere stay.`}
         />
         <RowCard>
           <ListRow
             icon="shield-check-outline"
-            title="Save a backup first"
+            title={t`Save a backup first`}
             subtitle={lastBackup}
             onPress={() => navigation.navigate('FullBackup', { isSaveOnly: true })}
           />
         </RowCard>
         <Card>
           <TextField
-            label={`Type ${CONFIRMATION_WORD} to confirm`}
+            label={t`Type ${CONFIRMATION_WORD} to confirm`}
             value={typedText}
             onChangeText={setTypedText}
             error={needsCapitals ? t`Type it in capital letters: DELETE` : undefined}
@@ -59,7 +59,7 @@ export function DeleteAllScreen({ navigation }: RootScreenProps<'DeleteAll'>): R
           />
           <FieldError message={deleteAll.error && formatFailure(t`Nothing was deleted.`, deleteAll.error)} />
           <Button
-            label="Delete everything"
+            label={t`Delete everything`}
             variant="danger"
             icon="trash-can-outline"
             isDisabled={typedWord !== CONFIRMATION_WORD}

@@ -28,18 +28,18 @@ export function FullBackupScreen({ navigation, route }: RootScreenProps<'FullBac
 
   function renderBody(): ReactElement {
     if (task.percent !== null) {
-      return <TaskProgressView title="Making your backup" percent={task.percent} onCancel={task.cancel} />;
+      return <TaskProgressView title={t`Making your backup`} percent={task.percent} onCancel={task.cancel} />;
     }
     if (task.error) return <ExportFailureView error={task.error} onRetry={task.reset} />;
     if (file && task.isConfirmed) {
       return (
         <TaskResultView
           outcome="success"
-          title="Backup saved"
-          message="Keep a copy away from this phone too, such as on a computer."
+          title={t`Backup saved`}
+          message={t`Keep a copy away from this phone too, such as on a computer.`}
         >
           <ExportedFileCard file={file} />
-          <Button label="Done" onPress={() => navigation.goBack()} />
+          <Button label={t`Done`} onPress={() => navigation.goBack()} />
         </TaskResultView>
       );
     }
@@ -47,12 +47,12 @@ export function FullBackupScreen({ navigation, route }: RootScreenProps<'FullBac
       return (
         <TaskResultView
           outcome="question"
-          title="Was the file saved?"
-          message="Tenmoon can’t see whether it reached the place you chose."
+          title={t`Was the file saved?`}
+          message={t`Tenmoon can’t see whether it reached the place you chose.`}
         >
           <ExportedFileCard file={file} />
-          <Button label="Yes, it’s saved" onPress={() => task.confirmBackup(file)} />
-          <Button label="No, try again" variant="secondary" onPress={() => task.discardBackup(file)} />
+          <Button label={t`Yes, it’s saved`} onPress={() => task.confirmBackup(file)} />
+          <Button label={t`No, try again`} variant="secondary" onPress={() => task.discardBackup(file)} />
         </TaskResultView>
       );
     }
@@ -61,13 +61,13 @@ export function FullBackupScreen({ navigation, route }: RootScreenProps<'FullBac
       <ScrollContent>
         <IntroCard
           illustration={<IconMedallion icon="shield-check-outline" />}
-          title="All in one file"
+          title={t`All in one file`}
           message={lastBackup}
         >
           <RecordCountTiles counts={counts.data} type="fullBackup" />
         </IntroCard>
         <Button
-          label="Save to Files"
+          label={t`Save to Files`}
           icon="folder-outline"
           isDisabled={task.isRunning}
           onPress={() => task.start('files')}
@@ -79,21 +79,23 @@ export function FullBackupScreen({ navigation, route }: RootScreenProps<'FullBac
         )}
         {!route.params?.isSaveOnly && (
           <Button
-            label="Share"
+            label={t`Share`}
             icon="export-variant"
             variant="secondary"
             isDisabled={task.isRunning}
             onPress={() => task.start('share')}
           />
         )}
-        <Footnote text="It holds your dates and settings too. The file is not encrypted, so keep it somewhere private." />
+        <Footnote
+          text={t`It holds your dates and settings too. The file is not encrypted, so keep it somewhere private.`}
+        />
       </ScrollContent>
     );
   }
 
   return (
     <>
-      <ScreenHeader title="Full backup" exit="back" />
+      <ScreenHeader title={t`Full backup`} exit="back" />
       {renderBody()}
     </>
   );

@@ -1,4 +1,4 @@
-import { t } from '@lingui/core/macro';
+import { msg, t } from '@lingui/core/macro';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RecordCountTiles } from '@/src/components/backup/RecordCountTiles';
@@ -29,8 +29,8 @@ import { showDialog } from '@/src/shared/stores/dialogStore';
 import { SPACING } from '@/src/shared/theme/metrics';
 
 const SOURCE_OPTIONS = [
-  { value: 'backup', label: 'The backup’s' },
-  { value: 'phone', label: 'This phone’s' },
+  { value: 'backup', label: msg`The backup’s` },
+  { value: 'phone', label: msg`This phone’s` },
 ] as const;
 
 interface RestorePreviewViewProps {
@@ -89,13 +89,13 @@ function RestoreChoices({
     <Card>
       {hasConflict && localPregnancy && (
         <View style={styles.group}>
-          <AppText variant="label">Which dates should Merge keep?</AppText>
+          <AppText variant="label">{t`Which dates should Merge keep?`}</AppText>
           <AppText variant="caption" color="textSecondary">
-            {`The backup says ${formatPregnancyStatus(archive.records.pregnancy)}. This phone says ${formatPregnancyStatus(localPregnancy)}.`}
+            {t`The backup says ${{ backupStatus: formatPregnancyStatus(archive.records.pregnancy) }}. This phone says ${{ localStatus: formatPregnancyStatus(localPregnancy) }}.`}
           </AppText>
           <SegmentedControl
-            label="Dates to keep"
-            options={SOURCE_OPTIONS}
+            label={t`Dates to keep`}
+            options={SOURCE_OPTIONS.map(({ value, label }) => ({ value, label: t(label) }))}
             value={pregnancySource}
             onChange={setPregnancySource}
           />

@@ -66,16 +66,20 @@ export function RestoreScreen({ navigation }: RootScreenProps<'Restore'>): React
       );
     }
     if (restore.isRunning) {
-      return <TaskProgressView title="Restoring" percent={restore.percent ?? 0} onCancel={restore.cancel} />;
+      return (
+        <TaskProgressView title={t`Restoring`} percent={restore.percent ?? 0} onCancel={restore.cancel} />
+      );
     }
     if (check.percent !== null) {
-      return <TaskProgressView title="Checking the file" percent={check.percent} onCancel={check.cancel} />;
+      return (
+        <TaskProgressView title={t`Checking the file`} percent={check.percent} onCancel={check.cancel} />
+      );
     }
     if (error) {
       return (
         <TaskResultView outcome="failure" {...describeRestoreFailure(error)}>
-          <Button label="Choose a file" onPress={chooseFile} />
-          <Footnote text="Nothing on this phone has changed." />
+          <Button label={t`Choose a file`} onPress={chooseFile} />
+          <Footnote text={t`Nothing on this phone has changed.`} />
         </TaskResultView>
       );
     }
@@ -107,29 +111,34 @@ export function RestoreScreen({ navigation }: RootScreenProps<'Restore'>): React
       <ScrollContent>
         <IntroCard
           illustration={<IconMedallion icon="backup-restore" />}
-          title="Get your records back"
-          message="Nothing changes until you have seen what the file holds."
+          title={t`Get your records back`}
+          message={t`Nothing changes until you have seen what the file holds.`}
         />
         <RowCard>
           <ListRow
             icon="shield-check-outline"
-            title="A full backup"
-            subtitle="A .pregbackup file brings back everything"
+            title={t`A full backup`}
+            subtitle={t`A .pregbackup file brings back everything`}
           />
           <ListRow
             icon="book-open-page-variant-outline"
-            title="A diary e-book"
-            subtitle="An .epub file brings back entries and photos"
+            title={t`A diary e-book`}
+            subtitle={t`An .epub file brings back entries and photos`}
           />
         </RowCard>
-        <Button label="Choose a file" icon="folder-outline" isBusy={check.isRunning} onPress={chooseFile} />
+        <Button
+          label={t`Choose a file`}
+          icon="folder-outline"
+          isBusy={check.isRunning}
+          onPress={chooseFile}
+        />
       </ScrollContent>
     );
   }
 
   return (
     <>
-      <ScreenHeader title="Restore" exit={restore.result ? undefined : 'back'} onExit={leaveScreen} />
+      <ScreenHeader title={t`Restore`} exit={restore.result ? undefined : 'back'} onExit={leaveScreen} />
       {renderBody()}
     </>
   );

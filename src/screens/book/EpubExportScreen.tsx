@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { ExportedFileCard } from '@/src/components/backup/ExportedFileCard';
 import { ExportFailureView } from '@/src/components/backup/ExportFailureView';
@@ -24,19 +25,19 @@ export function EpubExportScreen({ navigation }: RootScreenProps<'EpubExport'>):
 
   function renderBody(): ReactElement {
     if (task.percent !== null) {
-      return <TaskProgressView title="Making your book" percent={task.percent} onCancel={task.cancel} />;
+      return <TaskProgressView title={t`Making your book`} percent={task.percent} onCancel={task.cancel} />;
     }
     if (task.error) return <ExportFailureView error={task.error} onRetry={task.reset} />;
     if (file) {
       return (
         <TaskResultView
           outcome="success"
-          title="Your book is ready"
-          message="Open it in an e-book reader on any phone or computer."
+          title={t`Your book is ready`}
+          message={t`Open it in an e-book reader on any phone or computer.`}
         >
           <ExportedFileCard file={file} />
-          <Button label="Done" onPress={() => navigation.goBack()} />
-          <Button label="Share again" variant="text" onPress={() => task.start(file)} />
+          <Button label={t`Done`} onPress={() => navigation.goBack()} />
+          <Button label={t`Share again`} variant="text" onPress={() => task.start(file)} />
         </TaskResultView>
       );
     }
@@ -45,10 +46,10 @@ export function EpubExportScreen({ navigation }: RootScreenProps<'EpubExport'>):
       return (
         <StatusView
           illustration={<IconMedallion icon="book-open-blank-variant-outline" />}
-          title="Nothing to export yet"
-          message="The book is made from your diary, and your diary has no entries."
+          title={t`Nothing to export yet`}
+          message={t`The book is made from your diary, and your diary has no entries.`}
         >
-          <Button label="Open the diary" onPress={() => navigation.popTo('Tabs', { screen: 'Diary' })} />
+          <Button label={t`Open the diary`} onPress={() => navigation.popTo('Tabs', { screen: 'Diary' })} />
         </StatusView>
       );
     }
@@ -56,25 +57,27 @@ export function EpubExportScreen({ navigation }: RootScreenProps<'EpubExport'>):
       <ScrollContent>
         <IntroCard
           illustration={<BookCoverPreview />}
-          title="Your diary as a book"
-          message="A chapter for each month, with your words and photos."
+          title={t`Your diary as a book`}
+          message={t`A chapter for each month, with your words and photos.`}
         >
           <RecordCountTiles counts={counts.data} type="epub" />
         </IntroCard>
         <Button
-          label="Make and share the book"
+          label={t`Make and share the book`}
           icon="export-variant"
           isBusy={task.isRunning}
           onPress={() => task.start(null)}
         />
-        <Footnote text="It holds your diary and dates, but no weights or appointments. Anyone with the file can read it." />
+        <Footnote
+          text={t`It holds your diary and dates, but no weights or appointments. Anyone with the file can read it.`}
+        />
       </ScrollContent>
     );
   }
 
   return (
     <>
-      <ScreenHeader title="Export diary" exit="back" />
+      <ScreenHeader title={t`Export diary`} exit="back" />
       {renderBody()}
     </>
   );

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/src/components/buttons/Button';
@@ -18,14 +19,14 @@ export function CalendarBoundary({ position, height }: CalendarBoundaryProps): R
     <View style={[styles.boundary, { height }]}>
       {position === 'start' ? (
         <Button
-          label="How weeks are counted"
+          label={t`How weeks are counted`}
           variant="text"
           isCompact
           onPress={() => navigation.navigate('CountingGuide')}
         />
       ) : (
         <AppText variant="caption" color="textSecondary" align="center" maxScale={1.3}>
-          {`The calendar ends at day ${LAST_CALENDAR_GEST_DAY}.`}
+          {t`The calendar ends at day ${LAST_CALENDAR_GEST_DAY}.`}
         </AppText>
       )}
     </View>

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PressableView } from '@/src/components/buttons/PressableView';
@@ -7,14 +8,14 @@ import type { DayMarks } from '@/src/shared/calendar/dayMarks';
 import type { IsoDate } from '@/src/shared/dates/calendarDate';
 import { formatMonthDay, formatShortDate, formatWeekday } from '@/src/shared/dates/dateText';
 import { useLocalClock } from '@/src/shared/dates/useToday';
-import { capitalizeText } from '@/src/shared/i18n/textFormat';
+import { capitalizeText, joinLabels } from '@/src/shared/i18n/textFormat';
 import { getGestationalAge } from '@/src/shared/pregnancy/gestation';
 import {
   formatMonthLabel,
   formatSpokenWeekLabel,
   formatWeekLabel,
 } from '@/src/shared/pregnancy/gestationLabels';
-import { usePregnancy } from '@/src/shared/pregnancy/usePregnancy';
+import { usePregnancy, usePregnancyPolicy } from '@/src/shared/pregnancy/usePregnancy';
 import { SPACING } from '@/src/shared/theme/metrics';
 import { useTheme } from '@/src/shared/theme/useTheme';
 import { getCalendarRowHeight, MAX_DETAIL_SCALE } from './calendarMetrics';
@@ -41,25 +42,24 @@ export const CalendarRow = memo(function CalendarRow({
   const theme = useTheme();
   const { colors, fontScale, isLargeText } = theme;
   const pregnancy = usePregnancy();
+  const { state } = usePregnancyPolicy();
   const { uses24HourClock } = useLocalClock();
   const appointmentLabel =
     marks?.appointment && formatAppointmentWithTime(marks.appointment, uses24HourClock);
   const tags = buildDayTags(pregnancy, date, isToday, appointmentLabel);
   const isHighlighted = tags[0]?.tone === 'solid';
   const monthLabel = formatMonthLabel(pregnancy, date);
-  const hasWeekLabel = monthLabel !== null || pregnancy.outcome !== 'ended';
+  const hasWeekLabel = monthLabel !== null || state !== 'loss';
   const isWeekStart = monthLabel !== null && getGestationalAge(pregnancy.dueDate, date).dayOfWeek === 0;
 
-  const accessibilityLabel = [
+  const accessibilityLabel = joinLabels(
     formatShortDate(date),
     hasWeekLabel && formatSpokenWeekLabel(pregnancy, date),
     monthLabel,
     ...tags.map((tag) => tag.label),
-    marks?.hasEntry && 'diary entry',
-    marks?.hasWeight && 'weight',
-  ]
-    .filter(Boolean)
-    .join(', ');
+    marks?.hasEntry && t`diary entry`,
+    marks?.hasWeight && t`weight`,
+  );
 
   const dateText = (
     <View style={[styles.date, { minWidth: 94 * fontScale }]}>
@@ -79,7 +79,7 @@ export const CalendarRow = memo(function CalendarRow({
       {capitalizeText(monthLabel)}
     </AppText>
   );
-  const restingColor = isHighlighted ? colors.background : colors.surface;
+  const defaultBackgroundColor = isHighlighted ? colors.background : colors.surface;
 
   return (
     <PressableView
@@ -88,7 +88,7 @@ export const CalendarRow = memo(function CalendarRow({
       style={[
         styles.row,
         { height: getCalendarRowHeight(theme), borderColor: colors.background },
-        { backgroundColor: flashId === null ? restingColor : colors.highlightTint },
+        { backgroundColor: flashId === null ? defaultBackgroundColor : colors.highlightTint },
       ]}
     >
       {flashId !== null && <RowFlash key={flashId} />}

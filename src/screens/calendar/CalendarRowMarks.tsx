@@ -4,7 +4,7 @@ import { PhotoThumbnail } from '@/src/components/diary/PhotoThumbnail';
 import { Badge } from '@/src/components/text/Badge';
 import { Icon } from '@/src/components/text/Icon';
 import type { DayMarks } from '@/src/shared/calendar/dayMarks';
-import { usePregnancy } from '@/src/shared/pregnancy/usePregnancy';
+import { usePregnancyPolicy } from '@/src/shared/pregnancy/usePregnancy';
 import { SPACING } from '@/src/shared/theme/metrics';
 import { useTheme } from '@/src/shared/theme/useTheme';
 import { MAX_DETAIL_SCALE } from './calendarMetrics';
@@ -20,8 +20,7 @@ interface CalendarRowMarksProps {
 /** The first tag as a badge, then icons for the other tags and the records. */
 export function CalendarRowMarks({ tags, marks = {} }: CalendarRowMarksProps): ReactElement {
   const { isLargeText } = useTheme();
-  // After an ending, no photo appears unless she opens it.
-  const thumbnailFileName = usePregnancy().outcome === 'ended' ? null : marks.thumbnailFileName;
+  const thumbnailFileName = usePregnancyPolicy().arePhotosVisible ? marks.thumbnailFileName : null;
   const [firstTag, ...otherTags] = tags;
   const hasIcons = otherTags.length > 0 || marks.hasEntry || marks.hasWeight;
   return (

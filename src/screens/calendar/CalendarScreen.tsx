@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useState, type ReactElement } from 'react';
 import { Chip } from '@/src/components/buttons/Chip';
@@ -50,15 +51,15 @@ export function CalendarScreen({ route }: BottomTabScreenProps<TabParams, 'Calen
   return (
     <>
       <ScreenHeader
-        title="Calendar"
+        title={t`Calendar`}
         actions={
           <>
             <IconButton
               icon="information-variant"
-              label="About counting"
+              label={t`About counting`}
               onPress={() => navigation.navigate('CountingGuide')}
             />
-            <Chip label="Today" aria-label="Go to today" onPress={jumpToToday} />
+            <Chip label={t`Today`} aria-label={t`Go to today`} onPress={jumpToToday} />
           </>
         }
       >

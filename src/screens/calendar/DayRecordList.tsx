@@ -1,16 +1,19 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { PhotoThumbnail } from '@/src/components/diary/PhotoThumbnail';
 import { DividedList } from '@/src/components/layout/DividedList';
 import { ListRow } from '@/src/components/lists/ListRow';
 import { formatAppointmentWithTime } from '@/src/shared/appointments/appointmentText';
 import { useAppointmentRecords } from '@/src/shared/appointments/useAppointmentRecords';
+import { formatRowCount } from '@/src/shared/database/RecordType';
 import type { IsoDate } from '@/src/shared/dates/calendarDate';
 import { useLocalClock } from '@/src/shared/dates/useToday';
 import { formatDiaryTitle } from '@/src/shared/diary/diaryLabels';
+import { PHOTO_TYPE } from '@/src/shared/diary/diaryRecords';
 import { useDiarySummaries } from '@/src/shared/diary/useDiary';
-import { formatCount } from '@/src/shared/i18n/numbers';
 import { useRootNavigation } from '@/src/shared/navigation/useRootNavigation';
 import { getMilestonesIncluding } from '@/src/shared/pregnancy/milestones';
+import { formatMilestoneDescription, formatMilestoneTitle } from '@/src/shared/pregnancy/milestoneText';
 import { usePregnancy } from '@/src/shared/pregnancy/usePregnancy';
 import { useSettings } from '@/src/shared/settings/useSettings';
 import { useWeights } from '@/src/shared/weights/useWeights';
@@ -43,7 +46,7 @@ export function DayRecordList({ date }: DayRecordListProps): ReactElement {
           key={entry.id}
           leading={<PhotoThumbnail fileName={entry.thumbnailFileName} size={52} />}
           title={formatDiaryTitle(entry)}
-          subtitle={entry.photoCount > 0 ? formatCount(entry.photoCount, 'photo') : 'Diary entry'}
+          subtitle={entry.photoCount > 0 ? formatRowCount(PHOTO_TYPE, entry.photoCount) : t`Diary entry`}
           onPress={() => navigation.replace('DiaryEntry', { entryId: entry.id })}
         />
       ))}
@@ -62,18 +65,23 @@ export function DayRecordList({ date }: DayRecordListProps): ReactElement {
           icon="calendar-clock-outline"
           iconColor="success"
           title={formatAppointmentWithTime(appointment, uses24HourClock)}
-          subtitle="Appointment"
+          subtitle={t`Appointment`}
           onPress={() => navigation.replace('AppointmentEditor', { appointmentId: appointment.id })}
         />
       ))}
-      {getMilestonesIncluding(pregnancy, date).map(({ title, description }) => (
-        <ListRow key={title} icon="flag-variant-outline" title={title} subtitle={description} />
+      {getMilestonesIncluding(pregnancy, date).map((milestone) => (
+        <ListRow
+          key={milestone.name}
+          icon="flag-variant-outline"
+          title={formatMilestoneTitle(milestone)}
+          subtitle={formatMilestoneDescription(milestone)}
+        />
       ))}
       {failedQueries.length > 0 && (
         <ListRow
           icon="refresh"
-          title="Some records didn’t open"
-          subtitle="Try again"
+          title={t`Some records didn’t open`}
+          subtitle={t`Try again`}
           onPress={() => failedQueries.forEach((query) => void query.refetch())}
         />
       )}

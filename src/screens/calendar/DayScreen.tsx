@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/src/components/buttons/Button';
@@ -8,34 +9,35 @@ import { formatFullDate } from '@/src/shared/dates/dateText';
 import { capitalizeText, joinDetails } from '@/src/shared/i18n/textFormat';
 import type { RootScreenProps } from '@/src/shared/navigation/routeParams';
 import { formatDistanceFromDue, formatWeekAndMonth } from '@/src/shared/pregnancy/gestationLabels';
-import { usePregnancy } from '@/src/shared/pregnancy/usePregnancy';
+import { usePregnancy, usePregnancyPolicy } from '@/src/shared/pregnancy/usePregnancy';
 import { DayRecordList } from './DayRecordList';
 
 export function DayScreen({ navigation, route }: RootScreenProps<'Day'>): ReactElement {
   const { date } = route.params;
   const pregnancy = usePregnancy();
+  const { isCountdownVisible } = usePregnancyPolicy();
   const subtitle = joinDetails(
     formatWeekAndMonth(pregnancy, date),
-    pregnancy.outcome === null && formatDistanceFromDue(countDaysBetween(date, pregnancy.dueDate)),
+    isCountdownVisible && formatDistanceFromDue(countDaysBetween(date, pregnancy.dueDate)),
   );
   return (
     <Sheet title={formatFullDate(date)} subtitle={capitalizeText(subtitle)}>
       <DayRecordList date={date} />
       <Row>
         <Button
-          label="Add diary"
+          label={t`Add diary`}
           onPress={() => navigation.replace('DiaryEditor', { date })}
           style={styles.button}
         />
         <Button
-          label="Add weight"
+          label={t`Add weight`}
           variant="secondary"
           onPress={() => navigation.replace('WeightEditor', { subject: 'mother', date })}
           style={styles.button}
         />
       </Row>
       <Button
-        label="Add appointment"
+        label={t`Add appointment`}
         variant="text"
         onPress={() => navigation.replace('AppointmentEditor', { date })}
       />

@@ -1,20 +1,21 @@
+import { msg, t } from '@lingui/core/macro';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Chip } from '@/src/components/buttons/Chip';
 import { AppText } from '@/src/components/text/AppText';
 import { getDefaultJump, getJumpDate, type CalendarJump } from '@/src/shared/calendar/calendarJump';
 import { useToday } from '@/src/shared/dates/useToday';
-import { usePregnancy } from '@/src/shared/pregnancy/usePregnancy';
+import { usePregnancy, usePregnancyPolicy } from '@/src/shared/pregnancy/usePregnancy';
 import { useServices } from '@/src/shared/services/useServices';
 import { useTheme } from '@/src/shared/theme/useTheme';
-import { JumpAnswer } from './JumpAnswer';
 import { JumpControls } from './JumpControls';
+import { JumpResult } from './JumpResult';
 
 const JUMP_CHIPS = [
-  { type: 'date', label: 'Date' },
-  { type: 'week', label: 'Week' },
-  { type: 'month', label: 'Month' },
-  { type: 'fromDue', label: 'From due' },
+  { type: 'date', label: msg`Date` },
+  { type: 'week', label: msg`Week` },
+  { type: 'month', label: msg`Month` },
+  { type: 'fromDue', label: msg`From due` },
 ] as const;
 
 interface JumpBarProps {
@@ -26,10 +27,11 @@ interface JumpBarProps {
 export function JumpBar({ jump, onChange }: JumpBarProps): ReactElement {
   const { DatePicker } = useServices();
   const { isNarrow } = useTheme();
-  const { dueDate, outcome } = usePregnancy();
+  const { dueDate } = usePregnancy();
+  const { isDueDateVisible } = usePregnancyPolicy();
   const today = useToday();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const chips = JUMP_CHIPS.filter(({ type }) => type !== 'fromDue' || outcome !== 'ended');
+  const chips = JUMP_CHIPS.filter(({ type }) => type !== 'fromDue' || isDueDateVisible);
 
   function toggleJump(type: CalendarJump['type']): void {
     if (type === 'date') setIsPickerOpen(true);
@@ -38,16 +40,14 @@ export function JumpBar({ jump, onChange }: JumpBarProps): ReactElement {
 
   return (
     <>
-      <View role="toolbar" aria-label="Jump" style={styles.chips}>
+      <View role="toolbar" aria-label={t`Jump`} style={styles.chips}>
         {!isNarrow && (
-          <AppText variant="caption" color="textSecondary" style={styles.caption}>
-            Jump
-          </AppText>
+          <AppText variant="caption" color="textSecondary" style={styles.caption}>{t`Jump`}</AppText>
         )}
         {chips.map(({ type, label }) => (
           <Chip
             key={type}
-            label={label}
+            label={t(label)}
             aria-expanded={type === jump?.type}
             isActive={type === jump?.type}
             onPress={() => toggleJump(type)}
@@ -56,10 +56,10 @@ export function JumpBar({ jump, onChange }: JumpBarProps): ReactElement {
         ))}
       </View>
       {jump && <JumpControls jump={jump} onChange={onChange} />}
-      {jump && <JumpAnswer jump={jump} />}
+      {jump && <JumpResult jump={jump} />}
       {isPickerOpen && (
         <DatePicker
-          title="Jump to a date"
+          title={t`Jump to a date`}
           initialValue={jump ? getJumpDate(dueDate, jump) : today}
           onConfirm={(date) => {
             setIsPickerOpen(false);

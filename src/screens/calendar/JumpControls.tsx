@@ -1,3 +1,4 @@
+import { msg, t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Chip } from '@/src/components/buttons/Chip';
@@ -8,13 +9,14 @@ import { Row } from '@/src/components/layout/Row';
 import { LAST_JUMP_WEEK, type CalendarJump } from '@/src/shared/calendar/calendarJump';
 import { formatInteger } from '@/src/shared/i18n/numbers';
 import { MONTH_NUMBERS } from '@/src/shared/pregnancy/gestation';
+import { formatMonthTitle } from '@/src/shared/pregnancy/gestationLabels';
 import { SPACING } from '@/src/shared/theme/metrics';
 
 const MAX_WEEKS_FROM_DUE = 40;
 
 const DIRECTION_OPTIONS = [
-  { value: 'before', label: 'before' },
-  { value: 'after', label: 'after' },
+  { value: 'before', label: msg`before` },
+  { value: 'after', label: msg`after` },
 ] as const;
 
 interface JumpControlsProps {
@@ -30,8 +32,8 @@ export function JumpControls({ jump, onChange }: JumpControlsProps): ReactElemen
     case 'week':
       return (
         <StepperField
-          label="Start of week"
-          unitName="weeks"
+          label={t`Start of week`}
+          unit="weeks"
           min={0}
           max={LAST_JUMP_WEEK}
           value={jump.week}
@@ -40,12 +42,12 @@ export function JumpControls({ jump, onChange }: JumpControlsProps): ReactElemen
       );
     case 'month':
       return (
-        <View role="radiogroup" aria-label="Pregnancy month" style={styles.months}>
+        <View role="radiogroup" aria-label={t`Pregnancy month`} style={styles.months}>
           {MONTH_NUMBERS.map((month) => (
             <Chip
               key={month}
               role="radio"
-              aria-label={`Month ${month}`}
+              aria-label={formatMonthTitle(month)}
               aria-checked={month === jump.month}
               label={formatInteger(month)}
               isActive={month === jump.month}
@@ -59,15 +61,15 @@ export function JumpControls({ jump, onChange }: JumpControlsProps): ReactElemen
       return (
         <Row>
           <Stepper
-            unitName="weeks"
+            unit="weeks"
             min={0}
             max={MAX_WEEKS_FROM_DUE}
             value={jump.weekCount}
             onChange={(weekCount) => onChange({ ...jump, weekCount })}
           />
           <SegmentedControl
-            label="Direction from your due date"
-            options={DIRECTION_OPTIONS}
+            label={t`Direction from your due date`}
+            options={DIRECTION_OPTIONS.map(({ value, label }) => ({ value, label: t(label) }))}
             value={jump.direction}
             onChange={(direction) => onChange({ ...jump, direction })}
             style={styles.direction}

@@ -1,8 +1,11 @@
+import { t } from '@lingui/core/macro';
 import type { BadgeTone } from '@/src/components/text/Badge';
 import type { IconName } from '@/src/components/text/Icon';
 import type { IsoDate } from '@/src/shared/dates/calendarDate';
 import { getMilestoneStartingOn } from '@/src/shared/pregnancy/milestones';
+import { formatMilestoneTitle } from '@/src/shared/pregnancy/milestoneText';
 import type { PregnancyTimeline } from '@/src/shared/pregnancy/pregnancyPeriod';
+import { getPregnancyPolicy } from '@/src/shared/pregnancy/pregnancyPolicy';
 
 export interface DayTag {
   label: string;
@@ -19,16 +22,18 @@ export function buildDayTags(
   appointmentLabel: string | undefined,
 ): DayTag[] {
   const tags: DayTag[] = [];
+  const { isBirthVisible, isDueDateVisible } = getPregnancyPolicy(timeline);
   const milestone = getMilestoneStartingOn(timeline, date);
-  if (isToday) tags.push({ label: 'Today', tone: 'solid', icon: 'calendar-today' });
-  if (timeline.outcome === 'birth' && date === timeline.endDate) {
-    tags.push({ label: 'Born', tone: 'solid', icon: 'heart' });
+  if (isToday) tags.push({ label: t`Today`, tone: 'solid', icon: 'calendar-today' });
+  if (isBirthVisible && date === timeline.endDate) {
+    tags.push({ label: t`Born`, tone: 'solid', icon: 'heart' });
   }
-  if (timeline.outcome !== 'ended' && date === timeline.dueDate) {
-    tags.push({ label: 'Due date', tone: 'solid', icon: 'calendar-heart' });
+  if (isDueDateVisible && date === timeline.dueDate) {
+    tags.push({ label: t`Due date`, tone: 'solid', icon: 'calendar-heart' });
   }
   if (appointmentLabel)
     tags.push({ label: appointmentLabel, tone: 'success', icon: 'calendar-clock-outline' });
-  if (milestone) tags.push({ label: milestone.title, tone: 'tint', icon: 'flag-variant-outline' });
+  if (milestone)
+    tags.push({ label: formatMilestoneTitle(milestone), tone: 'tint', icon: 'flag-variant-outline' });
   return tags;
 }

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { ScreenHeader } from '@/src/components/headers/ScreenHeader';
 import { QueryFallback } from '@/src/components/status/QueryFallback';
@@ -16,7 +17,7 @@ export function AppointmentEditorScreen({ route }: RootScreenProps<'AppointmentE
   if (!appointments.data) {
     return (
       <>
-        <ScreenHeader title="Appointment" exit="close" />
+        <ScreenHeader title={t`Appointment`} exit="close" />
         <QueryFallback query={appointments} />
       </>
     );

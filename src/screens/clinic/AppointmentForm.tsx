@@ -1,12 +1,12 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { t } from '@lingui/core/macro';
 import { useState, type ReactElement } from 'react';
-import { useController, useForm, useFormState } from 'react-hook-form';
-import { v4 as createUuid } from 'uuid';
+import { useController } from 'react-hook-form';
 import { Button } from '@/src/components/buttons/Button';
 import { Card } from '@/src/components/cards/Card';
 import { SaveFooter } from '@/src/components/fields/SaveFooter';
-import { TextField } from '@/src/components/fields/TextField';
 import { TimeField } from '@/src/components/fields/TimeField';
+import { FormTextField } from '@/src/components/forms/FormTextField';
+import { useRecordEditor } from '@/src/components/forms/useRecordEditor';
 import { ScreenHeader } from '@/src/components/headers/ScreenHeader';
 import { Divider } from '@/src/components/layout/Divider';
 import { ScrollContent } from '@/src/components/layout/ScrollContent';
@@ -15,13 +15,11 @@ import {
   createAppointmentSchema,
   MAX_APPOINTMENT_NOTE_LENGTH,
   MAX_APPOINTMENT_TITLE_LENGTH,
-  type AppointmentValues,
 } from '@/src/shared/appointments/appointmentForm';
 import type { ClinicAppointment } from '@/src/shared/appointments/appointmentRecord';
-import { DEFAULT_APPOINTMENT_TITLE } from '@/src/shared/appointments/appointmentText';
+import { getDefaultAppointmentTitle } from '@/src/shared/appointments/appointmentText';
 import { useDeleteAppointment, useSaveAppointment } from '@/src/shared/appointments/useAppointmentRecords';
 import type { IsoDate } from '@/src/shared/dates/calendarDate';
-import { useDiscardGuard } from '@/src/shared/hooks/useDiscardGuard';
 import { usePregnancy } from '@/src/shared/pregnancy/usePregnancy';
 
 interface AppointmentFormProps {
@@ -32,28 +30,23 @@ interface AppointmentFormProps {
 
 export function AppointmentForm({ initialAppointment, defaultDate }: AppointmentFormProps): ReactElement {
   const { dueDate } = usePregnancy();
-  const [stored] = useState(initialAppointment);
-  const [id] = useState(() => stored?.id ?? createUuid());
-  const saveAppointment = useSaveAppointment();
-  const deleteAppointment = useDeleteAppointment();
-  const { control, handleSubmit } = useForm<AppointmentValues>({
+  const [storedRow] = useState(initialAppointment);
+  const { form, footerProps, deleteButtonProps } = useRecordEditor({
+    storedRow,
+    schema: createAppointmentSchema(dueDate, storedRow?.date),
+    defaultValues: storedRow ?? { date: defaultDate, time: null, title: '', note: '' },
     mode: 'onChange',
-    resolver: zodResolver(createAppointmentSchema(dueDate, stored?.date)),
-    defaultValues: stored ?? { date: defaultDate, time: null, title: '', note: '' },
+    buildFields: (values, id) => ({ ...values, id }),
+    saveMutation: useSaveAppointment(),
+    deleteMutation: useDeleteAppointment(),
   });
+  const { control } = form;
   const date = useController({ control, name: 'date' });
   const time = useController({ control, name: 'time' });
-  const title = useController({ control, name: 'title' });
-  const note = useController({ control, name: 'note' });
-  const closeScreen = useDiscardGuard(useFormState({ control }).isDirty);
-
-  const submitForm = handleSubmit((values) =>
-    saveAppointment.mutate({ ...values, id }, { onSuccess: closeScreen }),
-  );
 
   return (
     <>
-      <ScreenHeader title={stored ? 'Appointment' : 'New appointment'} exit="close" />
+      <ScreenHeader title={storedRow ? t`Appointment` : t`New appointment`} exit="close" />
       <ScrollContent>
         <Card>
           <RecordDateField
@@ -65,39 +58,27 @@ export function AppointmentForm({ initialAppointment, defaultDate }: Appointment
           <TimeField value={time.field.value} onChange={time.field.onChange} />
         </Card>
         <Card>
-          <TextField
-            label="Title"
-            placeholder={DEFAULT_APPOINTMENT_TITLE}
+          <FormTextField
+            control={control}
+            name="title"
+            label={t`Title`}
+            placeholder={getDefaultAppointmentTitle()}
             characterLimit={MAX_APPOINTMENT_TITLE_LENGTH}
-            value={title.field.value}
-            onChangeText={title.field.onChange}
-            error={title.fieldState.error?.message}
           />
-          <TextField
-            label="Questions and notes"
-            placeholder="What would you like to ask?"
+          <FormTextField
+            control={control}
+            name="note"
+            label={t`Questions and notes`}
+            placeholder={t`What would you like to ask?`}
             multiline
             characterLimit={MAX_APPOINTMENT_NOTE_LENGTH}
-            value={note.field.value}
-            onChangeText={note.field.onChange}
-            error={note.fieldState.error?.message}
           />
         </Card>
-        {stored && (
-          <Button
-            label="Delete appointment"
-            variant="dangerText"
-            isBusy={deleteAppointment.isPending}
-            onPress={() => deleteAppointment.mutate(stored, { onSuccess: closeScreen })}
-          />
+        {deleteButtonProps && (
+          <Button label={t`Delete appointment`} variant="dangerText" {...deleteButtonProps} />
         )}
       </ScrollContent>
-      <SaveFooter
-        onSave={() => void submitForm()}
-        isBusy={saveAppointment.isPending}
-        saveError={saveAppointment.error}
-        deleteError={deleteAppointment.error}
-      />
+      <SaveFooter {...footerProps} />
     </>
   );
 }

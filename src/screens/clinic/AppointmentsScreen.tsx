@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { AppointmentRow } from '@/src/components/appointments/AppointmentRow';
 import { IconButton } from '@/src/components/buttons/IconButton';
@@ -39,12 +40,12 @@ export function AppointmentsScreen({ navigation }: RootScreenProps<'Appointments
   return (
     <>
       <ScreenHeader
-        title="Appointments"
+        title={t`Appointments`}
         exit="back"
         actions={
           <IconButton
             icon="plus"
-            label="Add an appointment"
+            label={t`Add an appointment`}
             onPress={() => navigation.navigate('AppointmentEditor', {})}
           />
         }
@@ -53,18 +54,18 @@ export function AppointmentsScreen({ navigation }: RootScreenProps<'Appointments
       {appointments?.length === 0 && (
         <StatusView
           illustration={<IconMedallion icon="calendar-clock-outline" tone="success" />}
-          title="No appointments"
-          message="Add one to see it on your calendar, with the questions you want to ask."
+          title={t`No appointments`}
+          message={t`Add one to see it on your calendar, with the questions you want to ask.`}
         />
       )}
       {appointments && appointments.length > 0 && (
         <ScrollContent>
           <AppointmentGroup
-            title="Coming up"
+            title={t`Coming up`}
             appointments={appointments.filter(({ date }) => date >= today)}
           />
           <AppointmentGroup
-            title="Earlier"
+            title={t`Earlier`}
             appointments={appointments.filter(({ date }) => date < today).reverse()}
           />
         </ScrollContent>

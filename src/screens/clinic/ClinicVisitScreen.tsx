@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { StatisticCard } from '@/src/components/cards/StatisticCard';
@@ -7,7 +8,7 @@ import { countDaysBetween } from '@/src/shared/dates/calendarDate';
 import { formatFullDate, formatMonthDay } from '@/src/shared/dates/dateText';
 import { useToday } from '@/src/shared/dates/useToday';
 import { formatCountdown } from '@/src/shared/pregnancy/gestationLabels';
-import { usePregnancy } from '@/src/shared/pregnancy/usePregnancy';
+import { usePregnancy, usePregnancyPolicy } from '@/src/shared/pregnancy/usePregnancy';
 import { SPACING } from '@/src/shared/theme/metrics';
 import { ClinicWeekCard } from './ClinicWeekCard';
 import { LatestWeightCard } from './LatestWeightCard';
@@ -16,34 +17,39 @@ import { ReturnDatesCard } from './ReturnDatesCard';
 
 /** Others read this screen, so it shows nothing from the diary. */
 export function ClinicVisitScreen(): ReactElement {
-  const { dueDate, lmpDate, basis, outcome } = usePregnancy();
+  const { dueDate, lmpDate, basis } = usePregnancy();
+  const { areBabyWeightsVisible, isCountdownVisible, isDueDateVisible } = usePregnancyPolicy();
   const today = useToday();
   return (
     <>
-      <ScreenHeader title="Clinic visit" exit="close" />
+      <ScreenHeader title={t`Clinic visit`} exit="close" />
       <ScrollContent>
         <ClinicWeekCard />
         <View style={styles.statistics}>
-          {outcome !== 'ended' && (
+          {isDueDateVisible && (
             <StatisticCard
-              label="Due date"
+              label={t`Due date`}
               value={formatMonthDay(dueDate)}
               detail={
-                outcome === null ? formatCountdown(countDaysBetween(today, dueDate)) : formatFullDate(dueDate)
+                isCountdownVisible
+                  ? formatCountdown(countDaysBetween(today, dueDate))
+                  : formatFullDate(dueDate)
               }
             />
           )}
           {lmpDate && (
             <StatisticCard
-              label="Last period"
+              label={t`Last period`}
               value={formatMonthDay(lmpDate)}
-              detail={basis === 'lmp' && outcome === null ? 'Basis of the due date' : formatFullDate(lmpDate)}
+              detail={
+                basis === 'lmp' && isCountdownVisible ? t`Basis of the due date` : formatFullDate(lmpDate)
+              }
             />
           )}
         </View>
         <View style={styles.statistics}>
           <LatestWeightCard subject="mother" />
-          {outcome !== 'ended' && <LatestWeightCard subject="baby" />}
+          {areBabyWeightsVisible && <LatestWeightCard subject="baby" />}
         </View>
         <QuestionsCard />
         <ReturnDatesCard />

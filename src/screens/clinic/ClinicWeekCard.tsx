@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card } from '@/src/components/cards/Card';
@@ -11,30 +12,36 @@ import {
   formatWeekLabel,
 } from '@/src/shared/pregnancy/gestationLabels';
 import { getPregnancyPeriod } from '@/src/shared/pregnancy/pregnancyPeriod';
-import { usePregnancy } from '@/src/shared/pregnancy/usePregnancy';
+import { usePregnancy, usePregnancyPolicy } from '@/src/shared/pregnancy/usePregnancy';
 import { SPACING } from '@/src/shared/theme/metrics';
 
 /** Today's week and day in the largest type, or the week on which counting stopped. */
 export function ClinicWeekCard(): ReactElement {
   const pregnancy = usePregnancy();
+  const { state, isCountdownVisible } = usePregnancyPolicy();
   const today = useToday();
   const date = pregnancy.endDate ?? today;
   const isInPregnancy = getPregnancyPeriod(pregnancy, date).type === 'month';
-  const outcomeText = pregnancy.outcome === 'birth' ? 'Born' : 'Counting stopped';
+  const dateText = formatFullDate(date);
+  const captions = {
+    ongoing: dateText,
+    birth: t`Born on ${dateText}`,
+    loss: t`Counting stopped on ${dateText}`,
+  };
   return (
     <Card style={styles.card}>
       <AppText variant="caption" color="textSecondary" align="center">
-        {pregnancy.outcome === null ? formatFullDate(date) : `${outcomeText} on ${formatFullDate(date)}`}
+        {captions[state]}
       </AppText>
       <AppText
-        variant={isInPregnancy && pregnancy.outcome !== 'ended' ? 'hero' : 'title'}
+        variant={isInPregnancy && state !== 'loss' ? 'hero' : 'title'}
         align="center"
         aria-label={formatSpokenWeekLabel(pregnancy, date)}
         role="heading"
       >
         {capitalizeText(formatWeekLabel(pregnancy, date))}
       </AppText>
-      {isInPregnancy && pregnancy.outcome === null && (
+      {isInPregnancy && isCountdownVisible && (
         <AppText variant="label" align="center">
           {formatMonthAndTrimester(pregnancy, date)}
         </AppText>

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { IconButton } from '@/src/components/buttons/IconButton';
 import { StatisticCard } from '@/src/components/cards/StatisticCard';
@@ -5,11 +6,11 @@ import { formatMonthDay } from '@/src/shared/dates/dateText';
 import { joinDetails } from '@/src/shared/i18n/textFormat';
 import { useRootNavigation } from '@/src/shared/navigation/useRootNavigation';
 import { formatWeekLabel } from '@/src/shared/pregnancy/gestationLabels';
-import { usePregnancy } from '@/src/shared/pregnancy/usePregnancy';
+import { usePregnancy, usePregnancyPolicy } from '@/src/shared/pregnancy/usePregnancy';
 import { useSettings } from '@/src/shared/settings/useSettings';
 import { useWeights } from '@/src/shared/weights/useWeights';
 import type { WeightSubject } from '@/src/shared/weights/weightRecord';
-import { formatWeight, formatWeightChange, WEIGHT_SUBJECT_LABELS } from '@/src/shared/weights/weightText';
+import { formatSubjectName, formatWeight, formatWeightChange } from '@/src/shared/weights/weightText';
 
 interface LatestWeightCardProps {
   subject: WeightSubject;
@@ -18,13 +19,14 @@ interface LatestWeightCardProps {
 export function LatestWeightCard({ subject }: LatestWeightCardProps): ReactElement {
   const navigation = useRootNavigation();
   const pregnancy = usePregnancy();
+  const { areBabyWeightsVisible } = usePregnancyPolicy();
   const { weightUnit } = useSettings();
   const { data: weights = [] } = useWeights(subject);
   const first = weights[0];
   const latest = weights.at(-1);
 
   function formatDetail(): string {
-    if (!first || !latest) return 'No weight yet';
+    if (!first || !latest) return t`No weight yet`;
     const hasChange = subject === 'mother' && first !== latest;
     const context = hasChange
       ? formatWeightChange(first, latest, weightUnit)
@@ -34,13 +36,13 @@ export function LatestWeightCard({ subject }: LatestWeightCardProps): ReactEleme
 
   return (
     <StatisticCard
-      label={pregnancy.outcome === 'ended' ? 'Your weight' : WEIGHT_SUBJECT_LABELS[subject]}
+      label={areBabyWeightsVisible ? formatSubjectName(subject) : t`Your weight`}
       value={latest ? formatWeight(latest, weightUnit) : '–'}
       detail={formatDetail()}
       action={
         <IconButton
           icon="plus"
-          label={subject === 'mother' ? 'Add your weight' : 'Add baby’s weight'}
+          label={subject === 'mother' ? t`Add your weight` : t`Add baby’s weight`}
           onPress={() => navigation.navigate('WeightEditor', { subject })}
         />
       }

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppointmentRow } from '@/src/components/appointments/AppointmentRow';
@@ -18,9 +19,7 @@ export function QuestionsCard(): ReactElement {
   const nextDate = appointments.find(({ date }) => date >= today)?.date;
   return (
     <Card style={styles.card}>
-      <AppText role="heading" variant="heading">
-        Your questions
-      </AppText>
+      <AppText role="heading" variant="heading">{t`Your questions`}</AppText>
       <DividedList>
         {appointments
           .filter(({ date }) => date === nextDate)
@@ -28,22 +27,22 @@ export function QuestionsCard(): ReactElement {
             <View key={appointment.id}>
               <AppointmentRow appointment={appointment} />
               <AppText color={appointment.note ? 'textPrimary' : 'textSecondary'} style={styles.note}>
-                {appointment.note || 'No questions yet. Open the appointment to add some.'}
+                {appointment.note || t`No questions yet. Open the appointment to add some.`}
               </AppText>
             </View>
           ))}
         {nextDate === undefined && (
           <ListRow
             icon="comment-plus-outline"
-            title="Add an appointment"
-            subtitle="Its questions will be waiting here"
+            title={t`Add an appointment`}
+            subtitle={t`Its questions will be waiting here`}
             onPress={() => navigation.navigate('AppointmentEditor', {})}
           />
         )}
         {appointments.length > 0 && (
           <ListRow
             icon="format-list-bulleted"
-            title="All appointments"
+            title={t`All appointments`}
             onPress={() => navigation.navigate('Appointments')}
           />
         )}

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '@/src/components/cards/Card';
@@ -13,8 +14,6 @@ import { DatedPhotoCard } from './DatedPhotoCard';
 import { DiaryFallback } from './DiaryFallback';
 import { PhotoChoiceStrip } from './PhotoChoiceStrip';
 
-const TITLE = 'Side by side';
-
 /** Any two belly photos, starting with the first and the latest. */
 export function BellyComparisonScreen(): ReactElement {
   const pregnancy = usePregnancy();
@@ -25,14 +24,17 @@ export function BellyComparisonScreen(): ReactElement {
   const rightIndex = chosenRightIndex ?? photos.length - 1;
   const leftPhoto = photos[leftIndex];
   const rightPhoto = photos[rightIndex];
-  if (!leftPhoto || !rightPhoto) return <DiaryFallback title={TITLE} query={photosQuery} />;
+  if (!leftPhoto || !rightPhoto) return <DiaryFallback title={t`Side by side`} query={photosQuery} />;
 
   return (
     <>
-      <ScreenHeader title={TITLE} exit="back" />
+      <ScreenHeader title={t`Side by side`} exit="back" />
       <ScrollContent>
         <View style={styles.pair}>
-          {Object.entries({ Left: leftPhoto, Right: rightPhoto }).map(([side, photo]) => (
+          {[
+            { side: t`Left`, photo: leftPhoto },
+            { side: t`Right`, photo: rightPhoto },
+          ].map(({ side, photo }) => (
             <View
               key={side}
               accessible
@@ -49,13 +51,13 @@ export function BellyComparisonScreen(): ReactElement {
         </Row>
         <Card>
           <PhotoChoiceStrip
-            label="Left photo"
+            label={t`Left photo`}
             photos={photos}
             selectedIndex={leftIndex}
             onSelect={setLeftIndex}
           />
           <PhotoChoiceStrip
-            label="Right photo"
+            label={t`Right photo`}
             photos={photos}
             selectedIndex={rightIndex}
             onSelect={setChosenRightIndex}

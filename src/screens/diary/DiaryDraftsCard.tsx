@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { RowCard } from '@/src/components/cards/RowCard';
 import { ListRow } from '@/src/components/lists/ListRow';
@@ -20,7 +21,7 @@ export function DiaryDraftsCard({ drafts }: DiaryDraftsCardProps): ReactElement 
         <ListRow
           key={id}
           icon="file-document-edit-outline"
-          title="Continue your draft"
+          title={t`Continue your draft`}
           titleColor="accent"
           subtitle={joinDetails(
             formatShortDate(date),

@@ -56,11 +56,11 @@ function DiaryEditor({
   const storage = useStorage();
   const { form, session, hasChanges, draftError } = useDiaryForm(edit);
   const photoImport = usePhotoImport(session, route.params.photoKind ?? 'other', route.params.recoveredUris);
-  const saving = useStorageMutation([DIARY_KEY], session.saveEntry);
-  const deletion = useStorageMutation<void>([DIARY_KEY], session.deleteEntry);
+  const saveMutation = useStorageMutation([DIARY_KEY], session.saveEntry);
+  const deleteMutation = useStorageMutation<void>([DIARY_KEY], session.deleteEntry);
   const isImporting = photoImport.progress !== null;
   const hasFailedPhotos = photoImport.failedPhotos.length > 0;
-  const isFinished = saving.isSuccess || deletion.isSuccess;
+  const isFinished = saveMutation.isSuccess || deleteMutation.isSuccess;
 
   useDiscardGuard(!isFinished && (hasChanges || isImporting || hasFailedPhotos), () => {
     storage
@@ -78,19 +78,21 @@ function DiaryEditor({
   async function submitForm(): Promise<void> {
     const failedCount = hasFailedPhotos ? await photoImport.retryFailedPhotos() : 0;
     await form.handleSubmit(async (values) => {
-      if (failedCount === 0 || (await confirmSaveWithoutPhotos(failedCount))) saving.mutate(values);
+      if (failedCount === 0 || (await confirmSaveWithoutPhotos(failedCount))) saveMutation.mutate(values);
     })();
   }
 
   async function confirmDeletion(): Promise<void> {
     const hasPhotos = edit.baseValues.photos.length > 0 || form.getValues('photos').length > 0;
     const choice = await showDialog({
-      title: 'Delete this entry?',
-      message: `${hasPhotos ? 'The entry and its photos' : 'It'} will be deleted from this phone. This can’t be undone.`,
-      actions: [{ label: 'Delete', value: 'delete', variant: 'danger' }],
+      title: t`Delete this entry?`,
+      message: hasPhotos
+        ? t`The entry and its photos will be deleted from this phone. This can’t be undone.`
+        : t`It will be deleted from this phone. This can’t be undone.`,
+      actions: [{ label: t`Delete`, value: 'delete', variant: 'danger' }],
     });
     if (choice === null) return;
-    deletion.mutate(undefined, {
+    deleteMutation.mutate(undefined, {
       onError: (error) => showToast(formatFailure(t`The entry couldn’t be deleted.`, error)),
     });
   }
@@ -98,22 +100,24 @@ function DiaryEditor({
   return (
     <>
       <ScreenHeader
-        title={edit.isEntryStored ? 'Edit entry' : 'New entry'}
+        title={edit.isEntryStored ? t`Edit entry` : t`New entry`}
         exit="close"
         actions={
           <Button
-            label="Save"
+            label={t`Save`}
             isCompact
             isDisabled={isImporting}
-            isBusy={saving.isPending}
+            isBusy={saveMutation.isPending}
             onPress={() => void submitForm()}
           />
         }
       >
-        <SaveError error={saving.error} />
+        <SaveError error={saveMutation.error} />
         <FieldError
           message={
-            draftError && !saving.isError ? formatFailure(t`Your draft isn’t being kept.`, draftError) : null
+            draftError && !saveMutation.isError
+              ? formatFailure(t`Your draft isn’t being kept.`, draftError)
+              : null
           }
         />
       </ScreenHeader>
@@ -135,7 +139,7 @@ function DiaryEditor({
         <DiaryTextFields form={form} />
         <DiaryPhotosField form={form} photoImport={photoImport} />
         {edit.isEntryStored && (
-          <Button label="Delete entry" variant="dangerText" onPress={() => void confirmDeletion()} />
+          <Button label={t`Delete entry`} variant="dangerText" onPress={() => void confirmDeletion()} />
         )}
       </ScrollContent>
     </>
@@ -145,6 +149,6 @@ function DiaryEditor({
 export function DiaryEditorScreen(props: DiaryEditorScreenProps): ReactElement {
   const { entryId, date } = props.route.params;
   const editQuery = useDiaryEdit(entryId, date);
-  if (!editQuery.data) return <DiaryFallback title="Diary" query={editQuery} />;
+  if (!editQuery.data) return <DiaryFallback title={t`Diary`} query={editQuery} />;
   return <DiaryEditor edit={editQuery.data} {...props} />;
 }

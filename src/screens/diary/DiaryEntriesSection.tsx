@@ -1,27 +1,34 @@
+import { msg, t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { QueryFallback } from '@/src/components/status/QueryFallback';
 import { StatusView } from '@/src/components/status/StatusView';
 import { useDiaryDrafts, useDiarySummaries } from '@/src/shared/diary/useDiary';
-import { usePregnancy } from '@/src/shared/pregnancy/usePregnancy';
+import { usePregnancyPolicy } from '@/src/shared/pregnancy/usePregnancy';
 import { DiaryDraftsCard } from './DiaryDraftsCard';
 import { DiaryEntryList } from './DiaryEntryList';
 import { PhotoPrints } from './PhotoPrints';
 
 const EMPTY_STATES = {
   ongoing: {
-    icon: 'human-pregnant',
-    message: 'Keep a scan, a belly photo or a few words. They become your own e-book.',
+    backIcon: 'human-pregnant',
+    frontIcon: 'heart',
+    message: msg`Keep a scan, a belly photo or a few words. They become your own e-book.`,
   },
-  birth: { icon: 'baby-face-outline', message: 'Keep a photo or a few words. They become your own e-book.' },
-  ended: {
-    icon: 'feather',
-    message: 'This space is yours, if you ever want to write something down or keep a photo.',
+  birth: {
+    backIcon: 'baby-face-outline',
+    frontIcon: 'heart',
+    message: msg`Keep a photo or a few words. They become your own e-book.`,
+  },
+  loss: {
+    backIcon: 'feather',
+    frontIcon: 'leaf',
+    message: msg`This space is yours, if you ever want to write something down or keep a photo.`,
   },
 } as const;
 
 /** The unsaved drafts and every entry, or the empty state. */
 export function DiaryEntriesSection(): ReactElement {
-  const { outcome } = usePregnancy();
+  const { state } = usePregnancyPolicy();
   const summariesQuery = useDiarySummaries();
   const summaries = summariesQuery.data;
   const { data: drafts = [], isPending: areDraftsPending } = useDiaryDrafts();
@@ -29,13 +36,9 @@ export function DiaryEntriesSection(): ReactElement {
   // Drafts that arrived later would move the entries under the user's finger.
   if (!summaries || areDraftsPending) return <QueryFallback query={summariesQuery} />;
   if (summaries.length === 0 && drafts.length === 0) {
-    const { icon, message } = EMPTY_STATES[outcome ?? 'ongoing'];
+    const { message, ...icons } = EMPTY_STATES[state];
     return (
-      <StatusView
-        illustration={<PhotoPrints backIcon={icon} frontIcon={outcome === 'ended' ? 'leaf' : 'heart'} />}
-        title="No entries yet"
-        message={message}
-      />
+      <StatusView illustration={<PhotoPrints {...icons} />} title={t`No entries yet`} message={t(message)} />
     );
   }
   return (

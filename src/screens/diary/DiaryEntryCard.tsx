@@ -6,10 +6,12 @@ import { PhotoThumbnail } from '@/src/components/diary/PhotoThumbnail';
 import { Row } from '@/src/components/layout/Row';
 import { AppText } from '@/src/components/text/AppText';
 import { Badge } from '@/src/components/text/Badge';
+import { formatRowCount } from '@/src/shared/database/RecordType';
 import { formatShortDate } from '@/src/shared/dates/dateText';
 import { formatDiaryTitle, formatSpokenEntryDate } from '@/src/shared/diary/diaryLabels';
+import { PHOTO_TYPE } from '@/src/shared/diary/diaryRecords';
 import type { DiarySummary } from '@/src/shared/diary/diarySummary';
-import { formatCount } from '@/src/shared/i18n/numbers';
+import { joinLabels } from '@/src/shared/i18n/textFormat';
 import { useRootNavigation } from '@/src/shared/navigation/useRootNavigation';
 import { formatWeekLabel } from '@/src/shared/pregnancy/gestationLabels';
 import { usePregnancy } from '@/src/shared/pregnancy/usePregnancy';
@@ -28,10 +30,10 @@ export function DiaryEntryCard({ summary }: DiaryEntryCardProps): ReactElement {
   const hasTitle = summary.title.trim() !== '';
   const title = formatDiaryTitle(summary);
   const labelParts = [title, formatSpokenEntryDate(pregnancy, date)];
-  if (photoCount > 0 && (hasTitle || excerpt)) labelParts.push(formatCount(photoCount, 'photo'));
+  if (photoCount > 0 && (hasTitle || excerpt)) labelParts.push(formatRowCount(PHOTO_TYPE, photoCount));
   return (
     <PressableView
-      aria-label={labelParts.join(', ')}
+      aria-label={joinLabels(...labelParts)}
       onPress={() => navigation.navigate('DiaryEntry', { entryId: id })}
     >
       <Card style={styles.card}>

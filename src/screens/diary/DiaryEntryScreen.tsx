@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -30,11 +31,11 @@ export function DiaryEntryScreen({ navigation, route }: RootScreenProps<'DiaryEn
   const entryQuery = useDiaryEntry(entryId);
   const entry = entryQuery.data;
   const paging = usePhotoPaging(entry?.photos.length ?? 0);
-  if (!entry) return <DiaryFallback title="Diary" query={entryQuery} />;
+  if (!entry) return <DiaryFallback title={t`Diary`} query={entryQuery} />;
 
   const editButton = (
     <Button
-      label="Edit"
+      label={t`Edit`}
       icon="pencil-outline"
       variant="secondary"
       isCompact
@@ -45,7 +46,7 @@ export function DiaryEntryScreen({ navigation, route }: RootScreenProps<'DiaryEn
   if (!photo) {
     return (
       <>
-        <ScreenHeader title="Diary" exit="back" actions={editButton} />
+        <ScreenHeader title={t`Diary`} exit="back" actions={editButton} />
         <ScrollContent>
           <Card style={styles.page}>
             <DiaryEntryText entry={entry} />
@@ -62,10 +63,10 @@ export function DiaryEntryScreen({ navigation, route }: RootScreenProps<'DiaryEn
       <PhotoHeader
         actions={
           <>
-            <IconButton icon="arrow-expand" label="Show full screen" onPress={openViewer} />
+            <IconButton icon="arrow-expand" label={t`Show full screen`} onPress={openViewer} />
             <IconButton
               icon="export-variant"
-              label="Share photo"
+              label={t`Share photo`}
               onPress={() => sharePhoto(photo.fileName)}
             />
             {editButton}

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { Button } from '@/src/components/buttons/Button';
@@ -23,10 +24,10 @@ export function DiaryFallback({ title, query }: DiaryFallbackProps): ReactElemen
       ) : (
         <StatusView
           illustration={<IconMedallion icon="book-search-outline" />}
-          title="No longer here"
-          message="It was deleted, or replaced when a backup was restored."
+          title={t`No longer here`}
+          message={t`It was deleted, or replaced when a backup was restored.`}
         >
-          <Button label="Go back" onPress={() => navigation.goBack()} />
+          <Button label={t`Go back`} onPress={() => navigation.goBack()} />
         </StatusView>
       )}
     </>

@@ -29,7 +29,8 @@ export function DiaryPhotosField({ form, photoImport }: DiaryPhotosFieldProps): 
     fieldState: { error },
   } = useController({ control: form.control, name: 'photos', rules: { deps: 'body' } });
   const undoRunKey = useId();
-  const freeCount = MAX_PHOTOS_PER_ENTRY - photos.length;
+  const photoCount = photos.length;
+  const freeCount = MAX_PHOTOS_PER_ENTRY - photoCount;
 
   // A dialog or a toast can stay open while photos are added, so each change starts from the form's current value.
   function movePhoto(photo: FormPhoto, index: number): void {
@@ -40,7 +41,7 @@ export function DiaryPhotosField({ form, photoImport }: DiaryPhotosFieldProps): 
     onChange(form.getValues('photos').map((photo) => (photo.id === photoId ? { ...photo, kind } : photo)));
   }
 
-  function removePhoto(photo: FormPhoto, index: number): void {
+  function deletePhoto(photo: FormPhoto, index: number): void {
     onChange(form.getValues('photos').filter(({ id }) => id !== photo.id));
     offerUndo({
       runKey: undoRunKey,
@@ -63,22 +64,20 @@ export function DiaryPhotosField({ form, photoImport }: DiaryPhotosFieldProps): 
   return (
     <Card testID="photos-field">
       <Row style={styles.titleRow}>
-        <AppText role="heading" variant="label">
-          Photos
-        </AppText>
+        <AppText role="heading" variant="label">{t`Photos`}</AppText>
         <AppText variant="caption" color={freeCount < 0 ? 'danger' : 'textSecondary'}>
-          {`${photos.length} of ${MAX_PHOTOS_PER_ENTRY}`}
+          {t`${photoCount} of ${MAX_PHOTOS_PER_ENTRY}`}
         </AppText>
       </Row>
       <Row>
         <Button
-          label="Camera"
+          label={t`Camera`}
           icon="camera-outline"
           onPress={() => openPicker('camera')}
           {...pickerButtonProps}
         />
         <Button
-          label="Library"
+          label={t`Library`}
           icon="image-multiple-outline"
           onPress={() => openPicker('library')}
           {...pickerButtonProps}
@@ -90,7 +89,7 @@ export function DiaryPhotosField({ form, photoImport }: DiaryPhotosFieldProps): 
           <FieldError
             message={formatFailure(t`A new photo isn’t in this entry yet.`, failedPhotos[0].error)}
           />
-          <Button label="Try again" icon="refresh" isCompact onPress={() => void retryFailedPhotos()} />
+          <Button label={t`Try again`} icon="refresh" isCompact onPress={() => void retryFailedPhotos()} />
         </>
       )}
       {(photos.length > 0 || progress !== null) && (
@@ -103,7 +102,7 @@ export function DiaryPhotosField({ form, photoImport }: DiaryPhotosFieldProps): 
                 isLast={index === photos.length - 1}
                 onKindChange={(kind) => changeKind(photo.id, kind)}
                 onMove={(newIndex) => movePhoto(photo, newIndex)}
-                onRemove={() => removePhoto(photo, index)}
+                onDelete={() => deletePhoto(photo, index)}
               />
             </View>
           ))}

@@ -1,3 +1,4 @@
+import { msg, t } from '@lingui/core/macro';
 import { useState, type ReactElement } from 'react';
 import { Button } from '@/src/components/buttons/Button';
 import { Chip } from '@/src/components/buttons/Chip';
@@ -10,22 +11,22 @@ import type { GalleryKind } from '@/src/shared/diary/diaryPhotos';
 import { useDatedPhotos, useDiarySummaries, useStoredPhotoKinds } from '@/src/shared/diary/useDiary';
 import { useBackButton } from '@/src/shared/hooks/useBackButton';
 import { useRootNavigation } from '@/src/shared/navigation/useRootNavigation';
-import { usePregnancy } from '@/src/shared/pregnancy/usePregnancy';
+import { usePregnancyPolicy } from '@/src/shared/pregnancy/usePregnancy';
 import { DiaryEntriesSection } from './DiaryEntriesSection';
 import { DiarySearchResults } from './DiarySearchResults';
 import { PhotoGallery } from './PhotoGallery';
 
 type DiaryView = 'entries' | GalleryKind;
 
-const VIEW_LABELS = { entries: 'Entries', ultrasound: 'Ultrasounds', belly: 'Belly' };
+const VIEW_LABELS = { entries: msg`Entries`, ultrasound: msg`Ultrasounds`, belly: msg`Belly` };
 const GALLERY_KINDS = ['ultrasound', 'belly'] as const;
 
-/** After a loss, a gallery is offered only when it holds her photos. */
+/** After a loss, a gallery is offered only when it holds photos. */
 function useAvailableViews(hasEntries: boolean): DiaryView[] {
-  const { outcome } = usePregnancy();
+  const { arePhotosVisible } = usePregnancyPolicy();
   const storedKinds = useStoredPhotoKinds().data ?? [];
   if (!hasEntries) return ['entries'];
-  return ['entries', ...GALLERY_KINDS.filter((kind) => outcome !== 'ended' || storedKinds.includes(kind))];
+  return ['entries', ...GALLERY_KINDS.filter((kind) => arePhotosVisible || storedKinds.includes(kind))];
 }
 
 function CompareButton(): ReactElement | null {
@@ -35,7 +36,7 @@ function CompareButton(): ReactElement | null {
   if (photoCount < 2) return null;
   return (
     <Button
-      label="Compare"
+      label={t`Compare`}
       icon="compare"
       variant="secondary"
       isCompact
@@ -60,10 +61,10 @@ export function DiaryScreen(): ReactElement {
     return (
       <>
         <ScreenHeader
-          title="Diary"
-          actions={<IconButton icon="close" label="Close search" onPress={() => setSearchText(null)} />}
+          title={t`Diary`}
+          actions={<IconButton icon="close" label={t`Close search`} onPress={() => setSearchText(null)} />}
         >
-          <SearchField label="Search titles and text" value={searchText} onChangeText={setSearchText} />
+          <SearchField label={t`Search titles and text`} value={searchText} onChangeText={setSearchText} />
         </ScreenHeader>
         <DiarySearchResults summaries={summaries} searchText={searchText} />
       </>
@@ -73,17 +74,19 @@ export function DiaryScreen(): ReactElement {
   return (
     <>
       <ScreenHeader
-        title="Diary"
-        actions={hasEntries && <IconButton icon="magnify" label="Search" onPress={() => setSearchText('')} />}
+        title={t`Diary`}
+        actions={
+          hasEntries && <IconButton icon="magnify" label={t`Search`} onPress={() => setSearchText('')} />
+        }
       >
         {views.length > 1 && (
-          <Row role="radiogroup" aria-label="Show">
+          <Row role="radiogroup" aria-label={t`Show`}>
             {views.map((option) => (
               <Chip
                 key={option}
                 role="radio"
                 aria-checked={option === view}
-                label={VIEW_LABELS[option]}
+                label={t(VIEW_LABELS[option])}
                 isActive={option === view}
                 onPress={() => setSelectedView(option)}
               />
@@ -96,7 +99,7 @@ export function DiaryScreen(): ReactElement {
       <FloatingActions>
         {view === 'belly' && <CompareButton />}
         <Button
-          label="Add"
+          label={t`Add`}
           icon="plus"
           onPress={() => navigation.navigate('DiaryEditor', view === 'entries' ? {} : { photoKind: view })}
         />

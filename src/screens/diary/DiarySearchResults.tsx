@@ -1,14 +1,16 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { ScrollContent } from '@/src/components/layout/ScrollContent';
 import { QueryFallback } from '@/src/components/status/QueryFallback';
 import { AppText } from '@/src/components/text/AppText';
 import { Icon } from '@/src/components/text/Icon';
+import { formatRowCount } from '@/src/shared/database/RecordType';
+import { ENTRY_TYPE } from '@/src/shared/diary/diaryRecords';
 import { searchSummaries } from '@/src/shared/diary/diarySearch';
 import type { DiarySummary } from '@/src/shared/diary/diarySummary';
 import { useDiarySearchIndex } from '@/src/shared/diary/useDiary';
 import { useAnnouncement } from '@/src/shared/hooks/useAnnouncement';
-import { formatCount } from '@/src/shared/i18n/numbers';
 import { SPACING } from '@/src/shared/theme/metrics';
 import { DiaryEntryList } from './DiaryEntryList';
 
@@ -20,7 +22,7 @@ interface DiarySearchResultsProps {
 export function DiarySearchResults({ summaries, searchText }: DiarySearchResultsProps): ReactElement {
   const indexQuery = useDiarySearchIndex();
   const matches = indexQuery.data && searchSummaries(summaries, indexQuery.data, searchText);
-  const matchCountText = matches && formatCount(matches.length, 'entry', 'entries');
+  const matchCountText = matches && formatRowCount(ENTRY_TYPE, matches.length);
   useAnnouncement(matchCountText);
 
   if (!matches) return <QueryFallback query={indexQuery} />;
@@ -29,12 +31,8 @@ export function DiarySearchResults({ summaries, searchText }: DiarySearchResults
     return (
       <ScrollContent style={styles.noMatches}>
         <Icon name="text-search" size={48} />
-        <AppText role="heading" variant="heading" align="center">
-          Nothing found
-        </AppText>
-        <AppText color="textSecondary" align="center">
-          Try fewer words, or a part of a word.
-        </AppText>
+        <AppText role="heading" variant="heading" align="center">{t`Nothing found`}</AppText>
+        <AppText color="textSecondary" align="center">{t`Try fewer words, or a part of a word.`}</AppText>
       </ScrollContent>
     );
   }

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { useController, type UseFormReturn } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
@@ -52,8 +53,8 @@ export function DiaryTextFields({ form }: DiaryTextFieldsProps): ReactElement {
         form={form}
         name="title"
         limit={MAX_TITLE_LENGTH}
-        aria-label="Title"
-        placeholder="Title (optional)"
+        aria-label={t`Title`}
+        placeholder={t`Title (optional)`}
         variant="heading"
         enterKeyHint="next"
         submitBehavior="submit"
@@ -65,8 +66,8 @@ export function DiaryTextFields({ form }: DiaryTextFieldsProps): ReactElement {
         form={form}
         name="body"
         limit={MAX_BODY_LENGTH}
-        aria-label="Text"
-        placeholder="What would you like to remember?"
+        aria-label={t`Text`}
+        placeholder={t`What would you like to remember?`}
         multiline
         // The input grows and the screen scrolls, which is what keeps the caret above the keyboard.
         scrollEnabled={false}

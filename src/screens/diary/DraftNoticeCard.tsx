@@ -1,3 +1,4 @@
+import { msg, t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card } from '@/src/components/cards/Card';
@@ -8,9 +9,8 @@ import { SPACING } from '@/src/shared/theme/metrics';
 import { useTheme } from '@/src/shared/theme/useTheme';
 
 const MESSAGES = {
-  resumed: 'Your unsaved draft is back, just as you left it.',
-  conflicting:
-    'A restored backup changed this entry, so your draft will be saved beside it. Photos that the entry has stay with it.',
+  resumed: msg`Your unsaved draft is back, just as you left it.`,
+  conflicting: msg`A restored backup changed this entry, so your draft will be saved beside it. Photos that the entry has stay with it.`,
 };
 
 interface DraftNoticeCardProps {
@@ -23,7 +23,7 @@ export function DraftNoticeCard({ draftStatus }: DraftNoticeCardProps): ReactEle
     <Card style={[styles.card, { backgroundColor: colors.surfaceTint }]}>
       <Icon name="history" size={20} />
       <AppText variant="caption" style={styles.message}>
-        {MESSAGES[draftStatus]}
+        {t(MESSAGES[draftStatus])}
       </AppText>
     </Card>
   );

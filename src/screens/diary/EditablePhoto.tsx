@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { PressableView } from '@/src/components/buttons/PressableView';
@@ -6,7 +7,7 @@ import { AppText } from '@/src/components/text/AppText';
 import { Icon, type IconName } from '@/src/components/text/Icon';
 import type { FormPhoto } from '@/src/shared/diary/diaryForm';
 import { diaryPhotoSchema, type PhotoKind } from '@/src/shared/diary/diaryRecords';
-import { PHOTO_KIND_LABELS } from '@/src/shared/diary/photoKinds';
+import { formatPhotoKind } from '@/src/shared/diary/photoKinds';
 import { showDialog } from '@/src/shared/stores/dialogStore';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/src/shared/theme/metrics';
 import { useTheme } from '@/src/shared/theme/useTheme';
@@ -36,7 +37,7 @@ interface EditablePhotoProps {
   isLast: boolean;
   onKindChange: (kind: PhotoKind) => void;
   onMove: (newIndex: number) => void;
-  onRemove: () => void;
+  onDelete: () => void;
 }
 
 export function EditablePhoto({
@@ -45,19 +46,20 @@ export function EditablePhoto({
   isLast,
   onKindChange,
   onMove,
-  onRemove,
+  onDelete,
 }: EditablePhotoProps): ReactElement {
   const { colors } = useTheme();
-  const name = `photo ${index + 1}`;
+  const position = index + 1;
+  const kindName = formatPhotoKind(photo.kind);
   const isUltrasound = photo.kind === 'ultrasound';
 
   async function chooseKind(): Promise<void> {
     const kind = await showDialog({
-      title: 'Type of photo',
-      message: 'The type decides which gallery shows it.',
+      title: t`Type of photo`,
+      message: t`The type decides which gallery shows it.`,
       actions: diaryPhotoSchema.shape.kind.options.map((value) => ({
         value,
-        label: PHOTO_KIND_LABELS[value],
+        label: formatPhotoKind(value),
         variant: value === photo.kind ? 'primary' : 'secondary',
       })),
     });
@@ -70,11 +72,16 @@ export function EditablePhoto({
         style={[styles.frame, { backgroundColor: isUltrasound ? colors.photoBackdrop : colors.surfaceTint }]}
       >
         <StoredPhoto fileName={photo.fileName} contentFit={isUltrasound ? 'contain' : 'cover'} />
-        <CornerButton icon="close" label={`Remove ${name}`} corner={styles.topRight} onPress={onRemove} />
+        <CornerButton
+          icon="close"
+          label={t`Remove photo ${position}`}
+          corner={styles.topRight}
+          onPress={onDelete}
+        />
         {index > 0 && (
           <CornerButton
             icon="arrow-left"
-            label={`Move ${name} earlier`}
+            label={t`Move photo ${position} earlier`}
             corner={styles.bottomLeft}
             onPress={() => onMove(index - 1)}
           />
@@ -82,20 +89,20 @@ export function EditablePhoto({
         {!isLast && (
           <CornerButton
             icon="arrow-right"
-            label={`Move ${name} later`}
+            label={t`Move photo ${position} later`}
             corner={styles.bottomRight}
             onPress={() => onMove(index + 1)}
           />
         )}
       </View>
       <PressableView
-        aria-label={`Type of ${name}, ${PHOTO_KIND_LABELS[photo.kind]}`}
+        aria-label={t`Type of photo ${position}, ${kindName}`}
         onPress={() => void chooseKind()}
         style={styles.kindButton}
       >
         <View style={[styles.kindPill, { backgroundColor: colors.surfaceTint }]}>
           <AppText variant="smallLabel" color="accent" maxScale={1.4} style={styles.kindLabel}>
-            {PHOTO_KIND_LABELS[photo.kind]}
+            {kindName}
           </AppText>
           <Icon name="chevron-down" size={18} />
         </View>

@@ -8,6 +8,8 @@ import { ScrollContent } from '@/src/components/layout/ScrollContent';
 import { TaskProgressView } from '@/src/components/status/TaskProgressView';
 import { TaskResultView } from '@/src/components/status/TaskResultView';
 import { Footnote } from '@/src/components/text/Footnote';
+import { formatRowCount } from '@/src/shared/database/RecordType';
+import { PHOTO_TYPE } from '@/src/shared/diary/diaryRecords';
 import { formatFoundPhotoCount } from '@/src/shared/diary/photoImportText';
 import {
   useDeleteFoundPhotos,
@@ -16,7 +18,6 @@ import {
 } from '@/src/shared/diary/useFoundPhotos';
 import { formatFailure } from '@/src/shared/errors/formatFailure';
 import type { RootScreenProps } from '@/src/shared/navigation/routeParams';
-import { formatRecordCount } from '@/src/shared/records/recordCounts';
 import { showDialog } from '@/src/shared/stores/dialogStore';
 import { PhotoPrints } from './PhotoPrints';
 
@@ -47,7 +48,7 @@ export function FoundPhotosScreen({ navigation }: RootScreenProps<'FoundPhotos'>
       );
     }
     if (keepTask.result) {
-      const photos = formatRecordCount('photos', keepTask.result);
+      const photos = formatRowCount(PHOTO_TYPE, keepTask.result);
       return (
         <TaskResultView
           outcome="success"

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { AppText } from '@/src/components/text/AppText';
@@ -15,13 +16,14 @@ export function ImportProgressTile({
   progress: { completedCount, totalCount },
 }: ImportProgressTileProps): ReactElement {
   const { colors } = useTheme();
-  const addingLabel = totalCount > 0 ? `Adding ${completedCount + 1} of ${totalCount}` : null;
+  const position = completedCount + 1;
+  const addingLabel = totalCount > 0 ? t`Adding ${position} of ${totalCount}` : null;
   useAnnouncement(addingLabel);
   return (
     <View style={[styles.tile, { backgroundColor: colors.background }]}>
       <ActivityIndicator aria-hidden color={colors.accent} />
       <AppText variant="captionLabel" color="textSecondary" align="center" maxScale={1.4}>
-        {addingLabel ?? 'One moment…'}
+        {addingLabel ?? t`One moment…`}
       </AppText>
     </View>
   );

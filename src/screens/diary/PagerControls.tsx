@@ -1,9 +1,10 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/src/components/buttons/IconButton';
 import { Badge } from '@/src/components/text/Badge';
 import type { DiaryPhoto } from '@/src/shared/diary/diaryRecords';
-import { PHOTO_KIND_LABELS } from '@/src/shared/diary/photoKinds';
+import { formatPhotoKind } from '@/src/shared/diary/photoKinds';
 import type { PhotoPaging } from '@/src/shared/diary/usePhotoPaging';
 import { joinDetails } from '@/src/shared/i18n/textFormat';
 import { SPACING } from '@/src/shared/theme/metrics';
@@ -22,19 +23,19 @@ export function PagerControls({ photos, paging: { index, setIndex } }: PagerCont
       {hasPages && (
         <IconButton
           icon="chevron-left"
-          label="Previous photo"
+          label={t`Previous photo`}
           isDisabled={index === 0}
           onPress={() => setIndex(index - 1)}
         />
       )}
       <Badge
-        label={joinDetails(kind && PHOTO_KIND_LABELS[kind], hasPages && `${index + 1} / ${photos.length}`)}
+        label={joinDetails(kind && formatPhotoKind(kind), hasPages && `${index + 1} / ${photos.length}`)}
         maxScale={1.4}
       />
       {hasPages && (
         <IconButton
           icon="chevron-right"
-          label="Next photo"
+          label={t`Next photo`}
           isDisabled={index === photos.length - 1}
           onPress={() => setIndex(index + 1)}
         />

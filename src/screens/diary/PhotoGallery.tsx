@@ -1,3 +1,4 @@
+import { msg, t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { FLOATING_ACTIONS_CLEARANCE } from '@/src/components/buttons/FloatingActions';
@@ -6,15 +7,16 @@ import { QueryFallback } from '@/src/components/status/QueryFallback';
 import { StatusView } from '@/src/components/status/StatusView';
 import { formatSpokenEntryDate } from '@/src/shared/diary/diaryLabels';
 import type { GalleryKind } from '@/src/shared/diary/diaryPhotos';
-import { PHOTO_KIND_LABELS } from '@/src/shared/diary/photoKinds';
+import { formatPhotoKind } from '@/src/shared/diary/photoKinds';
 import { useDatedPhotos } from '@/src/shared/diary/useDiary';
+import { joinLabels } from '@/src/shared/i18n/textFormat';
 import { useRootNavigation } from '@/src/shared/navigation/useRootNavigation';
-import { usePregnancy } from '@/src/shared/pregnancy/usePregnancy';
+import { usePregnancy, usePregnancyPolicy } from '@/src/shared/pregnancy/usePregnancy';
 import { SPACING } from '@/src/shared/theme/metrics';
 import { DatedPhotoCard } from './DatedPhotoCard';
 import { PhotoPrints } from './PhotoPrints';
 
-const EMPTY_TITLES = { ultrasound: 'No ultrasounds yet', belly: 'No belly photos yet' };
+const EMPTY_TITLES = { ultrasound: msg`No ultrasounds yet`, belly: msg`No belly photos yet` };
 
 interface PhotoGalleryProps {
   kind: GalleryKind;
@@ -23,17 +25,19 @@ interface PhotoGalleryProps {
 /** Every photo of one type, in week order. */
 export function PhotoGallery({ kind }: PhotoGalleryProps): ReactElement {
   const pregnancy = usePregnancy();
+  const { state } = usePregnancyPolicy();
   const navigation = useRootNavigation();
   const photosQuery = useDatedPhotos({ kind });
   const photos = photosQuery.data;
+  const kindName = formatPhotoKind(kind);
   if (!photos) return <QueryFallback query={photosQuery} />;
 
   if (photos.length === 0) {
     return (
       <StatusView
         illustration={<PhotoPrints backIcon="camera-outline" frontIcon="image-outline" />}
-        title={pregnancy.outcome === null ? EMPTY_TITLES[kind] : 'No photos here'}
-        message={`Photos that you mark “${PHOTO_KIND_LABELS[kind]}” in an entry gather here, in order.`}
+        title={state === 'ongoing' ? t(EMPTY_TITLES[kind]) : t`No photos here`}
+        message={t`Photos that you mark “${kindName}” in an entry gather here, in order.`}
       />
     );
   }
@@ -46,7 +50,7 @@ export function PhotoGallery({ kind }: PhotoGalleryProps): ReactElement {
       contentContainerStyle={styles.content}
       renderItem={({ item }) => (
         <PressableView
-          aria-label={`${PHOTO_KIND_LABELS[kind]}, ${formatSpokenEntryDate(pregnancy, item.date)}`}
+          aria-label={joinLabels(kindName, formatSpokenEntryDate(pregnancy, item.date))}
           onPress={() => navigation.navigate('PhotoViewer', { photoId: item.id, filter: { kind } })}
           style={styles.cell}
         >

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
@@ -23,7 +24,7 @@ export function PhotoHeader({ title, actions }: PhotoHeaderProps): ReactElement 
       style={[styles.header, { backgroundColor: colors.photoBackdrop, paddingTop: insets.top + SPACING.sm }]}
     >
       {isFocused && <StatusBar style="light" />}
-      <IconButton icon="arrow-left" label="Back" onPress={() => navigation.goBack()} />
+      <IconButton icon="arrow-left" label={t`Back`} onPress={() => navigation.goBack()} />
       <View style={styles.title}>{title}</View>
       {actions}
     </View>

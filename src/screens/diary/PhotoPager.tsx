@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import {
   FlatList,
@@ -6,9 +7,10 @@ import {
   type NativeScrollEvent,
   type NativeSyntheticEvent,
 } from 'react-native';
-import type { DiaryPhoto } from '@/src/shared/diary/diaryRecords';
-import { PHOTO_KIND_LABELS } from '@/src/shared/diary/photoKinds';
+import type { DiaryPhoto, PhotoKind } from '@/src/shared/diary/diaryRecords';
+import { formatPhotoKind } from '@/src/shared/diary/photoKinds';
 import type { PhotoPaging } from '@/src/shared/diary/usePhotoPaging';
+import { joinLabels } from '@/src/shared/i18n/textFormat';
 import { ZoomablePhoto } from './ZoomablePhoto';
 
 interface PhotoPagerProps {
@@ -16,6 +18,10 @@ interface PhotoPagerProps {
   paging: PhotoPaging;
   height: number;
   onPhotoPress: () => void;
+}
+
+function formatPageLabel(position: number, photoCount: number, kind: PhotoKind): string {
+  return joinLabels(t`Photo ${position} of ${photoCount}`, formatPhotoKind(kind));
 }
 
 /** One photo a page, as wide as the window. */
@@ -64,7 +70,7 @@ export function PhotoPager({ photos, paging, height, onPhotoPress }: PhotoPagerP
         <ZoomablePhoto
           photo={item}
           viewport={{ width, height }}
-          label={`Photo ${pageIndex + 1} of ${photos.length}, ${PHOTO_KIND_LABELS[item.kind]}`}
+          label={formatPageLabel(pageIndex + 1, photos.length, item.kind)}
           isZoomed={isZoomed && pageIndex === index}
           onZoomChange={setIsZoomed}
           onPress={onPhotoPress}

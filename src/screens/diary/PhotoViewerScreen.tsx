@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { StatusBar } from 'expo-status-bar';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -64,13 +65,13 @@ function PhotoViewer({
                 {'kind' in filter && (
                   <IconButton
                     icon="book-open-variant"
-                    label="Open entry"
+                    label={t`Open entry`}
                     onPress={() => navigation.push('DiaryEntry', { entryId: photo.entryId })}
                   />
                 )}
                 <IconButton
                   icon="export-variant"
-                  label="Share photo"
+                  label={t`Share photo`}
                   onPress={() => sharePhoto(photo.fileName)}
                 />
               </>
@@ -88,7 +89,7 @@ function PhotoViewer({
 /** Photos on the whole screen. A tap hides or shows the controls. */
 export function PhotoViewerScreen(props: PhotoViewerScreenProps): ReactElement {
   const photosQuery = useDatedPhotos(props.route.params.filter);
-  if (!photosQuery.data?.length) return <DiaryFallback title="Photos" query={photosQuery} />;
+  if (!photosQuery.data?.length) return <DiaryFallback title={t`Photos`} query={photosQuery} />;
   return <PhotoViewer photos={photosQuery.data} {...props} />;
 }
 

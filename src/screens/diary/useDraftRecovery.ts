@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useEffect } from 'react';
 import { useCrashReporter } from '@/src/shared/crashReporting/useCrashReporter';
 import { useStorage } from '@/src/shared/database/useStorage';
@@ -21,8 +22,8 @@ export function useDraftRecovery(): void {
       if (recoveredUris.length > 0) return navigation.navigate('DiaryEditor', { entryId, recoveredUris });
       clearPhotoCache(fileSystem);
       if (entryId === undefined) return;
-      showToast('You have an unsaved diary entry.', {
-        action: { label: 'Continue', onPress: () => navigation.navigate('DiaryEditor', { entryId }) },
+      showToast(t`You have an unsaved diary entry.`, {
+        action: { label: t`Continue`, onPress: () => navigation.navigate('DiaryEditor', { entryId }) },
       });
     }
     recoverDraft().catch(reportError);

@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { useController, useForm, useFormState } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
@@ -49,17 +50,18 @@ export function BirthScreen(): ReactElement {
 
   return (
     <>
-      <ScreenHeader title="Baby has arrived" exit="back" />
+      <ScreenHeader title={t`Baby has arrived`} exit="back" />
       <ScrollContent>
         <View style={styles.introduction}>
           <Emblem size={132} />
-          <AppText color="textSecondary" align="center">
-            The countdown stops on this day. Your diary and weights stay, and you can keep adding to them.
-          </AppText>
+          <AppText
+            color="textSecondary"
+            align="center"
+          >{t`The countdown stops on this day. Your diary and weights stay, and you can keep adding to them.`}</AppText>
         </View>
         <Card>
           <DateField
-            label="Date of birth"
+            label={t`Date of birth`}
             value={date.field.value}
             onChange={date.field.onChange}
             range={range}
@@ -72,7 +74,7 @@ export function BirthScreen(): ReactElement {
         {storedDate === null && (
           <Card>
             <MeasureField
-              label="Birth weight (optional)"
+              label={t`Birth weight (optional)`}
               measure={measure}
               value={weight.field.value}
               onChange={weight.field.onChange}

@@ -1,3 +1,5 @@
+import type { MessageDescriptor } from '@lingui/core';
+import { msg, t } from '@lingui/core/macro';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/src/components/buttons/Button';
@@ -7,13 +9,13 @@ import { SPACING } from '@/src/shared/theme/metrics';
 
 const MAIN_METHOD_COUNT = 2;
 
-const METHODS: { method: DatingMethod; label: string }[] = [
-  { method: 'dueDate', label: 'I know my due date' },
-  { method: 'lmp', label: 'Calculate from last period' },
-  { method: 'transfer', label: 'IVF transfer' },
-  { method: 'scan', label: 'An ultrasound scan' },
-  { method: 'conception', label: 'Conception date' },
-  { method: 'cycle', label: 'Last period and cycle length' },
+const METHODS: { method: DatingMethod; label: MessageDescriptor }[] = [
+  { method: 'dueDate', label: msg`I know my due date` },
+  { method: 'lmp', label: msg`Calculate from last period` },
+  { method: 'transfer', label: msg`IVF transfer` },
+  { method: 'scan', label: msg`An ultrasound scan` },
+  { method: 'conception', label: msg`Conception date` },
+  { method: 'cycle', label: msg`Last period and cycle length` },
 ];
 
 interface DatingMethodFieldProps {
@@ -25,11 +27,11 @@ export function DatingMethodField({ value, onChange }: DatingMethodFieldProps): 
   const [isExpanded, setIsExpanded] = useState(false);
   return (
     <View>
-      <View role="radiogroup" aria-label="How to find your due date" style={styles.group}>
+      <View role="radiogroup" aria-label={t`How to find your due date`} style={styles.group}>
         {(isExpanded ? METHODS : METHODS.slice(0, MAIN_METHOD_COUNT)).map(({ method, label }) => (
           <RadioCard
             key={method}
-            label={label}
+            label={t(label)}
             isChecked={method === value}
             onPress={() => onChange(method)}
           />
@@ -37,7 +39,7 @@ export function DatingMethodField({ value, onChange }: DatingMethodFieldProps): 
       </View>
       {!isExpanded && (
         <Button
-          label="IVF, a scan, or another way"
+          label={t`IVF, a scan, or another way`}
           variant="text"
           onPress={() => setIsExpanded(true)}
           style={styles.link}

@@ -1,3 +1,5 @@
+import type { MessageDescriptor } from '@lingui/core';
+import { msg, t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { SegmentedControl } from '@/src/components/buttons/SegmentedControl';
 import { Card } from '@/src/components/cards/Card';
@@ -12,16 +14,16 @@ import type { DatingMethod } from '@/src/shared/pregnancy/dating';
 import type { DatingForm } from '@/src/shared/pregnancy/useDatingForm';
 import { DatingMethodField } from './DatingMethodField';
 
-const DATE_LABELS: Record<DatingMethod, string> = {
-  dueDate: 'Due date',
-  lmp: 'First day of your last period',
-  cycle: 'First day of your last period',
-  transfer: 'Transfer date',
-  scan: 'Scan date',
-  conception: 'Date of conception',
+const DATE_LABELS: Record<DatingMethod, MessageDescriptor> = {
+  dueDate: msg`Due date`,
+  lmp: msg`First day of your last period`,
+  cycle: msg`First day of your last period`,
+  transfer: msg`Transfer date`,
+  scan: msg`Scan date`,
+  conception: msg`Date of conception`,
 };
 
-const EMBRYO_AGE_OPTIONS = [3, 5, 6].map((value) => ({ value, label: `Day ${value}` }));
+const EMBRYO_AGES = [3, 5, 6];
 
 interface DatingSectionProps {
   form: DatingForm;
@@ -40,15 +42,15 @@ export function DatingSection({ form, formatPreview }: DatingSectionProps): Reac
       <DatingMethodField value={method} onChange={(value) => updateInput({ method: value })} />
       <Card>
         <DateField
-          label={DATE_LABELS[method]}
+          label={t(DATE_LABELS[method])}
           value={input.dates[method] ?? null}
           onChange={(date) => updateInput({ dates: { ...input.dates, [method]: date } })}
           error={error}
         />
         {method === 'transfer' && (
           <SegmentedControl
-            label="Embryo age"
-            options={EMBRYO_AGE_OPTIONS}
+            label={t`Embryo age`}
+            options={EMBRYO_AGES.map((day) => ({ value: day, label: t`Day ${day}` }))}
             value={input.embryoAgeDays}
             onChange={(embryoAgeDays) => updateInput({ embryoAgeDays })}
           />
@@ -56,16 +58,16 @@ export function DatingSection({ form, formatPreview }: DatingSectionProps): Reac
         {method === 'scan' && (
           <>
             <StepperField
-              label="Weeks at the scan"
-              unitName="weeks"
+              label={t`Weeks at the scan`}
+              unit="weeks"
               min={4}
               max={41}
               value={input.scanWeek}
               onChange={(scanWeek) => updateInput({ scanWeek })}
             />
             <StepperField
-              label="and days"
-              unitName="days"
+              label={t`and days`}
+              unit="days"
               min={0}
               max={6}
               value={input.scanDayOfWeek}
@@ -75,8 +77,8 @@ export function DatingSection({ form, formatPreview }: DatingSectionProps): Reac
         )}
         {method === 'cycle' && (
           <StepperField
-            label="Days in your cycle"
-            unitName="days"
+            label={t`Days in your cycle`}
+            unit="days"
             min={20}
             max={45}
             value={input.cycleLengthDays}
@@ -85,7 +87,7 @@ export function DatingSection({ form, formatPreview }: DatingSectionProps): Reac
         )}
         {dating && preview && (
           <Row>
-            {method !== 'dueDate' && <Badge label={`Due ${formatFullDate(dating.dueDate)}`} />}
+            {method !== 'dueDate' && <Badge label={t`Due ${{ dateText: formatFullDate(dating.dueDate) }}`} />}
             <Badge tone="success" label={preview} />
           </Row>
         )}

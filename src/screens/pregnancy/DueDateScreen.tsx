@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { Button } from '@/src/components/buttons/Button';
 import { SaveError } from '@/src/components/fields/SaveError';
@@ -28,8 +29,9 @@ export function DueDateScreen(): ReactElement {
   function formatPreview(dueDate: IsoDate): string {
     const date = pregnancy.endDate ?? today;
     const currentLabel = formatWeekLabel(pregnancy, date);
-    if (dueDate === pregnancy.dueDate) return `No change: ${currentLabel}`;
-    return `${currentLabel} becomes ${formatWeekLabel({ ...pregnancy, dueDate }, date)}`;
+    if (dueDate === pregnancy.dueDate) return t`No change: ${currentLabel}`;
+    const newLabel = formatWeekLabel({ ...pregnancy, dueDate }, date);
+    return t`${currentLabel} becomes ${newLabel}`;
   }
 
   function saveAndClose(dating: Dating): void {
@@ -44,15 +46,17 @@ export function DueDateScreen(): ReactElement {
 
   return (
     <>
-      <ScreenHeader title="Due date" exit="back" />
+      <ScreenHeader title={t`Due date`} exit="back" />
       <ScrollContent>
         <DatingSection form={form} formatPreview={formatPreview} />
-        <Footnote text="Week labels move with the due date. Your entries, weights and appointments keep their dates." />
+        <Footnote
+          text={t`Week labels move with the due date. Your entries, weights and appointments keep their dates.`}
+        />
         <SaveError error={saveDating.error} />
-        <Button label="Save" isBusy={saveDating.isPending} onPress={() => form.submitForm(saveAndClose)} />
+        <Button label={t`Save`} isBusy={saveDating.isPending} onPress={() => form.submitForm(saveAndClose)} />
         {form.input.method === 'lmp' && changesDueDate && (
           <Button
-            label="Save last period, keep due date"
+            label={t`Save last period, keep due date`}
             variant="text"
             onPress={() => form.submitForm(saveLmpOnly)}
           />

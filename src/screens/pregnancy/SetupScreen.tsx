@@ -28,17 +28,20 @@ export function SetupScreen({ navigation }: RootScreenProps<'Setup'>): ReactElem
   const saveDating = useSaveDating();
 
   function formatPreview(dueDate: IsoDate): string {
-    if (getGestationalAge(dueDate, today).gestDay < 0) return 'Today is before pregnancy';
-    return `Today you are ${formatWeekAndMonth({ dueDate, endDate: null, outcome: null }, today)}`;
+    if (getGestationalAge(dueDate, today).gestDay < 0) return t`Today is before pregnancy`;
+    const weekAndMonth = formatWeekAndMonth({ dueDate, endDate: null, outcome: null }, today);
+    return t`Today you are ${weekAndMonth}`;
   }
 
   return (
     <SafeAreaView edges={['top']} style={styles.screen}>
       <ScrollContent>
         <BrandSection markSize={height * MARK_SHARE_OF_HEIGHT}>
-          <AppText color="textSecondary" align="center" style={styles.tagline}>
-            Every day of your pregnancy on one calendar. No account, no ads.
-          </AppText>
+          <AppText
+            color="textSecondary"
+            align="center"
+            style={styles.tagline}
+          >{t`Every day of your pregnancy on one calendar. No account, no ads.`}</AppText>
         </BrandSection>
         <FoundPhotosCard
           subtitle={t`They are safe here. Restore a backup, or save your due date and keep them as diary entries.`}
@@ -47,12 +50,12 @@ export function SetupScreen({ navigation }: RootScreenProps<'Setup'>): ReactElem
         <View style={styles.actions}>
           <SaveError error={saveDating.error} />
           <Button
-            label="Save"
+            label={t`Save`}
             isBusy={saveDating.isPending}
             onPress={() => form.submitForm(saveDating.mutate)}
           />
           <Button
-            label="Restore from a backup"
+            label={t`Restore from a backup`}
             variant="text"
             onPress={() => navigation.navigate('Restore')}
           />

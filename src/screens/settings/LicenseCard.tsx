@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card } from '@/src/components/cards/Card';
@@ -19,7 +20,7 @@ export function LicenseCard({ name, license, text }: LicenseCardProps): ReactEle
       <ListRow
         title={name}
         subtitle={license}
-        accessibilityLabel={`${isExpanded ? 'Hide' : 'Show'} the license of ${name}`}
+        accessibilityLabel={isExpanded ? t`Hide the license of ${name}` : t`Show the license of ${name}`}
         trailing={<Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={20} color="textSecondary" />}
         onPress={() => setIsExpanded(!isExpanded)}
       />

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -11,16 +12,16 @@ export function LicensesScreen(): ReactElement {
   const insets = useSafeAreaInsets();
   return (
     <>
-      <ScreenHeader title="Licenses" exit="back" />
+      <ScreenHeader title={t`Licenses`} exit="back" />
       <FlatList
         data={licenses}
         keyExtractor={({ name }) => name}
         renderItem={({ item }) => <LicenseCard {...item} />}
         ListHeaderComponent={
-          <AppText color="textSecondary" style={styles.introduction}>
-            Tenmoon is built with this open-source software. Its pictures for size are Microsoft’s Fluent
-            Emoji, its icons are Material Design Icons (Apache 2.0), and its fonts are Fraunces and Figtree.
-          </AppText>
+          <AppText
+            color="textSecondary"
+            style={styles.introduction}
+          >{t`Tenmoon is built with this open-source software. Its pictures for size are Microsoft’s Fluent Emoji, its icons are Material Design Icons (Apache 2.0), and its fonts are Fraunces and Figtree.`}</AppText>
         }
         contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
       />

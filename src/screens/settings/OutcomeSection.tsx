@@ -7,21 +7,23 @@ import { formatFullDate } from '@/src/shared/dates/dateText';
 import { formatFailure } from '@/src/shared/errors/formatFailure';
 import { useRootNavigation } from '@/src/shared/navigation/useRootNavigation';
 import { useSaveOutcome } from '@/src/shared/outcome/useSaveOutcome';
-import { usePregnancy } from '@/src/shared/pregnancy/usePregnancy';
+import { usePregnancy, usePregnancyPolicy } from '@/src/shared/pregnancy/usePregnancy';
 import { showDialog } from '@/src/shared/stores/dialogStore';
 import { showToast } from '@/src/shared/stores/toastStore';
 
-/** The Settings rows that record a birth or an ending, or undo it. */
+/** The Settings rows that record a birth or a loss, or undo it. */
 export function OutcomeSection(): ReactElement {
   const navigation = useRootNavigation();
-  const { outcome, endDate } = usePregnancy();
+  const { endDate } = usePregnancy();
+  const { state } = usePregnancyPolicy();
+  const endDateText = endDate && formatFullDate(endDate);
   const saveOutcome = useSaveOutcome();
 
   async function confirmUndo(): Promise<void> {
     const choice = await showDialog({
-      title: 'Count the days again?',
-      message: 'Today and the calendar will count toward your due date again. All your records stay.',
-      actions: [{ label: 'Count again', value: 'undo' }],
+      title: t`Count the days again?`,
+      message: t`Today and the calendar will count toward your due date again. All your records stay.`,
+      actions: [{ label: t`Count again`, value: 'undo' }],
     });
     if (choice !== 'undo') return;
     saveOutcome.mutate(
@@ -32,28 +34,28 @@ export function OutcomeSection(): ReactElement {
 
   return (
     <>
-      <SectionHeading title="This pregnancy" />
+      <SectionHeading title={t`This pregnancy`} />
       <RowCard>
-        {outcome !== 'ended' && (
+        {state !== 'loss' && (
           <ListRow
             icon="baby-face-outline"
-            title="Baby has arrived"
-            subtitle={endDate ? `Born ${formatFullDate(endDate)}` : 'Record the birth'}
+            title={t`Baby has arrived`}
+            subtitle={endDateText ? t`Born ${endDateText}` : t`Record the birth`}
             onPress={() => navigation.navigate('Birth')}
           />
         )}
-        {endDate === null ? (
+        {endDateText === null ? (
           <ListRow
             icon="weather-night"
-            title="End this pregnancy"
-            subtitle="Stop counting and keep your records"
-            onPress={() => navigation.navigate('Ending')}
+            title={t`End this pregnancy`}
+            subtitle={t`Stop counting and keep your records`}
+            onPress={() => navigation.navigate('Loss')}
           />
         ) : (
           <ListRow
             icon="undo"
-            title="Undo and count again"
-            subtitle={`Counting stopped on ${formatFullDate(endDate)}`}
+            title={t`Undo and count again`}
+            subtitle={t`Counting stopped on ${endDateText}`}
             onPress={() => void confirmUndo()}
           />
         )}

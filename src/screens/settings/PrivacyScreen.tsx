@@ -1,3 +1,4 @@
+import { msg, t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { Article, type ArticleTopic } from '@/src/components/articles/Article';
 import { ScreenHeader } from '@/src/components/headers/ScreenHeader';
@@ -5,36 +6,36 @@ import { ScreenHeader } from '@/src/components/headers/ScreenHeader';
 const TOPICS: ArticleTopic[] = [
   {
     icon: 'cellphone-lock',
-    heading: 'It stays on your phone',
-    body: 'Your dates, diary, photos, weights and appointments are stored only here. Photos are saved without their location.',
+    heading: msg`It stays on your phone`,
+    body: msg`Your dates, diary, photos, weights and appointments are stored only here. Photos are saved without their location.`,
   },
   {
     icon: 'shield-check-outline',
-    heading: 'Backups and e-books',
-    body: 'The files you export are not encrypted, so anyone who has one can open it. An e-book holds your diary and your pregnancy’s dates, but no weights or appointments.',
+    heading: msg`Backups and e-books`,
+    body: msg`The files you export are not encrypted, so anyone who has one can open it. An e-book holds your diary and your pregnancy’s dates, but no weights or appointments.`,
   },
   {
     icon: 'cloud-outline',
-    heading: 'Your phone’s own backup',
-    body: 'An iPhone’s device backup, in iCloud or on a computer, includes Tenmoon’s data. Android’s cloud backup does not, but moving to a new Android phone by cable or Wi-Fi can copy it.',
+    heading: msg`Your phone’s own backup`,
+    body: msg`An iPhone’s device backup, in iCloud or on a computer, includes Tenmoon’s data. Android’s cloud backup does not, but moving to a new Android phone by cable or Wi-Fi can copy it.`,
   },
   {
     icon: 'bug-outline',
-    heading: 'Crash reports',
-    body: 'If the app fails, it may send its publisher the kind of error, the place in the code, and the app and system versions. A report never holds your dates, words, photos or weights.',
+    heading: msg`Crash reports`,
+    body: msg`If the app fails, it may send its publisher the kind of error, the place in the code, and the app and system versions. A report never holds your dates, words, photos or weights.`,
   },
   {
     icon: 'trash-can-outline',
-    heading: 'Deleting',
-    body: '“Delete all data” in Settings removes everything from the app. Files you exported stay where you put them.',
+    heading: msg`Deleting`,
+    body: msg`“Delete all data” in Settings removes everything from the app. Files you exported stay where you put them.`,
   },
 ];
 
 export function PrivacyScreen(): ReactElement {
   return (
     <>
-      <ScreenHeader title="Privacy" exit="back" />
-      <Article introduction="Tenmoon has no account, no ads and no analytics." topics={TOPICS} />
+      <ScreenHeader title={t`Privacy`} exit="back" />
+      <Article introduction={t`Tenmoon has no account, no ads and no analytics.`} topics={TOPICS} />
     </>
   );
 }

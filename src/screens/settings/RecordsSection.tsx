@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { RowCard } from '@/src/components/cards/RowCard';
 import { SectionHeading } from '@/src/components/headers/SectionHeading';
@@ -13,24 +14,24 @@ export function RecordsSection(): ReactElement {
   const localClock = useLocalClock();
   return (
     <>
-      <SectionHeading title="Your records" />
+      <SectionHeading title={t`Your records`} />
       <RowCard>
         <ListRow
           icon="book-open-page-variant-outline"
-          title="Export diary as EPUB"
-          subtitle="An e-book to read anywhere"
+          title={t`Export diary as EPUB`}
+          subtitle={t`An e-book to read anywhere`}
           onPress={() => navigation.navigate('EpubExport')}
         />
         <ListRow
           icon="shield-check-outline"
-          title="Full backup"
+          title={t`Full backup`}
           subtitle={formatLastBackup(lastBackupAt, localClock)}
           onPress={() => navigation.navigate('FullBackup')}
         />
         <ListRow
           icon="backup-restore"
-          title="Restore from a file"
-          subtitle="A backup or a diary e-book"
+          title={t`Restore from a file`}
+          subtitle={t`A backup or a diary e-book`}
           onPress={() => navigation.navigate('Restore')}
         />
       </RowCard>
@@ -39,7 +40,7 @@ export function RecordsSection(): ReactElement {
           icon="trash-can-outline"
           iconColor="danger"
           titleColor="danger"
-          title="Delete all data"
+          title={t`Delete all data`}
           onPress={() => navigation.navigate('DeleteAll')}
         />
       </RowCard>

@@ -1,3 +1,4 @@
+import { msg, t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { Article, type ArticleTopic } from '@/src/components/articles/Article';
 import { ScreenHeader } from '@/src/components/headers/ScreenHeader';
@@ -5,42 +6,42 @@ import { ScreenHeader } from '@/src/components/headers/ScreenHeader';
 const TOPICS: ArticleTopic[] = [
   {
     icon: 'calendar-heart',
-    heading: 'Due date',
-    body: 'American College of Obstetricians and Gynecologists (ACOG), Committee Opinion 700, for the last period and embryo transfer. Common obstetric practice for conception, scans and cycle length.',
+    heading: msg`Due date`,
+    body: msg`American College of Obstetricians and Gynecologists (ACOG), Committee Opinion 700, for the last period and embryo transfer. Common obstetric practice for conception, scans and cycle length.`,
   },
   {
     icon: 'flag-variant-outline',
-    heading: 'Trimesters and term',
-    body: 'Trimesters follow ACOG. Term follows ACOG Committee Opinion 579.',
+    heading: msg`Trimesters and term`,
+    body: msg`Trimesters follow ACOG. Term follows ACOG Committee Opinion 579.`,
   },
   {
     icon: 'stethoscope',
-    heading: 'Test windows',
-    body: 'US and UK guidance. They vary by country, and your clinic’s schedule comes first.',
+    heading: msg`Test windows`,
+    body: msg`US and UK guidance. They vary by country, and your clinic’s schedule comes first.`,
   },
   {
     icon: 'ruler',
-    heading: 'Length',
-    body: 'The NHS week-by-week guide. It measures head to bottom through week 19, and head to heel from week 20.',
+    heading: msg`Length`,
+    body: msg`The NHS week-by-week guide. It measures head to bottom through week 19, and head to heel from week 20.`,
   },
   {
     icon: 'chart-bell-curve-cumulative',
-    heading: 'Estimated weight',
-    body: 'World Health Organization fetal growth charts: Kiserud and others, PLOS Medicine, 2017. The band runs from the 10th to the 90th percentile, in weeks 14–40.',
+    heading: msg`Estimated weight`,
+    body: msg`World Health Organization fetal growth charts: Kiserud and others, PLOS Medicine, 2017. The band runs from the 10th to the 90th percentile, in weeks 14–40.`,
   },
   {
     icon: 'scale-bathroom',
-    heading: 'Your weight gain',
-    body: 'Institute of Medicine, 2009, by body mass index before pregnancy.',
+    heading: msg`Your weight gain`,
+    body: msg`Institute of Medicine, 2009, by body mass index before pregnancy.`,
   },
 ];
 
 export function SourcesScreen(): ReactElement {
   return (
     <>
-      <ScreenHeader title="Sources" exit="back" />
+      <ScreenHeader title={t`Sources`} exit="back" />
       <Article
-        introduction="These are general figures for a single pregnancy, not medical advice. They have had no clinical review."
+        introduction={t`These are general figures for a single pregnancy, not medical advice. They have had no clinical review.`}
         topics={TOPICS}
       />
     </>

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { RowCard } from '@/src/components/cards/RowCard';
 import { ListRow } from '@/src/components/lists/ListRow';
@@ -18,7 +19,7 @@ export function BackupReminderCard(): ReactElement | null {
     <RowCard>
       <ListRow
         icon="shield-check-outline"
-        title="Keep a copy of your records"
+        title={t`Keep a copy of your records`}
         subtitle={formatLastBackup(lastBackupAt, localClock)}
         onPress={() => navigation.navigate('FullBackup')}
       />

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/src/components/buttons/Button';
@@ -22,7 +23,8 @@ interface CountdownCardProps {
 export function CountdownCard({ onOpenCalendar }: CountdownCardProps): ReactElement {
   const { dueDate } = usePregnancy();
   const { gestDay, month, daysToDue } = getGestationalAge(dueDate, useToday());
-  const dayText = gestDay >= 0 && daysToDue >= 0 && `day ${gestDay} of ${DUE_GEST_DAY}`;
+  const dayText = gestDay >= 0 && daysToDue >= 0 && t`day ${gestDay} of ${DUE_GEST_DAY}`;
+  const date = formatMonthDay(dueDate);
   return (
     <Card style={styles.card}>
       <GestationSummary />
@@ -32,12 +34,12 @@ export function CountdownCard({ onOpenCalendar }: CountdownCardProps): ReactElem
         <Row style={styles.countdown}>
           <AppText variant="heading">{formatCountdown(daysToDue)}</AppText>
           <AppText variant="caption" color="textSecondary">
-            {capitalizeText(joinDetails(dayText, `due ${formatMonthDay(dueDate)}`))}
+            {capitalizeText(joinDetails(dayText, t`due ${date}`))}
           </AppText>
         </Row>
       </View>
       <Button
-        label="See today in the calendar"
+        label={t`See today in the calendar`}
         icon="calendar-today"
         variant="secondary"
         isCompact

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getProgressFraction } from '@/src/shared/pregnancy/gestation';
@@ -15,7 +16,7 @@ export function GestationProgressBar({ gestDay }: GestationProgressBarProps): Re
     <View
       accessible
       role="progressbar"
-      aria-label="Progress to your due date"
+      aria-label={t`Progress to your due date`}
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={Math.floor(percentage)}

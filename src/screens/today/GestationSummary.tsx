@@ -1,11 +1,12 @@
+import { plural, t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Row } from '@/src/components/layout/Row';
 import { AppText } from '@/src/components/text/AppText';
 import { Badge } from '@/src/components/text/Badge';
-import { formatFullDate } from '@/src/shared/dates/dateText';
+import { formatDayCount, formatFullDate } from '@/src/shared/dates/dateText';
 import { useToday } from '@/src/shared/dates/useToday';
-import { formatCount, formatInteger, pluralizeNoun } from '@/src/shared/i18n/numbers';
+import { formatInteger } from '@/src/shared/i18n/numbers';
 import { formatLength } from '@/src/shared/measures/measureText';
 import { getFetalLength, LAST_FETAL_LENGTH_WEEK } from '@/src/shared/pregnancy/fetalLength';
 import { getCalendarRange, getGestationalAge } from '@/src/shared/pregnancy/gestation';
@@ -21,15 +22,19 @@ import { getSizeComparison } from './sizeComparisons';
 const MAX_CIRCLE_SIZE = 128;
 /** The margins and the text beside the circle. */
 const RESERVED_WIDTH = 246;
-const MEASUREMENT_LABELS = { crownRump: 'head to bottom', crownHeel: 'head to heel' };
 
 function formatSizeSentence(week: number, unit: WeightUnit): string {
-  const length = getFetalLength(Math.min(week, LAST_FETAL_LENGTH_WEEK));
+  const fetalLength = getFetalLength(Math.min(week, LAST_FETAL_LENGTH_WEEK));
   const comparison = getSizeComparison(week);
-  if (!length || !comparison)
-    return 'Weeks are counted from your last period. Size comparisons begin in week 4.';
-  const opening = week > LAST_FETAL_LENGTH_WEEK ? `At ${LAST_FETAL_LENGTH_WEEK} weeks, about` : 'About';
-  return `${opening} ${formatLength(length.lengthCm, unit)} ${MEASUREMENT_LABELS[length.measurement]}, the size of ${comparison.objectName}`;
+  if (!fetalLength || !comparison)
+    return t`Weeks are counted from your last period. Size comparisons begin in week 4.`;
+  const length = formatLength(fetalLength.lengthCm, unit);
+  const object = t(comparison.objectName);
+  if (week > LAST_FETAL_LENGTH_WEEK)
+    return t`At 40 weeks, about ${length} head to heel, the size of ${object}`;
+  return fetalLength.measurement === 'crownRump'
+    ? t`About ${length} head to bottom, the size of ${object}`
+    : t`About ${length} head to heel, the size of ${object}`;
 }
 
 interface SummaryLayoutProps {
@@ -64,15 +69,15 @@ export function GestationSummary(): ReactElement {
 
   if (today < firstDate) {
     return (
-      <SummaryLayout caption={`Counting starts on ${formatFullDate(firstDate)}.`}>
-        <AppText variant="title">Before pregnancy</AppText>
+      <SummaryLayout caption={t`Counting starts on ${{ date: formatFullDate(firstDate) }}.`}>
+        <AppText variant="title">{t`Before pregnancy`}</AppText>
       </SummaryLayout>
     );
   }
   if (today > lastDate) {
     return (
-      <SummaryLayout caption="You can record a birth, change the due date or stop counting in Settings.">
-        <AppText variant="title">Past your due date</AppText>
+      <SummaryLayout caption={t`You can record a birth, change the due date or stop counting in Settings.`}>
+        <AppText variant="title">{t`Past your due date`}</AppText>
       </SummaryLayout>
     );
   }
@@ -84,9 +89,9 @@ export function GestationSummary(): ReactElement {
       <View accessible role="heading" aria-label={formatSpokenWeekLabel(pregnancy, today)}>
         <AppText variant="display">
           {formatInteger(week)}
-          <AppText variant="heading">{` ${pluralizeNoun(week, 'week')}`}</AppText>
+          <AppText variant="heading">{` ${plural(week, { one: 'week', other: 'weeks' })}`}</AppText>
         </AppText>
-        <AppText variant="heading">{`+ ${formatCount(dayOfWeek, 'day')}`}</AppText>
+        <AppText variant="heading">{`+ ${formatDayCount(dayOfWeek)}`}</AppText>
       </View>
     </SummaryLayout>
   );

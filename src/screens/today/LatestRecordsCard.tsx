@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PressableView } from '@/src/components/buttons/PressableView';
@@ -6,6 +7,7 @@ import { PhotoThumbnail } from '@/src/components/diary/PhotoThumbnail';
 import { AppText } from '@/src/components/text/AppText';
 import { formatDiaryTitle } from '@/src/shared/diary/diaryLabels';
 import { useLatestDiarySummary } from '@/src/shared/diary/useDiary';
+import { joinDetails, joinLabels } from '@/src/shared/i18n/textFormat';
 import { useRootNavigation } from '@/src/shared/navigation/useRootNavigation';
 import { formatWeekLabel } from '@/src/shared/pregnancy/gestationLabels';
 import { usePregnancy } from '@/src/shared/pregnancy/usePregnancy';
@@ -20,11 +22,11 @@ function LatestEntry(): ReactElement {
   const navigation = useRootNavigation();
   const pregnancy = usePregnancy();
   const { data: entry, isPending } = useLatestDiarySummary();
-  const caption = entry ? `Latest entry · ${formatWeekLabel(pregnancy, entry.date)}` : 'Diary';
-  const title = entry ? formatDiaryTitle(entry) : 'Write your first entry';
+  const caption = entry ? joinDetails(t`Latest entry`, formatWeekLabel(pregnancy, entry.date)) : t`Diary`;
+  const title = entry ? formatDiaryTitle(entry) : t`Write your first entry`;
   return (
     <PressableView
-      aria-label={`${caption}, ${title}`}
+      aria-label={joinLabels(caption, title)}
       onPress={() =>
         entry
           ? navigation.navigate('DiaryEntry', { entryId: entry.id })
@@ -45,15 +47,15 @@ function LatestEntry(): ReactElement {
   );
 }
 
-/** Her own latest weight, or the baby's while she has logged none. */
+/** The mother's latest weight, or the baby's while there is none. */
 function LatestWeight(): ReactElement {
   const navigation = useRootNavigation();
   const { weightUnit } = useSettings();
   const motherQuery = useLatestWeight('mother');
   const babyQuery = useLatestWeight('baby');
   const weight = motherQuery.data ?? babyQuery.data;
-  const caption = weight?.subject === 'baby' ? 'Baby' : 'Weight';
-  const value = weight ? formatWeight(weight, weightUnit) : 'Add';
+  const caption = weight?.subject === 'baby' ? t`Baby` : t`Weight`;
+  const value = weight ? formatWeight(weight, weightUnit) : t`Add`;
 
   function openWeights(): void {
     if (!weight) return navigation.navigate('WeightEditor', { subject: 'mother' });
@@ -62,7 +64,7 @@ function LatestWeight(): ReactElement {
   }
 
   return (
-    <PressableView aria-label={`${caption}, ${value}`} onPress={openWeights} style={styles.weight}>
+    <PressableView aria-label={joinLabels(caption, value)} onPress={openWeights} style={styles.weight}>
       <AppText variant="caption" color="textSecondary">
         {caption}
       </AppText>

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { AppointmentRow } from '@/src/components/appointments/AppointmentRow';
 import { RowCard } from '@/src/components/cards/RowCard';
@@ -21,8 +22,8 @@ export function NextAppointmentCard(): ReactElement | null {
         <ListRow
           icon="calendar-plus"
           iconColor="success"
-          title="Add an appointment"
-          subtitle="Keep the date and your questions"
+          title={t`Add an appointment`}
+          subtitle={t`Keep the date and your questions`}
           onPress={() => navigation.navigate('AppointmentEditor', {})}
         />
       )}

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card } from '@/src/components/cards/Card';
@@ -10,35 +11,36 @@ import type { IsoDate } from '@/src/shared/dates/calendarDate';
 import { formatFullDate } from '@/src/shared/dates/dateText';
 import { formatWeekLabel } from '@/src/shared/pregnancy/gestationLabels';
 import { getPregnancyPeriod } from '@/src/shared/pregnancy/pregnancyPeriod';
-import { usePregnancy } from '@/src/shared/pregnancy/usePregnancy';
+import { usePregnancy, usePregnancyPolicy } from '@/src/shared/pregnancy/usePregnancy';
 import { SPACING } from '@/src/shared/theme/metrics';
 
 interface OutcomeCardProps {
   endDate: IsoDate;
 }
 
-/** Replaces the countdown after a birth or an ending. */
+/** Replaces the countdown after a birth or a loss. */
 export function OutcomeCard({ endDate }: OutcomeCardProps): ReactElement {
   const pregnancy = usePregnancy();
-  const isBirth = pregnancy.outcome === 'birth';
+  const isBirth = usePregnancyPolicy().isBirthVisible;
+  const weekLabel = formatWeekLabel(pregnancy, endDate);
   return (
     <Card style={styles.card}>
       {isBirth ? <Emblem size={148} /> : <IconMedallion icon="moon-waning-crescent" />}
       <AppText role="heading" variant="title" align="center">
-        {isBirth ? 'Welcome, little one' : 'Take your time'}
+        {isBirth ? t`Welcome, little one` : t`Take your time`}
       </AppText>
       {isBirth && (
         <Row style={styles.badges}>
           {getPregnancyPeriod(pregnancy, endDate).type === 'month' && (
-            <Badge label={`Born at ${formatWeekLabel(pregnancy, endDate)}`} />
+            <Badge label={t`Born at ${weekLabel}`} />
           )}
           <Badge label={formatFullDate(endDate)} />
         </Row>
       )}
       <AppText color="textSecondary" align="center">
         {isBirth
-          ? 'Congratulations. Your diary stays open, and Settings can turn it into a book whenever you like.'
-          : 'Tenmoon has stopped counting. Everything you saved is still here, just as you left it.'}
+          ? t`Congratulations. Your diary stays open, and Settings can turn it into a book whenever you like.`
+          : t`Tenmoon has stopped counting. Everything you saved is still here, just as you left it.`}
       </AppText>
     </Card>
   );

@@ -11,7 +11,7 @@ import { formatLongDate } from '@/src/shared/dates/dateText';
 import { useToday } from '@/src/shared/dates/useToday';
 import { useRootNavigation } from '@/src/shared/navigation/useRootNavigation';
 import { EARLY_TERM_WEEK, getGestationalAge } from '@/src/shared/pregnancy/gestation';
-import { usePregnancy } from '@/src/shared/pregnancy/usePregnancy';
+import { usePregnancy, usePregnancyPolicy } from '@/src/shared/pregnancy/usePregnancy';
 import { BackupReminderCard } from './BackupReminderCard';
 import { CountdownCard } from './CountdownCard';
 import { LatestRecordsCard } from './LatestRecordsCard';
@@ -20,9 +20,10 @@ import { OutcomeCard } from './OutcomeCard';
 
 export function TodayScreen(): ReactElement {
   const navigation = useRootNavigation();
-  const { dueDate, endDate, outcome } = usePregnancy();
+  const { dueDate, endDate } = usePregnancy();
+  const { state, arePhotosVisible, isCountdownVisible } = usePregnancyPolicy();
   const today = useToday();
-  const isBirthOffered = outcome === null && getGestationalAge(dueDate, today).week >= EARLY_TERM_WEEK;
+  const isBirthOffered = isCountdownVisible && getGestationalAge(dueDate, today).week >= EARLY_TERM_WEEK;
 
   function openCalendarAtToday(): void {
     navigation.navigate('Tabs', { screen: 'Calendar', params: { todayRequestId: createUuid() } });
@@ -31,21 +32,25 @@ export function TodayScreen(): ReactElement {
   return (
     <>
       <ScreenHeader
-        title="Today"
+        title={t`Today`}
         overline={formatLongDate(today)}
         actions={
           <>
             <IconButton
               icon="stethoscope"
-              label="Clinic visit"
+              label={t`Clinic visit`}
               onPress={() => navigation.navigate('ClinicVisit')}
             />
-            <IconButton icon="cog-outline" label="Settings" onPress={() => navigation.navigate('Settings')} />
+            <IconButton
+              icon="cog-outline"
+              label={t`Settings`}
+              onPress={() => navigation.navigate('Settings')}
+            />
           </>
         }
       />
       {/* A new outcome starts at the top of the screen. */}
-      <ScrollContent key={outcome}>
+      <ScrollContent key={state}>
         <FoundPhotosCard
           subtitle={t`Choose how to keep them`}
           onPress={() => navigation.navigate('FoundPhotos')}
@@ -60,13 +65,13 @@ export function TodayScreen(): ReactElement {
           <RowCard>
             <ListRow
               icon="baby-face-outline"
-              title="Baby has arrived"
-              subtitle="When the day comes, record it here"
+              title={t`Baby has arrived`}
+              subtitle={t`When the day comes, record it here`}
               onPress={() => navigation.navigate('Birth')}
             />
           </RowCard>
         )}
-        {outcome !== 'ended' && <LatestRecordsCard />}
+        {arePhotosVisible && <LatestRecordsCard />}
         <NextAppointmentCard />
       </ScrollContent>
     </>

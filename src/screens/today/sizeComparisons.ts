@@ -1,3 +1,5 @@
+import type { MessageDescriptor } from '@lingui/core';
+import { msg } from '@lingui/core/macro';
 import avocadoImage from 'fluentui-emoji/icons/flat/avocado.svg';
 import bananaImage from 'fluentui-emoji/icons/flat/banana.svg';
 import bellPepperImage from 'fluentui-emoji/icons/flat/bell-pepper.svg';
@@ -28,38 +30,38 @@ import watermelonImage from 'fluentui-emoji/icons/flat/watermelon.svg';
 
 interface SizeComparison {
   firstWeek: number;
-  objectName: string;
+  objectName: MessageDescriptor;
   image: number;
 }
 
 const SIZE_COMPARISONS: SizeComparison[] = [
-  { firstWeek: 4, objectName: 'a tiny seed', image: seedlingImage },
-  { firstWeek: 6, objectName: 'a grain of rice', image: sheafOfRiceImage },
-  { firstWeek: 7, objectName: 'a pea', image: peaPodImage },
-  { firstWeek: 8, objectName: 'a blueberry', image: blueberriesImage },
-  { firstWeek: 9, objectName: 'a cherry', image: cherriesImage },
-  { firstWeek: 10, objectName: 'an olive', image: oliveImage },
-  { firstWeek: 11, objectName: 'a strawberry', image: strawberryImage },
-  { firstWeek: 12, objectName: 'a lime', image: limeImage },
-  { firstWeek: 13, objectName: 'a kiwi', image: kiwiFruitImage },
-  { firstWeek: 14, objectName: 'a lemon', image: lemonImage },
-  { firstWeek: 15, objectName: 'a pear', image: pearImage },
-  { firstWeek: 16, objectName: 'an avocado', image: avocadoImage },
-  { firstWeek: 17, objectName: 'a bell pepper', image: bellPepperImage },
-  { firstWeek: 18, objectName: 'a sweet potato', image: roastedSweetPotatoImage },
-  { firstWeek: 19, objectName: 'a mango', image: mangoImage },
-  { firstWeek: 20, objectName: 'a banana', image: bananaImage },
-  { firstWeek: 21, objectName: 'a carrot', image: carrotImage },
-  { firstWeek: 22, objectName: 'an eggplant', image: eggplantImage },
-  { firstWeek: 23, objectName: 'a cucumber', image: cucumberImage },
-  { firstWeek: 24, objectName: 'an ear of corn', image: earOfCornImage },
-  { firstWeek: 25, objectName: 'a romaine lettuce', image: leafyGreenImage },
-  { firstWeek: 27, objectName: 'a pineapple', image: pineappleImage },
-  { firstWeek: 30, objectName: 'a teddy bear', image: teddyBearImage },
-  { firstWeek: 32, objectName: 'a rabbit', image: rabbitImage },
-  { firstWeek: 34, objectName: 'a bouquet', image: bouquetImage },
-  { firstWeek: 36, objectName: 'a small cat', image: catImage },
-  { firstWeek: 38, objectName: 'a watermelon', image: watermelonImage },
+  { firstWeek: 4, objectName: msg`a tiny seed`, image: seedlingImage },
+  { firstWeek: 6, objectName: msg`a grain of rice`, image: sheafOfRiceImage },
+  { firstWeek: 7, objectName: msg`a pea`, image: peaPodImage },
+  { firstWeek: 8, objectName: msg`a blueberry`, image: blueberriesImage },
+  { firstWeek: 9, objectName: msg`a cherry`, image: cherriesImage },
+  { firstWeek: 10, objectName: msg`an olive`, image: oliveImage },
+  { firstWeek: 11, objectName: msg`a strawberry`, image: strawberryImage },
+  { firstWeek: 12, objectName: msg`a lime`, image: limeImage },
+  { firstWeek: 13, objectName: msg`a kiwi`, image: kiwiFruitImage },
+  { firstWeek: 14, objectName: msg`a lemon`, image: lemonImage },
+  { firstWeek: 15, objectName: msg`a pear`, image: pearImage },
+  { firstWeek: 16, objectName: msg`an avocado`, image: avocadoImage },
+  { firstWeek: 17, objectName: msg`a bell pepper`, image: bellPepperImage },
+  { firstWeek: 18, objectName: msg`a sweet potato`, image: roastedSweetPotatoImage },
+  { firstWeek: 19, objectName: msg`a mango`, image: mangoImage },
+  { firstWeek: 20, objectName: msg`a banana`, image: bananaImage },
+  { firstWeek: 21, objectName: msg`a carrot`, image: carrotImage },
+  { firstWeek: 22, objectName: msg`an eggplant`, image: eggplantImage },
+  { firstWeek: 23, objectName: msg`a cucumber`, image: cucumberImage },
+  { firstWeek: 24, objectName: msg`an ear of corn`, image: earOfCornImage },
+  { firstWeek: 25, objectName: msg`a romaine lettuce`, image: leafyGreenImage },
+  { firstWeek: 27, objectName: msg`a pineapple`, image: pineappleImage },
+  { firstWeek: 30, objectName: msg`a teddy bear`, image: teddyBearImage },
+  { firstWeek: 32, objectName: msg`a rabbit`, image: rabbitImage },
+  { firstWeek: 34, objectName: msg`a bouquet`, image: bouquetImage },
+  { firstWeek: 36, objectName: msg`a small cat`, image: catImage },
+  { firstWeek: 38, objectName: msg`a watermelon`, image: watermelonImage },
 ];
 
 /** Returns an everyday object of about the baby's length, or undefined before week 4. */

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Line, Rect } from 'react-native-svg';
@@ -44,10 +45,11 @@ function BabyLegend(): ReactElement {
     <View accessible style={styles.legend}>
       <BandSwatch hasMedian />
       <View style={styles.text}>
-        <AppText variant="caption">8 in 10 babies are in this range</AppText>
-        <AppText variant="small" color="textSecondary">
-          WHO 10th–90th percentile and median, weeks 14–40. For one baby.
-        </AppText>
+        <AppText variant="caption">{t`8 in 10 babies are in this range`}</AppText>
+        <AppText
+          variant="small"
+          color="textSecondary"
+        >{t`WHO 10th–90th percentile and median, weeks 14–40. For one baby.`}</AppText>
       </View>
     </View>
   );
@@ -63,22 +65,16 @@ function MotherLegend(): ReactElement {
       {hasBand ? <BandSwatch hasMedian={false} /> : <Icon name="plus-circle-outline" size={SWATCH.width} />}
       {hasBand ? (
         <View style={styles.text}>
-          <AppText variant="caption">Usual range for your starting weight</AppText>
+          <AppText variant="caption">{t`Usual range for your starting weight`}</AppText>
           <AppText variant="small" color="textSecondary">
-            Institute of Medicine. For one baby.{' '}
-            <AppText variant="smallLabel" color="accent">
-              Edit
-            </AppText>
+            {t`Institute of Medicine. For one baby.`}{' '}
+            <AppText variant="smallLabel" color="accent">{t`Edit`}</AppText>
           </AppText>
         </View>
       ) : (
         <View style={styles.text}>
-          <AppText variant="captionLabel" color="accent">
-            See the usual range
-          </AppText>
-          <AppText variant="small" color="textSecondary">
-            Add your height and starting weight.
-          </AppText>
+          <AppText variant="captionLabel" color="accent">{t`See the usual range`}</AppText>
+          <AppText variant="small" color="textSecondary">{t`Add your height and starting weight.`}</AppText>
         </View>
       )}
     </PressableView>
@@ -95,10 +91,16 @@ export function BandLegend({ subject }: BandLegendProps): ReactElement {
       {referenceBandsVisible ? (
         <View style={styles.row}>
           {subject === 'baby' ? <BabyLegend /> : <MotherLegend />}
-          <IconButton icon="eye-off-outline" label="Hide usual range" onPress={toggleBands} />
+          <IconButton icon="eye-off-outline" label={t`Hide usual range`} onPress={toggleBands} />
         </View>
       ) : (
-        <Button label="Show usual range" icon="eye-outline" variant="text" isCompact onPress={toggleBands} />
+        <Button
+          label={t`Show usual range`}
+          icon="eye-outline"
+          variant="text"
+          isCompact
+          onPress={toggleBands}
+        />
       )}
       <SaveError error={error} />
     </>

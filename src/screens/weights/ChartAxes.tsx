@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { G, Line, Text } from 'react-native-svg';
 import { formatDecimal } from '@/src/shared/measures/measureText';
@@ -16,7 +17,8 @@ interface ChartAxesProps {
 }
 
 function formatWeekTick(week: number): string {
-  return `${week < 0 ? '−' : ''}${Math.abs(week)}w`;
+  const weekText = String(week).replace('-', '−');
+  return t`${weekText}w`;
 }
 
 /** The grid, both axes' labels and the today line. */
@@ -66,9 +68,12 @@ export function ChartAxes({ data, geometry, font }: ChartAxesProps): ReactElemen
             strokeDasharray="1 5"
             strokeLinecap="round"
           />
-          <Text {...labelProps} x={Math.max(todayX, minTodayLabelX)} y={captionY} textAnchor="middle">
-            Today
-          </Text>
+          <Text
+            {...labelProps}
+            x={Math.max(todayX, minTodayLabelX)}
+            y={captionY}
+            textAnchor="middle"
+          >{t`Today`}</Text>
         </G>
       )}
     </>

@@ -11,7 +11,7 @@ interface ChartSelectionProps {
   geometry: ChartGeometry;
 }
 
-/** Marks the touched point. Its label sits above the plot, where her finger does not cover it. */
+/** Marks the touched point. Its label sits above the plot, where the finger does not cover it. */
 export function ChartSelection({ position: { x, y }, label, geometry }: ChartSelectionProps): ReactElement {
   const { colors } = useTheme();
   const { width, height, plot } = geometry;

@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { useController, useForm, useFormState } from 'react-hook-form';
 import { Keyboard, StyleSheet } from 'react-native';
@@ -39,31 +40,33 @@ export function PrePregnancyScreen(): ReactElement {
 
   return (
     <>
-      <ScreenHeader title="Your usual range" exit="close" />
+      <ScreenHeader title={t`Your usual range`} exit="close" />
       <ScrollContent>
-        <AppText color="textSecondary" style={styles.paragraph}>
-          With these two, the graph shows how weight usually changes for someone of your build.
-        </AppText>
+        <AppText
+          color="textSecondary"
+          style={styles.paragraph}
+        >{t`With these two, the graph shows how weight usually changes for someone of your build.`}</AppText>
         <Card>
           <MeasureField
-            label="Height"
+            label={t`Height`}
             measure={heightMeasure}
             value={height.field.value}
             onChange={height.field.onChange}
             error={height.fieldState.error?.message}
           />
           <MeasureField
-            label="Weight before pregnancy"
+            label={t`Weight before pregnancy`}
             measure={weightMeasure}
             value={weight.field.value}
             onChange={weight.field.onChange}
             error={weight.fieldState.error?.message}
           />
         </Card>
-        <AppText variant="caption" color="textSecondary" style={styles.paragraph}>
-          The range is from the Institute of Medicine (2009), and is for a pregnancy with one baby. Leave both
-          empty to go without it.
-        </AppText>
+        <AppText
+          variant="caption"
+          color="textSecondary"
+          style={styles.paragraph}
+        >{t`The range is from the Institute of Medicine (2009), and is for a pregnancy with one baby. Leave both empty to go without it.`}</AppText>
       </ScrollContent>
       <SaveFooter
         onSave={() => void submitForm()}

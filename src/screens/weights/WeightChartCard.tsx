@@ -6,7 +6,7 @@ import { useToday } from '@/src/shared/dates/useToday';
 import { joinDetails } from '@/src/shared/i18n/textFormat';
 import { WEIGHT_MEASURES } from '@/src/shared/measures/measures';
 import { formatWeekLabel } from '@/src/shared/pregnancy/gestationLabels';
-import { usePregnancy } from '@/src/shared/pregnancy/usePregnancy';
+import { usePregnancy, usePregnancyPolicy } from '@/src/shared/pregnancy/usePregnancy';
 import { useSettings } from '@/src/shared/settings/useSettings';
 import { SPACING } from '@/src/shared/theme/metrics';
 import { buildWeightChartData, getVisibleBand } from '@/src/shared/weights/weightChart';
@@ -27,6 +27,7 @@ interface WeightChartCardProps {
 
 export function WeightChartCard({ weights, width }: WeightChartCardProps): ReactElement | null {
   const timeline = usePregnancy();
+  const { areReferencesVisible } = usePregnancyPolicy();
   const settings = useSettings();
   const today = useToday();
   const [first, latest] = [weights[0], weights.at(-1)];
@@ -58,7 +59,7 @@ export function WeightChartCard({ weights, width }: WeightChartCardProps): React
           )
         }
       />
-      {timeline.outcome !== 'ended' && <BandLegend subject={subject} />}
+      {areReferencesVisible && <BandLegend subject={subject} />}
     </Card>
   );
 }

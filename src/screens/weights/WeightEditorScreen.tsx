@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { ScreenHeader } from '@/src/components/headers/ScreenHeader';
 import { QueryFallback } from '@/src/components/status/QueryFallback';
@@ -17,7 +18,7 @@ export function WeightEditorScreen({ route }: RootScreenProps<'WeightEditor'>): 
   if (weightId !== undefined && !weightsQuery.data) {
     return (
       <>
-        <ScreenHeader title="Edit weight" exit="close" />
+        <ScreenHeader title={t`Edit weight`} exit="close" />
         <QueryFallback query={weightsQuery} />
       </>
     );

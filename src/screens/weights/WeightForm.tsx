@@ -1,22 +1,21 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { msg, t } from '@lingui/core/macro';
 import { useState, type ReactElement } from 'react';
-import { useController, useForm, useFormState } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import { Keyboard, StyleSheet } from 'react-native';
-import { v4 as createUuid } from 'uuid';
 import { Button } from '@/src/components/buttons/Button';
 import { Card } from '@/src/components/cards/Card';
 import { MeasureField } from '@/src/components/fields/MeasureField';
 import { SaveFooter } from '@/src/components/fields/SaveFooter';
-import { TextField } from '@/src/components/fields/TextField';
+import { FormTextField } from '@/src/components/forms/FormTextField';
+import { useRecordEditor } from '@/src/components/forms/useRecordEditor';
 import { ScreenHeader } from '@/src/components/headers/ScreenHeader';
 import { Divider } from '@/src/components/layout/Divider';
 import { ScrollContent } from '@/src/components/layout/ScrollContent';
 import { RecordDateField } from '@/src/components/pregnancy/RecordDateField';
 import type { IsoDate } from '@/src/shared/dates/calendarDate';
-import { useDiscardGuard } from '@/src/shared/hooks/useDiscardGuard';
 import { createMeasureInput } from '@/src/shared/measures/measureInput';
 import { WEIGHT_MEASURES } from '@/src/shared/measures/measures';
-import { usePregnancy } from '@/src/shared/pregnancy/usePregnancy';
+import { usePregnancy, usePregnancyPolicy } from '@/src/shared/pregnancy/usePregnancy';
 import { useSettings } from '@/src/shared/settings/useSettings';
 import { useDeleteWeight, useSaveWeight } from '@/src/shared/weights/useWeights';
 import { createWeightFormSchema, MAX_WEIGHT_NOTE_LENGTH } from '@/src/shared/weights/weightForms';
@@ -25,7 +24,7 @@ import { selectWeightSubject } from '@/src/shared/weights/weightSubjectStore';
 import { isEstimatedWeight } from '@/src/shared/weights/weightText';
 import { WeightSubjectSwitch } from './WeightSubjectSwitch';
 
-const VALUE_LABELS: Record<WeightSubject, string> = { mother: 'Your weight', baby: 'Baby’s weight' };
+const VALUE_LABELS = { mother: msg`Your weight`, baby: msg`Baby’s weight` };
 
 interface WeightFormProps {
   /** The record to edit, read once at mount. Undefined adds one on `defaultDate`. */
@@ -37,25 +36,30 @@ interface WeightFormProps {
 export function WeightForm({ initialWeight, initialSubject, defaultDate }: WeightFormProps): ReactElement {
   const pregnancy = usePregnancy();
   const { weightUnit } = useSettings();
-  const [stored] = useState(initialWeight);
-  const [id] = useState(() => stored?.id ?? createUuid());
+  const { areBabyWeightsVisible } = usePregnancyPolicy();
+  const [storedRow] = useState(initialWeight);
   const [subject, setSubject] = useState(initialSubject);
-  const saveWeight = useSaveWeight();
-  const deleteWeight = useDeleteWeight();
-
   const measure = WEIGHT_MEASURES[subject][weightUnit];
-  const { control, handleSubmit, clearErrors, resetField } = useForm({
-    resolver: zodResolver(createWeightFormSchema(measure, pregnancy.dueDate, stored)),
+  const { form, footerProps, deleteButtonProps } = useRecordEditor({
+    storedRow,
+    schema: createWeightFormSchema(measure, pregnancy.dueDate, storedRow),
     defaultValues: {
-      date: stored?.date ?? defaultDate,
-      value: createMeasureInput(measure, stored?.value),
-      note: stored?.note ?? '',
+      date: storedRow?.date ?? defaultDate,
+      value: createMeasureInput(measure, storedRow?.value),
+      note: storedRow?.note ?? '',
+    },
+    buildFields: (values, id) => ({ ...values, id, subject }),
+    saveMutation: useSaveWeight(),
+    deleteMutation: useDeleteWeight(),
+    onSaved: () => selectWeightSubject(subject),
+    onInvalid(errors) {
+      // The keyboard covers the errors of the lower fields.
+      if (!errors.value) Keyboard.dismiss();
     },
   });
+  const { control, clearErrors, resetField } = form;
   const date = useController({ control, name: 'date' });
   const value = useController({ control, name: 'value' });
-  const note = useController({ control, name: 'note' });
-  const closeScreen = useDiscardGuard(useFormState({ control }).isDirty);
 
   function changeSubject(nextSubject: WeightSubject): void {
     if (nextSubject === subject) return;
@@ -65,41 +69,23 @@ export function WeightForm({ initialWeight, initialSubject, defaultDate }: Weigh
     else clearErrors('value');
   }
 
-  const submitForm = handleSubmit(
-    (values) => {
-      saveWeight.mutate(
-        { ...values, id, subject },
-        {
-          onSuccess: () => {
-            selectWeightSubject(subject);
-            closeScreen();
-          },
-        },
-      );
-    },
-    (errors) => {
-      // The keyboard covers the errors of the lower fields.
-      if (!errors.value) Keyboard.dismiss();
-    },
-  );
-
   const isEstimate = isEstimatedWeight(pregnancy, { subject, date: date.field.value });
   return (
     <>
-      <ScreenHeader title={stored ? 'Edit weight' : 'New weight'} exit="close">
-        {!stored && pregnancy.outcome !== 'ended' && (
+      <ScreenHeader title={storedRow ? t`Edit weight` : t`New weight`} exit="close">
+        {!storedRow && areBabyWeightsVisible && (
           <WeightSubjectSwitch value={subject} onChange={changeSubject} />
         )}
       </ScreenHeader>
       <ScrollContent>
         <Card>
           <MeasureField
-            label={isEstimate ? 'Estimated weight' : VALUE_LABELS[subject]}
+            label={isEstimate ? t`Estimated weight` : t(VALUE_LABELS[subject])}
             measure={measure}
             value={value.field.value}
             onChange={value.field.onChange}
             error={value.fieldState.error?.message}
-            autoFocus={!stored}
+            autoFocus={!storedRow}
           />
           <RecordDateField
             value={date.field.value}
@@ -107,31 +93,18 @@ export function WeightForm({ initialWeight, initialSubject, defaultDate }: Weigh
             error={date.fieldState.error?.message}
           />
           <Divider />
-          <TextField
-            label="Note (optional)"
+          <FormTextField
+            control={control}
+            name="note"
+            label={t`Note (optional)`}
             multiline
             characterLimit={MAX_WEIGHT_NOTE_LENGTH}
-            value={note.field.value}
-            onChangeText={note.field.onChange}
-            error={note.fieldState.error?.message}
             style={styles.note}
           />
         </Card>
-        {stored && (
-          <Button
-            label="Delete weight"
-            variant="dangerText"
-            isBusy={deleteWeight.isPending}
-            onPress={() => deleteWeight.mutate(stored, { onSuccess: closeScreen })}
-          />
-        )}
+        {deleteButtonProps && <Button label={t`Delete weight`} variant="dangerText" {...deleteButtonProps} />}
       </ScrollContent>
-      <SaveFooter
-        onSave={() => void submitForm()}
-        isBusy={saveWeight.isPending}
-        saveError={saveWeight.error}
-        deleteError={deleteWeight.error}
-      />
+      <SaveFooter {...footerProps} />
     </>
   );
 }

@@ -1,7 +1,9 @@
+import { t } from '@lingui/core/macro';
 import { Fragment, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Row } from '@/src/components/layout/Row';
 import { AppText } from '@/src/components/text/AppText';
+import { joinLabels } from '@/src/shared/i18n/textFormat';
 import { convertToAmount, WEIGHT_MEASURES } from '@/src/shared/measures/measures';
 import { getAmountParts } from '@/src/shared/measures/measureText';
 import { formatSpokenWeekLabel, formatWeekLabel } from '@/src/shared/pregnancy/gestationLabels';
@@ -22,12 +24,12 @@ interface WeightHeadlineProps {
 }
 
 function getCaption(timeline: PregnancyTimeline, first: WeightRecord, latest: WeightRecord): string {
-  if (latest.subject === 'mother') return first === latest ? 'first entry' : 'since first entry';
-  if (isEstimatedWeight(timeline, latest)) return 'latest estimate';
-  return latest.date === timeline.endDate ? 'birth weight' : 'latest weight';
+  if (latest.subject === 'mother') return first === latest ? t`first entry` : t`since first entry`;
+  if (isEstimatedWeight(timeline, latest)) return t`latest estimate`;
+  return latest.date === timeline.endDate ? t`birth weight` : t`latest weight`;
 }
 
-/** The latest weight, beside the mother's change since her first entry, or else its week. */
+/** The latest weight, beside the mother's change since the first entry, or else its week. */
 export function WeightHeadline({ first, latest }: WeightHeadlineProps): ReactElement {
   const pregnancy = usePregnancy();
   const { weightUnit } = useSettings();
@@ -43,7 +45,7 @@ export function WeightHeadline({ first, latest }: WeightHeadlineProps): ReactEle
     <Row
       accessible
       role="group"
-      aria-label={`${formatWeight(latest, weightUnit)}, ${spokenDetail}, ${caption}`}
+      aria-label={joinLabels(formatWeight(latest, weightUnit), spokenDetail, caption)}
       style={[styles.row, isLargeText && styles.stacked]}
     >
       <View style={styles.amount}>

@@ -4,7 +4,7 @@ import { Divider } from '@/src/components/layout/Divider';
 import { ListRow } from '@/src/components/lists/ListRow';
 import { AppText } from '@/src/components/text/AppText';
 import { formatLongDate, formatShortDate } from '@/src/shared/dates/dateText';
-import { joinDetails } from '@/src/shared/i18n/textFormat';
+import { joinDetails, joinLabels } from '@/src/shared/i18n/textFormat';
 import { useRootNavigation } from '@/src/shared/navigation/useRootNavigation';
 import { formatSpokenWeekLabel, formatWeekLabel } from '@/src/shared/pregnancy/gestationLabels';
 import { usePregnancy } from '@/src/shared/pregnancy/usePregnancy';
@@ -44,7 +44,7 @@ export function WeightListItem({ weight, isFirst, isLast }: WeightListItemProps)
         title={isLargeText ? weightText : dateText}
         subtitle={joinDetails(isLargeText && dateText, formatWeekLabel(pregnancy, date), note)}
         trailing={isLargeText ? undefined : <AppText variant="heading">{weightText}</AppText>}
-        accessibilityLabel={spokenParts.filter(Boolean).join(', ')}
+        accessibilityLabel={joinLabels(...spokenParts)}
         onPress={() => navigation.navigate('WeightEditor', { subject, weightId: id })}
       />
     </View>

@@ -1,12 +1,8 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { SegmentedControl } from '@/src/components/buttons/SegmentedControl';
 import { weightRecordSchema, type WeightSubject } from '@/src/shared/weights/weightRecord';
-import { WEIGHT_SUBJECT_LABELS } from '@/src/shared/weights/weightText';
-
-const OPTIONS = weightRecordSchema.shape.subject.options.map((value) => ({
-  value,
-  label: WEIGHT_SUBJECT_LABELS[value],
-}));
+import { formatSubjectName } from '@/src/shared/weights/weightText';
 
 interface WeightSubjectSwitchProps {
   value: WeightSubject;
@@ -14,5 +10,9 @@ interface WeightSubjectSwitchProps {
 }
 
 export function WeightSubjectSwitch({ value, onChange }: WeightSubjectSwitchProps): ReactElement {
-  return <SegmentedControl label="Whose weight" options={OPTIONS} value={value} onChange={onChange} />;
+  const options = weightRecordSchema.shape.subject.options.map((subject) => ({
+    value: subject,
+    label: formatSubjectName(subject),
+  }));
+  return <SegmentedControl label={t`Whose weight`} options={options} value={value} onChange={onChange} />;
 }

@@ -1,9 +1,10 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { Button } from '@/src/components/buttons/Button';
 import { ScreenHeader } from '@/src/components/headers/ScreenHeader';
 import { QueryFallback } from '@/src/components/status/QueryFallback';
 import { useRootNavigation } from '@/src/shared/navigation/useRootNavigation';
-import { usePregnancy } from '@/src/shared/pregnancy/usePregnancy';
+import { usePregnancyPolicy } from '@/src/shared/pregnancy/usePregnancy';
 import { useLatestWeight, useWeights } from '@/src/shared/weights/useWeights';
 import { selectWeightSubject, useWeightSubjectStore } from '@/src/shared/weights/weightSubjectStore';
 import { WeightList } from './WeightList';
@@ -12,12 +13,12 @@ import { WeightSubjectSwitch } from './WeightSubjectSwitch';
 
 export function WeightsScreen(): ReactElement {
   const navigation = useRootNavigation();
-  const { outcome } = usePregnancy();
+  const { areBabyWeightsVisible } = usePregnancyPolicy();
   const { data: latestBabyWeight, isError: isBabyWeightUnknown } = useLatestWeight('baby');
   const chosenSubject = useWeightSubjectStore((state) => state.subject);
 
   // After a loss, the switch remains only to reach stored records.
-  const hasSwitch = outcome !== 'ended' || Boolean(latestBabyWeight) || isBabyWeightUnknown;
+  const hasSwitch = areBabyWeightsVisible || Boolean(latestBabyWeight) || isBabyWeightUnknown;
   const subject = hasSwitch ? chosenSubject : 'mother';
   const weightsQuery = useWeights(subject);
   const weights = weightsQuery.data;
@@ -29,8 +30,8 @@ export function WeightsScreen(): ReactElement {
   return (
     <>
       <ScreenHeader
-        title="Weights"
-        actions={<Button label="Add" icon="plus" isCompact onPress={openEditor} />}
+        title={t`Weights`}
+        actions={<Button label={t`Add`} icon="plus" isCompact onPress={openEditor} />}
       >
         {hasSwitch && <WeightSubjectSwitch value={subject} onChange={selectWeightSubject} />}
       </ScreenHeader>

@@ -44,8 +44,8 @@ export function buildChartGeometry(data: WeightChartData, width: number, fontSiz
   const getY = createLinearScale(data.valueAxis, plot.bottom, plot.top);
   const points = data.points.map((point) => ({ ...point, x: getX(point.week), y: getY(point.value) }));
   const { ticks } = data.weekAxis;
-  const isCrowded = ticks.length * fontSize * WEEK_LABEL_WIDTH_RATIO > plot.right - plot.left;
-  const labeledWeeks = isCrowded ? ticks.filter((_tick, index) => index % 2 === 0) : ticks;
+  const hasLabelOverlap = ticks.length * fontSize * WEEK_LABEL_WIDTH_RATIO > plot.right - plot.left;
+  const labeledWeeks = hasLabelOverlap ? ticks.filter((_tick, index) => index % 2 === 0) : ticks;
   return { width, height: plot.bottom + fontSize + 1.5 * LABEL_GAP, plot, getX, getY, points, labeledWeeks };
 }
 

@@ -1,14 +1,15 @@
+import { t } from '@lingui/core/macro';
 import { formatTime } from '@/src/shared/dates/dateText';
 import type { ClinicAppointment } from './appointmentRecord';
 
-export const DEFAULT_APPOINTMENT_TITLE = 'Clinic visit';
-
-function formatAppointmentTitle({ title }: ClinicAppointment): string {
-  return title || DEFAULT_APPOINTMENT_TITLE;
+export function getDefaultAppointmentTitle(): string {
+  return t`Clinic visit`;
 }
 
 /** "Midwife, 10:30 AM" */
 export function formatAppointmentWithTime(appointment: ClinicAppointment, uses24HourClock: boolean): string {
-  const title = formatAppointmentTitle(appointment);
-  return appointment.time ? `${title}, ${formatTime(appointment.time, uses24HourClock)}` : title;
+  const title = appointment.title || getDefaultAppointmentTitle();
+  if (!appointment.time) return title;
+  const time = formatTime(appointment.time, uses24HourClock);
+  return t`${title}, ${time}`;
 }

@@ -10,7 +10,7 @@ import { selectAppointments } from './appointmentRepository';
 const APPOINTMENTS_KEY = ['clinicAppointments'];
 
 export function useAppointmentRecords(): UseQueryResult<ClinicAppointment[]> {
-  return useStorageQuery(APPOINTMENTS_KEY, selectAppointments);
+  return useStorageQuery({ queryKey: APPOINTMENTS_KEY, selectData: selectAppointments });
 }
 
 export function useSaveAppointment(): UseMutationResult<void, Error, RowFields<ClinicAppointment>> {

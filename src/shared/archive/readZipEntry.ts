@@ -53,7 +53,7 @@ async function inflateEntry(
       } catch (error) {
         isRejected = true;
         stream.pause();
-        reject(error);
+        reject(error instanceof Error ? error : new Error(String(error)));
       }
     });
     stream.on('error', rejectAsDamaged);

@@ -22,7 +22,7 @@ function createListSchema<Row extends RecordRow>(rowSchema: z.ZodType<Row>): z.Z
   return z
     .array(z.unknown())
     .transform((rows) => rows.map((row) => rowSchema.parse(row)))
-    .refine((rows) => new Set(rows.map((row) => row.id)).size === rows.length, { error: 'id must be unique' })
+    .refine((rows) => new Set(rows.map((row) => row.id)).size === rows.length, { error: 'duplicateId' })
     .default([]);
 }
 
@@ -34,7 +34,7 @@ const listSchemas = mapRecordTypes((key) => createListSchema(RECORD_TYPES[key].s
 export const archiveRecordsSchema = z
   .object({
     pregnancy: pregnancySchema.refine(({ dueDate }) => dueDate >= '1900' && dueDate < '3000', {
-      error: 'dueDate must be within the years 1900–2999',
+      error: 'dueDateOutOfRange',
     }),
     ...listSchemas,
     settings: preferencesSchema.partial().default({}),
@@ -46,7 +46,7 @@ export const archiveRecordsSchema = z
         ([entryId, entryPhotos]) => entryIds.has(entryId) && entryPhotos.length <= MAX_PHOTOS_PER_ENTRY,
       );
     },
-    { error: `entryId must name an entry with at most ${MAX_PHOTOS_PER_ENTRY} photos` },
+    { error: 'missingOrOverfullEntry' },
   );
 
 export type ArchiveRecords = z.infer<typeof archiveRecordsSchema>;

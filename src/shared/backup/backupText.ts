@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { IsoDateTime } from '@/src/shared/dates/calendarDate';
 import { formatRelativeDate } from '@/src/shared/dates/dateText';
 import { getLocalDate, type LocalClock } from '@/src/shared/dates/timeZone';
@@ -5,13 +6,14 @@ import { formatInteger } from '@/src/shared/i18n/numbers';
 
 /** "12 KB", "35 MB" or "2 GB", rounded up. */
 export function formatByteCount(byteCount: number): string {
-  if (byteCount < 1e6) return `${formatInteger(Math.ceil(byteCount / 1e3))} KB`;
-  if (byteCount % 1e9 === 0) return `${formatInteger(byteCount / 1e9)} GB`;
-  return `${formatInteger(Math.ceil(byteCount / 1e6))} MB`;
+  const formatIn = (unitByteCount: number): string => formatInteger(Math.ceil(byteCount / unitByteCount));
+  if (byteCount < 1e6) return t`${{ size: formatIn(1e3) }} KB`;
+  return byteCount % 1e9 === 0 ? t`${{ size: formatIn(1e9) }} GB` : t`${{ size: formatIn(1e6) }} MB`;
 }
 
 /** "Last backup 12 days ago" or "No backup yet" */
 export function formatLastBackup(lastBackupAt: IsoDateTime | null, { today, timeZone }: LocalClock): string {
-  if (lastBackupAt === null) return 'No backup yet';
-  return `Last backup ${formatRelativeDate(getLocalDate(new Date(lastBackupAt), timeZone), today)}`;
+  if (lastBackupAt === null) return t`No backup yet`;
+  const relativeDate = formatRelativeDate(getLocalDate(new Date(lastBackupAt), timeZone), today);
+  return t`Last backup ${relativeDate}`;
 }

@@ -10,7 +10,7 @@ import {
 } from '@/tests/support/archives';
 import { relaunchStorage } from '@/tests/support/testStorage';
 
-const phoneRecords = buildFullRecordSet();
+const localRecords = buildFullRecordSet();
 
 /** Whether the operation at `index` fails, given the index of the first failure. */
 const FAULT_MODES = {
@@ -20,7 +20,7 @@ const FAULT_MODES = {
 };
 
 async function runRestore(bytes, choice, shouldFail) {
-  const context = await createBackupContext(phoneRecords);
+  const context = await createBackupContext(localRecords);
   let operationCount = 0;
   context.disk.beforeOperation = () => {
     if (shouldFail(operationCount++)) throw new Error('injected failure');
@@ -42,7 +42,7 @@ describe.each([
     'leaves exactly the old or the new data after %s at any operation',
     async (faultMode) => {
       const bytes = await createArchiveBytes(buildFullRecordSet(), type);
-      const oldSnapshot = await readSnapshot(await createBackupContext(phoneRecords));
+      const oldSnapshot = await readSnapshot(await createBackupContext(localRecords));
       const faultlessRun = await runRestore(bytes, choice, () => false);
       const newSnapshot = await readSnapshot(faultlessRun.context);
       const outcomes = new Set();
@@ -63,7 +63,7 @@ describe.each([
 });
 
 it('ignores the staged rows of a killed restore', async () => {
-  const context = await createBackupContext(phoneRecords);
+  const context = await createBackupContext(localRecords);
   let isKilled = false;
   context.disk.beforeOperation = ({ description }) => {
     isKilled ||= description.includes('ATTACH');

@@ -1,7 +1,7 @@
 import { getPhotoUri } from '@/src/shared/diary/photoFiles';
 import { TaskCanceledError } from '@/src/shared/tasks/taskControl';
 import {
-  AWKWARD_TEXT,
+  SPECIAL_CHARACTER_TEXT,
   buildFullRecordSet,
   createArchiveBytes,
   createBackupContext,
@@ -21,34 +21,34 @@ import { buildRecordSet } from '@/tests/support/buildRecordSet';
 import { restoreArchive } from './restoreArchive';
 import { discardStagedArchive } from './stageArchive';
 
-/** Restores a file of `sourceRecords` onto a phone that holds `phoneRecords`, and returns all three states. */
-async function transferRecords({ sourceRecords, phoneRecords, type = 'fullBackup', choice = REPLACE }) {
+/** Restores a file of `sourceRecords` onto a phone that holds `localRecords`, and returns all three states. */
+async function transferRecords({ sourceRecords, localRecords, type = 'fullBackup', choice = REPLACE }) {
   const source = await createBackupContext(sourceRecords);
-  const phone = await createBackupContext(phoneRecords);
-  const before = await readSnapshot(phone);
-  await restoreBytes(phone, await exportBytes(source, type), choice);
-  return { source: await readSnapshot(source), before, after: await readSnapshot(phone), phone };
+  const local = await createBackupContext(localRecords);
+  const before = await readSnapshot(local);
+  await restoreBytes(local, await exportBytes(source, type), choice);
+  return { source: await readSnapshot(source), before, after: await readSnapshot(local), local };
 }
 
 describe('a full backup', () => {
-  it('replaces every record and photo, the ending included, and sets lastBackupAt', async () => {
+  it('replaces every record and photo, the loss included, and sets lastBackupAt', async () => {
     const pregnancy = buildPregnancy({ outcome: 'ended', endDate: '2025-06-24' });
 
     const { source, after } = await transferRecords({
       sourceRecords: buildFullRecordSet({ pregnancy }),
-      phoneRecords: buildFullRecordSet({ settings: { heightCm: 170 } }),
+      localRecords: buildFullRecordSet({ settings: { heightCm: 170 } }),
     });
 
     expect(after).toEqual({ ...source, settings: { weightUnit: 'lb', lastBackupAt: EXPORTED_AT } });
   });
 
   it('leaves only the restored photo files', async () => {
-    const { phone } = await transferRecords({
+    const { local } = await transferRecords({
       sourceRecords: buildFullRecordSet(),
-      phoneRecords: buildFullRecordSet(),
+      localRecords: buildFullRecordSet(),
     });
 
-    expect(listDocumentUris(phone)).toHaveLength(3);
+    expect(listDocumentUris(local)).toHaveLength(3);
   });
 
   it('does not set lastBackupAt when merged', async () => {
@@ -83,11 +83,11 @@ describe('a full backup', () => {
       'manifest.json',
       ({ counts }) => delete counts.appointments,
     );
-    const phone = await createBackupContext();
+    const local = await createBackupContext();
 
-    await restoreBytes(phone, bytes);
+    await restoreBytes(local, bytes);
 
-    expect(await readSnapshot(phone)).toMatchObject({
+    expect(await readSnapshot(local)).toMatchObject({
       pregnancy: { dueDate: '2025-10-10', outcome: null },
       weights: [{ value: 61.5, updatedAt: '1970-01-01T00:00:00.000Z' }],
       appointments: [],
@@ -100,7 +100,7 @@ describe('an EPUB', () => {
     const { source, before, after } = await transferRecords({
       type: 'epub',
       sourceRecords: buildFullRecordSet({ pregnancy: buildPregnancy({ dueDate: '2025-11-11' }) }),
-      phoneRecords: buildFullRecordSet(),
+      localRecords: buildFullRecordSet(),
     });
 
     expect(after).toEqual({ ...before, entries: source.entries, photos: source.photos });
@@ -111,7 +111,7 @@ describe('an EPUB', () => {
       type: 'epub',
       choice: MERGE,
       sourceRecords: buildFullRecordSet({ pregnancy: buildPregnancy({ dueDate: '2025-11-11' }) }),
-      phoneRecords: buildRecordSet(),
+      localRecords: buildRecordSet(),
     });
 
     expect(after.pregnancy).toEqual(before.pregnancy);
@@ -132,7 +132,7 @@ describe('an EPUB', () => {
 describe.each(['fullBackup', 'epub'])('either type (%s)', (type) => {
   it('keeps text exactly', async () => {
     const entries = [
-      buildDiaryEntry({ title: ` '); -- &amp; `, body: `${AWKWARD_TEXT}${'👶"'.repeat(20_000)}` }),
+      buildDiaryEntry({ title: ` '); -- &amp; `, body: `${SPECIAL_CHARACTER_TEXT}${'👶"'.repeat(20_000)}` }),
     ];
 
     const { after } = await transferRecords({ type, sourceRecords: buildRecordSet({ entries }) });
@@ -147,53 +147,53 @@ describe.each(['fullBackup', 'epub'])('either type (%s)', (type) => {
       photos: [0, 1, 2, 3].map((order) => buildDiaryPhoto({ entryId: entry.id, order })),
     });
     const bytes = await createArchiveBytes(buildFullRecordSet(buildDiary()), type);
-    const phone = await createBackupContext(buildFullRecordSet(buildDiary()));
-    await restoreBytes(phone, bytes, MERGE);
-    const expectedState = [await readSnapshot(phone), listDocumentUris(phone)];
+    const local = await createBackupContext(buildFullRecordSet(buildDiary()));
+    await restoreBytes(local, bytes, MERGE);
+    const expectedState = [await readSnapshot(local), listDocumentUris(local)];
 
-    await restoreBytes(phone, bytes, MERGE);
+    await restoreBytes(local, bytes, MERGE);
 
-    expect([await readSnapshot(phone), listDocumentUris(phone)]).toEqual(expectedState);
+    expect([await readSnapshot(local), listDocumentUris(local)]).toEqual(expectedState);
   });
 });
 
 it('brings back a photo whose file is missing on the phone when merging', async () => {
   const records = buildFullRecordSet();
-  const phone = await createBackupContext(records);
-  const expectedSnapshot = await readSnapshot(phone);
-  const bytes = await exportBytes(phone);
-  phone.fileSystem.deletePath(getPhotoUri(phone.fileSystem, records.photos[0].fileName));
+  const local = await createBackupContext(records);
+  const expectedSnapshot = await readSnapshot(local);
+  const bytes = await exportBytes(local);
+  local.fileSystem.deletePath(getPhotoUri(local.fileSystem, records.photos[0].fileName));
 
-  await restoreBytes(phone, bytes, MERGE);
+  await restoreBytes(local, bytes, MERGE);
 
-  expect(await readSnapshot(phone)).toEqual(expectedSnapshot);
+  expect(await readSnapshot(local)).toEqual(expectedSnapshot);
 });
 
 it('keeps a draft and its photo', async () => {
-  const phone = await createBackupContext(buildRecordSet());
-  const photoUri = getPhotoUri(phone.fileSystem, 'draft.jpg');
-  phone.fileSystem.writeFile(photoUri, new Uint8Array([1]));
-  await phone.storage.runOperation((database) =>
+  const local = await createBackupContext(buildRecordSet());
+  const photoUri = getPhotoUri(local.fileSystem, 'draft.jpg');
+  local.fileSystem.writeFile(photoUri, new Uint8Array([1]));
+  await local.storage.runOperation((database) =>
     database.runStatement(
       `INSERT INTO diary_draft VALUES ('new', '{"photos":[{"fileName":"draft.jpg"}]}', '')`,
     ),
   );
 
-  await restoreBytes(phone, await createArchiveBytes(buildRecordSet()));
+  await restoreBytes(local, await createArchiveBytes(buildRecordSet()));
 
-  expect(listDocumentUris(phone)).toEqual([photoUri]);
+  expect(listDocumentUris(local)).toEqual([photoUri]);
 });
 
 it('keeps the old records and leaves no new file after a cancel', async () => {
-  const phone = await createBackupContext(buildFullRecordSet());
-  const expectedState = [await readSnapshot(phone), listDocumentUris(phone)];
-  const archive = await stageBytes(phone, await createArchiveBytes(buildFullRecordSet()));
+  const local = await createBackupContext(buildFullRecordSet());
+  const expectedState = [await readSnapshot(local), listDocumentUris(local)];
+  const archive = await stageBytes(local, await createArchiveBytes(buildFullRecordSet()));
   const controller = new AbortController();
   const control = createTaskControl({ signal: controller.signal, onProgress: () => controller.abort() });
 
-  await expect(restoreArchive(phone, archive, REPLACE, control)).rejects.toThrow(TaskCanceledError);
+  await expect(restoreArchive(local, archive, REPLACE, control)).rejects.toThrow(TaskCanceledError);
 
-  expect([await readSnapshot(phone), listDocumentUris(phone)]).toEqual(expectedState);
+  expect([await readSnapshot(local), listDocumentUris(local)]).toEqual(expectedState);
 });
 
 it('leaves no staging database when the staged photos are already gone', async () => {

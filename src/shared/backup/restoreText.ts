@@ -1,17 +1,19 @@
 import { t } from '@lingui/core/macro';
+import { formatRowCount } from '@/src/shared/database/RecordType';
 import { formatMediumDate } from '@/src/shared/dates/dateText';
 import { getLocalDate } from '@/src/shared/dates/timeZone';
+import { PHOTO_TYPE } from '@/src/shared/diary/diaryRecords';
 import { formatList, joinSentences } from '@/src/shared/i18n/formatList';
 import { joinDetails } from '@/src/shared/i18n/textFormat';
 import { formatPregnancyStatus } from '@/src/shared/pregnancy/gestationLabels';
 import type { ChangeKind, RecordChanges, ValueName } from '@/src/shared/records/recordChanges';
-import { formatRecordCount, formatRecordCounts } from '@/src/shared/records/recordCounts';
+import { formatRecordCounts } from '@/src/shared/records/recordCounts';
 import type { ArchiveContent, ArchiveType } from './archiveSchemas';
 
 /** "Made Jun 13, 2025 · due Oct 10, 2025" */
 export function describeArchive({ exportedAt, records }: ArchiveContent, timeZone: string): string {
   const exportDate = formatMediumDate(getLocalDate(new Date(exportedAt), timeZone));
-  return joinDetails(`Made ${exportDate}`, formatPregnancyStatus(records.pregnancy));
+  return joinDetails(t`Made ${exportDate}`, formatPregnancyStatus(records.pregnancy));
 }
 
 function formatValueName(name: ValueName): string {
@@ -64,7 +66,7 @@ export function describeRestoreResult(changes: RecordChanges, skippedPhotoCount:
     updated: (list) => t`Updated ${list}.`,
     deleted: (list) => t`Deleted ${list}.`,
   });
-  const skippedPhotos = formatRecordCount('photos', skippedPhotoCount);
+  const skippedPhotos = formatRowCount(PHOTO_TYPE, skippedPhotoCount);
   return joinSentences([
     ...(sentences.length > 0 ? sentences : [t`Nothing changed: this phone already had all of it.`]),
     ...(skippedPhotoCount > 0 ? [t`Left out ${skippedPhotos} that couldn’t be read.`] : []),
@@ -72,7 +74,7 @@ export function describeRestoreResult(changes: RecordChanges, skippedPhotoCount:
 }
 
 export function describeRecovery(skippedPhotoCount: number): string {
-  const skippedPhotos = formatRecordCount('photos', skippedPhotoCount);
+  const skippedPhotos = formatRowCount(PHOTO_TYPE, skippedPhotoCount);
   return skippedPhotoCount === 0
     ? t`Every record and photo in it can still be read. This merges them into this phone.`
     : t`This merges the rest into this phone, and leaves out ${skippedPhotos}.`;

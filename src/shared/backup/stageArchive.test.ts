@@ -74,7 +74,7 @@ function setHeaderFields(bytes, localOffset, value) {
   return new Uint8Array(buffer);
 }
 
-async function removeEntry(bytes, name) {
+async function deleteEntry(bytes, name) {
   const files = await unzipBytes(bytes);
   delete files[name];
   return zipFiles(files);
@@ -151,7 +151,7 @@ describe('rejects and changes nothing', () => {
       'maxContainerCount',
       () => editOpf('<manifest>', `<manifest>${'<a/>'.repeat(100_000)}`),
     ],
-    ['missing data', 'damaged', () => removeEntry(backup, 'data.json')],
+    ['missing data', 'damaged', () => deleteEntry(backup, 'data.json')],
     ['malformed JSON', 'damaged', () => editEntryText(backup, 'data.json', (text) => text.slice(0, -1))],
     [
       'invalid UTF-8',
@@ -181,7 +181,7 @@ describe('rejects and changes nothing', () => {
 
 it.each([
   ['a flipped byte in a photo', 'damaged', 1, () => flipByteOf(backup, Buffer.from([0xff, 0xd8, 0xff]))],
-  ['a missing photo', 'missingPhoto', 1, () => removeEntry(backup, photoName)],
+  ['a missing photo', 'missingPhoto', 1, () => deleteEntry(backup, photoName)],
   [
     'a cut in its last photo',
     'damaged',

@@ -23,9 +23,10 @@ export function useRecordCounts(): UseQueryResult<RecordCounts> {
 export function useIsBackupOverdue(): boolean {
   const { lastBackupAt } = useSettings();
   const localClock = useLocalClock();
-  const { data, refetch } = useStorageQuery(['isBackupOverdue', lastBackupAt, localClock], (database) =>
-    selectIsBackupOverdue(database, lastBackupAt, localClock),
-  );
+  const { data, refetch } = useStorageQuery({
+    queryKey: ['isBackupOverdue', lastBackupAt, localClock],
+    selectData: (database) => selectIsBackupOverdue(database, lastBackupAt, localClock),
+  });
   useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]));
   return data ?? false;
 }

@@ -13,7 +13,7 @@ type BackupDestination = 'files' | 'share';
 
 /** `result` is null if the directory picker was canceled. */
 interface FullBackupTask extends CancelableTask<BackupDestination, ExportedFile | null> {
-  /** Whether `result` is known to be saved. The share sheet cannot tell, so she confirms it. */
+  /** Whether `result` is known to be saved. The share sheet cannot tell, so the user confirms it. */
   isConfirmed: boolean;
   confirmBackup: (file: ExportedFile) => void;
   /** Deletes a shared file that reached nowhere, and clears `result`. */
@@ -43,7 +43,7 @@ export function useFullBackup(): FullBackupTask {
   function confirmBackup(file: ExportedFile): void {
     setConfirmedFile(file);
     saveSettings({ lastBackupAt: file.exportedAt }).catch(() =>
-      showToast('The backup is saved, but its date couldn’t be noted.'),
+      showToast(t`The backup is saved, but its date couldn’t be noted.`),
     );
   }
 

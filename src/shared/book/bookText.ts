@@ -1,18 +1,21 @@
+import { t } from '@lingui/core/macro';
 import { formatFullDate, formatMediumDate } from '@/src/shared/dates/dateText';
 import type { DiaryEntry } from '@/src/shared/diary/diaryRecords';
 import { formatWeekLabel } from '@/src/shared/pregnancy/gestationLabels';
+import { getPregnancyPolicy } from '@/src/shared/pregnancy/pregnancyPolicy';
 import type { Pregnancy } from '@/src/shared/pregnancy/pregnancyRecord';
 
-export function getBookTitle({ outcome }: Pregnancy): string {
-  return outcome === 'ended' ? 'My Diary' : 'My Pregnancy Diary';
+export function getBookTitle(pregnancy: Pregnancy): string {
+  return getPregnancyPolicy(pregnancy).state === 'loss' ? t`My Diary` : t`My Pregnancy Diary`;
 }
 
-/** Returns the due date or the birth. After an ending the book names neither, so it returns null. */
+/** Returns the due date or the birth. After a loss the book names neither, so it returns null. */
 export function formatOutcomeLine(pregnancy: Pregnancy): string | null {
-  const { dueDate, endDate, outcome } = pregnancy;
-  if (endDate === null) return `Due ${formatFullDate(dueDate)}`;
-  if (outcome === 'ended') return null;
-  return `Born ${formatFullDate(endDate)}, at ${formatWeekLabel(pregnancy, endDate)}`;
+  const date = pregnancy.endDate ?? pregnancy.dueDate;
+  const dateText = formatFullDate(date);
+  const weekLabel = formatWeekLabel(pregnancy, date);
+  const lines = { ongoing: t`Due ${dateText}`, birth: t`Born ${dateText}, at ${weekLabel}`, loss: null };
+  return lines[getPregnancyPolicy(pregnancy).state];
 }
 
 /** "Jun 2, 2025 – Jun 23, 2025", for `entries` in date order. */

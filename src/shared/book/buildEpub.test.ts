@@ -1,5 +1,5 @@
 import {
-  AWKWARD_TEXT,
+  SPECIAL_CHARACTER_TEXT,
   buildFullRecordSet,
   createArchiveBytes,
   readEntryText,
@@ -71,9 +71,9 @@ it('captions each photo with its kind and week', async () => {
   expect(page.match(/(?<=<figcaption>)[^<]*/g)).toEqual(['Ultrasound · 10w0d', 'Belly · 10w0d']);
 });
 
-it('writes her text as text, one paragraph a line', async () => {
+it('writes the user’s text as text, one paragraph a line', async () => {
   const page = await readPage(
-    buildRecordSet({ entries: [buildDiaryEntry({ body: AWKWARD_TEXT })] }),
+    buildRecordSet({ entries: [buildDiaryEntry({ body: SPECIAL_CHARACTER_TEXT })] }),
     'month7',
   );
 
@@ -113,11 +113,11 @@ describe('after a birth', () => {
   });
 });
 
-describe('after an ending', () => {
+describe('after a loss', () => {
   const records = buildDiary(['2025-03-14', '2025-04-20'], { outcome: 'ended', endDate: '2025-04-01' });
 
   it('counts no further months', async () => {
-    expect((await readSpine(records)).slice(3)).toEqual(['month3', 'afterEnding']);
+    expect((await readSpine(records)).slice(3)).toEqual(['month3', 'afterLoss']);
   });
 
   it('has no word that assumes a baby', async () => {

@@ -1,3 +1,4 @@
+import { i18n } from '@lingui/core';
 import { v5 as createNameUuid } from 'uuid';
 import { FORMAT_IDENTIFIER, FORMAT_VERSION } from '@/src/shared/archive/archiveFormat';
 import { assertJsonWithinLimits } from '@/src/shared/archive/structureCheck';
@@ -20,7 +21,7 @@ function serializeJson(value: unknown): string {
   );
 }
 
-/** An EPUB gets passed around, so it carries no weights, appointments or settings. */
+/** An EPUB is shared with third parties, so it carries no weights, appointments or settings. */
 function buildRestoreMetadata({ pregnancy, entries, photos }: BookRecords, exportedAt: string): Markup[] {
   const values = {
     format: FORMAT_IDENTIFIER,
@@ -48,11 +49,11 @@ export function buildPackageDocument(
   // Readers cache a book by its identifier, so each export has its own.
   const identifier = createNameUuid(`${records.pregnancy.id}/${exportedAt}`, createNameUuid.URL);
   const photoFileNames = [...new Set(records.photos.map((photo) => photo.fileName))];
-  return serializeDocument(xml`<package xmlns="http://www.idpf.org/2007/opf" version="3.0" unique-identifier="book-id" xml:lang="en" prefix="${METADATA_PREFIX}: urn:pregcal:metadata:">
+  return serializeDocument(xml`<package xmlns="http://www.idpf.org/2007/opf" version="3.0" unique-identifier="book-id" xml:lang="${i18n.locale}" prefix="${METADATA_PREFIX}: urn:pregcal:metadata:">
 <metadata xmlns:dc="http://purl.org/dc/elements/1.1/">
 <dc:identifier id="book-id">urn:uuid:${identifier}</dc:identifier>
 <dc:title>${getBookTitle(records.pregnancy)}</dc:title>
-<dc:language>en</dc:language>
+<dc:language>${i18n.locale}</dc:language>
 <dc:publisher>Tenmoon</dc:publisher>
 <meta property="dcterms:modified">${exportedAt.replace(/\.\d+Z$/, 'Z')}</meta>
 <meta name="cover" content="cover-image"/>

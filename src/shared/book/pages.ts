@@ -1,8 +1,10 @@
+import { i18n } from '@lingui/core';
+import { t } from '@lingui/core/macro';
+import { formatRowCount } from '@/src/shared/database/RecordType';
 import { formatFullDate, formatMediumDate } from '@/src/shared/dates/dateText';
-import type { DiaryEntry, DiaryPhoto } from '@/src/shared/diary/diaryRecords';
+import { ENTRY_TYPE, PHOTO_TYPE, type DiaryEntry, type DiaryPhoto } from '@/src/shared/diary/diaryRecords';
 import { groupPhotosByEntry } from '@/src/shared/diary/mergeDiary';
-import { PHOTO_KIND_LABELS } from '@/src/shared/diary/photoKinds';
-import { formatCount } from '@/src/shared/i18n/numbers';
+import { formatPhotoKind } from '@/src/shared/diary/photoKinds';
 import { joinDetails } from '@/src/shared/i18n/textFormat';
 import { MONTH_COUNT } from '@/src/shared/pregnancy/gestation';
 import {
@@ -11,6 +13,7 @@ import {
   formatWeekLabel,
 } from '@/src/shared/pregnancy/gestationLabels';
 import { groupByPeriod, type PeriodGroup } from '@/src/shared/pregnancy/pregnancyPeriod';
+import { getPregnancyPolicy } from '@/src/shared/pregnancy/pregnancyPolicy';
 import type { Pregnancy } from '@/src/shared/pregnancy/pregnancyRecord';
 import type { BookRecords } from './BookRecords';
 import { formatEntryDateSpan, formatOutcomeLine, getBookTitle } from './bookText';
@@ -30,7 +33,7 @@ export interface BookPage {
 
 function buildDocument(title: string, body: Markup): string {
   return serializeDocument(xml`<!DOCTYPE html>
-<html xmlns="http://www.w3.org/1999/xhtml" xmlns:epub="http://www.idpf.org/2007/ops" lang="en" xml:lang="en">
+<html xmlns="http://www.w3.org/1999/xhtml" xmlns:epub="http://www.idpf.org/2007/ops" lang="${i18n.locale}" xml:lang="${i18n.locale}">
 <head>
 <meta charset="UTF-8"/>
 <title>${title}</title>
@@ -42,15 +45,15 @@ ${body}
 
 function buildCoverPage(title: string): BookPage {
   const body = xml`<body class="cover" epub:type="cover"><img src="${COVER_IMAGE_PATH}" alt="${title}"/></body>`;
-  return { id: 'cover', properties: null, source: buildDocument('Cover', body) };
+  return { id: 'cover', properties: null, source: buildDocument(t`Cover`, body) };
 }
 
 function buildTitlePage({ pregnancy, entries, photos }: BookRecords): BookPage {
   const title = getBookTitle(pregnancy);
   const outcomeLine = formatOutcomeLine(pregnancy);
   const counts = joinDetails(
-    formatCount(entries.length, 'entry', 'entries'),
-    photos.length > 0 && formatCount(photos.length, 'photo'),
+    formatRowCount(ENTRY_TYPE, entries.length),
+    photos.length > 0 && formatRowCount(PHOTO_TYPE, photos.length),
   );
   const body = xml`<body><section class="opening title-page" epub:type="titlepage">
 ${buildMoonOrnament(CRESCENT_MONTH)}
@@ -68,12 +71,12 @@ function buildContentsPage(chapters: PeriodGroup<DiaryEntry>[]): BookPage {
       xml`<li><a href="${key}.xhtml">${formatPeriodTitle(period)} <span class="details">· ${formatEntryDateSpan(entries)}</span></a></li>`,
   );
   const body = xml`<body><nav epub:type="toc" role="doc-toc">
-<h1 class="opening">Contents</h1>
+<h1 class="opening">${t`Contents`}</h1>
 <ol>
 ${items}
 </ol>
 </nav></body>`;
-  return { id: 'contents', properties: 'nav', source: buildDocument('Contents', body) };
+  return { id: 'contents', properties: 'nav', source: buildDocument(t`Contents`, body) };
 }
 
 /** Each line is its own paragraph, so that each finds its own writing direction. */
@@ -83,7 +86,7 @@ function buildTextLines(text: string): Markup[] {
 }
 
 function buildFigure(photo: DiaryPhoto, entry: DiaryEntry, weekLabel: string): Markup {
-  const label = photo.kind === 'other' ? 'Photo' : PHOTO_KIND_LABELS[photo.kind];
+  const label = photo.kind === 'other' ? t`Photo` : formatPhotoKind(photo.kind);
   return xml`<figure>
 <img src="${PHOTO_DIRECTORY}${photo.fileName}" alt="${label}, ${formatMediumDate(entry.date)}"/>
 <figcaption>${joinDetails(label, weekLabel)}</figcaption>
@@ -92,8 +95,8 @@ function buildFigure(photo: DiaryPhoto, entry: DiaryEntry, weekLabel: string): M
 
 function buildArticle(pregnancy: Pregnancy, entry: DiaryEntry, photos: DiaryPhoto[]): Markup {
   const weekLabel = formatWeekLabel(pregnancy, entry.date);
-  const isBirthDate = pregnancy.outcome === 'birth' && entry.date === pregnancy.endDate;
-  const dateline = joinDetails(formatFullDate(entry.date), weekLabel, isBirthDate && 'the day of the birth');
+  const isBirthDate = getPregnancyPolicy(pregnancy).isBirthVisible && entry.date === pregnancy.endDate;
+  const dateline = joinDetails(formatFullDate(entry.date), weekLabel, isBirthDate && t`the day of the birth`);
   return xml`<article>
 <header>
 <p class="dateline">${dateline}</p>
@@ -104,6 +107,11 @@ ${photos.map((photo) => buildFigure(photo, entry, weekLabel))}
 </article>`;
 }
 
+function formatChapterWeeks(month: number, isPastDue: boolean): string {
+  const weekRange = formatMonthWeekRange(month);
+  return isPastDue ? t`${weekRange} and beyond` : weekRange;
+}
+
 function buildChapterPage(
   pregnancy: Pregnancy,
   { key, period, items: entries }: PeriodGroup<DiaryEntry>,
@@ -112,7 +120,7 @@ function buildChapterPage(
   const title = formatPeriodTitle(period);
   const month = period.type === 'month' ? period.month : null;
   const isPastDue = month === MONTH_COUNT && entries.some((entry) => entry.date >= pregnancy.dueDate);
-  const weekRange = month && `${formatMonthWeekRange(month)}${isPastDue ? ' and beyond' : ''}`;
+  const weekRange = month && formatChapterWeeks(month, isPastDue);
   const body = xml`<body><section epub:type="chapter" role="doc-chapter">
 <header class="opening">
 ${month && buildMoonOrnament(month)}

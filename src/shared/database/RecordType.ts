@@ -1,3 +1,5 @@
+import { t } from '@lingui/core/macro';
+import { formatInteger } from '@/src/shared/i18n/numbers';
 import type { SqlRow, Table } from './sql';
 
 export type RecordRow = SqlRow & { id: string };
@@ -10,4 +12,11 @@ export interface RecordType<Row = RecordRow> extends Table<Row> {
   mergeRows(localRow: Row, incomingRow: Row): Row;
   /** Returns the noun that goes with `count`: "entry" or "entries". */
   formatNoun(count: number): string;
+}
+
+/** "3 entries" */
+export function formatRowCount(type: Pick<RecordType, 'formatNoun'>, count: number): string {
+  const countText = formatInteger(count);
+  const noun = type.formatNoun(count);
+  return t`${countText} ${noun}`;
 }

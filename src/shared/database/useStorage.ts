@@ -17,11 +17,13 @@ export function useStorage(): AppStorage {
   return useRequiredContext(StorageContext, 'StorageContext');
 }
 
+export interface StorageQuery<Data> {
+  queryKey: QueryKey;
+  selectData: (database: SqlConnection) => Promise<Data>;
+}
+
 /** Caches the result of `selectData` under `queryKey` until a mutation invalidates it. */
-export function useStorageQuery<Data>(
-  queryKey: QueryKey,
-  selectData: (database: SqlConnection) => Promise<Data>,
-): UseQueryResult<Data> {
+export function useStorageQuery<Data>({ queryKey, selectData }: StorageQuery<Data>): UseQueryResult<Data> {
   const storage = useStorage();
   return useQuery({ queryKey, queryFn: () => storage.runOperation(selectData) });
 }
@@ -38,4 +40,12 @@ export function useStorageMutation<Input, Result = void>(
     onSuccess: () =>
       Promise.all(invalidatedKeys.map((queryKey) => queryClient.invalidateQueries({ queryKey }))),
   });
+}
+
+/** Returns a function that loads a query's data into the cache ahead of its first use. */
+export function usePrefetch(): (query: StorageQuery<unknown>) => void {
+  const storage = useStorage();
+  const queryClient = useQueryClient();
+  return ({ queryKey, selectData }) =>
+    void queryClient.prefetchQuery({ queryKey, queryFn: () => storage.runOperation(selectData) });
 }

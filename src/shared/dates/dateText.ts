@@ -1,4 +1,4 @@
-import { formatCount } from '@/src/shared/i18n/numbers';
+import { plural, t } from '@lingui/core/macro';
 import {
   countDaysBetween,
   getUtcMidnight,
@@ -48,16 +48,25 @@ export function formatTime(time: ClockTime, uses24HourClock: boolean): string {
   return uses24HourClock ? time : twelveHourFormat.format(Date.parse(`2000-01-01T${time}:00Z`));
 }
 
-/** "between Apr 1, 2025 and Feb 25, 2026" */
-export function formatDateRange(range: DateRange): string {
-  return `between ${formatMediumDate(range.firstDate)} and ${formatMediumDate(range.lastDate)}`;
+export function formatDayCount(dayCount: number): string {
+  return plural(dayCount, { one: '# day', other: '# days' });
+}
+
+export function formatWeekCount(weekCount: number): string {
+  return plural(weekCount, { one: '# week', other: '# weeks' });
+}
+
+export function formatRangeRequest(range: DateRange): string {
+  const firstDate = formatMediumDate(range.firstDate);
+  const lastDate = formatMediumDate(range.lastDate);
+  return t`Choose a date between ${firstDate} and ${lastDate}.`;
 }
 
 /** "today", "tomorrow", "in 9 days", "yesterday" or "12 days ago" */
 export function formatRelativeDate(date: IsoDate, today: IsoDate): string {
-  const dayCount = countDaysBetween(today, date);
-  if (dayCount === 0) return 'today';
-  if (dayCount === 1) return 'tomorrow';
-  if (dayCount === -1) return 'yesterday';
-  return dayCount > 0 ? `in ${formatCount(dayCount, 'day')}` : `${formatCount(-dayCount, 'day')} ago`;
+  if (date === today) return t`today`;
+  const dayCount = Math.abs(countDaysBetween(today, date));
+  return date > today
+    ? plural(dayCount, { 1: 'tomorrow', one: 'in # day', other: 'in # days' })
+    : plural(dayCount, { 1: 'yesterday', one: '# day ago', other: '# days ago' });
 }

@@ -90,7 +90,7 @@ export function createDiaryEditSession(
       await fileSystem.moveFile(uri, getPhotoUri(fileSystem, photo.fileName));
       const values = form.getValues();
       await writeValues(database, { ...values, photos: [...values.photos, photo] });
-      // The form is read again, because she can remove a photo during the write.
+      // The form is read again, because the user can delete a photo during the write.
       form.setPhotos([...form.getValues().photos, photo]);
     },
     saveEntry: (database, values) =>

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { z } from 'zod';
 import type { IsoDate } from '@/src/shared/dates/calendarDate';
 import { createTextSchema } from '@/src/shared/forms/formRules';
@@ -29,12 +30,12 @@ export function createDiaryFormSchema(
       title: createTextSchema(MAX_TITLE_LENGTH),
       body: createTextSchema(MAX_BODY_LENGTH),
       photos: z.array(formPhotoSchema).max(MAX_PHOTOS_PER_ENTRY, {
-        error: `An entry holds up to ${MAX_PHOTOS_PER_ENTRY} photos. Remove some to save.`,
+        error: t`An entry holds up to ${MAX_PHOTOS_PER_ENTRY} photos. Remove some to save.`,
       }),
     })
     .refine(({ title, body, photos }) => photos.length > 0 || `${title}${body}`.trim() !== '', {
       path: ['body'],
-      error: 'Add a title, a few words or a photo.',
+      error: t`Add a title, a few words or a photo.`,
     });
 }
 

@@ -1,4 +1,4 @@
-/** The picker's and the resizer's files in the cache directory. A picked original can hold her location. */
+/** The picker's and the resizer's files in the cache directory. A picked original can hold a location. */
 import { deletePathIfPresent } from '@/src/shared/services/deletePathIfPresent';
 import type { FileSystem } from '@/src/shared/services/FileSystem';
 import type { PhotoPicker } from '@/src/shared/services/photoServices';

@@ -1,7 +1,8 @@
+import { msg, t } from '@lingui/core/macro';
 import type { PhotoKind } from './diaryRecords';
 
-export const PHOTO_KIND_LABELS: Record<PhotoKind, string> = {
-  ultrasound: 'Ultrasound',
-  belly: 'Belly',
-  other: 'Other',
-};
+const PHOTO_KIND_LABELS = { ultrasound: msg`Ultrasound`, belly: msg`Belly`, other: msg`Other` };
+
+export function formatPhotoKind(kind: PhotoKind): string {
+  return t(PHOTO_KIND_LABELS[kind]);
+}

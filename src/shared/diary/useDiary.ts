@@ -1,6 +1,6 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useId } from 'react';
-import { useStorage, useStorageQuery } from '@/src/shared/database/useStorage';
+import { useStorage, useStorageQuery, type StorageQuery } from '@/src/shared/database/useStorage';
 import { clampDate, type IsoDate } from '@/src/shared/dates/calendarDate';
 import { useToday } from '@/src/shared/dates/useToday';
 import { getRecordDateRange } from '@/src/shared/pregnancy/gestation';
@@ -22,43 +22,57 @@ import { loadDiaryEdit, type DiaryEdit } from './loadDiaryEdit';
 export const DIARY_KEY = ['diary'];
 export const DRAFTS_KEY = [...DIARY_KEY, 'drafts'];
 
+export const SUMMARIES_QUERY: StorageQuery<DiarySummary[]> = {
+  queryKey: [...DIARY_KEY, 'summaries'],
+  selectData: (database) => selectDiarySummaries(database),
+};
+
+export const DRAFTS_QUERY: StorageQuery<DiaryDraft[]> = { queryKey: DRAFTS_KEY, selectData: selectDrafts };
+
 /** Every entry, newest first. */
 export function useDiarySummaries(): UseQueryResult<DiarySummary[]> {
-  return useStorageQuery([...DIARY_KEY, 'summaries'], (database) => selectDiarySummaries(database));
+  return useStorageQuery(SUMMARIES_QUERY);
 }
 
 /** The data is null for an empty diary. */
 export function useLatestDiarySummary(): UseQueryResult<DiarySummary | null> {
-  return useStorageQuery(
-    [...DIARY_KEY, 'latest'],
-    async (database) => (await selectDiarySummaries(database, 1))[0] ?? null,
-  );
+  return useStorageQuery({
+    queryKey: [...DIARY_KEY, 'latest'],
+    selectData: async (database) => (await selectDiarySummaries(database, 1))[0] ?? null,
+  });
 }
 
 /** The data is null for a missing entry. */
 export function useDiaryEntry(entryId: string): UseQueryResult<DiaryEntryWithPhotos | null> {
-  return useStorageQuery([...DIARY_KEY, 'entry', entryId], (database) => selectEntry(database, entryId));
+  return useStorageQuery({
+    queryKey: [...DIARY_KEY, 'entry', entryId],
+    selectData: (database) => selectEntry(database, entryId),
+  });
 }
 
 /** Oldest first. */
 export function useDatedPhotos(filter: PhotoFilter): UseQueryResult<DatedPhoto[]> {
-  return useStorageQuery([...DIARY_KEY, 'photos', filter], (database) => selectDatedPhotos(database, filter));
+  return useStorageQuery({
+    queryKey: [...DIARY_KEY, 'photos', filter],
+    selectData: (database) => selectDatedPhotos(database, filter),
+  });
 }
 
 /** The types that at least one stored photo has. */
 export function useStoredPhotoKinds(): UseQueryResult<PhotoKind[]> {
-  return useStorageQuery([...DIARY_KEY, 'photoKinds'], selectStoredPhotoKinds);
+  return useStorageQuery({ queryKey: [...DIARY_KEY, 'photoKinds'], selectData: selectStoredPhotoKinds });
 }
 
 export function useDiarySearchIndex(): UseQueryResult<SearchIndex> {
-  return useStorageQuery([...DIARY_KEY, 'searchIndex'], async (database) =>
-    buildSearchIndex(await selectEntryTexts(database)),
-  );
+  return useStorageQuery({
+    queryKey: [...DIARY_KEY, 'searchIndex'],
+    selectData: async (database) => buildSearchIndex(await selectEntryTexts(database)),
+  });
 }
 
 /** Refreshed when an editor closes. */
 export function useDiaryDrafts(): UseQueryResult<DiaryDraft[]> {
-  return useStorageQuery(DRAFTS_KEY, selectDrafts);
+  return useStorageQuery(DRAFTS_QUERY);
 }
 
 /** Reads once for each mounted editor: a cached result would be older than the draft. */

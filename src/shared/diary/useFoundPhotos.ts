@@ -10,7 +10,7 @@ import { DIARY_KEY } from './useDiary';
 const FOUND_PHOTOS_KEY = [...DIARY_KEY, 'foundPhotos'];
 
 export function useFoundPhotoNames(): UseQueryResult<string[]> {
-  return useStorageQuery(FOUND_PHOTOS_KEY, selectFoundPhotoNames);
+  return useStorageQuery({ queryKey: FOUND_PHOTOS_KEY, selectData: selectFoundPhotoNames });
 }
 
 /** The result is the number of photos that became part of the diary. */

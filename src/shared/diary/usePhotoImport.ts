@@ -1,3 +1,4 @@
+import { msg, t } from '@lingui/core/macro';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useCrashReporter } from '@/src/shared/crashReporting/useCrashReporter';
 import { useStorage } from '@/src/shared/database/useStorage';
@@ -12,8 +13,14 @@ import { clearPhotoCache, deleteCachedPath } from './photoCache';
 import { formatImportFailure, formatPickerFailure } from './photoImportText';
 
 const PERMISSION_TEXTS = {
-  camera: { title: 'Camera access is off', purpose: 'To take a photo, allow Tenmoon to use the camera' },
-  library: { title: 'Photo access is off', purpose: 'To choose photos, allow Tenmoon to use your photos' },
+  camera: {
+    title: msg`Camera access is off`,
+    message: msg`To take a photo, allow Tenmoon to use the camera in your phone’s settings. You can still write and save this entry.`,
+  },
+  library: {
+    title: msg`Photo access is off`,
+    message: msg`To choose photos, allow Tenmoon to use your photos in your phone’s settings. You can still write and save this entry.`,
+  },
 };
 
 /** `totalCount` is 0 while the picker is open. */
@@ -38,17 +45,17 @@ export interface PhotoImport {
 }
 
 async function explainDeniedPermission(source: PhotoSource, systemSettings: SystemSettings): Promise<void> {
-  const { title, purpose } = PERMISSION_TEXTS[source];
+  const { title, message } = PERMISSION_TEXTS[source];
   const choice = await showDialog({
-    title,
-    message: `${purpose} in your phone’s settings. You can still write and save this entry.`,
-    actions: [{ label: 'Open settings', value: 'settings' }],
-    cancelLabel: 'Not now',
+    title: t(title),
+    message: t(message),
+    actions: [{ label: t`Open settings`, value: 'settings' }],
+    cancelLabel: t`Not now`,
   });
   if (choice === null) return;
   await systemSettings
     .openSettings()
-    .catch(() => showToast('Open your phone’s settings and choose Tenmoon.'));
+    .catch(() => showToast(t`Open your phone’s settings and choose Tenmoon.`));
 }
 
 /** Adds picked photos of type `kind` to `session`, one at a time. `recoveredUris` are added on mount. */

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useMutation } from '@tanstack/react-query';
 import { useServices } from '@/src/shared/services/useServices';
 import { showToast } from '@/src/shared/stores/toastStore';
@@ -9,10 +10,10 @@ export function useSharePhoto(): (fileName: string) => void {
   const { mutate, isPending } = useMutation({
     async mutationFn(fileName: string) {
       const uri = getPhotoUri(fileSystem, fileName);
-      if (!fileSystem.hasPath(uri)) return showToast('This photo is missing, so it can’t be shared.');
+      if (!fileSystem.hasPath(uri)) return showToast(t`This photo is missing, so it can’t be shared.`);
       await shareSheet.shareFile(uri, { mimeType: 'image/jpeg', uti: 'public.jpeg' });
     },
-    onError: () => showToast('The photo couldn’t be shared. Please try again.'),
+    onError: () => showToast(t`The photo couldn’t be shared. Please try again.`),
   });
   return (fileName) => {
     if (!isPending) mutate(fileName);

@@ -1,7 +1,8 @@
+import { plural } from '@lingui/core/macro';
 import { z } from 'zod';
 import { isDateInRange, type DateRange, type IsoDate } from '@/src/shared/dates/calendarDate';
-import { formatDateRange } from '@/src/shared/dates/dateText';
-import { formatCount, formatInteger } from '@/src/shared/i18n/numbers';
+import { formatRangeRequest } from '@/src/shared/dates/dateText';
+import { formatInteger } from '@/src/shared/i18n/numbers';
 import { countCharacters, sanitizeText } from '@/src/shared/i18n/textInput';
 
 /** Returns a rule that refuses text over `maxLength` code points and never truncates it. */
@@ -12,8 +13,13 @@ export function createTextSchema(maxLength: number): z.ZodString {
     .superRefine((text, context) => {
       const excessCount = countCharacters(text) - maxLength;
       if (excessCount <= 0) return;
+      const excessText = formatInteger(excessCount);
+      const limit = formatInteger(maxLength);
       context.addIssue(
-        `${formatCount(excessCount, 'character')} too long. The limit is ${formatInteger(maxLength)}.`,
+        plural(excessCount, {
+          one: `${excessText} character too long. The limit is ${limit}.`,
+          other: `${excessText} characters too long. The limit is ${limit}.`,
+        }),
       );
     });
 }
@@ -21,6 +27,6 @@ export function createTextSchema(maxLength: number): z.ZodString {
 /** `storedDate` stays valid even outside `range`, which a due date change can move. */
 export function createDateSchema(range: DateRange, storedDate?: IsoDate): z.ZodString {
   return z.string().refine((date) => date === storedDate || isDateInRange(date, range), {
-    error: `Choose a date ${formatDateRange(range)}.`,
+    error: formatRangeRequest(range),
   });
 }

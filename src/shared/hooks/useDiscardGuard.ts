@@ -1,9 +1,10 @@
+import { t } from '@lingui/core/macro';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 import { showDialog } from '@/src/shared/stores/dialogStore';
 
 /**
- * Asks before the screen is removed while `hasChanges` is true, and calls `onDiscard` if she agrees.
+ * Asks before the screen is removed while `hasChanges` is true, and calls `onDiscard` if the user agrees.
  * Returns a function that closes the screen without asking, for use after a save or a delete.
  */
 export function useDiscardGuard(hasChanges: boolean, onDiscard?: () => void): () => void {
@@ -13,10 +14,10 @@ export function useDiscardGuard(hasChanges: boolean, onDiscard?: () => void): ()
   async function confirmRemoval(): Promise<boolean> {
     if (isBypassed.current) return true;
     const choice = await showDialog({
-      title: 'Discard your changes?',
-      message: 'What you added here has not been saved.',
-      actions: [{ label: 'Discard', value: 'discard', variant: 'danger' }],
-      cancelLabel: 'Keep editing',
+      title: t`Discard your changes?`,
+      message: t`What you added here has not been saved.`,
+      actions: [{ label: t`Discard`, value: 'discard', variant: 'danger' }],
+      cancelLabel: t`Keep editing`,
     });
     if (choice === 'discard') onDiscard?.();
     return choice === 'discard';

@@ -16,13 +16,13 @@ let lastTap: Tap | null = null;
 
 /** Returns false for the second half of a double tap that began on another control. */
 function acceptTap(tap: Tap): boolean {
-  const isStray =
+  const isSecondHalf =
     lastTap !== null &&
     tap.controlId !== lastTap.controlId &&
     Math.abs(tap.timestamp - lastTap.timestamp) < DOUBLE_TAP_INTERVAL_MS &&
     Math.hypot(tap.x - lastTap.x, tap.y - lastTap.y) < DOUBLE_TAP_DISTANCE;
-  if (!isStray) lastTap = tap;
-  return !isStray;
+  if (!isSecondHalf) lastTap = tap;
+  return !isSecondHalf;
 }
 
 /**

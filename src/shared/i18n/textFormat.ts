@@ -6,3 +6,8 @@ export function capitalizeText(text: string): string {
 export function joinDetails(...parts: (string | null | undefined | false)[]): string {
   return parts.filter(Boolean).join(' · ');
 }
+
+/** Joins the non-empty `parts` of an accessible name. */
+export function joinLabels(...parts: (string | null | undefined | false)[]): string {
+  return parts.filter(Boolean).join(', ');
+}

@@ -1,16 +1,16 @@
 import { z } from 'zod';
 import { normalizeNumberText, parseDecimal, parseInteger } from '@/src/shared/i18n/numberParsing';
+import { formatMeasureError, type MeasureError } from './measureErrors';
 import {
   convertToAmount,
   convertToStoredValue,
   getAmountRange,
   roundToDecimals,
   splitAmount,
-  UNIT_NAMES,
   type Measure,
   type UnitSymbol,
 } from './measures';
-import { formatAmount, formatAmountNumber, formatDecimal } from './measureText';
+import { formatAmountNumber, formatDecimal } from './measureText';
 
 const measureInputSchema = z.object({ majorText: z.string(), amountText: z.string() });
 
@@ -30,7 +30,7 @@ const UNIT_SUFFIXES: Record<UnitSymbol, RegExp> = {
   in: / ?(in|inches|"|”)\.?$/,
 };
 
-type ParseResult = { amount: number } | { error: string };
+type ParseResult = { amount: number } | { error: MeasureError };
 
 function removeUnitSuffix(text: string, unit: UnitSymbol): string {
   return normalizeNumberText(text).replace(UNIT_SUFFIXES[unit], '');
@@ -40,36 +40,27 @@ function isInputEmpty({ majorText, amountText }: MeasureInput): boolean {
   return `${majorText}${amountText}`.trim() === '';
 }
 
-/** "between 30.0 kg and 200.0 kg" */
-function formatAmountRange(measure: Measure): string {
-  const { min, max } = getAmountRange(measure);
-  return `between ${formatAmount(measure, min)} and ${formatAmount(measure, max)}`;
-}
-
 function parseSingleAmount(measure: Measure, { amountText }: MeasureInput): ParseResult {
   const isInteger = measure.decimalCount === 0;
   const numberText = removeUnitSuffix(amountText, measure.unit);
   const amount = isInteger ? parseInteger(numberText) : parseDecimal(numberText);
-  if (amount !== null) return { amount };
-  const unitName = `${isInteger ? 'whole ' : ''}${UNIT_NAMES[measure.unit]}`;
-  return { error: `Enter a number in ${unitName}, ${formatAmountRange(measure)}.` };
+  return amount === null ? { error: { code: 'notNumber' } } : { amount };
 }
 
 /** Either input may be empty, which counts as 0. */
 function parseSplitAmount(
   { unit }: Measure,
-  { symbol, size }: NonNullable<Measure['majorUnit']>,
+  majorUnit: NonNullable<Measure['majorUnit']>,
   { majorText, amountText }: MeasureInput,
 ): ParseResult {
+  const { symbol, size } = majorUnit;
   const majorCount = parseDecimal(removeUnitSuffix(majorText.trim() || '0', symbol));
   if (majorCount === null || majorCount < 0 || !Number.isInteger(majorCount)) {
-    return { error: `Enter whole ${UNIT_NAMES[symbol]}, and the rest in ${UNIT_NAMES[unit]}.` };
+    return { error: { code: 'majorNotWhole', majorUnit } };
   }
   const remainder = parseDecimal(removeUnitSuffix(amountText.trim() || '0', unit));
   if (remainder === null || remainder < 0 || remainder >= size) {
-    return {
-      error: `Enter fewer than ${formatDecimal(size)} ${UNIT_NAMES[unit]}, and the rest in ${UNIT_NAMES[symbol]}.`,
-    };
+    return { error: { code: 'remainderTooLarge', majorUnit } };
   }
   // Removes the floating-point error of the sum, and keeps any excess decimals for validation.
   return { amount: roundToDecimals(majorCount * size + remainder, 9) };
@@ -81,11 +72,10 @@ function parseAmount(measure: Measure, input: MeasureInput): ParseResult {
     : parseSingleAmount(measure, input);
   if ('error' in result) return result;
   const { min, max } = getAmountRange(measure);
-  if (result.amount < min || result.amount > max)
-    return { error: `Enter a number ${formatAmountRange(measure)}.` };
+  if (result.amount < min || result.amount > max) return { error: { code: 'outOfRange' } };
   const roundedAmount = roundToDecimals(result.amount, measure.decimalCount);
   if (roundedAmount !== result.amount) {
-    return { error: `Use one decimal at most, such as ${formatAmount(measure, roundedAmount)}.` };
+    return { error: { code: 'tooManyDecimals', roundedAmount } };
   }
   return result;
 }
@@ -110,7 +100,7 @@ function parseStoredValue(
   if (initialValue && input.majorText === majorText && input.amountText === amountText) return initialValue;
   const result = parseAmount(measure, input);
   if ('amount' in result) return convertToStoredValue(measure, result.amount);
-  context.addIssue(result.error);
+  context.addIssue(formatMeasureError(measure, result.error));
   return z.NEVER;
 }
 

@@ -1,3 +1,5 @@
+import type { MessageDescriptor } from '@lingui/core';
+import { msg, t } from '@lingui/core/macro';
 import type { WeightUnit } from '@/src/shared/settings/settings';
 import {
   CENTIMETERS_PER_INCH,
@@ -13,7 +15,23 @@ const fixedDecimalFormat = new Intl.NumberFormat(undefined, {
 });
 const optionalDecimalFormat = new Intl.NumberFormat(undefined, { maximumFractionDigits: 1 });
 
-export const WEIGHT_UNIT_LABELS: Record<WeightUnit, string> = { kg: 'kg and g', lb: 'lb and oz' };
+const UNIT_NAMES: Record<UnitSymbol, MessageDescriptor> = {
+  kg: msg`kilograms`,
+  g: msg`grams`,
+  lb: msg`pounds`,
+  oz: msg`ounces`,
+  cm: msg`centimeters`,
+  ft: msg`feet`,
+  in: msg`inches`,
+};
+
+export function formatUnitName(unit: UnitSymbol): string {
+  return t(UNIT_NAMES[unit]);
+}
+
+export function formatWeightUnit(weightUnit: WeightUnit): string {
+  return weightUnit === 'kg' ? t`kg and g` : t`lb and oz`;
+}
 
 interface AmountPart {
   numberText: string;
@@ -50,6 +68,6 @@ export function formatStoredValue(measure: Measure, storedValue: number): string
 
 /** "30 cm" or "11.8 in" */
 export function formatLength(lengthCm: number, weightUnit: WeightUnit): string {
-  if (weightUnit === 'kg') return `${formatDecimal(lengthCm)} cm`;
-  return `${formatDecimal(lengthCm / CENTIMETERS_PER_INCH)} in`;
+  const [value, unit] = weightUnit === 'kg' ? [lengthCm, 'cm'] : [lengthCm / CENTIMETERS_PER_INCH, 'in'];
+  return `${formatDecimal(value)} ${unit}`;
 }

@@ -1,16 +1,6 @@
 import type { WeightUnit } from '@/src/shared/settings/settings';
 
-export const UNIT_NAMES = {
-  kg: 'kilograms',
-  g: 'grams',
-  lb: 'pounds',
-  oz: 'ounces',
-  cm: 'centimeters',
-  ft: 'feet',
-  in: 'inches',
-};
-
-export type UnitSymbol = keyof typeof UNIT_NAMES;
+export type UnitSymbol = 'kg' | 'g' | 'lb' | 'oz' | 'cm' | 'ft' | 'in';
 
 export interface NumberRange {
   min: number;

@@ -26,7 +26,7 @@ export type RootStackParams = DiaryParams &
     Settings: undefined;
     DueDate: undefined;
     Birth: undefined;
-    Ending: undefined;
+    Loss: undefined;
     Privacy: undefined;
     Sources: undefined;
     Licenses: undefined;

@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import type { UseMutationResult } from '@tanstack/react-query';
 import { v4 as createUuid } from 'uuid';
 import { runTransaction } from '@/src/shared/database/sql';
@@ -13,7 +14,7 @@ interface OutcomeInput extends Pick<Pregnancy, 'outcome' | 'endDate'> {
   birthWeightGrams?: number | null;
 }
 
-/** Records a birth or an ending, or undoes it when both fields are null. No other record is changed. */
+/** Records a birth or a loss, or undoes it when both fields are null. No other record is changed. */
 export function useSaveOutcome(): UseMutationResult<void, Error, OutcomeInput> {
   const { clock } = useServices();
   const pregnancy = usePregnancy();
@@ -27,7 +28,13 @@ export function useSaveOutcome(): UseMutationResult<void, Error, OutcomeInput> {
         await saveVersionedRow(
           database,
           WEIGHT_TYPE,
-          { id: createUuid(), subject: 'baby', date: endDate, value: birthWeightGrams, note: 'Birth weight' },
+          {
+            id: createUuid(),
+            subject: 'baby',
+            date: endDate,
+            value: birthWeightGrams,
+            note: t`Birth weight`,
+          },
           now,
         );
       }),

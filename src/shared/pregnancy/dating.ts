@@ -5,7 +5,6 @@ import {
   type DateRange,
   type IsoDate,
 } from '@/src/shared/dates/calendarDate';
-import { formatDateRange } from '@/src/shared/dates/dateText';
 import { calculateDueDateFromLmp, DAYS_PER_WEEK, DUE_GEST_DAY } from './gestation';
 import type { Pregnancy } from './pregnancyRecord';
 
@@ -18,7 +17,7 @@ export type DatingMethod = 'dueDate' | 'lmp' | 'transfer' | 'scan' | 'conception
 
 export type Dating = Pick<Pregnancy, 'dueDate' | 'basis' | 'lmpDate'>;
 
-/** What she has entered. Each method keeps its own date, so that switching methods loses nothing. */
+/** What the user has entered. Each method keeps its own date, so that switching methods loses nothing. */
 export interface DatingInput {
   method: DatingMethod;
   dates: Partial<Record<DatingMethod, IsoDate>>;
@@ -28,7 +27,9 @@ export interface DatingInput {
   cycleLengthDays: number;
 }
 
-type DatingResult = { dating: Dating; error: null } | { dating: null; error: string };
+export type DatingError = { code: 'missingDate' } | { code: 'futureDate' | 'outOfRange'; range: DateRange };
+
+type DatingResult = { dating: Dating; error: null } | { dating: null; error: DatingError };
 
 export const DEFAULT_DATING_INPUT: DatingInput = {
   method: 'dueDate',
@@ -39,15 +40,8 @@ export const DEFAULT_DATING_INPUT: DatingInput = {
   cycleLengthDays: STANDARD_CYCLE_DAYS,
 };
 
-/** `isPastEvent` marks a date that cannot be in the future. A transfer can be planned. */
-const METHOD_RULES: Record<DatingMethod, { dateName: string; isPastEvent: boolean }> = {
-  dueDate: { dateName: 'your due date', isPastEvent: false },
-  lmp: { dateName: 'your last period', isPastEvent: true },
-  cycle: { dateName: 'your last period', isPastEvent: true },
-  transfer: { dateName: 'the transfer', isPastEvent: false },
-  scan: { dateName: 'the scan', isPastEvent: true },
-  conception: { dateName: 'conception', isPastEvent: true },
-};
+/** Their dates cannot be in the future. A transfer can be planned. */
+const PAST_EVENT_METHODS: DatingMethod[] = ['lmp', 'cycle', 'scan', 'conception'];
 
 function calculateDueDate(input: DatingInput, date: IsoDate): IsoDate {
   switch (input.method) {
@@ -72,21 +66,20 @@ function getAllowedRange(input: DatingInput, today: IsoDate): DateRange {
   const lastDate = addCalendarDays(today, MAX_DAYS_TO_DUE - offsetDays);
   return {
     firstDate: addCalendarDays(today, -MAX_DAYS_PAST_DUE - offsetDays),
-    lastDate: METHOD_RULES[input.method].isPastEvent && lastDate > today ? today : lastDate,
+    lastDate: PAST_EVENT_METHODS.includes(input.method) && lastDate > today ? today : lastDate,
   };
 }
 
-/** Returns the dating to store, or the message that says why `input` is refused. */
+/** Returns the dating to store, or the reason why `input` is refused. */
 export function resolveDating(input: DatingInput, today: IsoDate): DatingResult {
   const { method } = input;
-  const { dateName, isPastEvent } = METHOD_RULES[method];
   const date = input.dates[method];
-  if (!date) return { dating: null, error: 'Choose a date first.' };
+  if (!date) return { dating: null, error: { code: 'missingDate' } };
 
   const range = getAllowedRange(input, today);
   if (!isDateInRange(date, range)) {
-    const reason = isPastEvent && date > today ? 'That date is in the future. ' : '';
-    return { dating: null, error: `${reason}For ${dateName}, choose a date ${formatDateRange(range)}.` };
+    const isFuture = PAST_EVENT_METHODS.includes(method) && date > today;
+    return { dating: null, error: { code: isFuture ? 'futureDate' : 'outOfRange', range } };
   }
   const dating: Dating = {
     dueDate: calculateDueDate(input, date),

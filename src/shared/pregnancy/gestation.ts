@@ -87,7 +87,7 @@ export function getRecordDateRange(dueDate: IsoDate): DateRange {
   };
 }
 
-/** Returns the dates that can be picked for a birth or an ending: the record range, up to today. */
+/** Returns the dates that can be picked for a birth or a loss: the record range, up to today. */
 export function getEndDateRange(dueDate: IsoDate, today: IsoDate): DateRange {
   const recordRange = getRecordDateRange(dueDate);
   return { ...recordRange, lastDate: clampDate(today, recordRange) };

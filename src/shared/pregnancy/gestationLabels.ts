@@ -1,26 +1,28 @@
+import { msg, plural, t } from '@lingui/core/macro';
 import { countDaysBetween, type IsoDate } from '@/src/shared/dates/calendarDate';
-import { formatMediumDate } from '@/src/shared/dates/dateText';
-import { formatCount } from '@/src/shared/i18n/numbers';
+import { formatDayCount, formatMediumDate, formatWeekCount } from '@/src/shared/dates/dateText';
 import { joinDetails } from '@/src/shared/i18n/textFormat';
 import { DAYS_PER_WEEK, getGestationalAge, getTrimester, WEEKS_PER_MONTH } from './gestation';
 import { getPregnancyPeriod, type PregnancyPeriod, type PregnancyTimeline } from './pregnancyPeriod';
-import type { Pregnancy } from './pregnancyRecord';
+import { getPregnancyPolicy } from './pregnancyPolicy';
 
-const TRIMESTER_LABELS = { 1: '1st trimester', 2: '2nd trimester', 3: '3rd trimester' };
+const TRIMESTER_LABELS = { 1: msg`1st trimester`, 2: msg`2nd trimester`, 3: msg`3rd trimester` };
 
 /** "24w5d", or "before pregnancy", "3 days old" or "afterward" for a date outside the pregnancy. */
 export function formatWeekLabel(timeline: PregnancyTimeline, date: IsoDate): string {
   const period = getPregnancyPeriod(timeline, date);
   switch (period.type) {
     case 'beforePregnancy':
-      return 'before pregnancy';
-    case 'afterBirth':
-      return `${formatCount(countDaysBetween(period.birthDate, date), 'day')} old`;
-    case 'afterEnding':
-      return 'afterward';
+      return t`before pregnancy`;
+    case 'afterBirth': {
+      const dayCount = countDaysBetween(period.birthDate, date);
+      return plural(dayCount, { one: '# day old', other: '# days old' });
+    }
+    case 'afterLoss':
+      return t`afterward`;
     case 'month': {
       const { week, dayOfWeek } = getGestationalAge(timeline.dueDate, date);
-      return `${week}w${dayOfWeek}d`;
+      return t`${week}w${dayOfWeek}d`;
     }
   }
 }
@@ -29,7 +31,8 @@ export function formatWeekLabel(timeline: PregnancyTimeline, date: IsoDate): str
 export function formatMonthLabel(timeline: PregnancyTimeline, date: IsoDate): string | null {
   const period = getPregnancyPeriod(timeline, date);
   if (period.type !== 'month') return null;
-  return date >= timeline.dueDate ? `month ${period.month} / past due` : `month ${period.month}`;
+  const { month } = period;
+  return date >= timeline.dueDate ? t`month ${month} / past due` : t`month ${month}`;
 }
 
 /** "24w5d · month 7" */
@@ -37,62 +40,79 @@ export function formatWeekAndMonth(timeline: PregnancyTimeline, date: IsoDate): 
   return joinDetails(formatWeekLabel(timeline, date), formatMonthLabel(timeline, date));
 }
 
+/** "24 weeks 5 days" */
+function formatWeeksAndDays(weekCount: number, dayCount: number): string {
+  const weeks = formatWeekCount(weekCount);
+  const days = formatDayCount(dayCount);
+  return t`${weeks} ${days}`;
+}
+
 /** The week label for a screen reader, which would spell out "24w5d": "24 weeks 5 days". */
 export function formatSpokenWeekLabel(timeline: PregnancyTimeline, date: IsoDate): string {
   if (getPregnancyPeriod(timeline, date).type !== 'month') return formatWeekLabel(timeline, date);
   const { week, dayOfWeek } = getGestationalAge(timeline.dueDate, date);
-  return `${formatCount(week, 'week')} ${formatCount(dayOfWeek, 'day')}`;
+  return formatWeeksAndDays(week, dayOfWeek);
+}
+
+export function formatMonthTitle(month: number): string {
+  return t`Month ${month}`;
 }
 
 export function formatPeriodTitle(period: PregnancyPeriod): string {
   switch (period.type) {
     case 'beforePregnancy':
-      return 'Before pregnancy';
+      return t`Before pregnancy`;
     case 'afterBirth':
-      return 'After the birth';
-    case 'afterEnding':
-      return 'Afterward';
+      return t`After the birth`;
+    case 'afterLoss':
+      return t`Afterward`;
     case 'month':
-      return `Month ${period.month}`;
+      return formatMonthTitle(period.month);
   }
 }
 
 /** "Weeks 24–27" */
 export function formatMonthWeekRange(month: number): string {
   const firstWeek = (month - 1) * WEEKS_PER_MONTH;
-  return `Weeks ${firstWeek}–${firstWeek + WEEKS_PER_MONTH - 1}`;
+  const lastWeek = firstWeek + WEEKS_PER_MONTH - 1;
+  return t`Weeks ${firstWeek}–${lastWeek}`;
 }
 
 /** "Month 7 · 2nd trimester", or "Month 10 / past due" once the due date has passed. */
 export function formatMonthAndTrimester(timeline: PregnancyTimeline, date: IsoDate): string {
   const { week, month, daysToDue } = getGestationalAge(timeline.dueDate, date);
   return daysToDue < 0
-    ? `Month ${month} / past due`
-    : `Month ${month} · ${TRIMESTER_LABELS[getTrimester(week)]}`;
+    ? t`Month ${month} / past due`
+    : joinDetails(formatMonthTitle(month), t(TRIMESTER_LABELS[getTrimester(week)]));
 }
 
 /** "107 days to go", "Due today" or "3 days past due" */
 export function formatCountdown(daysToDue: number): string {
-  if (daysToDue === 0) return 'Due today';
-  return `${formatCount(Math.abs(daysToDue), 'day')} ${daysToDue > 0 ? 'to go' : 'past due'}`;
+  if (daysToDue === 0) return t`Due today`;
+  const dayCount = Math.abs(daysToDue);
+  return daysToDue > 0
+    ? plural(dayCount, { one: '# day to go', other: '# days to go' })
+    : plural(dayCount, { one: '# day past due', other: '# days past due' });
+}
+
+/** "15 weeks 4 days", "2 weeks" or "4 days" */
+function formatDuration(totalDayCount: number): string {
+  const weekCount = Math.floor(totalDayCount / DAYS_PER_WEEK);
+  const dayCount = totalDayCount % DAYS_PER_WEEK;
+  if (weekCount === 0) return formatDayCount(dayCount);
+  return dayCount === 0 ? formatWeekCount(weekCount) : formatWeeksAndDays(weekCount, dayCount);
 }
 
 /** "15 weeks 4 days before due" */
 export function formatDistanceFromDue(daysToDue: number): string {
-  if (daysToDue === 0) return 'your due date';
-  const weekCount = Math.floor(Math.abs(daysToDue) / DAYS_PER_WEEK);
-  const dayCount = Math.abs(daysToDue) % DAYS_PER_WEEK;
-  return [
-    weekCount > 0 && formatCount(weekCount, 'week'),
-    dayCount > 0 && formatCount(dayCount, 'day'),
-    daysToDue > 0 ? 'before due' : 'after due',
-  ]
-    .filter(Boolean)
-    .join(' ');
+  if (daysToDue === 0) return t`your due date`;
+  const duration = formatDuration(Math.abs(daysToDue));
+  return daysToDue > 0 ? t`${duration} before due` : t`${duration} after due`;
 }
 
 /** "due Oct 10, 2025", "born Oct 3, 2025" or "ended Apr 1, 2025" */
-export function formatPregnancyStatus({ dueDate, endDate, outcome }: Pregnancy): string {
-  if (endDate === null) return `due ${formatMediumDate(dueDate)}`;
-  return `${outcome === 'birth' ? 'born' : 'ended'} ${formatMediumDate(endDate)}`;
+export function formatPregnancyStatus(timeline: PregnancyTimeline): string {
+  const date = formatMediumDate(timeline.endDate ?? timeline.dueDate);
+  const statuses = { ongoing: t`due ${date}`, birth: t`born ${date}`, loss: t`ended ${date}` };
+  return statuses[getPregnancyPolicy(timeline).state];
 }

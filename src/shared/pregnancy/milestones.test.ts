@@ -35,7 +35,7 @@ it('has none after a birth', () => {
   ).toEqual([]);
 });
 
-it('has none on any date after an ending is recorded', () => {
+it('has none on any date after a loss is recorded', () => {
   expect(
     getMilestonesIncluding(buildPregnancy({ outcome: 'ended', endDate: '2025-06-25' }), '2025-04-11'),
   ).toEqual([]);

@@ -1,5 +1,6 @@
 import type { IsoDate } from '@/src/shared/dates/calendarDate';
 import { getGestationalAge } from './gestation';
+import { getPregnancyPolicy } from './pregnancyPolicy';
 import type { Pregnancy } from './pregnancyRecord';
 
 /** The fields of a pregnancy that decide how a date is labeled. */
@@ -10,13 +11,13 @@ export type PregnancyPeriod =
   | { type: 'beforePregnancy' }
   | { type: 'month'; month: number }
   | { type: 'afterBirth'; birthDate: IsoDate }
-  | { type: 'afterEnding' };
+  | { type: 'afterLoss' };
 
 export function getPregnancyPeriod(timeline: PregnancyTimeline, date: IsoDate): PregnancyPeriod {
   if (timeline.endDate !== null && date > timeline.endDate) {
-    return timeline.outcome === 'birth'
+    return getPregnancyPolicy(timeline).isBirthVisible
       ? { type: 'afterBirth', birthDate: timeline.endDate }
-      : { type: 'afterEnding' };
+      : { type: 'afterLoss' };
   }
   const { gestDay, month } = getGestationalAge(timeline.dueDate, date);
   return gestDay < 0 ? { type: 'beforePregnancy' } : { type: 'month', month };

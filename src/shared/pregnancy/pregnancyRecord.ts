@@ -13,7 +13,7 @@ export const pregnancySchema = z
     ...timestampFields,
   })
   .refine(({ endDate, outcome }) => (endDate === null) === (outcome === null), {
-    error: 'endDate and outcome must be both null or both set',
+    error: 'endDateAndOutcomeDisagree',
   });
 
 export type Pregnancy = z.infer<typeof pregnancySchema>;

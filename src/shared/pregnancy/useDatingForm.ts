@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useToday } from '@/src/shared/dates/useToday';
 import { resolveDating, type Dating, type DatingInput } from './dating';
+import { formatDatingError } from './datingText';
 
 export interface DatingForm {
   input: DatingInput;
@@ -22,7 +23,7 @@ export function useDatingForm(initialInput: DatingInput): DatingForm {
   return {
     input,
     dating,
-    error: isErrorVisible && error !== null ? error : undefined,
+    error: isErrorVisible && error !== null ? formatDatingError(input.method, error) : undefined,
     updateInput(changes) {
       setInput({ ...input, ...changes });
       setIsSubmitted(false);

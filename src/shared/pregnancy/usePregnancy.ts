@@ -6,6 +6,7 @@ import { saveVersionedRow } from '@/src/shared/database/versionedRows';
 import { useRequiredContext } from '@/src/shared/hooks/useRequiredContext';
 import { useServices } from '@/src/shared/services/useServices';
 import type { Dating } from './dating';
+import { getPregnancyPolicy, type PregnancyPolicy } from './pregnancyPolicy';
 import { PREGNANCY_TABLE, type Pregnancy } from './pregnancyRecord';
 import { selectPregnancy } from './pregnancyRepository';
 
@@ -15,12 +16,16 @@ export const PregnancyContext = createContext<Pregnancy | null>(null);
 
 /** The data is null before Setup. */
 export function usePregnancyQuery(): UseQueryResult<Pregnancy | null> {
-  return useStorageQuery(PREGNANCY_KEY, selectPregnancy);
+  return useStorageQuery({ queryKey: PREGNANCY_KEY, selectData: selectPregnancy });
 }
 
 /** Returns the pregnancy on a screen that exists only after Setup. */
 export function usePregnancy(): Pregnancy {
   return useRequiredContext(PregnancyContext, 'PregnancyContext');
+}
+
+export function usePregnancyPolicy(): PregnancyPolicy {
+  return getPregnancyPolicy(usePregnancy());
 }
 
 /** Creates the pregnancy or changes its due date. A null `lmpDate` keeps the stored last period. */

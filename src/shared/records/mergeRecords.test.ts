@@ -13,9 +13,9 @@ import { hasPregnancyConflict, mergeRecords } from './mergeRecords';
 const LATER = '2025-07-01T00:00:00.000Z';
 const entry = buildDiaryEntry();
 
-function mergeFields(phoneFields, incomingFields, pregnancySource = 'backup') {
+function mergeFields(localFields, incomingFields, pregnancySource = 'backup') {
   const options = { pregnancySource, now: LATER, createId: () => 'overflow' };
-  return mergeRecords(buildRecordSet(phoneFields), buildRecordSet(incomingFields), options);
+  return mergeRecords(buildRecordSet(localFields), buildRecordSet(incomingFields), options);
 }
 
 /** Returns `entry` with one photo for each character of `photoIds`. */
@@ -38,8 +38,8 @@ describe.each([
   ['weights', buildWeightRecord()],
   ['appointments', buildAppointment()],
 ])('%s', (table, row) => {
-  const mergeRows = (phoneRow, incomingRow) =>
-    mergeFields({ [table]: [phoneRow] }, { [table]: [incomingRow] })[table];
+  const mergeRows = (localRow, incomingRow) =>
+    mergeFields({ [table]: [localRow] }, { [table]: [incomingRow] })[table];
   const newerRow = { ...row, date: '2025-01-05', updatedAt: LATER };
 
   it('keeps records with different ids', () => {
@@ -93,12 +93,12 @@ it('fills the time that the newer appointment lacks', () => {
 });
 
 it('makes no empty entry when two phones merge a swapped photo back and forth', () => {
-  const firstPhone = mergeFields(buildDiary('abcdef'), buildDiary('abcdeg'));
+  const firstResult = mergeFields(buildDiary('abcdef'), buildDiary('abcdeg'));
   const options = { pregnancySource: 'phone', now: LATER, createId: () => 'second overflow' };
 
-  const secondPhone = mergeRecords(buildRecordSet(buildDiary('abcdeg')), firstPhone, options);
+  const secondResult = mergeRecords(buildRecordSet(buildDiary('abcdeg')), firstResult, options);
 
-  expect(secondPhone.entries.map(({ id }) => getPhotoIds(secondPhone, id))).toEqual(['abcdeg', 'f']);
+  expect(secondResult.entries.map(({ id }) => getPhotoIds(secondResult, id))).toEqual(['abcdeg', 'f']);
 });
 
 describe('photos', () => {
@@ -119,23 +119,37 @@ describe('photos', () => {
     expect(photos).toMatchObject([{ kind: 'belly', fileName: 'phone.jpg' }]);
   });
 
-  it('puts those beyond six into a new entry on the same date', () => {
+  it('puts those beyond six into a new entry', () => {
     const merged = mergeFields(buildDiary('abcd'), buildDiary('efgh'));
 
     expect([getPhotoIds(merged), getPhotoIds(merged, 'overflow')]).toEqual(['abcdef', 'gh']);
+  });
+
+  it('gives the overflow entry the same date and no text', () => {
+    const merged = mergeFields(buildDiary('abcd'), buildDiary('efgh'));
+
     expect(merged.entries[1]).toMatchObject({ id: 'overflow', date: '2025-06-23', body: '' });
   });
 
-  it('keeps each photo once, and a second merge changes nothing', () => {
-    const photoIds = fc.shuffledSubarray([...'abcdefghij'], { maxLength: 6 });
-    const property = fc.property(photoIds, photoIds, fc.boolean(), (phoneIds, incomingIds, isNewer) => {
-      const incoming = { pregnancy: null, ...buildDiary(incomingIds, isNewer ? { updatedAt: LATER } : {}) };
+  const photoIds = fc.shuffledSubarray([...'abcdefghij'], { maxLength: 6 });
+  const diaryPairs = fc.tuple(photoIds, photoIds, fc.boolean()).map(([localIds, incomingIds, isNewer]) => ({
+    local: buildDiary(localIds),
+    incoming: { pregnancy: null, ...buildDiary(incomingIds, isNewer ? { updatedAt: LATER } : {}) },
+  }));
+  const listSortedIds = (photos) => photos.map(({ id }) => id).sort();
 
-      const merged = mergeFields(buildDiary(phoneIds), incoming);
+  it('keeps each photo once', () => {
+    const property = fc.property(diaryPairs, ({ local, incoming }) => {
+      expect(listSortedIds(mergeFields(local, incoming).photos)).toEqual([
+        ...new Set(listSortedIds([...local.photos, ...incoming.photos])),
+      ]);
+    });
+    fc.assert(property, { seed: 1 });
+  });
 
-      expect(merged.photos.map(({ id }) => id).sort()).toEqual(
-        [...new Set([...phoneIds, ...incomingIds])].sort(),
-      );
+  it('changes nothing in a second merge', () => {
+    const property = fc.property(diaryPairs, ({ local, incoming }) => {
+      const merged = mergeFields(local, incoming);
       expect(mergeFields(merged, incoming)).toEqual(merged);
     });
     fc.assert(property, { seed: 1 });
@@ -143,12 +157,12 @@ describe('photos', () => {
 });
 
 describe('the pregnancy', () => {
-  const phone = buildPregnancy();
+  const local = buildPregnancy();
 
   it('takes a newer ending of the same pregnancy', () => {
-    const pregnancy = { ...phone, outcome: 'ended', endDate: '2025-06-30', updatedAt: LATER };
+    const pregnancy = { ...local, outcome: 'ended', endDate: '2025-06-30', updatedAt: LATER };
 
-    expect(mergeFields({ pregnancy: phone }, { pregnancy }, 'phone').pregnancy).toEqual(pregnancy);
+    expect(mergeFields({ pregnancy: local }, { pregnancy }, 'phone').pregnancy).toEqual(pregnancy);
   });
 
   it.each([
@@ -157,15 +171,15 @@ describe('the pregnancy', () => {
   ])('follows the choice of %s in a conflict', (source, expectedDueDate) => {
     const pregnancy = buildPregnancy({ dueDate: '2025-11-11' });
 
-    expect(mergeFields({ pregnancy: phone }, { pregnancy }, source).pregnancy.dueDate).toBe(expectedDueDate);
+    expect(mergeFields({ pregnancy: local }, { pregnancy }, source).pregnancy.dueDate).toBe(expectedDueDate);
   });
 
   it.each([
     ['another id and due date', { dueDate: '2025-11-11' }, true],
     ['another id and outcome', { outcome: 'birth', endDate: '2025-10-03' }, true],
     ['only another id', {}, false],
-    ['the same id', { id: phone.id, dueDate: '2025-11-11' }, false],
+    ['the same id', { id: local.id, dueDate: '2025-11-11' }, false],
   ])('with %s', (_, fields, expectedConflict) => {
-    expect(hasPregnancyConflict(phone, buildPregnancy(fields))).toBe(expectedConflict);
+    expect(hasPregnancyConflict(local, buildPregnancy(fields))).toBe(expectedConflict);
   });
 });

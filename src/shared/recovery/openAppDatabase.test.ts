@@ -64,3 +64,11 @@ it('keeps the photos of an updated entry', async () => {
 
   expect((await storage.runOperation(selectRecordSet)).photos).toEqual(photos);
 });
+
+it('uses a write-ahead log', async () => {
+  const { storage } = await createTestStorage();
+
+  expect(await storage.runOperation((database) => database.selectRows('PRAGMA journal_mode'))).toEqual([
+    { journal_mode: 'wal' },
+  ]);
+});

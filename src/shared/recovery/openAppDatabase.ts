@@ -31,6 +31,8 @@ export async function openAppDatabase(services: StorageServices): Promise<SqlCon
     await assertIntegrity(database);
     await migrateDatabase(database, () => registerFoundPhotos(database, fileSystem));
     await assertReadableDrafts(database);
+    // A draft is committed on each keystroke, and WAL needs one sync for that where a rollback journal needs three.
+    await database.executeScript('PRAGMA journal_mode = WAL');
     return database;
   } catch (error) {
     await database.close();

@@ -10,7 +10,7 @@ const SETTINGS_KEY = ['settings'];
 export const SettingsContext = createContext<Settings | null>(null);
 
 export function useSettingsQuery(): UseQueryResult<Partial<Settings>> {
-  return useStorageQuery(SETTINGS_KEY, selectSettings);
+  return useStorageQuery({ queryKey: SETTINGS_KEY, selectData: selectSettings });
 }
 
 export function useSettings(): Settings {

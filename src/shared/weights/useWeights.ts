@@ -1,7 +1,7 @@
 import { plural } from '@lingui/core/macro';
 import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
 import { useSaveRecord } from '@/src/shared/database/useSaveRecord';
-import { useStorageQuery } from '@/src/shared/database/useStorage';
+import { useStorageQuery, type StorageQuery } from '@/src/shared/database/useStorage';
 import { useUndoableDelete } from '@/src/shared/database/useUndoableDelete';
 import type { RowFields } from '@/src/shared/database/versionedRows';
 import { WEIGHT_TYPE, type WeightRecord, type WeightSubject } from './weightRecord';
@@ -10,15 +10,23 @@ import { selectLatestWeight, selectWeights } from './weightRepository';
 /** The prefix of every query that reads `weight_record`. */
 export const WEIGHTS_KEY = ['weights'];
 
+export function createWeightsQuery(subject: WeightSubject): StorageQuery<WeightRecord[]> {
+  return {
+    queryKey: [...WEIGHTS_KEY, subject, 'all'],
+    selectData: (database) => selectWeights(database, subject),
+  };
+}
+
 /** The data is sorted by date, earliest first. */
 export function useWeights(subject: WeightSubject): UseQueryResult<WeightRecord[]> {
-  return useStorageQuery([...WEIGHTS_KEY, subject, 'all'], (database) => selectWeights(database, subject));
+  return useStorageQuery(createWeightsQuery(subject));
 }
 
 export function useLatestWeight(subject: WeightSubject): UseQueryResult<WeightRecord | null> {
-  return useStorageQuery([...WEIGHTS_KEY, subject, 'latest'], (database) =>
-    selectLatestWeight(database, subject),
-  );
+  return useStorageQuery({
+    queryKey: [...WEIGHTS_KEY, subject, 'latest'],
+    selectData: (database) => selectLatestWeight(database, subject),
+  });
 }
 
 export function useSaveWeight(): UseMutationResult<void, Error, RowFields<WeightRecord>> {

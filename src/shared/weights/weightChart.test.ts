@@ -30,7 +30,7 @@ describe('getVisibleBand', () => {
     expect(getVisibleBand(subject, pregnancy, SETTINGS)).toEqual([]);
   });
 
-  it('has no mother band without her height', () => {
+  it('has no mother band without a height', () => {
     expect(getVisibleBand('mother', buildPregnancy(), { ...SETTINGS, heightCm: null })).toEqual([]);
   });
 });

@@ -3,6 +3,7 @@ import { isDateInRange, type IsoDate } from '@/src/shared/dates/calendarDate';
 import { convertToAmount, type Measure, type UnitSymbol } from '@/src/shared/measures/measures';
 import { DAYS_PER_WEEK, getGestationalAge, getRecordDateRange } from '@/src/shared/pregnancy/gestation';
 import type { PregnancyTimeline } from '@/src/shared/pregnancy/pregnancyPeriod';
+import { getPregnancyPolicy } from '@/src/shared/pregnancy/pregnancyPolicy';
 import type { Preferences } from '@/src/shared/settings/settings';
 import { FETAL_WEIGHT_BAND } from './fetalWeightBand';
 import { buildWeightGainBand, clipBand, type ReferenceBand } from './referenceBands';
@@ -44,10 +45,11 @@ export function getFractionalWeek(dueDate: IsoDate, date: IsoDate): number {
 /** Returns the band in stored values, up to `endDate`. It is empty when hidden, unknown, or after a loss. */
 export function getVisibleBand(
   subject: WeightSubject,
-  { dueDate, endDate, outcome }: PregnancyTimeline,
+  timeline: PregnancyTimeline,
   { heightCm, prePregnancyWeightKg, referenceBandsVisible }: Preferences,
 ): ReferenceBand {
-  if (!referenceBandsVisible || outcome === 'ended') return [];
+  const { dueDate, endDate } = timeline;
+  if (!referenceBandsVisible || !getPregnancyPolicy(timeline).areReferencesVisible) return [];
   const weeks = { min: 0, max: endDate === null ? Infinity : getFractionalWeek(dueDate, endDate) };
   if (subject === 'baby') return clipBand(FETAL_WEIGHT_BAND, weeks);
   if (heightCm === null || prePregnancyWeightKg === null) return [];
@@ -71,7 +73,7 @@ export function buildWeightChartData({
   timeline,
   today,
 }: WeightChartOptions): WeightChartData {
-  const { dueDate, outcome } = timeline;
+  const { dueDate } = timeline;
   const axisUnit = getAxisUnit(measure, weights);
   const convertToAxisValue = (value: number): number => convertToAmount(measure, value) / axisUnit.size;
 
@@ -81,7 +83,8 @@ export function buildWeightChartData({
     value: convertToAxisValue(weight.value),
   }));
   const weeks = points.map(({ week }) => week);
-  const hasTodayLine = outcome === null && isDateInRange(today, getRecordDateRange(dueDate));
+  const hasTodayLine =
+    getPregnancyPolicy(timeline).isCountdownVisible && isDateInRange(today, getRecordDateRange(dueDate));
   const todayWeek = hasTodayLine ? getFractionalWeek(dueDate, today) : null;
   const weekAxis = buildWeekAxis(todayWeek === null ? weeks : [...weeks, todayWeek]);
 

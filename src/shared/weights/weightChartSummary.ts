@@ -1,4 +1,7 @@
-import { formatCount } from '@/src/shared/i18n/numbers';
+import { t } from '@lingui/core/macro';
+import { formatRowCount } from '@/src/shared/database/RecordType';
+import { joinSentences } from '@/src/shared/i18n/formatList';
+import { joinLabels } from '@/src/shared/i18n/textFormat';
 import { WEIGHT_MEASURES } from '@/src/shared/measures/measures';
 import { formatStoredValue } from '@/src/shared/measures/measureText';
 import { formatSpokenWeekLabel } from '@/src/shared/pregnancy/gestationLabels';
@@ -6,7 +9,7 @@ import type { PregnancyTimeline } from '@/src/shared/pregnancy/pregnancyPeriod';
 import type { WeightUnit } from '@/src/shared/settings/settings';
 import { interpolateBand, type ReferenceBand } from './referenceBands';
 import { getFractionalWeek } from './weightChart';
-import type { WeightRecord } from './weightRecord';
+import { WEIGHT_TYPE, type WeightRecord } from './weightRecord';
 import { formatWeight } from './weightText';
 
 interface SummaryOptions {
@@ -30,14 +33,18 @@ export function formatWeightChartSummary({
   const measure = WEIGHT_MEASURES[latest.subject][weightUnit];
   const range = interpolateBand(band, getFractionalWeek(timeline.dueDate, latest.date));
   const formatPoint = (weight: WeightRecord): string =>
-    `${formatWeight(weight, weightUnit)}, ${formatSpokenWeekLabel(timeline, weight.date)}`;
-  return [
-    `Graph of ${formatCount(weightCount, 'weight')} by week.`,
-    weightCount > 1 && `First: ${formatPoint(first)}.`,
-    `Latest: ${formatPoint(latest)}.`,
-    range &&
-      `Usual range then: ${formatStoredValue(measure, range.low)} to ${formatStoredValue(measure, range.high)}.`,
-  ]
-    .filter(Boolean)
-    .join(' ');
+    joinLabels(formatWeight(weight, weightUnit), formatSpokenWeekLabel(timeline, weight.date));
+  const weights = formatRowCount(WEIGHT_TYPE, weightCount);
+  const firstPoint = formatPoint(first);
+  const latestPoint = formatPoint(latest);
+
+  const sentences = [t`Graph of ${weights} by week.`];
+  if (weightCount > 1) sentences.push(t`First: ${firstPoint}.`);
+  sentences.push(t`Latest: ${latestPoint}.`);
+  if (range) {
+    const low = formatStoredValue(measure, range.low);
+    const high = formatStoredValue(measure, range.high);
+    sentences.push(t`Usual range then: ${low} to ${high}.`);
+  }
+  return joinSentences(sentences);
 }

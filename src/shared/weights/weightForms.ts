@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { z } from 'zod';
 import type { IsoDate } from '@/src/shared/dates/calendarDate';
 import { createTextSchema } from '@/src/shared/forms/formRules';
@@ -45,10 +46,10 @@ export function createPrePregnancyFormSchema(
     })
     .refine(({ heightCm, prePregnancyWeightKg }) => heightCm !== null || prePregnancyWeightKg === null, {
       path: ['heightCm'],
-      error: 'Add your height too, or leave both empty.',
+      error: t`Add your height too, or leave both empty.`,
     })
     .refine(({ heightCm, prePregnancyWeightKg }) => prePregnancyWeightKg !== null || heightCm === null, {
       path: ['prePregnancyWeightKg'],
-      error: 'Add your weight too, or leave both empty.',
+      error: t`Add your weight too, or leave both empty.`,
     });
 }

@@ -1,10 +1,14 @@
+import { t } from '@lingui/core/macro';
 import { convertToAmount, roundToDecimals, WEIGHT_MEASURES } from '@/src/shared/measures/measures';
 import { formatAmount, formatStoredValue } from '@/src/shared/measures/measureText';
 import type { PregnancyTimeline } from '@/src/shared/pregnancy/pregnancyPeriod';
+import { getPregnancyPolicy } from '@/src/shared/pregnancy/pregnancyPolicy';
 import type { WeightUnit } from '@/src/shared/settings/settings';
 import type { WeightRecord, WeightSubject } from './weightRecord';
 
-export const WEIGHT_SUBJECT_LABELS: Record<WeightSubject, string> = { mother: 'Mother', baby: 'Baby' };
+export function formatSubjectName(subject: WeightSubject): string {
+  return subject === 'mother' ? t`Mother` : t`Baby`;
+}
 
 type WeightValue = Pick<WeightRecord, 'subject' | 'value'>;
 
@@ -24,10 +28,11 @@ export function formatWeightChange(first: WeightValue, later: WeightValue, weigh
 
 /** A baby's weight is an estimate unless it is dated on or after the birth. */
 export function isEstimatedWeight(
-  { endDate, outcome }: PregnancyTimeline,
+  timeline: PregnancyTimeline,
   { subject, date }: Pick<WeightRecord, 'subject' | 'date'>,
 ): boolean {
-  const isBorn = outcome === 'birth' && endDate !== null && date >= endDate;
+  const isBorn =
+    getPregnancyPolicy(timeline).isBirthVisible && timeline.endDate !== null && date >= timeline.endDate;
   return subject === 'baby' && !isBorn;
 }
 
@@ -36,6 +41,5 @@ export function formatWeightSubject(
   timeline: PregnancyTimeline,
   weight: Pick<WeightRecord, 'subject' | 'date'>,
 ): string {
-  const label = WEIGHT_SUBJECT_LABELS[weight.subject];
-  return isEstimatedWeight(timeline, weight) ? `${label}, estimated` : label;
+  return isEstimatedWeight(timeline, weight) ? t`Baby, estimated` : formatSubjectName(weight.subject);
 }

@@ -8,8 +8,4 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
-require('@/src/shared/i18n/activateLanguage').activateLanguage();
-
-afterEach(() => globalThis.setTimeZone('UTC'));
-
 configure({ asyncUtilTimeout: 20_000 });

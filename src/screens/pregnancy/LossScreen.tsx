@@ -1,3 +1,4 @@
+import { t } from '@lingui/core/macro';
 import { useState, type ReactElement } from 'react';
 import { Button } from '@/src/components/buttons/Button';
 import { Card } from '@/src/components/cards/Card';
@@ -14,13 +15,13 @@ import { useSaveOutcome } from '@/src/shared/outcome/useSaveOutcome';
 import { getEndDateRange } from '@/src/shared/pregnancy/gestation';
 import { usePregnancy } from '@/src/shared/pregnancy/usePregnancy';
 
-export function EndingScreen({ navigation }: RootScreenProps<'Ending'>): ReactElement {
+export function LossScreen({ navigation }: RootScreenProps<'Loss'>): ReactElement {
   const range = getEndDateRange(usePregnancy().dueDate, useToday());
   const [endDate, setEndDate] = useState(range.lastDate);
   const saveOutcome = useSaveOutcome();
   const dateError = createDateSchema(range).safeParse(endDate).error?.issues[0]?.message;
 
-  function saveEnding(): void {
+  function saveLoss(): void {
     if (dateError) return;
     saveOutcome.mutate(
       { outcome: 'ended', endDate },
@@ -30,16 +31,16 @@ export function EndingScreen({ navigation }: RootScreenProps<'Ending'>): ReactEl
 
   return (
     <>
-      <ScreenHeader title="End this pregnancy" exit="back" />
+      <ScreenHeader title={t`End this pregnancy`} exit="back" />
       <ScrollContent>
         <IntroCard
           illustration={<IconMedallion icon="moon-waning-crescent" />}
-          title="No need to say why"
-          message="Tenmoon will stop counting and put away the weekly updates. Everything you wrote and every photo stays, for whenever you want it. You can undo this in Settings."
+          title={t`No need to say why`}
+          message={t`Tenmoon will stop counting and put away the weekly updates. Everything you wrote and every photo stays, for whenever you want it. You can undo this in Settings.`}
         />
         <Card>
           <DateField
-            label="Last day to count"
+            label={t`Last day to count`}
             value={endDate}
             onChange={setEndDate}
             range={range}
@@ -47,8 +48,8 @@ export function EndingScreen({ navigation }: RootScreenProps<'Ending'>): ReactEl
           />
         </Card>
         <SaveError error={saveOutcome.error} />
-        <Button label="Stop counting" isBusy={saveOutcome.isPending} onPress={saveEnding} />
-        <Button label="Not now" variant="text" onPress={() => navigation.goBack()} />
+        <Button label={t`Stop counting`} isBusy={saveOutcome.isPending} onPress={saveLoss} />
+        <Button label={t`Not now`} variant="text" onPress={() => navigation.goBack()} />
       </ScrollContent>
     </>
   );

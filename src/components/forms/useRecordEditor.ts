@@ -1,0 +1,84 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { UseMutationResult } from '@tanstack/react-query';
+import { useState, type ComponentProps } from 'react';
+import {
+  useForm,
+  useFormState,
+  type DefaultValues,
+  type FieldErrors,
+  type FieldValues,
+  type UseFormReturn,
+} from 'react-hook-form';
+import { v4 as createUuid } from 'uuid';
+import type { z } from 'zod';
+import type { SaveFooter } from '@/src/components/fields/SaveFooter';
+import type { RecordRow } from '@/src/shared/database/RecordType';
+import type { RowFields } from '@/src/shared/database/versionedRows';
+import { useDiscardGuard } from '@/src/shared/hooks/useDiscardGuard';
+
+interface RecordEditorOptions<Row, Input extends FieldValues, Output> {
+  /** The record to edit. Undefined adds one. */
+  storedRow: Row | undefined;
+  schema: z.ZodType<Output, Input>;
+  defaultValues: DefaultValues<Input>;
+  /** `onChange` shows an error while the user types. */
+  mode?: 'onChange' | 'onSubmit';
+  buildFields: (values: Output, id: string) => RowFields<Row>;
+  saveMutation: UseMutationResult<void, Error, RowFields<Row>>;
+  deleteMutation: UseMutationResult<void, Error, Row>;
+  onSaved?: () => void;
+  onInvalid?: (errors: FieldErrors<Input>) => void;
+}
+
+interface RecordEditor<Input extends FieldValues, Output> {
+  form: UseFormReturn<Input, unknown, Output>;
+  footerProps: ComponentProps<typeof SaveFooter>;
+  /** Null for a new record. */
+  deleteButtonProps: { isBusy: boolean; onPress: () => void } | null;
+}
+
+/** The form of one record. It saves or deletes and then closes the screen, and asks before changes are discarded. */
+export function useRecordEditor<Row extends RecordRow, Input extends FieldValues, Output>(
+  options: RecordEditorOptions<Row, Input, Output>,
+): RecordEditor<Input, Output> {
+  const {
+    storedRow,
+    schema,
+    defaultValues,
+    mode,
+    buildFields,
+    saveMutation,
+    deleteMutation,
+    onSaved,
+    onInvalid,
+  } = options;
+  // A second tap on Save must update the row of the first.
+  const [id] = useState(() => storedRow?.id ?? createUuid());
+  const form = useForm<Input, unknown, Output>({ mode, resolver: zodResolver(schema), defaultValues });
+  const closeScreen = useDiscardGuard(useFormState({ control: form.control }).isDirty);
+
+  function saveValues(values: Output): void {
+    saveMutation.mutate(buildFields(values, id), {
+      onSuccess() {
+        onSaved?.();
+        closeScreen();
+      },
+    });
+  }
+
+  return {
+    form,
+    footerProps: {
+      onSave: () => void form.handleSubmit(saveValues, onInvalid)(),
+      isBusy: saveMutation.isPending,
+      saveError: saveMutation.error,
+      deleteError: deleteMutation.error,
+    },
+    deleteButtonProps: storedRow
+      ? {
+          isBusy: deleteMutation.isPending,
+          onPress: () => deleteMutation.mutate(storedRow, { onSuccess: closeScreen }),
+        }
+      : null,
+  };
+}

@@ -1,0 +1,3 @@
+require('@/src/shared/i18n/activateLanguage').activateLanguage();
+
+afterEach(() => globalThis.setTimeZone('UTC'));
