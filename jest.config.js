@@ -1,29 +1,60 @@
-const BABEL_TRANSFORM_PATTERN = '\\.[jt]sx?$';
+const SCRIPT_PATTERN = '\\.[jt]sx?$';
 
 const SHARED_OPTIONS = {
   testEnvironment: '<rootDir>/tests/support/TimeZoneEnvironment.js',
   transformIgnorePatterns: [
     '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|uuid|@formatjs|fluentui-emoji))',
-    '/node_modules/react-native-reanimated/plugin/',
-    '/node_modules/@react-native/babel-preset/',
   ],
 };
 
-/** Tests that render or call an adapter run on each platform's preset. */
-function createPlatformProject(platform) {
+/** Dependencies go through SWC, since Babel needs over a minute for them on an empty cache. */
+function createSwcTransform(parser, platform) {
+  const globals = { envs: { EXPO_OS: `'${platform}'` } };
+  const transform = {
+    react: { runtime: 'automatic' },
+    optimizer: { globals, simplify: false },
+    useDefineForClassFields: false,
+  };
+  return ['@swc/jest', { swcrc: false, jsc: { parser, transform } }];
+}
+
+const FLOW_PARSER = { syntax: 'flow', jsx: true, components: true, enums: true, patternMatching: true };
+
+/** For code that neither the React Compiler nor the worklets plugin changes. */
+const PLAIN_BABEL_TRANSFORM = [
+  'babel-jest',
+  {
+    configFile: false,
+    presets: ['@babel/preset-typescript'],
+    plugins: ['@lingui/babel-plugin-lingui-macro', '@babel/plugin-transform-modules-commonjs'],
+  },
+];
+
+/** These reach code that differs by platform, so they run on both presets. Every other flow runs on one. */
+const PLATFORM_TESTS = [
+  '<rootDir>/{src,tests}/device/*.test.{ts,tsx}',
+  '<rootDir>/tests/app/{accessibility,launch}.test.tsx',
+];
+
+function createPlatformProject(platform, testMatch) {
   const { watchPlugins: _watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
-  const [transformer, { caller }] = preset.transform[BABEL_TRANSFORM_PATTERN];
+  const [transformer, { caller }] = preset.transform[SCRIPT_PATTERN];
   return {
     ...preset,
     ...SHARED_OPTIONS,
-    testMatch: ['<rootDir>/{src,tests}/**/*.test.tsx', '<rootDir>/src/device/*.test.ts'],
+    testMatch,
     setupFilesAfterEnv: [
       '<rootDir>/tests/support/setupLanguage.js',
       '<rootDir>/tests/support/setupRendering.js',
     ],
+    // The first matching pattern applies.
     transform: {
+      '/node_modules/.*\\.jsx?$': createSwcTransform(FLOW_PARSER, platform),
+      '/node_modules/.*\\.ts$': createSwcTransform({ syntax: 'typescript' }, platform),
+      '/node_modules/.*\\.tsx$': createSwcTransform({ syntax: 'typescript', tsx: true }, platform),
+      '/src/shared/(?!.*/(use[A-Z]|photoZoom)).*\\.ts$': PLAIN_BABEL_TRANSFORM,
       ...preset.transform,
-      [BABEL_TRANSFORM_PATTERN]: [transformer, { caller: { ...caller, supportsReactCompiler: true } }],
+      [SCRIPT_PATTERN]: [transformer, { caller: { ...caller, supportsReactCompiler: true } }],
     },
   };
 }
@@ -35,19 +66,17 @@ const LOGIC_PROJECT = {
   testMatch: ['<rootDir>/{src,tests}/**/*.test.ts', '!**/src/device/*'],
   setupFilesAfterEnv: ['<rootDir>/tests/support/setupLanguage.js'],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
-  transform: {
-    [BABEL_TRANSFORM_PATTERN]: [
-      'babel-jest',
-      {
-        configFile: false,
-        presets: ['@babel/preset-typescript'],
-        plugins: ['@lingui/babel-plugin-lingui-macro', '@babel/plugin-transform-modules-commonjs'],
-      },
-    ],
-  },
+  transform: { [SCRIPT_PATTERN]: PLAIN_BABEL_TRANSFORM },
 };
 
 module.exports = {
-  projects: [LOGIC_PROJECT, ...['ios', 'android'].map(createPlatformProject)],
+  projects: [
+    LOGIC_PROJECT,
+    createPlatformProject('ios', [...PLATFORM_TESTS, '<rootDir>/{src,tests}/**/*.test.tsx']),
+    createPlatformProject('android', PLATFORM_TESTS),
+  ],
+  maxWorkers: '100%',
+  // A worker with a larger heap needs longer to exit than Jest waits.
+  workerIdleMemoryLimit: '400MB',
   testTimeout: 240_000,
 };

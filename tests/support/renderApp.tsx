@@ -37,6 +37,8 @@ export async function launchApp(services) {
 }
 
 export async function mountApp(runtime) {
+  // `resumeApp` must not reach the listeners of an unmounted app.
+  AppState.addEventListener.mockClear();
   render(<App runtime={runtime} />);
   await screen.findAllByRole('heading');
 }

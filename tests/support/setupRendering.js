@@ -9,3 +9,6 @@ jest.mock(
 );
 
 configure({ asyncUtilTimeout: 20_000 });
+
+// React captures a stack for each element that it creates, and Jest's depth of 100 makes that slow.
+Error.stackTraceLimit = 10;

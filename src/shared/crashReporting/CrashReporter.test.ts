@@ -1,8 +1,16 @@
-import { createFakeServices } from '@/dev/fakes/createFakeServices';
+import { createFakeCrashServices } from '@/dev/fakes/fakeCrashServices';
+import { createFakeDisk } from '@/dev/fakes/FakeDisk';
+import { createFakeFileSystem } from '@/dev/fakes/fakeFileSystem';
 import { createCrashReporter } from './CrashReporter';
 
 async function createReporter() {
-  const services = await createFakeServices();
+  const disk = createFakeDisk();
+  const services = {
+    ...createFakeCrashServices(),
+    disk,
+    fileSystem: createFakeFileSystem(disk),
+    clock: { getNow: () => new Date() },
+  };
   return { services, endpoint: services.crashEndpoint, reporter: createCrashReporter(services) };
 }
 

@@ -1,4 +1,5 @@
 import { DEFAULT_DATING_INPUT, resolveDating } from './dating';
+import { formatDatingError } from './datingText';
 
 function resolveMethod(method, date, overrides = {}) {
   return resolveDating(
@@ -16,7 +17,7 @@ it.each(['2025-03-31', '2026-02-26'])('refuses the due date %s, one day outside 
 });
 
 it('refuses a future last period even though its due date is in range', () => {
-  expect(resolveMethod('lmp', '2025-05-02').error).toBe(
+  expect(formatDatingError('lmp', resolveMethod('lmp', '2025-05-02').error)).toBe(
     'That date is in the future. For your last period, choose a date between Jun 25, 2024 and May 1, 2025.',
   );
 });

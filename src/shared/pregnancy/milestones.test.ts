@@ -1,5 +1,6 @@
 import { buildPregnancy } from '@/tests/support/builders';
 import { getMilestonesIncluding, getMilestoneStartingOn } from './milestones';
+import { formatMilestoneTitle } from './milestoneText';
 
 it.each([
   ['2025-01-17', 'Conception, about'],
@@ -14,19 +15,17 @@ it.each([
   ['2025-10-17', 'Late term'],
   ['2025-10-24', 'Post term'],
 ])('starts a milestone on %s: %s', (date, expected) => {
-  expect(getMilestoneStartingOn(buildPregnancy(), date).title).toBe(expected);
+  expect(formatMilestoneTitle(getMilestoneStartingOn(buildPregnancy(), date))).toBe(expected);
 });
 
 it('moves with the due date', () => {
-  expect(getMilestoneStartingOn(buildPregnancy({ dueDate: '2025-10-15' }), '2025-07-23').title).toBe(
-    '3rd trimester',
-  );
+  expect(
+    formatMilestoneTitle(getMilestoneStartingOn(buildPregnancy({ dueDate: '2025-10-15' }), '2025-07-23')),
+  ).toBe('3rd trimester');
 });
 
 it('includes 13w6d in the nuchal scan window', () => {
-  expect(getMilestonesIncluding(buildPregnancy(), '2025-04-10')).toMatchObject([
-    { title: 'Nuchal scan window' },
-  ]);
+  expect(getMilestonesIncluding(buildPregnancy(), '2025-04-10')).toMatchObject([{ name: 'nuchalScan' }]);
 });
 
 it('has none after a birth', () => {
