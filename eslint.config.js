@@ -94,8 +94,8 @@ module.exports = defineConfig([
   },
   {
     files: ['src/**/*.{ts,tsx}'],
-    // These build SQL, XML and error text, and show nothing.
-    ignores: [...TEST_FILES, '**/{sql,markup,crashReport,failureCause}.ts'],
+    // These build SQL, XML, stored values and error text, and show nothing.
+    ignores: [...TEST_FILES, '**/{sql,markup,crashReport,failureCause,upgradeVersion1}.ts'],
     plugins: { lingui },
     rules: {
       'lingui/no-unlocalized-strings': ['error', UNLOCALIZED_STRING_OPTIONS],

@@ -42,3 +42,14 @@ test.describe('in Germany', () => {
     await expect(page.getByText('Fr., 10. Okt. 2025')).toBeVisible();
   });
 });
+
+test('a chosen method’s fields scroll into view on a small screen', async ({ page }) => {
+  await page.setViewportSize({ width: 375, height: 667 });
+  await openPreview(page, { today: '2025-05-01' });
+  await pressButton(page, 'IVF, a scan, or another way');
+
+  await pressControl(page, 'radio', 'An ultrasound scan');
+
+  await expect(page.getByRole('button', { name: /^Scan date/ })).toBeInViewport({ ratio: 1 });
+  await expect(page.getByRole('button', { name: 'More days' })).toBeInViewport({ ratio: 1 });
+});

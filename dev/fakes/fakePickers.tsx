@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { PickerDialog } from '@/src/components/modals/PickerDialog';
-import { clampDate } from '@/src/shared/dates/calendarDate';
+import { isDateInRange } from '@/src/shared/dates/calendarDate';
 import type { DatePickerProps, TimePickerProps } from '@/src/shared/services/DateTimePicker';
 import { useTheme } from '@/src/shared/theme/useTheme';
 
@@ -19,9 +19,9 @@ function InputPicker({
   const { colors, isDark } = useTheme();
   const [value, setValue] = useState(initialValue);
 
-  /** A browser lets a typed value pass `min` and `max`. The system pickers stop at the nearest limit. */
+  /** A browser lets a typed value pass `min` and `max`. In the system pickers such a date cannot be chosen. */
   function confirmValue(): void {
-    if (value) onConfirm(range ? clampDate(value, range) : value);
+    if (value && (!range || isDateInRange(value, range))) onConfirm(value);
     else onDismiss();
   }
   return (

@@ -1,7 +1,6 @@
 import { createStore, del, entries, set } from 'idb-keyval';
 import { createFakeServices, type FakeServices } from '@/dev/fakes/createFakeServices';
-import { SAMPLE_TODAY } from '@/dev/sampleData/sampleDates';
-import { seedScenario } from '@/dev/sampleData/seedScenario';
+import { seedScenario, getScenarioToday } from '@/dev/sampleData/seedScenario';
 import { getLocalInstant } from '@/src/shared/dates/timeZone';
 import type { AppServices } from '@/src/shared/services/AppServices';
 import { createBlob } from './browserFiles';
@@ -69,7 +68,7 @@ function createImageUriResolver({ fileSystem }: FakeServices): (uri: string) => 
 
 export async function createPreviewServices(options: PreviewOptions): Promise<AppServices> {
   const services = await loadPersistedServices(options);
-  const today = options.today ?? (options.scenario && SAMPLE_TODAY);
+  const today = options.today ?? (options.scenario && getScenarioToday(options.scenario));
   if (today) services.clock.setNow(getLocalInstant(today, '12:00', services.clock.getTimeZone()));
   injectDiskFault(services, options);
   // The browser console and the end-to-end tests inspect the fakes and inject faults through this global.

@@ -1,6 +1,15 @@
 import { z } from 'zod';
 
-export const SCENARIOS = ['empty', 'sample', 'large'] as const;
+export const SCENARIOS = [
+  'empty',
+  'sample',
+  'large',
+  'twins',
+  'born',
+  'ended',
+  'second',
+  'large-three',
+] as const;
 export const FAULTS = ['camera-denied', 'library-denied', 'disk-full', 'database-error'] as const;
 
 const previewOptionsSchema = z.object({

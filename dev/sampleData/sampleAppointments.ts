@@ -16,9 +16,10 @@ const APPOINTMENTS = [
   { date: '2025-08-15', time: null, title: 'Maternity ward tour', note: '' },
 ];
 
-export function buildSampleAppointments(): ClinicAppointment[] {
+export function buildSampleAppointments(pregnancyId: string): ClinicAppointment[] {
   return APPOINTMENTS.map((fields) => ({
     id: createUuid(),
+    pregnancyId,
     ...fields,
     ...buildSampleTimestamps('2025-03-01'),
   }));

@@ -9,13 +9,14 @@ import { buildSampleTimestamps, SAMPLE_DUE_DATE } from './sampleDates';
 import { SAMPLE_ENTRIES, type SampleEntry } from './sampleEntries';
 import { getSamplePhoto } from './samplePhotos';
 
-async function createSampleEntry(
+export async function createSampleEntry(
   fileSystem: FileSystem,
+  pregnancyId: string,
   [originalDate, title, body, scenes]: SampleEntry,
   dayOffset: number,
 ): Promise<{ entry: DiaryEntry; photos: DiaryPhoto[] }> {
   const date = addCalendarDays(originalDate, dayOffset);
-  const entry = { id: createUuid(), date, title, body, ...buildSampleTimestamps(date) };
+  const entry = { id: createUuid(), pregnancyId, date, title, body, ...buildSampleTimestamps(date) };
   const { week } = getGestationalAge(SAMPLE_DUE_DATE, originalDate);
   const images = await Promise.all(scenes.map((sceneName, order) => getSamplePhoto(sceneName, week, order)));
   const photos = images.map(({ bytes, ...fields }, order) => {
@@ -29,11 +30,14 @@ async function createSampleEntry(
 /** Writes the photo files and returns their records. Each entry is repeated on `scale` consecutive days. */
 export async function createSampleDiary(
   fileSystem: FileSystem,
+  pregnancyId: string,
   scale: number,
 ): Promise<Pick<RecordSet, 'entries' | 'photos'>> {
   const results = await Promise.all(
     SAMPLE_ENTRIES.flatMap((sampleEntry) =>
-      Array.from({ length: scale }, (_value, index) => createSampleEntry(fileSystem, sampleEntry, -index)),
+      Array.from({ length: scale }, (_value, index) =>
+        createSampleEntry(fileSystem, pregnancyId, sampleEntry, -index),
+      ),
     ),
   );
   return { entries: results.map(({ entry }) => entry), photos: results.flatMap(({ photos }) => photos) };

@@ -1,11 +1,8 @@
 import { v4 as createUuid } from 'uuid';
 import { roundToDecimals } from '@/src/shared/measures/measures';
 import { getDateOfGestDay } from '@/src/shared/pregnancy/gestation';
-import type { Preferences } from '@/src/shared/settings/settings';
 import type { WeightRecord, WeightSubject } from '@/src/shared/weights/weightRecord';
 import { buildSampleTimestamps, SAMPLE_DUE_DATE } from './sampleDates';
-
-export const SAMPLE_PREFERENCES: Partial<Preferences> = { heightCm: 166, prePregnancyWeightKg: 59 };
 
 const RECORD_COUNT = 60;
 const FIRST_GEST_DAY = 36;
@@ -14,7 +11,7 @@ const LAST_GEST_DAY = 171;
 const SCANS = [
   { gestDay: 113, value: 150, note: 'Private scan' },
   { gestDay: 143, value: 358, note: 'Anatomy scan' },
-  { gestDay: 157, value: 507, note: 'Second look at the heart, all fine' },
+  { gestDay: 157, value: 507, note: 'Second look at the heart' },
   { gestDay: 171, value: 702, note: 'Growth scan' },
 ];
 
@@ -26,9 +23,22 @@ const MOTHER_NOTES: Record<number, string> = {
   30: 'Appetite is back',
 };
 
-function buildWeight(subject: WeightSubject, gestDay: number, value: number, note = ''): WeightRecord {
+function buildWeight(
+  subject: WeightSubject,
+  gestDay: number,
+  value: number,
+  note = '',
+): Omit<WeightRecord, 'pregnancyId'> {
   const date = getDateOfGestDay(SAMPLE_DUE_DATE, gestDay);
-  return { id: createUuid(), subject, date, value, note, ...buildSampleTimestamps(date) };
+  return {
+    id: createUuid(),
+    subject,
+    babyNumber: subject === 'baby' ? 1 : null,
+    date,
+    value,
+    note,
+    ...buildSampleTimestamps(date),
+  };
 }
 
 /** Nearly level through the first trimester, then about 0.4 kg a week, with a daily fluctuation. */
@@ -38,7 +48,7 @@ function estimateMotherWeight(gestDay: number): number {
 }
 
 /** `scale` is 1 for `sample` and 10 for `large`. */
-export function buildSampleWeights(scale: number): WeightRecord[] {
+export function buildSampleWeights(pregnancyId: string, scale: number): WeightRecord[] {
   const motherCount = RECORD_COUNT * scale - SCANS.length;
   const motherWeights = Array.from({ length: motherCount }, (_, offset) => {
     const gestDay = LAST_GEST_DAY - (offset * (LAST_GEST_DAY - FIRST_GEST_DAY)) / (motherCount - 1);
@@ -48,5 +58,5 @@ export function buildSampleWeights(scale: number): WeightRecord[] {
   return [
     ...motherWeights,
     ...SCANS.map(({ gestDay, value, note }) => buildWeight('baby', gestDay, value, note)),
-  ];
+  ].map((weight) => ({ ...weight, pregnancyId }));
 }

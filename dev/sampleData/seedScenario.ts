@@ -1,37 +1,72 @@
-import { v4 as createUuid } from 'uuid';
 import type { PreviewOptions } from '@/dev/preview/previewOptions';
 import type { StorageServices } from '@/src/shared/database/AppStorage';
-import type { Pregnancy } from '@/src/shared/pregnancy/pregnancyRecord';
+import type { RecordRow } from '@/src/shared/database/RecordType';
+import { addCalendarDays, type IsoDate } from '@/src/shared/dates/calendarDate';
 import { upsertRecordSet } from '@/src/shared/records/recordSetRepository';
-import { EMPTY_RECORD_SET, type RecordSet } from '@/src/shared/records/recordTypes';
+import {
+  buildRecordLists,
+  EMPTY_RECORD_SET,
+  type RecordLists,
+  type RecordSet,
+} from '@/src/shared/records/recordTypes';
 import { openAppDatabase } from '@/src/shared/recovery/openAppDatabase';
 import type { FileSystem } from '@/src/shared/services/FileSystem';
-import { buildSampleAppointments } from './sampleAppointments';
-import { buildSampleTimestamps, SAMPLE_DUE_DATE } from './sampleDates';
-import { createSampleDiary } from './sampleDiary';
-import { buildSampleWeights, SAMPLE_PREFERENCES } from './sampleWeights';
+import { SAMPLE_TODAY } from './sampleDates';
+import {
+  buildSamplePregnancy,
+  createBornRecords,
+  createSampleRecords,
+  createTwinRecords,
+  shiftIntoPast,
+} from './samplePregnancies';
 
 type Scenario = NonNullable<PreviewOptions['scenario']>;
 
+const LOSS = { outcome: 'ended', endDate: '2025-06-24' } as const;
+
+/** Returns the records of each of the scenario's pregnancies. */
+async function createPregnancyRecords(
+  fileSystem: FileSystem,
+  scenario: Exclude<Scenario, 'empty'>,
+): Promise<RecordLists[]> {
+  switch (scenario) {
+    case 'sample':
+      return [await createSampleRecords(fileSystem, 1)];
+    case 'large':
+      return [await createSampleRecords(fileSystem, 10)];
+    case 'twins':
+      return [await createTwinRecords(fileSystem)];
+    case 'born':
+      return [await createBornRecords(fileSystem)];
+    case 'ended':
+      return [await createSampleRecords(fileSystem, 1, LOSS)];
+    case 'second':
+      return [
+        shiftIntoPast(await createBornRecords(fileSystem), 980),
+        shiftIntoPast(await createSampleRecords(fileSystem, 1, LOSS), 385),
+        await createSampleRecords(fileSystem, 1),
+      ];
+    case 'large-three':
+      return [
+        shiftIntoPast(await createBornRecords(fileSystem, 10), 1400),
+        shiftIntoPast(await createBornRecords(fileSystem, 10), 700),
+        await createSampleRecords(fileSystem, 10),
+      ];
+  }
+}
+
 async function createScenarioRecords(fileSystem: FileSystem, scenario: Scenario): Promise<RecordSet> {
-  const pregnancy: Pregnancy = {
-    id: createUuid(),
-    dueDate: SAMPLE_DUE_DATE,
-    basis: 'dueDate',
-    lmpDate: null,
-    endDate: null,
-    outcome: null,
-    ...buildSampleTimestamps('2025-02-08'),
-  };
-  if (scenario === 'empty') return { ...EMPTY_RECORD_SET, pregnancy };
-  const scale = scenario === 'large' ? 10 : 1;
+  if (scenario === 'empty') return { ...EMPTY_RECORD_SET, pregnancies: [buildSamplePregnancy()] };
+  const pregnancies = await createPregnancyRecords(fileSystem, scenario);
+  const lastBackupAt = `${addCalendarDays(getScenarioToday(scenario), -12)}T09:00:00.000Z`;
   return {
-    ...(await createSampleDiary(fileSystem, scale)),
-    pregnancy: { ...pregnancy, basis: 'lmp', lmpDate: '2025-01-03' },
-    weights: buildSampleWeights(scale),
-    appointments: buildSampleAppointments(),
-    settings: { ...SAMPLE_PREFERENCES, lastBackupAt: '2025-06-13T09:00:00.000Z' },
+    ...buildRecordLists((key) => pregnancies.flatMap((records): RecordRow[] => records[key])),
+    settings: { heightCm: 166, lastBackupAt },
   };
+}
+
+export function getScenarioToday(scenario: Scenario): IsoDate {
+  return scenario === 'born' ? '2025-10-06' : SAMPLE_TODAY;
 }
 
 export async function seedScenario(services: StorageServices, scenario: Scenario): Promise<void> {

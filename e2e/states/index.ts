@@ -2,6 +2,7 @@ import { BACKUP_STATES } from './backupStates';
 import { DIARY_STATES } from './diaryStates';
 import { PREGNANCY_STATES } from './pregnancyStates';
 import { RECOVERY_STATES } from './recoveryStates';
+import { STORY_STATES } from './storyStates';
 import { WEIGHT_STATES } from './weightStates';
 
 /**
@@ -13,5 +14,6 @@ export const SCREEN_STATES = [
   ...DIARY_STATES,
   ...WEIGHT_STATES,
   ...BACKUP_STATES,
+  ...STORY_STATES,
   ...RECOVERY_STATES,
 ];

@@ -1,6 +1,8 @@
 import { createHeadingStep, createPickStep, createSqlStep, defineState, EMPTY, SAMPLE } from './steps';
 
-const damageDatabase = createSqlStep("INSERT INTO diary_draft VALUES ('a', '{', '')");
+const damageDatabase = createSqlStep(
+  "INSERT INTO diary_draft (id, content, updatedAt) VALUES ('a', '{', '')",
+);
 const startOver = [damageDatabase, /^Start over/, 'Start over'];
 const openToday = [startOver, createPickStep(/^Due date/, '2025-10-10'), 'Save', createHeadingStep('Today')];
 

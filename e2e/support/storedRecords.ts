@@ -38,18 +38,23 @@ async function insertRows(page, table, rows) {
 /** Adds `weights` and `settings` to an open scenario, and sets its pregnancy's `outcome` and `endDate`. */
 export async function storeWeightRecords(
   page,
-  { weights = [], settings = {}, outcome = null, endDate = null },
+  { weights = [], settings: { prePregnancyWeightKg, ...settings } = {}, outcome = null, endDate = null },
 ) {
+  const [{ id: pregnancyId }] = await runSql(page, 'SELECT id FROM pregnancy');
   await insertRows(
     page,
     'weight_record',
-    weights.map((fields) => buildWeightRecord(fields)),
+    weights.map((fields) => buildWeightRecord({ ...fields, pregnancyId })),
   );
   await insertRows(
     page,
     'settings',
     Object.entries(settings).map(([key, value]) => ({ key, value: JSON.stringify(value) })),
   );
-  await runSql(page, 'UPDATE pregnancy SET outcome = ?, endDate = ?', [outcome, endDate]);
+  await runSql(
+    page,
+    'UPDATE pregnancy SET outcome = ?, endDate = ?, prePregnancyWeightKg = coalesce(?, prePregnancyWeightKg)',
+    [outcome, endDate, prePregnancyWeightKg ?? null],
+  );
   await restartPreview(page);
 }

@@ -7,6 +7,7 @@ import {
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useRef, type ReactElement } from 'react';
 import { SetupScreen } from '@/src/screens/pregnancy/SetupScreen';
+import type { RecoveryDestination } from '@/src/screens/recovery/RecoveryOptions';
 import type { RootStackParams } from '@/src/shared/navigation/routeParams';
 import { useLaunchCleanup } from '@/src/shared/recovery/useLaunchCleanup';
 import { updateToastForNewRoute } from '@/src/shared/stores/toastStore';
@@ -19,16 +20,21 @@ import { weightRoutes } from './routes/weightRoutes';
 import { ScreenFrame } from './ScreenFrame';
 import { TabNavigator } from './TabNavigator';
 
-/** No screen lies beneath it, so one that cannot be rendered does not prevent a restore. */
-const RESTORE_STATE = { routes: [{ name: 'Restore' }] };
+const INITIAL_STATES = {
+  home: undefined,
+  // No screen lies beneath it, so one that cannot be rendered does not prevent a restore.
+  restore: { routes: [{ name: 'Restore' }] },
+  dueDate: { routes: [{ name: 'Tabs' }, { name: 'DueDate' }] },
+};
 
 interface RootNavigatorProps {
-  hasPregnancy: boolean;
-  opensRestore: boolean;
+  /** Null before Setup. A change closes every screen of the previous pregnancy. */
+  pregnancyId: string | null;
+  destination: RecoveryDestination;
   onReady: () => void;
 }
 
-export function RootNavigator({ hasPregnancy, opensRestore, onReady }: RootNavigatorProps): ReactElement {
+export function RootNavigator({ pregnancyId, destination, onReady }: RootNavigatorProps): ReactElement {
   const { colors, isDark } = useTheme();
   const container = useNavigationContainerRef<RootStackParams>();
   const focusedRouteKey = useRef<string>(undefined);
@@ -53,7 +59,7 @@ export function RootNavigator({ hasPregnancy, opensRestore, onReady }: RootNavig
     <NavigationContainer
       ref={container}
       theme={navigationTheme}
-      initialState={opensRestore ? RESTORE_STATE : undefined}
+      initialState={INITIAL_STATES[destination]}
       onReady={finishLaunch}
       onStateChange={trackFocusedRoute}
     >
@@ -63,14 +69,14 @@ export function RootNavigator({ hasPregnancy, opensRestore, onReady }: RootNavig
           <ScreenFrame hasTabBar={route.name === 'Tabs'}>{children}</ScreenFrame>
         )}
       >
-        {hasPregnancy ? (
-          <>
+        {pregnancyId ? (
+          <RootStack.Group navigationKey={pregnancyId}>
             <RootStack.Screen name="Tabs" component={TabNavigator} />
             {pregnancyRoutes}
             {diaryRoutes}
             {weightRoutes}
             {backupRoutes}
-          </>
+          </RootStack.Group>
         ) : (
           <RootStack.Screen name="Setup" component={SetupScreen} />
         )}

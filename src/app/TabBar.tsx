@@ -8,6 +8,7 @@ import { PressableView } from '@/src/components/buttons/PressableView';
 import { ToastHost } from '@/src/components/modals/ToastHost';
 import { AppText } from '@/src/components/text/AppText';
 import { Icon, type IconName } from '@/src/components/text/Icon';
+import { EarlierPregnancyBar } from '@/src/screens/pregnancy/EarlierPregnancyBar';
 import type { TabParams } from '@/src/shared/navigation/routeParams';
 import { RADIUS, SPACING } from '@/src/shared/theme/metrics';
 import { useTheme } from '@/src/shared/theme/useTheme';
@@ -26,6 +27,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   return (
     <>
       {isFocused && <ToastHost bottomInset={0} />}
+      <EarlierPregnancyBar />
       <View role="tablist" style={[styles.bar, themedStyle, { paddingBottom: insets.bottom }]}>
         {state.routes.map((route, index) => {
           const isSelected = index === state.index;

@@ -58,7 +58,9 @@ it('announces a field error', async () => {
 
   await pressButton('Save');
 
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Choose a date first.');
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    'For your due date, choose a date between May 26, 2025 and Apr 21, 2026.',
+  );
 });
 
 it('confines VoiceOver to a dialog', async () => {

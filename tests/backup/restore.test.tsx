@@ -8,15 +8,16 @@ import {
   readSnapshot,
 } from '@/tests/support/archives';
 import {
+  chooseFile,
   chooseFileFromSettings,
   confirmDeleteAll,
-  chooseFile,
   findHeading,
   listFileUris,
   openSettingsRow,
   pauseFileSystem,
 } from '@/tests/support/backupFlows';
-import { buildDiaryEntry, buildPregnancy } from '@/tests/support/builders';
+import { buildDiaryEntry, buildPregnancy, PREGNANCY_ID } from '@/tests/support/builders';
+import { assignPregnancyId } from '@/tests/support/buildRecordSet';
 import {
   failOperations,
   pressButton,
@@ -81,7 +82,7 @@ it('opens a backup from Setup years later', async () => {
 
   await restoreFromSetup(services, await createArchiveBytes(buildFullRecordSet()));
 
-  expect((await readStoredRecords(services)).pregnancy.dueDate).toBe('2025-10-10');
+  expect((await readStoredRecords(services)).pregnancies[0].dueDate).toBe('2025-10-10');
 });
 
 it('names the cause of a rejection', async () => {
@@ -93,7 +94,7 @@ it('names the cause of a rejection', async () => {
 it('asks for an update for a newer version', async () => {
   const bytes = await createArchiveBytes(buildFullRecordSet());
 
-  await chooseFileFromSettings(await editEntryJson(bytes, 'manifest.json', (json) => (json.version = 2)));
+  await chooseFileFromSettings(await editEntryJson(bytes, 'manifest.json', (json) => (json.version = 3)));
 
   expect(await findHeading('Please update Tenmoon')).toBeOnTheScreen();
 });
@@ -158,28 +159,44 @@ it('replaces records only after a second confirmation', async () => {
   expect((await readStoredRecords(services)).entries).toEqual(backupRecords.entries);
 });
 
-describe('Merge with another due date', () => {
-  async function openConflict() {
-    const records = buildFullRecordSet({ pregnancy: buildPregnancy({ dueDate: '2025-11-11' }) });
-    return chooseFileFromSettings(await createArchiveBytes(records));
+describe('Merge with another pregnancy id', () => {
+  async function chooseBackupOf(fields, localFields = {}) {
+    const records = assignPregnancyId(buildFullRecordSet({ pregnancy: buildPregnancy(fields) }), 'other');
+    return chooseFileFromSettings(
+      await createArchiveBytes(records),
+      buildFullRecordSet({ pregnancy: buildPregnancy(localFields) }),
+    );
   }
 
-  async function mergeRecords(services) {
+  async function mergeAndReadPregnancies(services) {
     await pressButton('Merge');
     await findHeading('Restore complete');
-    return readStoredRecords(services);
+    return (await readStoredRecords(services)).pregnancies;
   }
 
-  it("preselects the backup's", async () => {
-    expect((await mergeRecords(await openConflict())).pregnancy.dueDate).toBe('2025-11-11');
+  it('keeps the due date that the user chooses', async () => {
+    const services = await chooseBackupOf({ dueDate: '2025-10-20' });
+
+    await pressControl('radio', 'Oct 20, 2025');
+
+    expect(await mergeAndReadPregnancies(services)).toMatchObject([{ dueDate: '2025-10-20' }]);
   });
 
-  it("keeps the phone's if the user chooses it", async () => {
-    const services = await openConflict();
+  it('adds the pregnancy beside the local one if the user calls it another', async () => {
+    const services = await chooseBackupOf({ dueDate: '2025-10-20' });
 
-    await pressControl('radio', 'This phone’s');
+    await pressControl('radio', 'Another');
 
-    expect((await mergeRecords(services)).pregnancy.dueDate).toBe('2025-10-10');
+    expect(await mergeAndReadPregnancies(services)).toMatchObject([{ id: PREGNANCY_ID }, { id: 'other' }]);
+  });
+
+  it('keeps a loss after one tap', async () => {
+    const services = await chooseBackupOf(
+      { updatedAt: '2025-06-25T08:00:00.000Z' },
+      { outcome: 'ended', endDate: '2025-06-20' },
+    );
+
+    expect(await mergeAndReadPregnancies(services)).toMatchObject([{ outcome: 'ended' }]);
   });
 });
 

@@ -21,13 +21,13 @@ describe('Replace all', () => {
   it('names the height, the starting weight and the last period that it deletes', async () => {
     await chooseBackupOf(records, {
       ...records,
-      pregnancy: { ...records.pregnancy, lmpDate: '2025-01-03' },
-      settings: { ...records.settings, heightCm: 165, prePregnancyWeightKg: 59 },
+      pregnancies: [{ ...records.pregnancies[0], lmpDate: '2025-01-03', prePregnancyWeightKg: 59 }],
+      settings: { ...records.settings, heightCm: 165 },
     });
 
     expect(
       await screen.findByText(
-        'Deletes your last period, your height and your starting weight from this phone.',
+        'Deletes your last period, your starting weight and your height from this phone.',
       ),
     ).toBeOnTheScreen();
   });

@@ -1,5 +1,5 @@
-import * as dateText from '@/src/shared/dates/dateText';
 import { screen } from '@testing-library/react-native';
+import * as dateText from '@/src/shared/dates/dateText';
 import { openTab, pickValue, renderApp } from '@/tests/support/renderApp';
 
 it('formats no other row again after a jump', async () => {

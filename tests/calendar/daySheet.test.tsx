@@ -34,7 +34,7 @@ it('lists every record of the day', async () => {
   for (const name of [
     /^Morning/,
     /^Evening/,
-    '64.8 kg, Mother',
+    '64.8 kg, Your weight',
     '702 g, Baby, estimated',
     'Growth scan, Appointment',
   ]) {

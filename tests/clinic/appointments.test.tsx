@@ -137,3 +137,12 @@ it('keeps updatedAt after a Save without changes', async () => {
   await findHeading('Today');
   expect((await readStoredRecords(services)).appointments).toEqual(appointments);
 });
+
+it('accepts a date up to a year after the due date', async () => {
+  await renderApp();
+  await pressButton(/^Add an appointment/);
+
+  await pickValue(/^Date/, '2026-10-10');
+
+  expect(screen.getByText('Sat, Oct 10, 2026')).toBeOnTheScreen();
+});

@@ -25,10 +25,22 @@ describe('a new entry', () => {
     expect(await readEntries(services)).toMatchObject([{ date: '2025-05-01', title: 'Kicks', body: '' }]);
   });
 
-  it('starts at the last allowed date when today is past it', async () => {
-    await renderNewEntry({ today: '2026-03-01' });
+  describe('after day 330', () => {
+    beforeEach(() => renderNewEntry({ today: '2026-03-01' }));
 
-    expect(screen.getByRole('button', { name: 'Date, Sat, Nov 29, 2025' })).toBeOnTheScreen();
+    it('starts with no date, and names the range', () => {
+      expect(screen.getByRole('button', { name: 'Date, Choose a date' })).toBeOnTheScreen();
+      expect(screen.getByText('Choose a date between Dec 20, 2024 and Nov 29, 2025.')).toBeOnTheScreen();
+    });
+
+    it('refuses Save until the user picks a date', async () => {
+      await typeText('Title', 'Later');
+
+      await pressButton('Save');
+
+      expect(await screen.findByText(/^Choose a date between/)).toBeOnTheScreen();
+      expect(screen.getByLabelText('Title')).toHaveDisplayValue('Later');
+    });
   });
 
   it('offers no date outside the allowed range', async () => {
@@ -36,7 +48,7 @@ describe('a new entry', () => {
 
     await pickValue(/^Date,/, '2024-12-19');
 
-    expect(screen.getByText('Fri, Dec 20, 2024')).toBeOnTheScreen();
+    expect(screen.getByText('Wed, Jun 25, 2025')).toBeOnTheScreen();
   });
 
   it('needs a title, text or a photo', async () => {

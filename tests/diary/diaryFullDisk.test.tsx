@@ -150,7 +150,13 @@ describe('saving', () => {
     });
 
     it('leaves the stored entry and every file as they were', async () => {
-      expect([await readStoredRecords(services), listPhotoFileNames(services).length]).toEqual([records, 3]);
+      const { entries, photos } = await readStoredRecords(services);
+
+      expect([entries, photos, listPhotoFileNames(services).length]).toEqual([
+        records.entries,
+        records.photos,
+        3,
+      ]);
     });
 
     it('stores the whole edit on a retry', async () => {

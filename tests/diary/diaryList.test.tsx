@@ -53,7 +53,7 @@ describe('the list', () => {
     ['ended', 'Afterward', 'afterward'],
   ])('stops counting weeks after the outcome %s', async (outcome, heading, label) => {
     const pregnancy = buildPregnancy({ outcome, endDate: '2025-06-01' });
-    await renderDiary({ ...buildDiary({ date: '2025-06-23' }), pregnancy });
+    await renderDiary({ ...buildDiary({ date: '2025-06-23' }), pregnancies: [pregnancy] });
 
     expect(await screen.findByRole('heading', { name: heading })).toBeOnTheScreen();
     expect(screen.getByText(label)).toBeOnTheScreen();
@@ -156,7 +156,9 @@ describe('galleries', () => {
   });
 
   it('offers only the galleries that hold photos after a loss', async () => {
-    await renderDiary({ ...buildDiary({ kinds: ['ultrasound'] }), pregnancy: buildPregnancy(LOSS) });
+    await renderDiary({ ...buildDiary({ kinds: ['ultrasound'] }), pregnancies: [buildPregnancy(LOSS)] });
+
+    await pressButton('Show');
 
     expect(await screen.findByRole('radio', { name: 'Ultrasounds' })).toBeOnTheScreen();
     expect(screen.queryByRole('radio', { name: 'Belly' })).toBeNull();

@@ -16,7 +16,7 @@ function renderSetup() {
 async function saveAndReadPregnancy(services) {
   await pressButton('Save');
   await screen.findByRole('heading', { name: 'Today' });
-  return (await readStoredRecords(services)).pregnancy;
+  return (await readStoredRecords(services)).pregnancies[0];
 }
 
 async function chooseOtherMethod(name) {
@@ -61,7 +61,7 @@ it('a due date 400 days ahead is blocked with the allowed range', async () => {
   expect(
     screen.getByText('For your due date, choose a date between Apr 1, 2025 and Feb 25, 2026.'),
   ).toBeOnTheScreen();
-  expect((await readStoredRecords(services)).pregnancy).toBeNull();
+  expect((await readStoredRecords(services)).pregnancies).toEqual([]);
 });
 
 it('shows the current week before saving', async () => {
@@ -77,7 +77,7 @@ it('asks for a date when Save is pressed without one', async () => {
 
   await pressButton('Save');
 
-  expect(screen.getByText('Choose a date first.')).toBeOnTheScreen();
+  expect(screen.getByText(/^For your due date, choose a date between/)).toBeOnTheScreen();
 });
 
 it('keeps the date and shows an error when the save fails', async () => {

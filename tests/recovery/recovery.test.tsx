@@ -189,3 +189,13 @@ it('keeps its one connection when the root is mounted again', async () => {
   await screen.findByText('First scan');
   expect(openDatabase).not.toHaveBeenCalled();
 });
+
+it('keeps the records of a pregnancy whose own row is lost, and asks for its due date', async () => {
+  const services = await launchAfterSql("UPDATE pregnancy SET basis = 'damaged'; PRAGMA user_version = 99");
+  await pressButton('That doesn’t help');
+
+  await pressButton(/^Keep what can be read/);
+
+  await findHeading('Due date');
+  expect((await readStoredRecords(services)).entries).toEqual(records.entries);
+});

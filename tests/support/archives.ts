@@ -4,7 +4,13 @@ import { restoreArchive } from '@/src/shared/backup/restoreArchive';
 import { stageArchive } from '@/src/shared/backup/stageArchive';
 import { getPhotoUri } from '@/src/shared/diary/photoFiles';
 import { selectRecordSet } from '@/src/shared/records/recordSetRepository';
-import { buildAppointment, buildDiaryEntry, buildDiaryPhoto, buildWeightRecord } from './builders';
+import {
+  buildAppointment,
+  buildDiaryEntry,
+  buildDiaryPhoto,
+  buildWeightRecord,
+  PREGNANCY_ID,
+} from './builders';
 import { buildRecordSet } from './buildRecordSet';
 import { createTestStorage } from './testStorage';
 
@@ -12,8 +18,8 @@ export const SPECIAL_CHARACTER_TEXT =
   '<3 & 👶 赤ちゃん ↳ ]]> "quoted"  twice\n\nשלום עולם\r\n\t\u0007\uFFFE<script>x</script>';
 export const EXPORTED_AT = '2025-06-25T09:30:05.000Z';
 export const PICKED_URI = 'file:///cache/picked';
-export const REPLACE = { mode: 'replace' };
-export const MERGE = { mode: 'merge', pregnancySource: 'backup' };
+export const REPLACE = { mode: 'replace', answers: {} };
+export const MERGE = { mode: 'merge', answers: {} };
 
 export function createTaskControl(overrides = {}) {
   return { signal: new AbortController().signal, onProgress: () => undefined, ...overrides };
@@ -47,13 +53,13 @@ export async function createBackupContext(records) {
   };
 }
 
-export async function exportBytes(context, type = 'fullBackup') {
-  const file = await exportArchive(context, type, createTaskControl());
+export async function exportBytes(context, type = 'fullBackup', pregnancyId = PREGNANCY_ID) {
+  const file = await exportArchive(context, { type, pregnancyId }, createTaskControl());
   return context.fileSystem.readFile(file.uri);
 }
 
 export async function createArchiveBytes(records, type = 'fullBackup') {
-  return exportBytes(await createBackupContext(records), type);
+  return exportBytes(await createBackupContext(records), type, records.pregnancies.at(-1).id);
 }
 
 export function stageBytes(context, bytes, control = createTaskControl()) {

@@ -6,6 +6,7 @@ import { App } from '@/src/app/App';
 import { createAppRuntime } from '@/src/app/createAppRuntime';
 import { DATABASE_NAME, runWithDatabase } from '@/src/shared/database/databaseFiles';
 import { getLocalInstant } from '@/src/shared/dates/timeZone';
+import { openPregnancy } from '@/src/shared/pregnancy/useOpenedPregnancyId';
 import { selectRecordSet } from '@/src/shared/records/recordSetRepository';
 import { useDialogStore } from '@/src/shared/stores/dialogStore';
 import { dismissToast } from '@/src/shared/stores/toastStore';
@@ -29,6 +30,7 @@ export async function launchApp(services) {
   services.sqlite.simulateProcessKill();
   dismissToast();
   endUndoRun();
+  openPregnancy(null);
   selectWeightSubject('mother');
   useDialogStore.setState({ dialog: null });
   const runtime = createAppRuntime(services);

@@ -23,5 +23,5 @@ export async function addMotherWeight(text, date) {
 }
 
 export function findGraph() {
-  return screen.findByRole('img', { name: /^Graph of/ });
+  return screen.findByRole('img', { name: /Graph of/ });
 }

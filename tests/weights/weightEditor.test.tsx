@@ -47,20 +47,30 @@ describe('adding', () => {
     expect(await screen.findByRole('button', { name: /^63.5 kg, Wednesday, June 25/ })).toBeOnTheScreen();
   });
 
-  it('starts at the last allowed date when today is past it', async () => {
+  it('starts with no date after day 330', async () => {
     await openWeightsTab({}, '2026-03-01');
 
     await pressButton('Add');
 
-    expect(await screen.findByRole('button', { name: 'Date, Sat, Nov 29, 2025' })).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: 'Date, Choose a date' })).toBeOnTheScreen();
+  });
+
+  it('clears the mother’s number on a switch to Baby', async () => {
+    await openWeightsTab();
+    await pressButton('Add');
+    await typeText('Your weight', '72');
+
+    await pressControl('radio', 'Baby');
+
+    expect(screen.getByLabelText('Estimated weight')).toHaveDisplayValue('');
   });
 
   it('shows the Baby graph after a weight is switched to Baby and saved', async () => {
     await openWeightsTab();
     await pressButton('Add');
-    await typeText('Your weight', '1,250');
-
     await pressControl('radio', 'Baby');
+    await typeText('Estimated weight', '1,250');
+
     await saveAndCloseForm();
 
     expect(await findGraph()).toHaveAccessibleName(/Latest: 1,250 g/);

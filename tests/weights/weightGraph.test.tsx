@@ -1,11 +1,14 @@
 import { screen } from '@testing-library/react-native';
-import { buildPregnancy, buildWeightRecord } from '@/tests/support/builders';
+import { buildBaby, buildPregnancy, buildWeightRecord, PREGNANCY_ID } from '@/tests/support/builders';
 import { pressButton, pressControl, readStoredRecords, typeText } from '@/tests/support/renderApp';
 import { addMotherWeight, findGraph, openWeightsTab, saveAndCloseForm } from '@/tests/support/weightSteps';
 
 const MOTHER_WEIGHT = buildWeightRecord({ date: '2025-05-23', value: 59.3 });
 const BABY_WEIGHT = buildWeightRecord({ subject: 'baby', date: '2025-06-20', value: 702 });
-const PRE_PREGNANCY = { heightCm: 166, prePregnancyWeightKg: 59 };
+const PRE_PREGNANCY = {
+  settings: { heightCm: 166 },
+  pregnancy: buildPregnancy({ prePregnancyWeightKg: 59 }),
+};
 
 async function openBabyGraph(records, today) {
   await openWeightsTab({ weights: [BABY_WEIGHT], ...records }, today);
@@ -79,9 +82,9 @@ describe('reference bands', () => {
     await typeText('Weight before pregnancy', '135');
     await saveAndCloseForm();
 
-    expect((await readStoredRecords(services)).settings).toMatchObject({
-      heightCm: 165.1,
-      prePregnancyWeightKg: 61.23,
+    expect(await readStoredRecords(services)).toMatchObject({
+      settings: { heightCm: 165.1 },
+      pregnancies: [{ prePregnancyWeightKg: 61.23 }],
     });
   });
 
@@ -96,7 +99,7 @@ describe('reference bands', () => {
   });
 
   it('removes the mother’s band when both values are cleared', async () => {
-    await openWeightsTab({ weights: [MOTHER_WEIGHT], settings: PRE_PREGNANCY });
+    await openWeightsTab({ weights: [MOTHER_WEIGHT], ...PRE_PREGNANCY });
     await pressButton(/^Usual range for your starting weight/);
 
     await typeText('Height', '');
@@ -128,14 +131,30 @@ describe('reference bands', () => {
 describe('after a birth', () => {
   const BIRTH_RECORDS = {
     pregnancy: buildPregnancy({ outcome: 'birth', endDate: '2025-10-03' }),
-    weights: [buildWeightRecord({ subject: 'baby', date: '2025-10-03', value: 3310 })],
+    babies: [buildBaby({ birthWeightGrams: 3310 })],
   };
 
-  it('calls the weight of that day the birth weight', async () => {
+  it('shows the birth weight', async () => {
     await openBabyGraph(BIRTH_RECORDS, '2025-10-05');
 
     expect(screen.getByText('birth weight')).toBeOnTheScreen();
     expect(screen.queryByText(/estimate/i)).toBeNull();
+  });
+
+  it('calls a scan’s weight from that day an estimate', async () => {
+    const weights = [buildWeightRecord({ subject: 'baby', date: '2025-10-03', value: 3100 })];
+    await openBabyGraph({ ...BIRTH_RECORDS, babies: [], weights }, '2025-10-05');
+
+    expect(screen.getByText('latest estimate')).toBeOnTheScreen();
+  });
+
+  it('gives the mother’s weight no age', async () => {
+    await openWeightsTab(
+      { ...BIRTH_RECORDS, weights: [buildWeightRecord({ date: '2025-10-05' })] },
+      '2025-10-05',
+    );
+
+    expect(await screen.findAllByText('2 days after the birth')).toHaveLength(2);
   });
 
   it('does not ask for an estimate', async () => {
@@ -171,8 +190,8 @@ describe('after a loss', () => {
     expect(screen.queryByText(ASSUMING_WORDS)).toBeNull();
   });
 
-  it('keeps stored baby weights reachable, without a band or a today line', async () => {
-    await openBabyGraph({ pregnancy });
+  it('shows baby weights on request, without a band or a today line', async () => {
+    await openBabyGraph({ pregnancy, settings: { revealedPregnancyIds: [PREGNANCY_ID] } });
 
     expect(screen.getByRole('button', { name: /^702 g/ })).toBeOnTheScreen();
     expect(screen.queryByTestId(/chart-band|chart-today-line/)).toBeNull();

@@ -3,9 +3,12 @@ import { DayScreen } from '@/src/screens/calendar/DayScreen';
 import { AppointmentEditorScreen } from '@/src/screens/clinic/AppointmentEditorScreen';
 import { AppointmentsScreen } from '@/src/screens/clinic/AppointmentsScreen';
 import { ClinicVisitScreen } from '@/src/screens/clinic/ClinicVisitScreen';
+import { BabiesScreen } from '@/src/screens/pregnancy/BabiesScreen';
 import { BirthScreen } from '@/src/screens/pregnancy/BirthScreen';
 import { DueDateScreen } from '@/src/screens/pregnancy/DueDateScreen';
+import { EarlierPregnanciesScreen } from '@/src/screens/pregnancy/EarlierPregnanciesScreen';
 import { LossScreen } from '@/src/screens/pregnancy/LossScreen';
+import { NewPregnancyScreen } from '@/src/screens/pregnancy/NewPregnancyScreen';
 import { LicensesScreen } from '@/src/screens/settings/LicensesScreen';
 import { PrivacyScreen } from '@/src/screens/settings/PrivacyScreen';
 import { SettingsScreen } from '@/src/screens/settings/SettingsScreen';
@@ -22,6 +25,9 @@ export const pregnancyRoutes = (
     <RootStack.Screen name="Settings" component={SettingsScreen} />
     <RootStack.Screen name="DueDate" component={DueDateScreen} />
     <RootStack.Screen name="Birth" component={BirthScreen} />
+    <RootStack.Screen name="Babies" component={BabiesScreen} />
+    <RootStack.Screen name="NewPregnancy" component={NewPregnancyScreen} />
+    <RootStack.Screen name="EarlierPregnancies" component={EarlierPregnanciesScreen} />
     <RootStack.Screen name="Loss" component={LossScreen} />
     <RootStack.Screen name="Privacy" component={PrivacyScreen} />
     <RootStack.Screen name="Sources" component={SourcesScreen} />

@@ -4,15 +4,13 @@ import { AppText } from '@/src/components/text/AppText';
 import type { ArchiveType } from '@/src/shared/backup/archiveSchemas';
 import { formatRowCount } from '@/src/shared/database/RecordType';
 import { formatInteger } from '@/src/shared/i18n/numbers';
-import type { RecordCounts } from '@/src/shared/records/recordCounts';
-import { RECORD_KEYS, RECORD_TYPES, type RecordKey } from '@/src/shared/records/recordTypes';
+import { COLLECTION_KEYS, type RecordCounts } from '@/src/shared/records/recordCounts';
+import { RECORD_TYPES, type RecordKey } from '@/src/shared/records/recordTypes';
 import { RADIUS, SPACING } from '@/src/shared/theme/metrics';
 import { useTheme } from '@/src/shared/theme/useTheme';
 
-const KEYS_BY_TYPE: Record<ArchiveType, readonly RecordKey[]> = {
-  fullBackup: RECORD_KEYS,
-  epub: ['entries', 'photos'],
-};
+/** These have a tile even when there are none. */
+const MAIN_KEYS: RecordKey[] = ['entries', 'photos'];
 
 interface RecordCountTilesProps {
   counts: RecordCounts;
@@ -23,9 +21,12 @@ interface RecordCountTilesProps {
 /** Use it on a `surface` background. */
 export function RecordCountTiles({ counts, type }: RecordCountTilesProps): ReactElement {
   const { colors } = useTheme();
+  const keys = COLLECTION_KEYS.filter(
+    (key) => MAIN_KEYS.includes(key) || (type === 'fullBackup' && counts[key] > 0),
+  );
   return (
     <View style={styles.grid}>
-      {KEYS_BY_TYPE[type].map((key) => (
+      {keys.map((key) => (
         <View
           key={key}
           accessible

@@ -48,6 +48,7 @@ export function SegmentedControl<Value extends string | number>({
                 variant="label"
                 color={isChecked ? 'onAccent' : 'textPrimary'}
                 align="center"
+                numberOfLines={2}
                 maxScale={1.4}
               >
                 {option.label}

@@ -19,7 +19,7 @@ export function StatisticCard({ label, value, detail, action }: StatisticCardPro
   return (
     <Card style={[styles.card, { flexBasis: isLargeText ? '100%' : '40%' }]}>
       <View style={styles.labelRow}>
-        <AppText variant="caption" color="textSecondary">
+        <AppText variant="caption" color="textSecondary" style={styles.label}>
           {label}
         </AppText>
         <View style={styles.action}>{action}</View>
@@ -35,5 +35,6 @@ export function StatisticCard({ label, value, detail, action }: StatisticCardPro
 const styles = StyleSheet.create({
   card: { flexGrow: 1, gap: SPACING.xxs, padding: 14 },
   labelRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', minHeight: 30 },
+  label: { flexShrink: 1 },
   action: { marginTop: -9, marginBottom: -5, marginRight: -9 },
 });

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/src/components/text/AppText';
 import { Icon } from '@/src/components/text/Icon';
 import { getPhotoUri } from '@/src/shared/diary/photoFiles';
+import { usePregnancyPolicy } from '@/src/shared/pregnancy/usePregnancy';
 import { useServices } from '@/src/shared/services/useServices';
 import { SPACING } from '@/src/shared/theme/metrics';
 import { useTheme } from '@/src/shared/theme/useTheme';
@@ -16,12 +17,20 @@ interface StoredPhotoProps {
   isFullSize?: boolean;
 }
 
-/** Fills its parent, which carries the accessible name. A missing or unreadable file shows a placeholder. */
+/** Fills its parent, which carries the accessible name. A hidden, missing or unreadable photo shows a placeholder. */
 export function StoredPhoto({ fileName, contentFit, isFullSize = false }: StoredPhotoProps): ReactElement {
   const { colors } = useTheme();
   const { fileSystem } = useServices();
+  const { arePhotosVisible } = usePregnancyPolicy();
   const [failedFileName, setFailedFileName] = useState<string | null>(null);
 
+  if (!arePhotosVisible) {
+    return (
+      <View testID="hidden-photo" style={[styles.placeholder, { backgroundColor: colors.surfaceTint }]}>
+        <Icon name="leaf" size={isFullSize ? 48 : 22} color="outline" />
+      </View>
+    );
+  }
   if (failedFileName === fileName) {
     return (
       <View

@@ -1,9 +1,12 @@
 import { t } from '@lingui/core/macro';
 import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { IconButton } from '@/src/components/buttons/IconButton';
 import { clampDate, type DateRange, type IsoDate } from '@/src/shared/dates/calendarDate';
 import { formatFullDate } from '@/src/shared/dates/dateText';
 import { useToday } from '@/src/shared/dates/useToday';
 import { useServices } from '@/src/shared/services/useServices';
+import { SPACING } from '@/src/shared/theme/metrics';
 import { FieldError } from './FieldError';
 import { PickerField } from './PickerField';
 
@@ -17,6 +20,9 @@ interface DateFieldProps {
   suggestedDate?: IsoDate;
   error?: string;
   accessory?: ReactNode;
+  /** Shows a button that removes the date. */
+  onClear?: () => void;
+  clearLabel?: string;
 }
 
 export function DateField({
@@ -27,6 +33,8 @@ export function DateField({
   suggestedDate,
   error,
   accessory,
+  onClear,
+  clearLabel,
 }: DateFieldProps): ReactElement {
   const { DatePicker } = useServices();
   const today = useToday();
@@ -34,14 +42,21 @@ export function DateField({
   const initialDate = value ?? suggestedDate ?? today;
   return (
     <>
-      <PickerField
-        label={label}
-        valueText={value && formatFullDate(value)}
-        placeholder={t`Choose a date`}
-        icon="calendar-edit"
-        accessory={accessory}
-        onPress={() => setIsPickerOpen(true)}
-      />
+      <View style={styles.row}>
+        <View style={styles.field}>
+          <PickerField
+            label={label}
+            valueText={value && formatFullDate(value)}
+            placeholder={t`Choose a date`}
+            icon="calendar-edit"
+            accessory={accessory}
+            onPress={() => setIsPickerOpen(true)}
+          />
+        </View>
+        {value !== null && onClear && (
+          <IconButton icon="close" label={clearLabel ?? t`Remove the date`} onPress={onClear} />
+        )}
+      </View>
       <FieldError message={error} />
       {isPickerOpen && (
         <DatePicker
@@ -58,3 +73,8 @@ export function DateField({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  field: { flex: 1 },
+});

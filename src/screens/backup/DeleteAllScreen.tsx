@@ -36,7 +36,7 @@ export function DeleteAllScreen({ navigation }: RootScreenProps<'DeleteAll'>): R
       <ScrollContent>
         <IntroCard
           title={t`This can’t be undone`}
-          message={t`It removes ${records} from this phone, with your dates, drafts and settings. Files that you saved elsewhere stay.`}
+          message={t`It removes ${records} from this phone, with every pregnancy and your settings. Files that you saved elsewhere stay.`}
         />
         <RowCard>
           <ListRow

@@ -87,7 +87,7 @@ export function FullBackupScreen({ navigation, route }: RootScreenProps<'FullBac
           />
         )}
         <Footnote
-          text={t`It holds your dates and settings too. The file is not encrypted, so keep it somewhere private.`}
+          text={t`It holds every pregnancy, your drafts and your settings too. The file is not encrypted, so keep it somewhere private.`}
         />
       </ScrollContent>
     );

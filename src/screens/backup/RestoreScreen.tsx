@@ -17,7 +17,7 @@ import { describeRecovery, describeRestoreResult } from '@/src/shared/backup/res
 import { useRestore } from '@/src/shared/backup/useRestore';
 import { useBackButton } from '@/src/shared/hooks/useBackButton';
 import type { RootScreenProps } from '@/src/shared/navigation/routeParams';
-import { usePregnancyQuery } from '@/src/shared/pregnancy/usePregnancy';
+import { usePregnancies } from '@/src/shared/pregnancy/usePregnancy';
 import { showToast } from '@/src/shared/stores/toastStore';
 import { RestorePreviewView } from './RestorePreviewView';
 
@@ -26,7 +26,7 @@ export function RestoreScreen({ navigation }: RootScreenProps<'Restore'>): React
   const error = restore.error ?? check.error;
   const checked = check.result;
 
-  const hasPregnancy = Boolean(usePregnancyQuery().data);
+  const hasPregnancy = Boolean(usePregnancies().data?.length);
 
   // Leaving in the last step would hide the result of a restore that can no longer be canceled.
   usePreventRemove(restore.isRunning, restore.cancel);
@@ -85,7 +85,7 @@ export function RestoreScreen({ navigation }: RootScreenProps<'Restore'>): React
     }
     if (checked?.archive.damage) {
       const { reason, skippedPhotoCount } = checked.archive.damage;
-      const choice: RestoreChoice = { mode: 'merge', pregnancySource: 'phone' };
+      const choice: RestoreChoice = { mode: 'merge', answers: {} };
       return (
         <TaskResultView outcome="failure" {...describeRejection(reason)}>
           <Button

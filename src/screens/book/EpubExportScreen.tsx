@@ -13,13 +13,16 @@ import { StatusView } from '@/src/components/status/StatusView';
 import { TaskProgressView } from '@/src/components/status/TaskProgressView';
 import { TaskResultView } from '@/src/components/status/TaskResultView';
 import { Footnote } from '@/src/components/text/Footnote';
-import { useRecordCounts } from '@/src/shared/backup/useBackupStatus';
 import { useEpubExport } from '@/src/shared/backup/useExport';
+import { useDiarySummaries } from '@/src/shared/diary/useDiary';
 import type { RootScreenProps } from '@/src/shared/navigation/routeParams';
+import { countRecords } from '@/src/shared/records/recordCounts';
+import { EMPTY_RECORD_SET } from '@/src/shared/records/recordTypes';
 import { BookCoverPreview } from './BookCoverPreview';
 
 export function EpubExportScreen({ navigation }: RootScreenProps<'EpubExport'>): ReactElement {
-  const counts = useRecordCounts();
+  const summariesQuery = useDiarySummaries();
+  const summaries = summariesQuery.data;
   const task = useEpubExport();
   const file = task.result;
 
@@ -41,8 +44,8 @@ export function EpubExportScreen({ navigation }: RootScreenProps<'EpubExport'>):
         </TaskResultView>
       );
     }
-    if (!counts.data) return <QueryFallback query={counts} />;
-    if (counts.data.entries === 0) {
+    if (!summaries) return <QueryFallback query={summariesQuery} />;
+    if (summaries.length === 0) {
       return (
         <StatusView
           illustration={<IconMedallion icon="book-open-blank-variant-outline" />}
@@ -60,7 +63,14 @@ export function EpubExportScreen({ navigation }: RootScreenProps<'EpubExport'>):
           title={t`Your diary as a book`}
           message={t`A chapter for each month, with your words and photos.`}
         >
-          <RecordCountTiles counts={counts.data} type="epub" />
+          <RecordCountTiles
+            counts={{
+              ...countRecords(EMPTY_RECORD_SET),
+              entries: summaries.length,
+              photos: summaries.reduce((sum, { photoCount }) => sum + photoCount, 0),
+            }}
+            type="epub"
+          />
         </IntroCard>
         <Button
           label={t`Make and share the book`}

@@ -42,10 +42,11 @@ export const CalendarRow = memo(function CalendarRow({
   const theme = useTheme();
   const { colors, fontScale, isLargeText } = theme;
   const pregnancy = usePregnancy();
-  const { state } = usePregnancyPolicy();
+  const { state, areAppointmentsVisible } = usePregnancyPolicy();
   const { uses24HourClock } = useLocalClock();
   const appointmentLabel =
-    marks?.appointment && formatAppointmentWithTime(marks.appointment, uses24HourClock);
+    marks?.appointment &&
+    (areAppointmentsVisible ? formatAppointmentWithTime(marks.appointment, uses24HourClock) : t`Appointment`);
   const tags = buildDayTags(pregnancy, date, isToday, appointmentLabel);
   const isHighlighted = tags[0]?.tone === 'solid';
   const monthLabel = formatMonthLabel(pregnancy, date);

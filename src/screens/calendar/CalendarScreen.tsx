@@ -12,11 +12,13 @@ import { useToday } from '@/src/shared/dates/useToday';
 import type { TabParams } from '@/src/shared/navigation/routeParams';
 import { useRootNavigation } from '@/src/shared/navigation/useRootNavigation';
 import { getCalendarRange } from '@/src/shared/pregnancy/gestation';
-import { usePregnancy } from '@/src/shared/pregnancy/usePregnancy';
+import { usePregnancy, usePregnancyPolicy } from '@/src/shared/pregnancy/usePregnancy';
 import { CalendarList, type CalendarTarget } from './CalendarList';
 import { JumpBar } from './JumpBar';
 
-export function CalendarScreen({ route }: BottomTabScreenProps<TabParams, 'Calendar'>): ReactElement {
+type CalendarScreenProps = BottomTabScreenProps<TabParams, 'Calendar'>;
+
+function Calendar({ route }: CalendarScreenProps): ReactElement {
   const navigation = useRootNavigation();
   const { dueDate } = usePregnancy();
   const today = useToday();
@@ -73,4 +75,9 @@ export function CalendarScreen({ route }: BottomTabScreenProps<TabParams, 'Calen
       />
     </>
   );
+}
+
+/** A birth or a loss closes the open jump, which may count from the due date. */
+export function CalendarScreen(props: CalendarScreenProps): ReactElement {
+  return <Calendar key={usePregnancyPolicy().state} {...props} />;
 }

@@ -5,6 +5,7 @@ import { DividedList } from '@/src/components/layout/DividedList';
 import { ListRow } from '@/src/components/lists/ListRow';
 import { formatAppointmentWithTime } from '@/src/shared/appointments/appointmentText';
 import { useAppointmentRecords } from '@/src/shared/appointments/useAppointmentRecords';
+import { useBabyLabel } from '@/src/shared/babies/useBabies';
 import { formatRowCount } from '@/src/shared/database/RecordType';
 import type { IsoDate } from '@/src/shared/dates/calendarDate';
 import { useLocalClock } from '@/src/shared/dates/useToday';
@@ -17,7 +18,7 @@ import { formatMilestoneDescription, formatMilestoneTitle } from '@/src/shared/p
 import { usePregnancy } from '@/src/shared/pregnancy/usePregnancy';
 import { useSettings } from '@/src/shared/settings/useSettings';
 import { useWeights } from '@/src/shared/weights/useWeights';
-import { formatWeight, formatWeightSubject } from '@/src/shared/weights/weightText';
+import { formatWeight, formatWeightOwner } from '@/src/shared/weights/weightText';
 
 interface DayRecordListProps {
   date: IsoDate;
@@ -28,12 +29,13 @@ export function DayRecordList({ date }: DayRecordListProps): ReactElement {
   const navigation = useRootNavigation();
   const pregnancy = usePregnancy();
   const { weightUnit } = useSettings();
+  const getBabyLabel = useBabyLabel();
   const { uses24HourClock } = useLocalClock();
   const entries = useDiarySummaries();
   const motherWeights = useWeights('mother');
   const babyWeights = useWeights('baby');
   const appointments = useAppointmentRecords();
-  const failedQueries = [entries, motherWeights, babyWeights, appointments].filter((query) => query.isError);
+  const failedQueries = [entries, motherWeights, babyWeights, appointments].filter((query) => query.error);
 
   function filterByDate<Item extends { date: IsoDate }>(items: Item[] | undefined): Item[] {
     return items?.filter((item) => item.date === date) ?? [];
@@ -55,8 +57,12 @@ export function DayRecordList({ date }: DayRecordListProps): ReactElement {
           key={weight.id}
           icon={weight.subject === 'mother' ? 'scale-bathroom' : 'baby-face-outline'}
           title={formatWeight(weight, weightUnit)}
-          subtitle={formatWeightSubject(pregnancy, weight)}
-          onPress={() => navigation.replace('WeightEditor', { subject: weight.subject, weightId: weight.id })}
+          subtitle={formatWeightOwner(pregnancy, weight, getBabyLabel(weight.babyNumber ?? 1))}
+          onPress={() =>
+            weight.isBirthWeight
+              ? navigation.replace('Birth')
+              : navigation.replace('WeightEditor', { subject: weight.subject, weightId: weight.id })
+          }
         />
       ))}
       {filterByDate(appointments.data).map((appointment) => (

@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { ScreenHeader } from '@/src/components/headers/ScreenHeader';
 import { QueryFallback } from '@/src/components/status/QueryFallback';
 import { useAppointmentRecords } from '@/src/shared/appointments/useAppointmentRecords';
-import { clampDate } from '@/src/shared/dates/calendarDate';
+import { getDefaultDate } from '@/src/shared/dates/calendarDate';
 import { useToday } from '@/src/shared/dates/useToday';
 import type { RootScreenProps } from '@/src/shared/navigation/routeParams';
-import { getRecordDateRange } from '@/src/shared/pregnancy/gestation';
+import { getAppointmentDateRange } from '@/src/shared/pregnancy/gestation';
 import { usePregnancy } from '@/src/shared/pregnancy/usePregnancy';
 import { AppointmentForm } from './AppointmentForm';
 
@@ -25,7 +25,7 @@ export function AppointmentEditorScreen({ route }: RootScreenProps<'AppointmentE
   return (
     <AppointmentForm
       initialAppointment={appointments.data.find(({ id }) => id === route.params.appointmentId)}
-      defaultDate={clampDate(route.params.date ?? today, getRecordDateRange(dueDate))}
+      defaultDate={getDefaultDate(route.params.date ?? today, getAppointmentDateRange(dueDate))}
     />
   );
 }

@@ -20,23 +20,24 @@ import type { ClinicAppointment } from '@/src/shared/appointments/appointmentRec
 import { getDefaultAppointmentTitle } from '@/src/shared/appointments/appointmentText';
 import { useDeleteAppointment, useSaveAppointment } from '@/src/shared/appointments/useAppointmentRecords';
 import type { IsoDate } from '@/src/shared/dates/calendarDate';
+import { getAppointmentDateRange } from '@/src/shared/pregnancy/gestation';
 import { usePregnancy } from '@/src/shared/pregnancy/usePregnancy';
 
 interface AppointmentFormProps {
   /** The appointment to edit, read once at mount. Undefined adds one on `defaultDate`. */
   initialAppointment: ClinicAppointment | undefined;
-  defaultDate: IsoDate;
+  defaultDate: IsoDate | null;
 }
 
 export function AppointmentForm({ initialAppointment, defaultDate }: AppointmentFormProps): ReactElement {
-  const { dueDate } = usePregnancy();
+  const { id: pregnancyId, dueDate } = usePregnancy();
   const [storedRow] = useState(initialAppointment);
   const { form, footerProps, deleteButtonProps } = useRecordEditor({
     storedRow,
     schema: createAppointmentSchema(dueDate, storedRow?.date),
     defaultValues: storedRow ?? { date: defaultDate, time: null, title: '', note: '' },
     mode: 'onChange',
-    buildFields: (values, id) => ({ ...values, id }),
+    buildFields: (values, id) => ({ ...values, id, pregnancyId }),
     saveMutation: useSaveAppointment(),
     deleteMutation: useDeleteAppointment(),
   });
@@ -50,6 +51,7 @@ export function AppointmentForm({ initialAppointment, defaultDate }: Appointment
       <ScrollContent>
         <Card>
           <RecordDateField
+            range={getAppointmentDateRange(dueDate)}
             value={date.field.value}
             onChange={date.field.onChange}
             error={date.fieldState.error?.message}

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { StatisticCard } from '@/src/components/cards/StatisticCard';
 import { ScreenHeader } from '@/src/components/headers/ScreenHeader';
 import { ScrollContent } from '@/src/components/layout/ScrollContent';
+import { useActiveBabies } from '@/src/shared/babies/useBabies';
 import { countDaysBetween } from '@/src/shared/dates/calendarDate';
 import { formatFullDate, formatMonthDay } from '@/src/shared/dates/dateText';
 import { useToday } from '@/src/shared/dates/useToday';
@@ -19,7 +20,11 @@ import { ReturnDatesCard } from './ReturnDatesCard';
 export function ClinicVisitScreen(): ReactElement {
   const { dueDate, lmpDate, basis } = usePregnancy();
   const { areBabyWeightsVisible, isCountdownVisible, isDueDateVisible } = usePregnancyPolicy();
+  const babies = useActiveBabies();
   const today = useToday();
+  const babyCards = areBabyWeightsVisible
+    ? babies.map(({ id, babyNumber }) => <LatestWeightCard key={id} babyNumber={babyNumber} />)
+    : [];
   return (
     <>
       <ScreenHeader title={t`Clinic visit`} exit="close" />
@@ -48,9 +53,10 @@ export function ClinicVisitScreen(): ReactElement {
           )}
         </View>
         <View style={styles.statistics}>
-          <LatestWeightCard subject="mother" />
-          {areBabyWeightsVisible && <LatestWeightCard subject="baby" />}
+          <LatestWeightCard babyNumber={null} />
+          {babyCards.length === 1 && babyCards}
         </View>
+        {babyCards.length > 1 && <View style={styles.statistics}>{babyCards}</View>}
         <QuestionsCard />
         <ReturnDatesCard />
       </ScrollContent>

@@ -20,11 +20,12 @@ export function ClinicWeekCard(): ReactElement {
   const pregnancy = usePregnancy();
   const { state, isCountdownVisible } = usePregnancyPolicy();
   const today = useToday();
-  const date = pregnancy.endDate ?? today;
+  const date = pregnancy.endDate ?? (isCountdownVisible ? today : pregnancy.dueDate);
   const isInPregnancy = getPregnancyPeriod(pregnancy, date).type === 'month';
   const dateText = formatFullDate(date);
   const captions = {
     ongoing: dateText,
+    unfinished: t`Due ${dateText}`,
     birth: t`Born on ${dateText}`,
     loss: t`Counting stopped on ${dateText}`,
   };

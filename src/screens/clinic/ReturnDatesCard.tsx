@@ -10,7 +10,7 @@ import { addCalendarDays, isDateInRange } from '@/src/shared/dates/calendarDate'
 import { formatShortDate, formatWeekCount } from '@/src/shared/dates/dateText';
 import { useToday } from '@/src/shared/dates/useToday';
 import { useRootNavigation } from '@/src/shared/navigation/useRootNavigation';
-import { DAYS_PER_WEEK, getRecordDateRange } from '@/src/shared/pregnancy/gestation';
+import { DAYS_PER_WEEK, getAppointmentDateRange } from '@/src/shared/pregnancy/gestation';
 import { formatWeekLabel } from '@/src/shared/pregnancy/gestationLabels';
 import { usePregnancy, usePregnancyPolicy } from '@/src/shared/pregnancy/usePregnancy';
 import { SPACING } from '@/src/shared/theme/metrics';
@@ -32,7 +32,7 @@ export function ReturnDatesCard(): ReactElement {
           const interval = formatWeekCount(weekCount);
           const weekLabel = isCountdownVisible ? formatWeekLabel(pregnancy, date) : '';
           const dateText = formatShortDate(date);
-          const isBookable = isDateInRange(date, getRecordDateRange(pregnancy.dueDate));
+          const isBookable = isDateInRange(date, getAppointmentDateRange(pregnancy.dueDate));
           return (
             <ListRow
               key={weekCount}

@@ -24,7 +24,7 @@ export function DiaryDraftsCard({ drafts }: DiaryDraftsCardProps): ReactElement 
           title={t`Continue your draft`}
           titleColor="accent"
           subtitle={joinDetails(
-            formatShortDate(date),
+            date && formatShortDate(date),
             formatDiaryTitle({
               title: '',
               excerpt: collapseWhitespace(title) || collapseWhitespace(body),

@@ -1,4 +1,4 @@
-import { plural, t } from '@lingui/core/macro';
+import { t } from '@lingui/core/macro';
 import { useEffect, type ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
 import { Button } from '@/src/components/buttons/Button';
@@ -9,6 +9,7 @@ import { ScreenHeader } from '@/src/components/headers/ScreenHeader';
 import { ScrollContent } from '@/src/components/layout/ScrollContent';
 import { RecordDateField } from '@/src/components/pregnancy/RecordDateField';
 import { useStorage, useStorageMutation } from '@/src/shared/database/useStorage';
+import { confirmSaveWithoutPhotos } from '@/src/shared/diary/confirmSaveWithoutPhotos';
 import type { DiaryEdit } from '@/src/shared/diary/loadDiaryEdit';
 import { DIARY_KEY, useDiaryEdit } from '@/src/shared/diary/useDiary';
 import { useDiaryForm } from '@/src/shared/diary/useDiaryForm';
@@ -25,26 +26,6 @@ import { DraftNoticeCard } from './DraftNoticeCard';
 
 /** Save and Delete close these too, since they show the entry as it was. */
 const DIARY_ROUTE_NAMES = ['DiaryEditor', 'DiaryEntry', 'PhotoViewer'];
-
-async function confirmSaveWithoutPhotos(photoCount: number): Promise<boolean> {
-  const choice = await showDialog({
-    title: plural(photoCount, { one: 'Save without the new photo?', other: 'Save without # new photos?' }),
-    message: plural(photoCount, {
-      one: 'It still couldn’t be stored, and this is its only copy. Saving now loses it for good.',
-      other:
-        'They still couldn’t be stored, and these are their only copies. Saving now loses them for good.',
-    }),
-    actions: [
-      {
-        label: plural(photoCount, { one: 'Save without it', other: 'Save without them' }),
-        value: 'save',
-        variant: 'danger',
-      },
-    ],
-    cancelLabel: t`Keep editing`,
-  });
-  return choice === 'save';
-}
 
 type DiaryEditorScreenProps = RootScreenProps<'DiaryEditor'>;
 

@@ -1,9 +1,12 @@
 import { msg, t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { RevealCard } from '@/src/components/pregnancy/RevealCard';
 import { QueryFallback } from '@/src/components/status/QueryFallback';
 import { StatusView } from '@/src/components/status/StatusView';
 import { useDiaryDrafts, useDiarySummaries } from '@/src/shared/diary/useDiary';
 import { usePregnancyPolicy } from '@/src/shared/pregnancy/usePregnancy';
+import { SPACING } from '@/src/shared/theme/metrics';
 import { DiaryDraftsCard } from './DiaryDraftsCard';
 import { DiaryEntryList } from './DiaryEntryList';
 import { PhotoPrints } from './PhotoPrints';
@@ -19,6 +22,11 @@ const EMPTY_STATES = {
     frontIcon: 'heart',
     message: msg`Keep a photo or a few words. They become your own e-book.`,
   },
+  unfinished: {
+    backIcon: 'feather',
+    frontIcon: 'heart',
+    message: msg`Keep a photo or a few words. They become your own e-book.`,
+  },
   loss: {
     backIcon: 'feather',
     frontIcon: 'leaf',
@@ -28,13 +36,14 @@ const EMPTY_STATES = {
 
 /** The unsaved drafts and every entry, or the empty state. */
 export function DiaryEntriesSection(): ReactElement {
-  const { state } = usePregnancyPolicy();
+  const { state, arePhotosVisible } = usePregnancyPolicy();
   const summariesQuery = useDiarySummaries();
   const summaries = summariesQuery.data;
   const { data: drafts = [], isPending: areDraftsPending } = useDiaryDrafts();
 
   // Drafts that arrived later would move the entries under the user's finger.
   if (!summaries || areDraftsPending) return <QueryFallback query={summariesQuery} />;
+  const hasHiddenPhotos = !arePhotosVisible && summaries.some(({ photoCount }) => photoCount > 0);
   if (summaries.length === 0 && drafts.length === 0) {
     const { message, ...icons } = EMPTY_STATES[state];
     return (
@@ -44,7 +53,18 @@ export function DiaryEntriesSection(): ReactElement {
   return (
     <DiaryEntryList
       summaries={summaries}
-      header={drafts.length > 0 ? <DiaryDraftsCard drafts={drafts} /> : null}
+      header={
+        drafts.length > 0 || hasHiddenPhotos ? (
+          <View style={styles.header}>
+            {hasHiddenPhotos && <RevealCard />}
+            {drafts.length > 0 && <DiaryDraftsCard drafts={drafts} />}
+          </View>
+        ) : null
+      }
     />
   );
 }
+
+const styles = StyleSheet.create({
+  header: { gap: SPACING.md },
+});

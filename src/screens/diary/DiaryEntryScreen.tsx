@@ -7,10 +7,12 @@ import { IconButton } from '@/src/components/buttons/IconButton';
 import { Card } from '@/src/components/cards/Card';
 import { ScreenHeader } from '@/src/components/headers/ScreenHeader';
 import { ScrollContent } from '@/src/components/layout/ScrollContent';
+import { RevealCard } from '@/src/components/pregnancy/RevealCard';
 import { useDiaryEntry } from '@/src/shared/diary/useDiary';
 import { usePhotoPaging } from '@/src/shared/diary/usePhotoPaging';
 import { useSharePhoto } from '@/src/shared/diary/useSharePhoto';
 import type { RootScreenProps } from '@/src/shared/navigation/routeParams';
+import { usePregnancyPolicy } from '@/src/shared/pregnancy/usePregnancy';
 import { RADIUS, SPACING } from '@/src/shared/theme/metrics';
 import { useTheme } from '@/src/shared/theme/useTheme';
 import { DiaryEntryText } from './DiaryEntryText';
@@ -27,6 +29,7 @@ export function DiaryEntryScreen({ navigation, route }: RootScreenProps<'DiaryEn
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
+  const { arePhotosVisible } = usePregnancyPolicy();
   const sharePhoto = useSharePhoto();
   const entryQuery = useDiaryEntry(entryId);
   const entry = entryQuery.data;
@@ -43,11 +46,12 @@ export function DiaryEntryScreen({ navigation, route }: RootScreenProps<'DiaryEn
     />
   );
   const photo = entry.photos[paging.index];
-  if (!photo) {
+  if (!photo || !arePhotosVisible) {
     return (
       <>
         <ScreenHeader title={t`Diary`} exit="back" actions={editButton} />
         <ScrollContent>
+          {photo && <RevealCard />}
           <Card style={styles.page}>
             <DiaryEntryText entry={entry} />
           </Card>

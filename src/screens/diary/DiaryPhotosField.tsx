@@ -1,14 +1,16 @@
 import { plural, t } from '@lingui/core/macro';
 import { useId, type ReactElement } from 'react';
-import { useController, type UseFormReturn } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Button } from '@/src/components/buttons/Button';
 import { Card } from '@/src/components/cards/Card';
 import { FieldError } from '@/src/components/fields/FieldError';
 import { Row } from '@/src/components/layout/Row';
+import { RevealCard } from '@/src/components/pregnancy/RevealCard';
 import { AppText } from '@/src/components/text/AppText';
-import { insertPhoto, type DiaryFormValues, type FormPhoto } from '@/src/shared/diary/diaryForm';
+import { insertPhoto, type FormPhoto } from '@/src/shared/diary/diaryForm';
 import { MAX_PHOTOS_PER_ENTRY, type PhotoKind } from '@/src/shared/diary/diaryRecords';
+import type { DiaryFormHandle } from '@/src/shared/diary/useDiaryForm';
 import type { PhotoImport } from '@/src/shared/diary/usePhotoImport';
 import { formatFailure } from '@/src/shared/errors/formatFailure';
 import type { PhotoSource } from '@/src/shared/services/photoServices';
@@ -18,7 +20,7 @@ import { EditablePhoto } from './EditablePhoto';
 import { ImportProgressTile } from './ImportProgressTile';
 
 interface DiaryPhotosFieldProps {
-  form: UseFormReturn<DiaryFormValues>;
+  form: DiaryFormHandle;
   photoImport: PhotoImport;
 }
 
@@ -92,6 +94,7 @@ export function DiaryPhotosField({ form, photoImport }: DiaryPhotosFieldProps): 
           <Button label={t`Try again`} icon="refresh" isCompact onPress={() => void retryFailedPhotos()} />
         </>
       )}
+      {photos.length > 0 && <RevealCard />}
       {(photos.length > 0 || progress !== null) && (
         <View style={styles.grid}>
           {photos.map((photo, index) => (

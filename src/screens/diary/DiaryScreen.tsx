@@ -21,12 +21,12 @@ type DiaryView = 'entries' | GalleryKind;
 const VIEW_LABELS = { entries: msg`Entries`, ultrasound: msg`Ultrasounds`, belly: msg`Belly` };
 const GALLERY_KINDS = ['ultrasound', 'belly'] as const;
 
-/** After a loss, a gallery is offered only when it holds photos. */
+/** After a loss, a gallery is offered only when it holds photos and they are shown. */
 function useAvailableViews(hasEntries: boolean): DiaryView[] {
-  const { arePhotosVisible } = usePregnancyPolicy();
+  const { arePhotosVisible, isBabyVisible } = usePregnancyPolicy();
   const storedKinds = useStoredPhotoKinds().data ?? [];
-  if (!hasEntries) return ['entries'];
-  return ['entries', ...GALLERY_KINDS.filter((kind) => arePhotosVisible || storedKinds.includes(kind))];
+  if (!hasEntries || !arePhotosVisible) return ['entries'];
+  return ['entries', ...GALLERY_KINDS.filter((kind) => isBabyVisible || storedKinds.includes(kind))];
 }
 
 function CompareButton(): ReactElement | null {

@@ -1,19 +1,20 @@
 import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
-import { useController, type UseFormReturn } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '@/src/components/cards/Card';
 import { AppTextInput, type AppTextInputProps } from '@/src/components/fields/AppTextInput';
 import { CharacterCounter } from '@/src/components/fields/CharacterCounter';
 import { FieldError } from '@/src/components/fields/FieldError';
 import { Divider } from '@/src/components/layout/Divider';
-import { MAX_BODY_LENGTH, MAX_TITLE_LENGTH, type DiaryFormValues } from '@/src/shared/diary/diaryForm';
+import { MAX_BODY_LENGTH, MAX_TITLE_LENGTH } from '@/src/shared/diary/diaryForm';
+import type { DiaryFormHandle } from '@/src/shared/diary/useDiaryForm';
 import { sanitizeText } from '@/src/shared/i18n/textInput';
 import { MIN_TOUCH_SIZE, SPACING } from '@/src/shared/theme/metrics';
 import { useTheme } from '@/src/shared/theme/useTheme';
 
 interface DiaryTextFieldsProps {
-  form: UseFormReturn<DiaryFormValues>;
+  form: DiaryFormHandle;
 }
 
 interface CountedInputProps extends DiaryTextFieldsProps, AppTextInputProps {

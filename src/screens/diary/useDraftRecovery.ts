@@ -5,6 +5,7 @@ import { useStorage } from '@/src/shared/database/useStorage';
 import { selectDrafts } from '@/src/shared/diary/diaryDraftRepository';
 import { clearPhotoCache, findInterruptedPhotoUris } from '@/src/shared/diary/photoCache';
 import { useRootNavigation } from '@/src/shared/navigation/useRootNavigation';
+import { usePregnancy } from '@/src/shared/pregnancy/usePregnancy';
 import { useServices } from '@/src/shared/services/useServices';
 import { showToast } from '@/src/shared/stores/toastStore';
 
@@ -14,11 +15,12 @@ export function useDraftRecovery(): void {
   const { reportError } = useCrashReporter();
   const storage = useStorage();
   const navigation = useRootNavigation();
+  const pregnancyId = usePregnancy().id;
 
   useEffect(() => {
     async function recoverDraft(): Promise<void> {
       const recoveredUris = await findInterruptedPhotoUris(fileSystem, photoPicker);
-      const entryId = (await storage.runOperation(selectDrafts))[0]?.id;
+      const entryId = (await storage.runOperation((database) => selectDrafts(database, pregnancyId)))[0]?.id;
       if (recoveredUris.length > 0) return navigation.navigate('DiaryEditor', { entryId, recoveredUris });
       clearPhotoCache(fileSystem);
       if (entryId === undefined) return;
@@ -27,5 +29,5 @@ export function useDraftRecovery(): void {
       });
     }
     recoverDraft().catch(reportError);
-  }, [fileSystem, navigation, photoPicker, reportError, storage]);
+  }, [fileSystem, navigation, photoPicker, pregnancyId, reportError, storage]);
 }

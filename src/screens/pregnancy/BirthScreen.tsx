@@ -1,97 +1,144 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { t } from '@lingui/core/macro';
-import type { ReactElement } from 'react';
-import { useController, useForm, useFormState } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
-import { z } from 'zod';
+import { useEffect, type ReactElement } from 'react';
+import { useController, useForm, useFormState, useWatch } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 import { Card } from '@/src/components/cards/Card';
-import { DateField } from '@/src/components/fields/DateField';
-import { MeasureField } from '@/src/components/fields/MeasureField';
 import { SaveFooter } from '@/src/components/fields/SaveFooter';
 import { ScreenHeader } from '@/src/components/headers/ScreenHeader';
 import { ScrollContent } from '@/src/components/layout/ScrollContent';
-import { Emblem } from '@/src/components/pregnancy/Emblem';
-import { AppText } from '@/src/components/text/AppText';
-import { Badge } from '@/src/components/text/Badge';
+import { RecordDateField } from '@/src/components/pregnancy/RecordDateField';
+import { QueryFallback } from '@/src/components/status/QueryFallback';
+import { Footnote } from '@/src/components/text/Footnote';
+import { useActiveBabies, useBabyLabel } from '@/src/shared/babies/useBabies';
+import { useStorage, useStorageMutation } from '@/src/shared/database/useStorage';
+import { getDefaultDate } from '@/src/shared/dates/calendarDate';
 import { useToday } from '@/src/shared/dates/useToday';
+import { confirmSaveWithoutPhotos } from '@/src/shared/diary/confirmSaveWithoutPhotos';
+import { insertPhoto } from '@/src/shared/diary/diaryForm';
+import type { DiaryEdit } from '@/src/shared/diary/loadDiaryEdit';
+import { DIARY_KEY, useDiaryEdit } from '@/src/shared/diary/useDiary';
+import { useDiaryForm } from '@/src/shared/diary/useDiaryForm';
+import { usePhotoImport } from '@/src/shared/diary/usePhotoImport';
 import { createDateSchema } from '@/src/shared/forms/formRules';
 import { useDiscardGuard } from '@/src/shared/hooks/useDiscardGuard';
-import { createOptionalMeasureSchema, EMPTY_MEASURE_INPUT } from '@/src/shared/measures/measureInput';
-import { WEIGHT_MEASURES } from '@/src/shared/measures/measures';
-import { useSaveOutcome } from '@/src/shared/outcome/useSaveOutcome';
-import { getEndDateRange } from '@/src/shared/pregnancy/gestation';
+import { useRootNavigation } from '@/src/shared/navigation/useRootNavigation';
+import {
+  createBabyInput,
+  createBirthFormSchema,
+  type BirthFormInput,
+  type BirthFormOutput,
+} from '@/src/shared/outcome/birthForm';
+import { getBirthEntryId, useSaveBirth } from '@/src/shared/outcome/useOutcome';
+import { getBirthDateRange } from '@/src/shared/pregnancy/gestation';
 import { formatWeekLabel } from '@/src/shared/pregnancy/gestationLabels';
 import { usePregnancy } from '@/src/shared/pregnancy/usePregnancy';
 import { useSettings } from '@/src/shared/settings/useSettings';
-import { SPACING } from '@/src/shared/theme/metrics';
+import { BirthBabyFields } from './BirthBabyFields';
+import { BirthPhotoField } from './BirthPhotoField';
 
-export function BirthScreen(): ReactElement {
+interface BirthFormProps {
+  /** The birth entry, whose draft keeps a new photo safe until Save. */
+  edit: DiaryEdit;
+}
+
+function BirthForm({ edit }: BirthFormProps): ReactElement {
+  const navigation = useRootNavigation();
+  const storage = useStorage();
   const { dueDate, endDate: storedDate } = usePregnancy();
-  const range = getEndDateRange(dueDate, useToday());
-  const measure = WEIGHT_MEASURES.baby[useSettings().weightUnit];
-  const saveOutcome = useSaveOutcome();
-  const { control, handleSubmit } = useForm({
-    resolver: zodResolver(
-      z.object({
-        endDate: createDateSchema(range, storedDate ?? undefined),
-        birthWeightGrams: createOptionalMeasureSchema(measure),
-      }),
-    ),
-    defaultValues: { endDate: storedDate ?? range.lastDate, birthWeightGrams: EMPTY_MEASURE_INPUT },
+  const today = useToday();
+  const { weightUnit } = useSettings();
+  const babies = useActiveBabies();
+  const getBabyLabel = useBabyLabel();
+  const range = getBirthDateRange(dueDate, today);
+  const { control, handleSubmit } = useForm<BirthFormInput, unknown, BirthFormOutput>({
+    resolver: zodResolver(createBirthFormSchema(createDateSchema(range, storedDate), babies, weightUnit)),
+    defaultValues: {
+      endDate: storedDate ?? getDefaultDate(today, range),
+      babies: babies.map((baby) => createBabyInput(baby, weightUnit)),
+    },
   });
   const date = useController({ control, name: 'endDate' });
-  const weight = useController({ control, name: 'birthWeightGrams' });
   const { isDirty, isSubmitting } = useFormState({ control });
-  const closeScreen = useDiscardGuard(isDirty);
 
-  const submitForm = handleSubmit((values) =>
-    saveOutcome.mutate({ outcome: 'birth', ...values }, { onSuccess: closeScreen }),
-  );
+  const entry = useDiaryForm(edit);
+  const photoImport = usePhotoImport(entry.session, 'other');
+  const photos = useWatch({ control: entry.form.control, name: 'photos' });
+  const newPhoto = photos.length > edit.baseValues.photos.length ? photos.at(-1) : undefined;
+  const entryMutation = useStorageMutation([DIARY_KEY], entry.session.saveEntry);
+  const birthMutation = useSaveBirth();
+
+  const hasChanges =
+    isDirty || photos.length > edit.initialValues.photos.length || photoImport.failedPhotos.length > 0;
+  useDiscardGuard(hasChanges && !birthMutation.isSuccess, () => {
+    // A draft that was there before holds the birth story, and stays.
+    if (edit.draftStatus === 'none') storage.runOperation(entry.session.discardDraft).catch(() => undefined);
+  });
+
+  // In an effect, so that the discard guard is already off.
+  useEffect(() => {
+    if (birthMutation.isSuccess) navigation.popTo('Tabs', { screen: 'Today' });
+  }, [birthMutation.isSuccess, navigation]);
+
+  async function saveBirth(values: BirthFormOutput): Promise<void> {
+    const failedCount = photoImport.failedPhotos.length > 0 ? await photoImport.retryFailedPhotos() : 0;
+    if (failedCount > 0 && !(await confirmSaveWithoutPhotos(failedCount))) return;
+    const entryValues = entry.form.getValues();
+    const latestPhoto = entryValues.photos.at(-1);
+    if (!latestPhoto || entryValues.photos.length <= edit.baseValues.photos.length)
+      return birthMutation.mutate(values);
+    entryMutation.mutate(
+      { ...entryValues, date: values.endDate, photos: insertPhoto(entryValues.photos, latestPhoto, 0) },
+      { onSuccess: () => birthMutation.mutate(values) },
+    );
+  }
 
   return (
     <>
-      <ScreenHeader title={t`Baby has arrived`} exit="back" />
       <ScrollContent>
-        <View style={styles.introduction}>
-          <Emblem size={132} />
-          <AppText
-            color="textSecondary"
-            align="center"
-          >{t`The countdown stops on this day. Your diary and weights stay, and you can keep adding to them.`}</AppText>
-        </View>
+        <BirthPhotoField photoImport={photoImport} photo={newPhoto ?? photos[0]} photoCount={photos.length} />
         <Card>
-          <DateField
+          <RecordDateField
             label={t`Date of birth`}
             value={date.field.value}
             onChange={date.field.onChange}
             range={range}
             error={date.fieldState.error?.message}
-            accessory={
-              <Badge label={formatWeekLabel({ dueDate, endDate: null, outcome: null }, date.field.value)} />
+            weekLabel={
+              date.field.value && formatWeekLabel({ dueDate, endDate: null, outcome: null }, date.field.value)
             }
           />
         </Card>
-        {storedDate === null && (
-          <Card>
-            <MeasureField
-              label={t`Birth weight (optional)`}
-              measure={measure}
-              value={weight.field.value}
-              onChange={weight.field.onChange}
-              error={weight.fieldState.error?.message}
-            />
-          </Card>
-        )}
+        {babies.map(({ id, babyNumber }, index) => (
+          <BirthBabyFields
+            key={id}
+            control={control}
+            index={index}
+            heading={babies.length > 1 ? getBabyLabel(babyNumber) : null}
+          />
+        ))}
+        <Footnote text={t`The countdown stops on this day. You can change all of this later.`} />
       </ScrollContent>
       <SaveFooter
-        onSave={() => void submitForm()}
-        isBusy={isSubmitting || saveOutcome.isPending}
-        saveError={saveOutcome.error}
+        onSave={() => void handleSubmit(saveBirth, () => Keyboard.dismiss())()}
+        isBusy={
+          isSubmitting || photoImport.progress !== null || entryMutation.isPending || birthMutation.isPending
+        }
+        saveError={entryMutation.error ?? birthMutation.error}
       />
     </>
   );
 }
 
-const styles = StyleSheet.create({
-  introduction: { alignItems: 'center', gap: SPACING.md, padding: SPACING.sm },
-});
+export function BirthScreen(): ReactElement {
+  const { id, endDate } = usePregnancy();
+  const today = useToday();
+  const editQuery = useDiaryEdit(getBirthEntryId(id), endDate ?? today);
+
+  return (
+    <>
+      <ScreenHeader title={t`The birth`} exit="back" />
+      {editQuery.data ? <BirthForm edit={editQuery.data} /> : <QueryFallback query={editQuery} />}
+    </>
+  );
+}

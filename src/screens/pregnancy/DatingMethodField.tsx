@@ -18,13 +18,17 @@ const METHODS: { method: DatingMethod; label: MessageDescriptor }[] = [
   { method: 'cycle', label: msg`Last period and cycle length` },
 ];
 
+export function isMainMethod(method: DatingMethod): boolean {
+  return METHODS.slice(0, MAIN_METHOD_COUNT).some((option) => option.method === method);
+}
+
 interface DatingMethodFieldProps {
   value: DatingMethod;
   onChange: (method: DatingMethod) => void;
 }
 
 export function DatingMethodField({ value, onChange }: DatingMethodFieldProps): ReactElement {
-  const [isExpanded, setIsExpanded] = useState(false);
+  const [isExpanded, setIsExpanded] = useState(!isMainMethod(value));
   return (
     <View>
       <View role="radiogroup" aria-label={t`How to find your due date`} style={styles.group}>

@@ -10,7 +10,7 @@ import { Badge } from '@/src/components/text/Badge';
 import type { IsoDate } from '@/src/shared/dates/calendarDate';
 import { formatFullDate } from '@/src/shared/dates/dateText';
 import { useAnnouncement } from '@/src/shared/hooks/useAnnouncement';
-import type { DatingMethod } from '@/src/shared/pregnancy/dating';
+import { getDateKey, type DatingMethod } from '@/src/shared/pregnancy/dating';
 import type { DatingForm } from '@/src/shared/pregnancy/useDatingForm';
 import { DatingMethodField } from './DatingMethodField';
 
@@ -33,7 +33,7 @@ interface DatingSectionProps {
 
 /** The choice of a dating method and that method's fields. */
 export function DatingSection({ form, formatPreview }: DatingSectionProps): ReactElement {
-  const { input, dating, error, updateInput } = form;
+  const { input, range, dating, error, updateInput } = form;
   const { method } = input;
   const preview = dating && formatPreview(dating.dueDate);
   useAnnouncement(preview);
@@ -43,8 +43,9 @@ export function DatingSection({ form, formatPreview }: DatingSectionProps): Reac
       <Card>
         <DateField
           label={t(DATE_LABELS[method])}
-          value={input.dates[method] ?? null}
-          onChange={(date) => updateInput({ dates: { ...input.dates, [method]: date } })}
+          value={input.dates[getDateKey(method)] ?? null}
+          range={range.firstDate <= range.lastDate ? range : undefined}
+          onChange={(date) => updateInput({ dates: { ...input.dates, [getDateKey(method)]: date } })}
           error={error}
         />
         {method === 'transfer' && (

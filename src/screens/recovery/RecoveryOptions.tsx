@@ -12,7 +12,7 @@ import { ListRow } from '@/src/components/lists/ListRow';
 import { IconMedallion } from '@/src/components/status/IconMedallion';
 import { useStorage } from '@/src/shared/database/useStorage';
 import { formatFailure } from '@/src/shared/errors/formatFailure';
-import { formatList } from '@/src/shared/i18n/formatList';
+import { formatList, joinSentences } from '@/src/shared/i18n/formatList';
 import { countRecords, formatRecordCounts } from '@/src/shared/records/recordCounts';
 import type { RecordSet } from '@/src/shared/records/recordTypes';
 import { replaceDatabase } from '@/src/shared/recovery/replaceDatabase';
@@ -20,7 +20,7 @@ import { useServices } from '@/src/shared/services/useServices';
 import { showDialog } from '@/src/shared/stores/dialogStore';
 import { showToast } from '@/src/shared/stores/toastStore';
 
-export type RecoveryDestination = 'home' | 'restore';
+export type RecoveryDestination = 'home' | 'restore' | 'dueDate';
 
 interface RecoveryChoice {
   keepsRecords: boolean;
@@ -47,9 +47,13 @@ export function RecoveryOptions({ title, onResume, onBack }: RecoveryOptionsProp
     error,
   } = useMutation({
     async mutationFn({ keepsRecords, destination }: RecoveryChoice) {
-      const records = await replaceDatabase(services, storage, keepsRecords);
-      if (keepsRecords) showToast(formatKeptRecords(records), { isForNextScreen: true });
-      await onResume(destination);
+      const { records, isDueDateLost } = await replaceDatabase(services, storage, keepsRecords);
+      const messages = [
+        formatKeptRecords(records),
+        ...(isDueDateLost ? [t`Your due date couldn’t be read. Please enter it again.`] : []),
+      ];
+      if (keepsRecords) showToast(joinSentences(messages), { isForNextScreen: true });
+      await onResume(isDueDateLost && destination === 'home' ? 'dueDate' : destination);
     },
   });
 

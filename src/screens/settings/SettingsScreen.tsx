@@ -8,10 +8,12 @@ import { ListRow } from '@/src/components/lists/ListRow';
 import { BrandSection } from '@/src/components/pregnancy/BrandSection';
 import { MATERNITY_MARK_NOTICE } from '@/src/components/pregnancy/MaternityMark';
 import { Footnote } from '@/src/components/text/Footnote';
+import { formatBabyNames } from '@/src/shared/babies/babyText';
+import { useActiveBabies } from '@/src/shared/babies/useBabies';
 import { formatFullDate } from '@/src/shared/dates/dateText';
 import { formatWeightUnit } from '@/src/shared/measures/measureText';
 import type { RootScreenProps } from '@/src/shared/navigation/routeParams';
-import { usePregnancy } from '@/src/shared/pregnancy/usePregnancy';
+import { usePregnancy, usePregnancyPolicy } from '@/src/shared/pregnancy/usePregnancy';
 import { useServices } from '@/src/shared/services/useServices';
 import { useSettings } from '@/src/shared/settings/useSettings';
 import { OutcomeSection } from './OutcomeSection';
@@ -20,18 +22,30 @@ import { RecordsSection } from './RecordsSection';
 export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>): ReactElement {
   const { appVersion } = useServices().appInfo;
   const { dueDate } = usePregnancy();
+  const { isBabyVisible, isDueDateVisible } = usePregnancyPolicy();
+  const babies = useActiveBabies();
   const { weightUnit } = useSettings();
   return (
     <>
       <ScreenHeader title={t`Settings`} exit="back" />
       <ScrollContent>
         <RowCard>
-          <ListRow
-            icon="calendar-heart"
-            title={t`Due date`}
-            subtitle={formatFullDate(dueDate)}
-            onPress={() => navigation.navigate('DueDate')}
-          />
+          {isDueDateVisible && (
+            <ListRow
+              icon="calendar-heart"
+              title={t`Due date`}
+              subtitle={formatFullDate(dueDate)}
+              onPress={() => navigation.navigate('DueDate')}
+            />
+          )}
+          {isBabyVisible && (
+            <ListRow
+              icon="heart-outline"
+              title={babies.length > 1 ? t`Your babies` : t`Your baby`}
+              subtitle={formatBabyNames(babies) || t`A name, and one baby or twins`}
+              onPress={() => navigation.navigate('Babies')}
+            />
+          )}
           <ListRow
             icon="ruler"
             title={t`Units`}

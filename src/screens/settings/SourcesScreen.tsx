@@ -32,7 +32,7 @@ const TOPICS: ArticleTopic[] = [
   {
     icon: 'scale-bathroom',
     heading: msg`Your weight gain`,
-    body: msg`Institute of Medicine, 2009, by body mass index before pregnancy.`,
+    body: msg`Institute of Medicine, 2009, by body mass index before pregnancy. For twins it gives only a provisional total, so the graph has no band.`,
   },
 ];
 
@@ -41,7 +41,7 @@ export function SourcesScreen(): ReactElement {
     <>
       <ScreenHeader title={t`Sources`} exit="back" />
       <Article
-        introduction={t`These are general figures for a single pregnancy, not medical advice. They have had no clinical review.`}
+        introduction={t`These are general figures, not medical advice. Unless they say otherwise, they are for one baby. They have had no clinical review.`}
         topics={TOPICS}
       />
     </>

@@ -5,6 +5,8 @@ import { PressableView } from '@/src/components/buttons/PressableView';
 import { Card } from '@/src/components/cards/Card';
 import { PhotoThumbnail } from '@/src/components/diary/PhotoThumbnail';
 import { AppText } from '@/src/components/text/AppText';
+import { useBabyLabel } from '@/src/shared/babies/useBabies';
+import { useToday } from '@/src/shared/dates/useToday';
 import { formatDiaryTitle } from '@/src/shared/diary/diaryLabels';
 import { useLatestDiarySummary } from '@/src/shared/diary/useDiary';
 import { joinDetails, joinLabels } from '@/src/shared/i18n/textFormat';
@@ -14,7 +16,7 @@ import { usePregnancy } from '@/src/shared/pregnancy/usePregnancy';
 import { useSettings } from '@/src/shared/settings/useSettings';
 import { MIN_TOUCH_SIZE, SPACING } from '@/src/shared/theme/metrics';
 import { useTheme } from '@/src/shared/theme/useTheme';
-import { useLatestWeight } from '@/src/shared/weights/useWeights';
+import { useLatestMotherWeight, useWeights } from '@/src/shared/weights/useWeights';
 import { selectWeightSubject } from '@/src/shared/weights/weightSubjectStore';
 import { formatWeight } from '@/src/shared/weights/weightText';
 
@@ -51,10 +53,12 @@ function LatestEntry(): ReactElement {
 function LatestWeight(): ReactElement {
   const navigation = useRootNavigation();
   const { weightUnit } = useSettings();
-  const motherQuery = useLatestWeight('mother');
-  const babyQuery = useLatestWeight('baby');
-  const weight = motherQuery.data ?? babyQuery.data;
-  const caption = weight?.subject === 'baby' ? t`Baby` : t`Weight`;
+  const today = useToday();
+  const getBabyLabel = useBabyLabel();
+  const motherQuery = useLatestMotherWeight();
+  const babyWeights = useWeights('baby').data;
+  const weight = motherQuery.data ?? babyWeights?.findLast(({ date }) => date <= today);
+  const caption = weight?.babyNumber ? getBabyLabel(weight.babyNumber) : t`Weight`;
   const value = weight ? formatWeight(weight, weightUnit) : t`Add`;
 
   function openWeights(): void {
@@ -69,7 +73,7 @@ function LatestWeight(): ReactElement {
         {caption}
       </AppText>
       <AppText variant="heading" color={weight ? 'textPrimary' : 'accent'}>
-        {(weight || !babyQuery.isPending) && value}
+        {(weight || babyWeights) && value}
       </AppText>
     </PressableView>
   );

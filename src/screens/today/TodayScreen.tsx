@@ -7,21 +7,25 @@ import { FoundPhotosCard } from '@/src/components/diary/FoundPhotosCard';
 import { ScreenHeader } from '@/src/components/headers/ScreenHeader';
 import { ScrollContent } from '@/src/components/layout/ScrollContent';
 import { ListRow } from '@/src/components/lists/ListRow';
+import { NewPregnancyRow } from '@/src/components/pregnancy/NewPregnancyRow';
 import { formatLongDate } from '@/src/shared/dates/dateText';
 import { useToday } from '@/src/shared/dates/useToday';
 import { useRootNavigation } from '@/src/shared/navigation/useRootNavigation';
 import { EARLY_TERM_WEEK, getGestationalAge } from '@/src/shared/pregnancy/gestation';
+import { getNewPregnancyOffer } from '@/src/shared/pregnancy/newPregnancyOffer';
 import { usePregnancy, usePregnancyPolicy } from '@/src/shared/pregnancy/usePregnancy';
 import { BackupReminderCard } from './BackupReminderCard';
 import { CountdownCard } from './CountdownCard';
 import { LatestRecordsCard } from './LatestRecordsCard';
 import { NextAppointmentCard } from './NextAppointmentCard';
-import { OutcomeCard } from './OutcomeCard';
+import { QuietCard } from './QuietCard';
+import { WelcomeSection } from './WelcomeSection';
 
 export function TodayScreen(): ReactElement {
   const navigation = useRootNavigation();
-  const { dueDate, endDate } = usePregnancy();
-  const { state, arePhotosVisible, isCountdownVisible } = usePregnancyPolicy();
+  const pregnancy = usePregnancy();
+  const { dueDate, endDate } = pregnancy;
+  const { state, isBabyVisible, isBirthVisible, isCountdownVisible } = usePregnancyPolicy();
   const today = useToday();
   const isBirthOffered = isCountdownVisible && getGestationalAge(dueDate, today).week >= EARLY_TERM_WEEK;
 
@@ -55,10 +59,13 @@ export function TodayScreen(): ReactElement {
           subtitle={t`Choose how to keep them`}
           onPress={() => navigation.navigate('FoundPhotos')}
         />
-        {endDate === null ? (
-          <CountdownCard onOpenCalendar={openCalendarAtToday} />
-        ) : (
-          <OutcomeCard endDate={endDate} />
+        {isCountdownVisible && <CountdownCard onOpenCalendar={openCalendarAtToday} />}
+        {isBirthVisible && endDate && <WelcomeSection birthDate={endDate} />}
+        {!isCountdownVisible && !isBirthVisible && <QuietCard />}
+        {getNewPregnancyOffer(pregnancy, today).isOnToday && (
+          <RowCard>
+            <NewPregnancyRow />
+          </RowCard>
         )}
         <BackupReminderCard />
         {isBirthOffered && (
@@ -71,8 +78,8 @@ export function TodayScreen(): ReactElement {
             />
           </RowCard>
         )}
-        {arePhotosVisible && <LatestRecordsCard />}
-        <NextAppointmentCard />
+        {isBabyVisible && <LatestRecordsCard />}
+        {!pregnancy.isEarlier && <NextAppointmentCard />}
       </ScrollContent>
     </>
   );

@@ -7,11 +7,17 @@ import { IconButton } from '@/src/components/buttons/IconButton';
 import { PressableView } from '@/src/components/buttons/PressableView';
 import { SaveError } from '@/src/components/fields/SaveError';
 import { AppText } from '@/src/components/text/AppText';
+import { Footnote } from '@/src/components/text/Footnote';
 import { Icon } from '@/src/components/text/Icon';
+import { hasTwins } from '@/src/shared/babies/babyRecord';
+import { formatInteger } from '@/src/shared/i18n/numbers';
 import { useRootNavigation } from '@/src/shared/navigation/useRootNavigation';
+import { usePregnancy } from '@/src/shared/pregnancy/usePregnancy';
+import type { WeightUnit } from '@/src/shared/settings/settings';
 import { useSaveSettings, useSettings } from '@/src/shared/settings/useSettings';
 import { MIN_TOUCH_SIZE, SPACING } from '@/src/shared/theme/metrics';
 import { useTheme } from '@/src/shared/theme/useTheme';
+import { getTwinTotalGain } from '@/src/shared/weights/referenceBands';
 import type { WeightSubject } from '@/src/shared/weights/weightRecord';
 import { BAND_OPACITY, MEDIAN_DASHES } from './ChartBand';
 
@@ -55,28 +61,48 @@ function BabyLegend(): ReactElement {
   );
 }
 
+function describeTwinTotal(heightCm: number, weightKg: number, weightUnit: WeightUnit): string {
+  const total = getTwinTotalGain(heightCm, weightKg)?.[weightUnit];
+  if (!total)
+    return t`No twin range is published for your starting weight. Your midwife or doctor can advise you.`;
+  const [min, max] = [formatInteger(total.min), formatInteger(total.max)];
+  return t`Usual total gain with twins: ${min}–${max} ${weightUnit}`;
+}
+
 /** Opens the form for height and weight before pregnancy, and offers it until both are known. */
 function MotherLegend(): ReactElement {
   const navigation = useRootNavigation();
-  const { heightCm, prePregnancyWeightKg } = useSettings();
-  const hasBand = heightCm !== null && prePregnancyWeightKg !== null;
-  return (
-    <PressableView onPress={() => navigation.navigate('PrePregnancy')} style={styles.legend}>
-      {hasBand ? <BandSwatch hasMedian={false} /> : <Icon name="plus-circle-outline" size={SWATCH.width} />}
-      {hasBand ? (
-        <View style={styles.text}>
-          <AppText variant="caption">{t`Usual range for your starting weight`}</AppText>
-          <AppText variant="small" color="textSecondary">
-            {t`Institute of Medicine. For one baby.`}{' '}
-            <AppText variant="smallLabel" color="accent">{t`Edit`}</AppText>
-          </AppText>
-        </View>
-      ) : (
+  const pregnancy = usePregnancy();
+  const { heightCm, weightUnit } = useSettings();
+  const weightKg = pregnancy.prePregnancyWeightKg;
+  const isTwins = hasTwins(pregnancy);
+  const openForm = (): void => navigation.navigate('PrePregnancy');
+
+  if (heightCm === null || weightKg === null) {
+    return (
+      <PressableView onPress={openForm} style={styles.legend}>
+        <Icon name="plus-circle-outline" size={SWATCH.width} />
         <View style={styles.text}>
           <AppText variant="captionLabel" color="accent">{t`See the usual range`}</AppText>
           <AppText variant="small" color="textSecondary">{t`Add your height and starting weight.`}</AppText>
         </View>
-      )}
+      </PressableView>
+    );
+  }
+  return (
+    <PressableView onPress={openForm} style={styles.legend}>
+      {!isTwins && <BandSwatch hasMedian={false} />}
+      <View style={styles.text}>
+        <AppText variant="caption">
+          {isTwins
+            ? describeTwinTotal(heightCm, weightKg, weightUnit)
+            : t`Usual range for your starting weight`}
+        </AppText>
+        <AppText variant="small" color="textSecondary">
+          {isTwins ? t`Institute of Medicine, provisional.` : t`Institute of Medicine. For one baby.`}{' '}
+          <AppText variant="smallLabel" color="accent">{t`Edit`}</AppText>
+        </AppText>
+      </View>
     </PressableView>
   );
 }
@@ -86,6 +112,10 @@ export function BandLegend({ subject }: BandLegendProps): ReactElement {
   const { referenceBandsVisible } = useSettings();
   const { mutate: saveSettings, error } = useSaveSettings();
   const toggleBands = (): void => saveSettings({ referenceBandsVisible: !referenceBandsVisible });
+  const isTwins = hasTwins(usePregnancy());
+
+  if (isTwins && subject === 'baby')
+    return <Footnote text={t`The usual range is for one baby, so none is drawn for twins.`} />;
   return (
     <>
       {referenceBandsVisible ? (

@@ -12,14 +12,16 @@ import { AppText } from '@/src/components/text/AppText';
 import { useDiscardGuard } from '@/src/shared/hooks/useDiscardGuard';
 import { createMeasureInput } from '@/src/shared/measures/measureInput';
 import { HEIGHT_MEASURES, WEIGHT_MEASURES } from '@/src/shared/measures/measures';
-import { useSaveSettings, useSettings } from '@/src/shared/settings/useSettings';
+import { usePregnancy } from '@/src/shared/pregnancy/usePregnancy';
+import { useSettings } from '@/src/shared/settings/useSettings';
 import { SPACING } from '@/src/shared/theme/metrics';
+import { useSavePrePregnancyValues } from '@/src/shared/weights/useWeights';
 import { createPrePregnancyFormSchema } from '@/src/shared/weights/weightForms';
 
 /** Asks for the two values that the mother's reference band needs. */
 export function PrePregnancyScreen(): ReactElement {
-  const settings = useSettings();
-  const saveSettings = useSaveSettings();
+  const settings = { ...useSettings(), prePregnancyWeightKg: usePregnancy().prePregnancyWeightKg };
+  const saveMutation = useSavePrePregnancyValues();
   const heightMeasure = HEIGHT_MEASURES[settings.weightUnit];
   const weightMeasure = WEIGHT_MEASURES.mother[settings.weightUnit];
   const { control, handleSubmit } = useForm({
@@ -34,7 +36,7 @@ export function PrePregnancyScreen(): ReactElement {
   const closeScreen = useDiscardGuard(useFormState({ control }).isDirty);
 
   const submitForm = handleSubmit(
-    (values) => saveSettings.mutate(values, { onSuccess: closeScreen }),
+    (values) => saveMutation.mutate(values, { onSuccess: closeScreen }),
     () => Keyboard.dismiss(),
   );
 
@@ -66,12 +68,12 @@ export function PrePregnancyScreen(): ReactElement {
           variant="caption"
           color="textSecondary"
           style={styles.paragraph}
-        >{t`The range is from the Institute of Medicine (2009), and is for a pregnancy with one baby. Leave both empty to go without it.`}</AppText>
+        >{t`The range is from the Institute of Medicine (2009). For twins it gives only a total. Leave both empty to go without it.`}</AppText>
       </ScrollContent>
       <SaveFooter
         onSave={() => void submitForm()}
-        isBusy={saveSettings.isPending}
-        saveError={saveSettings.error}
+        isBusy={saveMutation.isPending}
+        saveError={saveMutation.error}
       />
     </>
   );

@@ -3,10 +3,12 @@ import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg from 'react-native-svg';
 import { playSelectionHaptic } from '@/src/components/buttons/playSelectionHaptic';
+import { hasTwins } from '@/src/shared/babies/babyRecord';
+import { usePregnancy } from '@/src/shared/pregnancy/usePregnancy';
 import { getFontStyle } from '@/src/shared/theme/typography';
 import { useTheme } from '@/src/shared/theme/useTheme';
+import type { ShownWeight } from '@/src/shared/weights/shownWeights';
 import type { WeightChartData } from '@/src/shared/weights/weightChart';
-import type { WeightRecord } from '@/src/shared/weights/weightRecord';
 import { ChartAxes } from './ChartAxes';
 import { ChartBand } from './ChartBand';
 import { buildChartGeometry, findNearestPoint, type Position } from './chartGeometry';
@@ -24,11 +26,12 @@ interface WeightChartProps {
   width: number;
   /** What a screen reader says in place of the drawing. */
   summary: string;
-  formatPointLabel: (weight: WeightRecord) => string;
+  formatPointLabel: (weight: ShownWeight) => string;
 }
 
 /** A tap or a sideways drag selects the nearest point, and a second tap on it clears the selection. */
 export function WeightChart({ data, width, summary, formatPointLabel }: WeightChartProps): ReactElement {
+  const isTwins = hasTwins(usePregnancy());
   const { fontScale } = useTheme();
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const font = getFontStyle('small', Math.min(fontScale, MAX_LABEL_SCALE));
@@ -64,7 +67,13 @@ export function WeightChart({ data, width, summary, formatPointLabel }: WeightCh
         <Svg width={width} height={geometry.height}>
           <ChartAxes data={data} geometry={geometry} font={font} />
           {data.band.length > 0 && <ChartBand band={data.band} geometry={geometry} />}
-          <ChartSeries points={geometry.points} />
+          {[null, 1, 2].map((babyNumber) => (
+            <ChartSeries
+              key={babyNumber}
+              isNamed={isTwins}
+              points={geometry.points.filter(({ weight }) => weight.babyNumber === babyNumber)}
+            />
+          ))}
         </Svg>
         {selectedPoint && (
           <ChartSelection

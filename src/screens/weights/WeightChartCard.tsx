@@ -1,19 +1,22 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card } from '@/src/components/cards/Card';
+import { hasTwins } from '@/src/shared/babies/babyRecord';
+import { useBabyLabel } from '@/src/shared/babies/useBabies';
 import { formatMonthDay } from '@/src/shared/dates/dateText';
 import { useToday } from '@/src/shared/dates/useToday';
-import { joinDetails } from '@/src/shared/i18n/textFormat';
+import { joinSentences } from '@/src/shared/i18n/formatList';
+import { joinDetails, joinLabels } from '@/src/shared/i18n/textFormat';
 import { WEIGHT_MEASURES } from '@/src/shared/measures/measures';
-import { formatWeekLabel } from '@/src/shared/pregnancy/gestationLabels';
 import { usePregnancy, usePregnancyPolicy } from '@/src/shared/pregnancy/usePregnancy';
 import { useSettings } from '@/src/shared/settings/useSettings';
 import { SPACING } from '@/src/shared/theme/metrics';
+import { groupWeightsBySeries, type ShownWeight } from '@/src/shared/weights/shownWeights';
 import { buildWeightChartData, getVisibleBand } from '@/src/shared/weights/weightChart';
 import { formatWeightChartSummary } from '@/src/shared/weights/weightChartSummary';
-import type { WeightRecord } from '@/src/shared/weights/weightRecord';
-import { formatWeight } from '@/src/shared/weights/weightText';
+import { formatWeight, formatWeightWeek } from '@/src/shared/weights/weightText';
 import { BandLegend } from './BandLegend';
+import { TwinHeadline } from './TwinHeadline';
 import { WeightChart } from './WeightChart';
 import { WeightHeadline } from './WeightHeadline';
 
@@ -21,7 +24,7 @@ const CARD_PADDING = SPACING.lg;
 
 interface WeightChartCardProps {
   /** One subject's records, sorted by date. */
-  weights: WeightRecord[];
+  weights: ShownWeight[];
   width: number;
 }
 
@@ -30,32 +33,48 @@ export function WeightChartCard({ weights, width }: WeightChartCardProps): React
   const { areReferencesVisible } = usePregnancyPolicy();
   const settings = useSettings();
   const today = useToday();
-  const [first, latest] = [weights[0], weights.at(-1)];
+  const getBabyLabel = useBabyLabel();
+  const [first, latest] = [weights[0], weights.findLast(({ date }) => date <= today) ?? weights[0]];
   if (!first || !latest) return null;
 
   const { subject } = latest;
   const { weightUnit } = settings;
   const band = getVisibleBand(subject, timeline, settings);
   const measure = WEIGHT_MEASURES[subject][weightUnit];
+  const isTwinGraph = subject === 'baby' && hasTwins(timeline);
+  const series = groupWeightsBySeries(weights);
+  const getName = ({ babyNumber }: ShownWeight): string | false =>
+    isTwinGraph && getBabyLabel(babyNumber ?? 1);
+
+  function formatSummary(seriesWeights: ShownWeight[]): string {
+    const [start, end] = [seriesWeights[0], seriesWeights.at(-1)];
+    if (!start || !end) return '';
+    return joinLabels(
+      getName(start),
+      formatWeightChartSummary({
+        first: start,
+        latest: end,
+        weightCount: seriesWeights.length,
+        band,
+        timeline,
+        weightUnit,
+      }),
+    );
+  }
+
   return (
     <Card style={styles.card}>
-      <WeightHeadline first={first} latest={latest} />
+      {isTwinGraph ? <TwinHeadline series={series} /> : <WeightHeadline first={first} latest={latest} />}
       <WeightChart
         data={buildWeightChartData({ weights, measure, band, timeline, today })}
         width={width - 2 * CARD_PADDING}
-        summary={formatWeightChartSummary({
-          first,
-          latest,
-          weightCount: weights.length,
-          band,
-          timeline,
-          weightUnit,
-        })}
+        summary={joinSentences(series.map(formatSummary))}
         formatPointLabel={(weight) =>
           joinDetails(
+            getName(weight),
             formatWeight(weight, weightUnit),
             formatMonthDay(weight.date),
-            formatWeekLabel(timeline, weight.date),
+            formatWeightWeek(timeline, weight),
           )
         }
       />

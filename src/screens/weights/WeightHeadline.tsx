@@ -6,27 +6,27 @@ import { AppText } from '@/src/components/text/AppText';
 import { joinLabels } from '@/src/shared/i18n/textFormat';
 import { convertToAmount, WEIGHT_MEASURES } from '@/src/shared/measures/measures';
 import { getAmountParts } from '@/src/shared/measures/measureText';
-import { formatSpokenWeekLabel, formatWeekLabel } from '@/src/shared/pregnancy/gestationLabels';
+import { formatSpokenWeekLabel } from '@/src/shared/pregnancy/gestationLabels';
 import type { PregnancyTimeline } from '@/src/shared/pregnancy/pregnancyPeriod';
 import { usePregnancy } from '@/src/shared/pregnancy/usePregnancy';
 import { useSettings } from '@/src/shared/settings/useSettings';
 import { useTheme } from '@/src/shared/theme/useTheme';
-import type { WeightRecord } from '@/src/shared/weights/weightRecord';
-import { formatWeight, formatWeightChange, isEstimatedWeight } from '@/src/shared/weights/weightText';
+import { isEstimatedWeight, type ShownWeight } from '@/src/shared/weights/shownWeights';
+import { formatWeight, formatWeightChange, formatWeightWeek } from '@/src/shared/weights/weightText';
 
 /** Below this window width the number shrinks, so that "142.9 lb" fits beside the change. */
 const NARROW_WIDTH = 360;
 const NARROW_NUMBER_SCALE = 0.8;
 
 interface WeightHeadlineProps {
-  first: WeightRecord;
-  latest: WeightRecord;
+  first: ShownWeight;
+  latest: ShownWeight;
 }
 
-function getCaption(timeline: PregnancyTimeline, first: WeightRecord, latest: WeightRecord): string {
+function getCaption(timeline: PregnancyTimeline, first: ShownWeight, latest: ShownWeight): string {
   if (latest.subject === 'mother') return first === latest ? t`first entry` : t`since first entry`;
   if (isEstimatedWeight(timeline, latest)) return t`latest estimate`;
-  return latest.date === timeline.endDate ? t`birth weight` : t`latest weight`;
+  return latest.isBirthWeight ? t`birth weight` : t`latest weight`;
 }
 
 /** The latest weight, beside the mother's change since the first entry, or else its week. */
@@ -40,7 +40,7 @@ export function WeightHeadline({ first, latest }: WeightHeadlineProps): ReactEle
   const hasChange = latest.subject === 'mother' && first !== latest;
   const changeText = hasChange ? formatWeightChange(first, latest, weightUnit) : null;
   const caption = getCaption(pregnancy, first, latest);
-  const spokenDetail = changeText ?? formatSpokenWeekLabel(pregnancy, latest.date);
+  const spokenDetail = changeText ?? formatWeightWeek(pregnancy, latest, formatSpokenWeekLabel);
   return (
     <Row
       accessible
@@ -62,7 +62,7 @@ export function WeightHeadline({ first, latest }: WeightHeadlineProps): ReactEle
       </View>
       <View style={!isLargeText && styles.trailingDetail}>
         <AppText variant="heading" color="accent">
-          {changeText ?? formatWeekLabel(pregnancy, latest.date)}
+          {changeText ?? formatWeightWeek(pregnancy, latest)}
         </AppText>
         <AppText variant="caption" color="textSecondary">
           {caption}

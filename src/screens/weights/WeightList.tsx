@@ -2,7 +2,7 @@ import { useScrollToTop } from '@react-navigation/native';
 import { useRef, type ReactElement } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
 import { SPACING } from '@/src/shared/theme/metrics';
-import type { WeightRecord } from '@/src/shared/weights/weightRecord';
+import type { ShownWeight } from '@/src/shared/weights/shownWeights';
 import { WeightChartCard } from './WeightChartCard';
 import { WeightListItem } from './WeightListItem';
 
@@ -12,13 +12,13 @@ const INITIAL_ROW_COUNT = 5;
 
 interface WeightListProps {
   /** One subject's records, earliest first. */
-  weights: WeightRecord[];
+  weights: ShownWeight[];
 }
 
 /** The graph, and below it the records from the latest to the earliest. */
 export function WeightList({ weights }: WeightListProps): ReactElement {
   const { width } = useWindowDimensions();
-  const listRef = useRef<FlatList<WeightRecord>>(null);
+  const listRef = useRef<FlatList<ShownWeight>>(null);
   useScrollToTop(listRef);
   return (
     <FlatList

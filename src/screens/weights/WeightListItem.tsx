@@ -1,21 +1,24 @@
+import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Divider } from '@/src/components/layout/Divider';
 import { ListRow } from '@/src/components/lists/ListRow';
 import { AppText } from '@/src/components/text/AppText';
+import { hasTwins } from '@/src/shared/babies/babyRecord';
+import { useBabyLabel } from '@/src/shared/babies/useBabies';
 import { formatLongDate, formatShortDate } from '@/src/shared/dates/dateText';
 import { joinDetails, joinLabels } from '@/src/shared/i18n/textFormat';
 import { useRootNavigation } from '@/src/shared/navigation/useRootNavigation';
-import { formatSpokenWeekLabel, formatWeekLabel } from '@/src/shared/pregnancy/gestationLabels';
+import { formatSpokenWeekLabel } from '@/src/shared/pregnancy/gestationLabels';
 import { usePregnancy } from '@/src/shared/pregnancy/usePregnancy';
 import { useSettings } from '@/src/shared/settings/useSettings';
 import { RADIUS, SPACING } from '@/src/shared/theme/metrics';
 import { useTheme } from '@/src/shared/theme/useTheme';
-import type { WeightRecord } from '@/src/shared/weights/weightRecord';
-import { formatWeight } from '@/src/shared/weights/weightText';
+import type { ShownWeight } from '@/src/shared/weights/shownWeights';
+import { formatWeight, formatWeightWeek } from '@/src/shared/weights/weightText';
 
 interface WeightListItemProps {
-  weight: WeightRecord;
+  weight: ShownWeight;
   isFirst: boolean;
   isLast: boolean;
 }
@@ -26,10 +29,21 @@ export function WeightListItem({ weight, isFirst, isLast }: WeightListItemProps)
   const pregnancy = usePregnancy();
   const { weightUnit } = useSettings();
   const { colors, isLargeText } = useTheme();
-  const { id, subject, date, note } = weight;
+  const { id, subject, babyNumber, date, note, isBirthWeight } = weight;
+  const babyLabel = useBabyLabel()(babyNumber ?? 1);
+  const tag = joinDetails(
+    babyNumber !== null && hasTwins(pregnancy) && babyLabel,
+    isBirthWeight && t`Birth weight`,
+  );
   const weightText = formatWeight(weight, weightUnit);
   const dateText = formatShortDate(date);
-  const spokenParts = [weightText, formatLongDate(date), formatSpokenWeekLabel(pregnancy, date), note];
+  const spokenParts = [
+    weightText,
+    formatLongDate(date),
+    formatWeightWeek(pregnancy, weight, formatSpokenWeekLabel),
+    tag,
+    note,
+  ];
   return (
     <View
       style={[
@@ -42,10 +56,14 @@ export function WeightListItem({ weight, isFirst, isLast }: WeightListItemProps)
       {!isFirst && <Divider />}
       <ListRow
         title={isLargeText ? weightText : dateText}
-        subtitle={joinDetails(isLargeText && dateText, formatWeekLabel(pregnancy, date), note)}
+        subtitle={joinDetails(isLargeText && dateText, tag, formatWeightWeek(pregnancy, weight), note)}
         trailing={isLargeText ? undefined : <AppText variant="heading">{weightText}</AppText>}
         accessibilityLabel={joinLabels(...spokenParts)}
-        onPress={() => navigation.navigate('WeightEditor', { subject, weightId: id })}
+        onPress={() =>
+          isBirthWeight
+            ? navigation.navigate('Birth')
+            : navigation.navigate('WeightEditor', { subject, weightId: id })
+        }
       />
     </View>
   );

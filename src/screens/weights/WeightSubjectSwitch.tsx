@@ -1,8 +1,8 @@
 import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { SegmentedControl } from '@/src/components/buttons/SegmentedControl';
-import { weightRecordSchema, type WeightSubject } from '@/src/shared/weights/weightRecord';
-import { formatSubjectName } from '@/src/shared/weights/weightText';
+import { useActiveBabies } from '@/src/shared/babies/useBabies';
+import type { WeightSubject } from '@/src/shared/weights/weightRecord';
 
 interface WeightSubjectSwitchProps {
   value: WeightSubject;
@@ -10,9 +10,10 @@ interface WeightSubjectSwitchProps {
 }
 
 export function WeightSubjectSwitch({ value, onChange }: WeightSubjectSwitchProps): ReactElement {
-  const options = weightRecordSchema.shape.subject.options.map((subject) => ({
-    value: subject,
-    label: formatSubjectName(subject),
-  }));
+  const babies = useActiveBabies();
+  const options = [
+    { value: 'mother', label: t`Mother` },
+    { value: 'baby', label: babies.length > 1 ? t`Babies` : t`Baby` },
+  ] as const;
   return <SegmentedControl label={t`Whose weight`} options={options} value={value} onChange={onChange} />;
 }

@@ -1,11 +1,14 @@
 import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '@/src/components/buttons/Button';
 import { ScreenHeader } from '@/src/components/headers/ScreenHeader';
+import { RevealCard } from '@/src/components/pregnancy/RevealCard';
 import { QueryFallback } from '@/src/components/status/QueryFallback';
 import { useRootNavigation } from '@/src/shared/navigation/useRootNavigation';
 import { usePregnancyPolicy } from '@/src/shared/pregnancy/usePregnancy';
-import { useLatestWeight, useWeights } from '@/src/shared/weights/useWeights';
+import { SPACING } from '@/src/shared/theme/metrics';
+import { useStoredWeights, useWeights } from '@/src/shared/weights/useWeights';
 import { selectWeightSubject, useWeightSubjectStore } from '@/src/shared/weights/weightSubjectStore';
 import { WeightList } from './WeightList';
 import { WeightsEmptyView } from './WeightsEmptyView';
@@ -13,12 +16,11 @@ import { WeightSubjectSwitch } from './WeightSubjectSwitch';
 
 export function WeightsScreen(): ReactElement {
   const navigation = useRootNavigation();
-  const { areBabyWeightsVisible } = usePregnancyPolicy();
-  const { data: latestBabyWeight, isError: isBabyWeightUnknown } = useLatestWeight('baby');
+  const { areBabyWeightsVisible, isBabyVisible } = usePregnancyPolicy();
+  const hasBabyWeights = Boolean(useStoredWeights('baby').data?.length);
   const chosenSubject = useWeightSubjectStore((state) => state.subject);
-
   // After a loss, the switch remains only to reach stored records.
-  const hasSwitch = areBabyWeightsVisible || Boolean(latestBabyWeight) || isBabyWeightUnknown;
+  const hasSwitch = isBabyVisible || (areBabyWeightsVisible && hasBabyWeights);
   const subject = hasSwitch ? chosenSubject : 'mother';
   const weightsQuery = useWeights(subject);
   const weights = weightsQuery.data;
@@ -35,9 +37,18 @@ export function WeightsScreen(): ReactElement {
       >
         {hasSwitch && <WeightSubjectSwitch value={subject} onChange={selectWeightSubject} />}
       </ScreenHeader>
+      {hasBabyWeights && !areBabyWeightsVisible && (
+        <View style={styles.reveal}>
+          <RevealCard />
+        </View>
+      )}
       {!weights && <QueryFallback query={weightsQuery} />}
       {weights?.length === 0 && <WeightsEmptyView subject={subject} onAdd={openEditor} />}
       {weights && weights.length > 0 && <WeightList key={subject} weights={weights} />}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  reveal: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.lg },
+});

@@ -1,20 +1,20 @@
 import { z } from 'zod';
 import type { IsoDate } from '@/src/shared/dates/calendarDate';
-import { createTextSchema } from '@/src/shared/forms/formRules';
-import { createRecordDateSchema } from '@/src/shared/pregnancy/recordDateSchema';
+import { createDateSchema, createTextSchema } from '@/src/shared/forms/formRules';
+import { getAppointmentDateRange } from '@/src/shared/pregnancy/gestation';
 import type { ClinicAppointment } from './appointmentRecord';
 
 export const MAX_APPOINTMENT_TITLE_LENGTH = 80;
 export const MAX_APPOINTMENT_NOTE_LENGTH = 1000;
 
-export type AppointmentValues = Pick<ClinicAppointment, 'date' | 'time' | 'title' | 'note'>;
+type AppointmentValues = Pick<ClinicAppointment, 'date' | 'time' | 'title' | 'note'>;
 
 export function createAppointmentSchema(
   dueDate: IsoDate,
   storedDate?: IsoDate,
-): z.ZodType<AppointmentValues, AppointmentValues> {
+): z.ZodType<AppointmentValues, Omit<AppointmentValues, 'date'> & { date: IsoDate | null }> {
   return z.object({
-    date: createRecordDateSchema(dueDate, storedDate),
+    date: createDateSchema(getAppointmentDateRange(dueDate), storedDate),
     time: z.string().nullable(),
     title: createTextSchema(MAX_APPOINTMENT_TITLE_LENGTH).trim(),
     note: createTextSchema(MAX_APPOINTMENT_NOTE_LENGTH),

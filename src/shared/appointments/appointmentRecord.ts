@@ -1,13 +1,20 @@
 import { plural } from '@lingui/core/macro';
 import { z } from 'zod';
-import { dateSchema, idSchema, textSchema, timestampFields } from '@/src/shared/database/columnSchemas';
+import {
+  dateSchema,
+  idSchema,
+  textSchema,
+  timeSchema,
+  timestampFields,
+} from '@/src/shared/database/columnSchemas';
 import type { RecordType } from '@/src/shared/database/RecordType';
 import { mergeVersionedRows } from '@/src/shared/database/versionedRows';
 
 const clinicAppointmentSchema = z.object({
   id: idSchema,
+  pregnancyId: idSchema,
   date: dateSchema,
-  time: z.iso.time({ precision: -1 }).nullable(),
+  time: timeSchema.nullable(),
   title: textSchema,
   note: textSchema,
   ...timestampFields,

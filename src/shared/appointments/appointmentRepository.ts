@@ -1,7 +1,13 @@
 import type { SqlConnection } from '@/src/shared/services/Sqlite';
 import type { ClinicAppointment } from './appointmentRecord';
 
-/** Returns every appointment, earliest first. One without a time comes last on its date. */
-export function selectAppointments(database: SqlConnection): Promise<ClinicAppointment[]> {
-  return database.selectRows('SELECT * FROM clinic_appointment ORDER BY date, time NULLS LAST, createdAt');
+/** Returns the pregnancy's appointments, earliest first. One without a time comes last on its date. */
+export function selectAppointments(
+  database: SqlConnection,
+  pregnancyId: string,
+): Promise<ClinicAppointment[]> {
+  return database.selectRows(
+    'SELECT * FROM clinic_appointment WHERE pregnancyId = ? ORDER BY date, time NULLS LAST, createdAt',
+    [pregnancyId],
+  );
 }

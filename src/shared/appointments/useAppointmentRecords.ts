@@ -1,16 +1,16 @@
 import { plural } from '@lingui/core/macro';
 import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
 import { useSaveRecord } from '@/src/shared/database/useSaveRecord';
-import { useStorageQuery } from '@/src/shared/database/useStorage';
 import { useUndoableDelete } from '@/src/shared/database/useUndoableDelete';
 import type { RowFields } from '@/src/shared/database/versionedRows';
+import { usePregnancyQuery } from '@/src/shared/pregnancy/usePregnancyQuery';
 import { APPOINTMENT_TYPE, type ClinicAppointment } from './appointmentRecord';
 import { selectAppointments } from './appointmentRepository';
 
-const APPOINTMENTS_KEY = ['clinicAppointments'];
+export const APPOINTMENTS_KEY = ['clinicAppointments'];
 
 export function useAppointmentRecords(): UseQueryResult<ClinicAppointment[]> {
-  return useStorageQuery({ queryKey: APPOINTMENTS_KEY, selectData: selectAppointments });
+  return usePregnancyQuery({ queryKey: APPOINTMENTS_KEY, selectData: selectAppointments });
 }
 
 export function useSaveAppointment(): UseMutationResult<void, Error, RowFields<ClinicAppointment>> {

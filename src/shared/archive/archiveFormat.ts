@@ -1,5 +1,5 @@
 export const FORMAT_IDENTIFIER = 'pregcal-backup';
-export const FORMAT_VERSION = 1;
+export const FORMAT_VERSION = 2;
 
 /** The content of a file to export. */
 export interface ArchiveLayout {

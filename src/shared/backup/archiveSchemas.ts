@@ -6,13 +6,15 @@ import type { RecordRow } from '@/src/shared/database/RecordType';
 import type { IsoDateTime } from '@/src/shared/dates/calendarDate';
 import { diaryEntrySchema, MAX_PHOTOS_PER_ENTRY } from '@/src/shared/diary/diaryRecords';
 import { groupPhotosByEntry } from '@/src/shared/diary/mergeDiary';
-import { pregnancySchema } from '@/src/shared/pregnancy/pregnancyRecord';
+import { dropOrphanRows, listRows } from '@/src/shared/records/recordReferences';
 import {
   mapRecordTypes,
   RECORD_TYPES,
   type RecordKey,
   type RecordLists,
+  type RecordSet,
 } from '@/src/shared/records/recordTypes';
+import { upgradeVersion1 } from '@/src/shared/records/upgradeVersion1';
 import { preferencesSchema } from '@/src/shared/settings/settings';
 
 export const exportedAtSchema = diaryEntrySchema.shape.createdAt;
@@ -30,33 +32,29 @@ const listSchemas = mapRecordTypes((key) => createListSchema(RECORD_TYPES[key].s
   [Key in RecordKey]: z.ZodType<RecordLists[Key]>;
 };
 
-/** The records of either file type. An EPUB has only `pregnancy`, `entries` and `photos`. */
-export const archiveRecordsSchema = z
-  .object({
-    pregnancy: pregnancySchema.refine(({ dueDate }) => dueDate >= '1900' && dueDate < '3000', {
-      error: 'dueDateOutOfRange',
-    }),
-    ...listSchemas,
-    settings: preferencesSchema.partial().default({}),
+const archiveRecordsSchema = z
+  .object({ ...listSchemas, settings: preferencesSchema.partial().default({}) })
+  .refine(({ pregnancies }) => pregnancies.length > 0, { error: 'missingPregnancy' })
+  .refine((records) => listRows(dropOrphanRows(records)).length === listRows(records).length, {
+    error: 'orphanRow',
   })
   .refine(
-    ({ entries, photos }) => {
-      const entryIds = new Set(entries.map((entry) => entry.id));
-      return [...groupPhotosByEntry(photos)].every(
-        ([entryId, entryPhotos]) => entryIds.has(entryId) && entryPhotos.length <= MAX_PHOTOS_PER_ENTRY,
-      );
-    },
-    { error: 'missingOrOverfullEntry' },
+    ({ photos }) =>
+      [...groupPhotosByEntry(photos).values()].every(({ length }) => length <= MAX_PHOTOS_PER_ENTRY),
+    { error: 'overfullEntry' },
   );
 
-export type ArchiveRecords = z.infer<typeof archiveRecordsSchema>;
+/** Validates the `data` of a file of either type, and returns it as records of the current version. */
+export function parseArchiveRecords(version: number, data: unknown): RecordSet {
+  return archiveRecordsSchema.parse(version === 1 ? upgradeVersion1(data) : data);
+}
 
 export type ArchiveType = 'fullBackup' | 'epub';
 
 export interface ArchiveContent {
   type: ArchiveType;
   exportedAt: IsoDateTime;
-  records: ArchiveRecords;
+  records: RecordSet;
 }
 
 export interface ParsedArchive extends ArchiveContent {
@@ -78,9 +76,10 @@ export function parseOrReject<Value>(description: string, parse: () => Value): V
 }
 
 /** Call this before reading any other field, because a newer version may have changed them all. */
-export function assertSupportedVersion(value: unknown): void {
+export function parseVersion(value: unknown): number {
   const version = parseOrReject('version', () => z.int().positive().parse(value));
   if (version > FORMAT_VERSION) {
     throw new ArchiveError('newerVersion', `version ${version} exceeds supported version ${FORMAT_VERSION}`);
   }
+  return version;
 }

@@ -7,7 +7,7 @@ import type { SqlConnection } from '@/src/shared/services/Sqlite';
 const REMINDER_DAY_COUNT = 30;
 
 const CREATION_TIMES_QUERY = Object.values(RECORD_TYPES)
-  .filter((type) => getColumnNames(type).includes('createdAt'))
+  .filter((type) => !type.isDetail && getColumnNames(type).includes('createdAt'))
   .map(({ name }) => `SELECT createdAt FROM ${name}`)
   .join(' UNION ALL ');
 

@@ -5,7 +5,7 @@ import type { PickedDirectory, ShareOptions, ShareSheet } from '@/src/shared/ser
 import type { TaskControl } from '@/src/shared/tasks/taskControl';
 import type { ArchiveType } from './archiveSchemas';
 import type { BackupContext } from './BackupContext';
-import { deleteExportedFile, exportArchive, type ExportedFile } from './exportArchive';
+import { deleteExportedFile, exportArchive, type ExportedFile, type ExportRequest } from './exportArchive';
 
 /** Android's storage providers would append `.zip` to the name of an `application/zip` file. */
 const SHARE_OPTIONS: Record<ArchiveType, ShareOptions> = {
@@ -27,12 +27,12 @@ export async function shareExportedFile(
 export async function shareArchive(
   context: BackupContext,
   shareSheet: ShareSheet,
-  type: ArchiveType,
+  request: ExportRequest,
   control: TaskControl,
 ): Promise<ExportedFile> {
-  const file = await exportArchive(context, type, control);
+  const file = await exportArchive(context, request, control);
   try {
-    await shareExportedFile(shareSheet, type, file);
+    await shareExportedFile(shareSheet, request.type, file);
     return file;
   } catch (error) {
     await deleteExportedFile(context.fileSystem, file);
@@ -46,7 +46,7 @@ export async function saveFullBackup(
   directory: PickedDirectory,
   control: TaskControl,
 ): Promise<ExportedFile> {
-  const file = await exportArchive(context, 'fullBackup', control);
+  const file = await exportArchive(context, { type: 'fullBackup' }, control);
   try {
     const copiedByteCount = await directory.copyFile(file.uri).catch((error: unknown) => {
       throw new CopyFailedError(String(error));

@@ -10,7 +10,7 @@ import {
   readEntryText,
   unzipBytes,
 } from '@/tests/support/archives';
-import { buildDiaryEntry, buildDiaryPhoto } from '@/tests/support/builders';
+import { buildDiaryEntry, buildDiaryPhoto, PREGNANCY_ID } from '@/tests/support/builders';
 import { buildRecordSet } from '@/tests/support/buildRecordSet';
 import { exportArchive } from './exportArchive';
 
@@ -40,9 +40,9 @@ it('writes the format, version, time and counts to the manifest', async () => {
 
   expect(JSON.parse(await readEntryText(bytes, 'manifest.json'))).toEqual({
     format: 'pregcal-backup',
-    version: 1,
+    version: 2,
     exportedAt: EXPORTED_AT,
-    counts: { entries: 2, photos: 3, weights: 1, appointments: 1 },
+    counts: { pregnancies: 1, babies: 0, drafts: 0, entries: 2, photos: 3, weights: 1, appointments: 1 },
   });
 });
 
@@ -61,7 +61,7 @@ it.each([
   const context = await createBackupContext(buildFullRecordSet());
   context.clock.getTimeZone = () => 'Pacific/Honolulu';
 
-  const file = await exportArchive(context, type, createTaskControl());
+  const file = await exportArchive(context, { type, pregnancyId: PREGNANCY_ID }, createTaskControl());
 
   expect(file.fileName).toBe(expectedName);
 });
@@ -71,7 +71,7 @@ it('leaves out a photo whose file is missing, with its row and count', async () 
   const context = await createBackupContext(records);
   context.fileSystem.deletePath(getPhotoUri(context.fileSystem, records.photos[0].fileName));
 
-  const file = await exportArchive(context, 'fullBackup', createTaskControl());
+  const file = await exportArchive(context, { type: 'fullBackup' }, createTaskControl());
 
   const bytes = await context.fileSystem.readFile(file.uri);
   expect(file.missingPhotoCount).toBe(1);
@@ -88,7 +88,9 @@ it.each([
   context.storage.runOperation = async () => buildRecordsWithPhotos(photoCount);
   context.fileSystem.getFileSize = () => photoByteCount;
 
-  await expect(exportArchive(context, 'fullBackup', createTaskControl())).rejects.toMatchObject({ reason });
+  await expect(exportArchive(context, { type: 'fullBackup' }, createTaskControl())).rejects.toMatchObject({
+    reason,
+  });
 });
 
 it('refuses to write more than 64 MB of JSON', async () => {
@@ -96,7 +98,7 @@ it('refuses to write more than 64 MB of JSON', async () => {
   const records = buildRecordSet({ entries: [buildDiaryEntry({ body: 'a'.repeat(64e6) })] });
   context.storage.runOperation = async () => records;
 
-  const result = exportArchive(context, 'fullBackup', createTaskControl());
+  const result = exportArchive(context, { type: 'fullBackup' }, createTaskControl());
 
   await expect(result).rejects.toMatchObject({ reason: 'maxTextByteCount' });
 });
@@ -105,7 +107,9 @@ it('writes although the reported free space is too little', async () => {
   const context = await createBackupContext(buildFullRecordSet());
   context.fileSystem.getAvailableByteCount = () => 0;
 
-  await expect(exportArchive(context, 'epub', createTaskControl())).resolves.toMatchObject({
+  await expect(
+    exportArchive(context, { type: 'epub', pregnancyId: PREGNANCY_ID }, createTaskControl()),
+  ).resolves.toMatchObject({
     missingPhotoCount: 0,
   });
 });
@@ -114,7 +118,9 @@ it('names the missing space after a write fails', async () => {
   const context = await createBackupContext(buildFullRecordSet());
   context.disk.availableByteCount = 10;
 
-  await expect(exportArchive(context, 'epub', createTaskControl())).rejects.toThrow(InsufficientSpaceError);
+  await expect(
+    exportArchive(context, { type: 'epub', pregnancyId: PREGNANCY_ID }, createTaskControl()),
+  ).rejects.toThrow(InsufficientSpaceError);
 });
 
 it('refuses to write more records than restore reads', async () => {
@@ -122,7 +128,7 @@ it('refuses to write more records than restore reads', async () => {
   const records = buildRecordSet({ weights: Array(100_000).fill({}) });
   context.storage.runOperation = async () => records;
 
-  await expect(exportArchive(context, 'fullBackup', createTaskControl())).rejects.toMatchObject({
+  await expect(exportArchive(context, { type: 'fullBackup' }, createTaskControl())).rejects.toMatchObject({
     reason: 'maxContainerCount',
   });
 });
@@ -131,7 +137,7 @@ it('reports rising progress up to 1', async () => {
   const fractions = [];
   const control = createTaskControl({ onProgress: (fraction) => fractions.push(fraction) });
 
-  await exportArchive(await createBackupContext(buildFullRecordSet()), 'fullBackup', control);
+  await exportArchive(await createBackupContext(buildFullRecordSet()), { type: 'fullBackup' }, control);
 
   expect(fractions).toEqual([...new Set(fractions)].sort());
   expect([fractions.length, fractions[0], fractions.at(-1)]).toEqual([6, 0, 1]);
@@ -142,7 +148,7 @@ it('deletes the partial file after a cancel', async () => {
   const controller = new AbortController();
   const control = { signal: controller.signal, onProgress: (fraction) => fraction > 0 && controller.abort() };
 
-  await expect(exportArchive(context, 'fullBackup', control)).rejects.toThrow(TaskCanceledError);
+  await expect(exportArchive(context, { type: 'fullBackup' }, control)).rejects.toThrow(TaskCanceledError);
 
   expect(listCacheUris(context)).toEqual([]);
 });
@@ -153,7 +159,9 @@ it.each(['readFile', 'appendBytes'])('deletes the partial file after %s fails', 
     if (description.startsWith(method)) throw new Error('injected failure');
   };
 
-  await expect(exportArchive(context, 'fullBackup', createTaskControl())).rejects.toThrow('injected failure');
+  await expect(exportArchive(context, { type: 'fullBackup' }, createTaskControl())).rejects.toThrow(
+    'injected failure',
+  );
 
   expect(listCacheUris(context)).toEqual([]);
 });
@@ -167,7 +175,7 @@ it('holds one photo in memory at a time', async () => {
     maxUnwrittenCount = Math.max(maxUnwrittenCount, unwrittenCount);
   };
 
-  await exportArchive(context, 'fullBackup', createTaskControl());
+  await exportArchive(context, { type: 'fullBackup' }, createTaskControl());
 
   expect(maxUnwrittenCount).toBe(1);
 });

@@ -2,12 +2,15 @@ import { v4 as createUuid } from 'uuid';
 import type { ArchiveLayout } from '@/src/shared/archive/archiveFormat';
 import { assertWithinLimit } from '@/src/shared/archive/limits';
 import { calculateZipByteCount, writeZip, type ZipSource } from '@/src/shared/archive/writeZip';
+import { selectBookRecords } from '@/src/shared/book/BookRecords';
 import { buildEpub } from '@/src/shared/book/buildEpub';
 import type { IsoDateTime } from '@/src/shared/dates/calendarDate';
 import { getLocalDateTime } from '@/src/shared/dates/timeZone';
+import { listReferencedFileNames, mapPhotoFiles } from '@/src/shared/diary/photoFileReferences';
 import { getPhotoUri, readPhotoSizes } from '@/src/shared/diary/photoFiles';
 import { ExpectedError } from '@/src/shared/errors/failureCause';
 import { runCleanupSteps } from '@/src/shared/errors/runCleanupSteps';
+import { filterByPregnancy } from '@/src/shared/records/recordReferences';
 import { selectRecordSet } from '@/src/shared/records/recordSetRepository';
 import { assertFreeSpace } from '@/src/shared/services/assertFreeSpace';
 import { deletePathIfPresent } from '@/src/shared/services/deletePathIfPresent';
@@ -18,7 +21,7 @@ import type { BackupContext } from './BackupContext';
 import { buildFullBackup } from './fullBackup';
 import { getExportDirectoryUri } from './temporaryFiles';
 
-const LAYOUT_BUILDERS = { fullBackup: buildFullBackup, epub: buildEpub };
+export type ExportRequest = { type: 'fullBackup' } | { type: 'epub'; pregnancyId: string };
 
 export interface ExportedFile {
   /** Holds only this file, so a later export cannot overwrite it while another app reads it. */
@@ -87,20 +90,26 @@ export async function deleteExportedFile(fileSystem: FileSystem, file: ExportedF
 /** Writes the phone's records to a new file in the cache directory. A failure or a cancel leaves no file. */
 export async function exportArchive(
   { storage, fileSystem, clock }: BackupContext,
-  type: ArchiveType,
+  request: ExportRequest,
   control: TaskControl,
 ): Promise<ExportedFile> {
-  const { pregnancy, ...storedRecords } = await storage.runOperation(selectRecordSet);
-  if (!pregnancy) throw new Error('An export requires a stored pregnancy');
-  const photoSizes = await readPhotoSizes(
-    fileSystem,
-    storedRecords.photos.map(({ fileName }) => fileName),
+  const { type } = request;
+  const allRecords = await storage.runOperation(selectRecordSet);
+  const storedRecords =
+    type === 'epub'
+      ? { ...allRecords, ...filterByPregnancy(allRecords, request.pregnancyId), drafts: [] }
+      : allRecords;
+  const photoSizes = await readPhotoSizes(fileSystem, listReferencedFileNames(storedRecords));
+  const records = mapPhotoFiles(storedRecords, ({ fileName }) =>
+    photoSizes.get(fileName) ? fileName : undefined,
   );
-  const photos = storedRecords.photos.filter(({ fileName }) => photoSizes.get(fileName));
-  const records = { pregnancy, ...storedRecords, photos };
-
   const now = clock.getNow();
-  const sources = createZipSources(fileSystem, LAYOUT_BUILDERS[type](records, now.toISOString()), photoSizes);
+
+  const layout =
+    type === 'epub'
+      ? buildEpub(selectBookRecords(records, request.pregnancyId), now.toISOString())
+      : buildFullBackup(records, now.toISOString());
+  const sources = createZipSources(fileSystem, layout, photoSizes);
   const byteCount = calculateZipByteCount(sources);
   assertWithinLimit('maxEntryCount', sources.length);
   assertWithinLimit('maxFileByteCount', byteCount);
@@ -113,7 +122,7 @@ export async function exportArchive(
     uri: `${directoryUri}/${fileName}`,
     byteCount,
     exportedAt: now.toISOString(),
-    missingPhotoCount: storedRecords.photos.length - photos.length,
+    missingPhotoCount: [...photoSizes.values()].filter((size) => size === 0).length,
   };
   try {
     await writeExportedFile(fileSystem, file, sources, control);

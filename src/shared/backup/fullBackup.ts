@@ -4,14 +4,13 @@ import { FORMAT_IDENTIFIER, FORMAT_VERSION, type ArchiveLayout } from '@/src/sha
 import { assertJsonWithinLimits, createJsonCheck } from '@/src/shared/archive/structureCheck';
 import type { IsoDateTime } from '@/src/shared/dates/calendarDate';
 import { countRecords } from '@/src/shared/records/recordCounts';
-import { RECORD_KEYS } from '@/src/shared/records/recordTypes';
+import type { RecordSet } from '@/src/shared/records/recordTypes';
 import { preferencesSchema } from '@/src/shared/settings/settings';
 import {
-  archiveRecordsSchema,
-  assertSupportedVersion,
   exportedAtSchema,
+  parseArchiveRecords,
   parseOrReject,
-  type ArchiveRecords,
+  parseVersion,
   type EntryTextReader,
   type ParsedArchive,
 } from './archiveSchemas';
@@ -27,7 +26,9 @@ const manifestSchema = z.object({
   counts: z.record(z.string(), z.int()),
 });
 
-export function buildFullBackup(records: ArchiveRecords, exportedAt: IsoDateTime): ArchiveLayout {
+const dataSchema = z.custom<Record<string, unknown>>((data) => typeof data === 'object' && data !== null);
+
+export function buildFullBackup(records: RecordSet, exportedAt: IsoDateTime): ArchiveLayout {
   const counts = countRecords(records);
   const manifest = { format: FORMAT_IDENTIFIER, version: FORMAT_VERSION, exportedAt, counts };
   // Parsing strips the settings that are device state.
@@ -48,16 +49,16 @@ export async function parseFullBackup(readText: EntryTextReader, rootPrefix: str
   const manifestText = await readText(rootPrefix + MANIFEST_NAME, createJsonCheck());
   const identity = parseOrReject(MANIFEST_NAME, () => identitySchema.safeParse(JSON.parse(manifestText)));
   if (!identity.success) throw new ArchiveError('unrecognized', `format is not ${FORMAT_IDENTIFIER}`);
-  assertSupportedVersion(identity.data.version);
+  const version = parseVersion(identity.data.version);
   const { exportedAt, counts } = parseOrReject(MANIFEST_NAME, () => manifestSchema.parse(identity.data));
 
   const dataText = await readText(rootPrefix + DATA_NAME, createJsonCheck());
-  const records = parseOrReject(DATA_NAME, () => archiveRecordsSchema.parse(JSON.parse(dataText)));
-  for (const key of RECORD_KEYS) {
-    const expectedCount = counts[key] ?? records[key].length;
-    if (expectedCount !== records[key].length) {
-      throw new ArchiveError('damaged', `counts.${key} is ${expectedCount}, not ${records[key].length}`);
-    }
+  const data = parseOrReject(DATA_NAME, () => dataSchema.parse(JSON.parse(dataText)));
+  for (const [key, count] of Object.entries(counts)) {
+    const rows = data[key] ?? [];
+    if (!Array.isArray(rows) || rows.length !== count)
+      throw new ArchiveError('damaged', `counts.${key} is not the length of ${key}`);
   }
+  const records = parseOrReject(DATA_NAME, () => parseArchiveRecords(version, data));
   return { type: 'fullBackup', exportedAt, records, photoNamePrefix: rootPrefix + PHOTO_NAME_PREFIX };
 }

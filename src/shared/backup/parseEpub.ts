@@ -5,10 +5,10 @@ import { FORMAT_IDENTIFIER } from '@/src/shared/archive/archiveFormat';
 import { assertJsonWithinLimits, createXmlCheck } from '@/src/shared/archive/structureCheck';
 import { CONTAINER_NAME, METADATA_PREFIX, PHOTO_DIRECTORY } from '@/src/shared/book/epubNames';
 import {
-  archiveRecordsSchema,
-  assertSupportedVersion,
   exportedAtSchema,
+  parseArchiveRecords,
   parseOrReject,
+  parseVersion,
   type EntryTextReader,
   type ParsedArchive,
 } from './archiveSchemas';
@@ -73,15 +73,17 @@ export async function parseEpub(readText: EntryTextReader, rootPrefix: string): 
   if (getValue('format') !== FORMAT_IDENTIFIER) {
     throw new ArchiveError('otherBook', `${METADATA_PREFIX}:format is not ${FORMAT_IDENTIFIER}`);
   }
-  assertSupportedVersion(Number(getValue('version')));
+  const version = parseVersion(Number(getValue('version')));
+  const listNames = ['pregnancy', 'pregnancies', 'babies', 'entries', 'photos'].filter(
+    (name) => getValue(name) !== '',
+  );
   return parseOrReject(packageName, () => ({
     type: 'epub',
     exportedAt: exportedAtSchema.parse(getValue('exportedAt')),
-    records: archiveRecordsSchema.parse({
-      pregnancy: parseJsonValue('pregnancy'),
-      entries: parseJsonValue('entries'),
-      photos: parseJsonValue('photos'),
-    }),
+    records: parseArchiveRecords(
+      version,
+      Object.fromEntries(listNames.map((name) => [name, parseJsonValue(name)])),
+    ),
     photoNamePrefix: packageName.slice(0, packageName.lastIndexOf('/') + 1) + PHOTO_DIRECTORY,
   }));
 }

@@ -1,5 +1,6 @@
 import { writeStagingDatabase } from '@/src/shared/database/databaseFiles';
 import { runTransaction } from '@/src/shared/database/sql';
+import { listReferencedFileNames } from '@/src/shared/diary/photoFileReferences';
 import { deleteUnreferencedPhotos, getPhotoUri } from '@/src/shared/diary/photoFiles';
 import { runCleanupSteps } from '@/src/shared/errors/runCleanupSteps';
 import type { RecordChanges } from '@/src/shared/records/recordChanges';
@@ -20,9 +21,9 @@ async function moveStagedPhotos(
   records: RecordSet,
   control: TaskControl,
 ): Promise<void> {
-  const stagedFileNames = new Set(archive.records.photos.map((photo) => photo.fileName));
-  const usedFileNames = new Set(records.photos.map((photo) => photo.fileName));
-  const fileNames = [...stagedFileNames].filter((fileName) => usedFileNames.has(fileName));
+  const stagedFileNames = listReferencedFileNames(archive.records);
+  const usedFileNames = new Set(listReferencedFileNames(records));
+  const fileNames = stagedFileNames.filter((fileName) => usedFileNames.has(fileName));
   for (const [index, fileName] of fileNames.entries()) {
     reportProgress(control, index / fileNames.length);
     const stagedUri = `${getStagingDirectoryUri(fileSystem)}/${fileName}`;
@@ -43,7 +44,7 @@ async function commitStagedRows(database: SqlConnection, stagingPath: string): P
 /**
  * Applies the result of `stageArchive`. One commit switches from the old records to the new ones. Until then
  * nothing references the new photos, and the old ones are deleted only after it, so a failure or a kill at any
- * point leaves one complete set. Rejects only if the old records remain. Drafts are kept.
+ * point leaves one complete set. Rejects only if the old records remain.
  */
 export function restoreArchive(
   context: BackupContext,

@@ -1,8 +1,10 @@
+import { countRecords } from '@/src/shared/records/recordCounts';
+import { EMPTY_RECORD_SET } from '@/src/shared/records/recordTypes';
 import { buildFullRecordSet, EXPORTED_AT, MERGE, REPLACE } from '@/tests/support/archives';
 import { planRestore } from './restorePlan';
 
 const records = buildFullRecordSet();
-const NO_COUNTS = { entries: 0, photos: 0, weights: 0, appointments: 0 };
+const NO_COUNTS = countRecords(EMPTY_RECORD_SET);
 
 function planChanges(localRecords, choice, type = 'fullBackup') {
   const snapshot = { records: localRecords, missingPhotoIds: new Set() };
@@ -23,6 +25,7 @@ describe('Replace all', () => {
     localRecords.entries.push(records.entries[0]);
 
     expect(planChanges(localRecords, REPLACE).deleted.counts).toEqual({
+      ...NO_COUNTS,
       entries: 2,
       photos: 3,
       weights: 1,

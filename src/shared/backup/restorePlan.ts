@@ -1,15 +1,21 @@
 import { v4 as createUuid } from 'uuid';
-import type { DiaryPhoto } from '@/src/shared/diary/diaryRecords';
+import { parseDraftContent } from '@/src/shared/diary/draftRecord';
+import { mapPhotoFiles } from '@/src/shared/diary/photoFileReferences';
 import { readPhotoSizes } from '@/src/shared/diary/photoFiles';
-import { mergeRecords, type PregnancySource } from '@/src/shared/records/mergeRecords';
+import { adoptLocalIds, matchPregnancies, type MergeAnswers } from '@/src/shared/records/matchPregnancies';
+import { mergeRecords } from '@/src/shared/records/mergeRecords';
 import { compareRecordSets, type RecordChanges } from '@/src/shared/records/recordChanges';
+import { dropOrphanRows, listRows } from '@/src/shared/records/recordReferences';
 import { selectRecordSet } from '@/src/shared/records/recordSetRepository';
-import { RECORD_KEYS, type RecordSet } from '@/src/shared/records/recordTypes';
+import type { RecordSet } from '@/src/shared/records/recordTypes';
 import type { FileSystem } from '@/src/shared/services/FileSystem';
 import type { SqlConnection } from '@/src/shared/services/Sqlite';
 import type { ArchiveContent } from './archiveSchemas';
 
-export type RestoreChoice = { mode: 'replace' } | { mode: 'merge'; pregnancySource: PregnancySource };
+export interface RestoreChoice {
+  mode: 'replace' | 'merge';
+  answers: MergeAnswers;
+}
 
 export interface StorageSnapshot {
   records: RecordSet;
@@ -36,52 +42,63 @@ export async function readStorageSnapshot(
   return { records, missingPhotoIds: new Set(missingPhotos.map(({ id }) => id)) };
 }
 
-export function isRecordSetEmpty(records: RecordSet): boolean {
-  return records.pregnancy === null && RECORD_KEYS.every((key) => records[key].length === 0);
-}
-
-/** Returns the records that `archive` offers. An EPUB's pregnancy applies only to a phone that has none. */
-export function getIncomingRecords(local: RecordSet, { type, records }: ArchiveContent): RecordSet {
-  return type === 'epub' ? { ...records, pregnancy: local.pregnancy ?? records.pregnancy } : records;
-}
-
-/** Points each of `photos` that `shouldReplace` accepts at the archive's copy of its file, if there is one. */
+/** Points each of the local photos that `shouldReplace` accepts at the archive's copy of its file, if there is one. */
 function applyStagedFiles(
-  photos: DiaryPhoto[],
-  archive: ArchiveContent,
-  shouldReplace: (photo: DiaryPhoto) => boolean,
-): DiaryPhoto[] {
-  const stagedFileNames = new Map(archive.records.photos.map(({ id, fileName }) => [id, fileName]));
-  return photos.map((photo) => {
-    const fileName = stagedFileNames.get(photo.id);
-    return fileName && shouldReplace(photo) ? { ...photo, fileName } : photo;
-  });
+  local: RecordSet,
+  file: RecordSet,
+  shouldReplace: (photoId: string) => boolean,
+): RecordSet {
+  const filePhotos = [...file.drafts.flatMap((draft) => parseDraftContent(draft).photos), ...file.photos];
+  const stagedFileNames = new Map(filePhotos.map(({ id, fileName }) => [id, fileName]));
+  return mapPhotoFiles(
+    local,
+    ({ id, fileName }) => (shouldReplace(id) && stagedFileNames.get(id)) || fileName,
+  );
 }
 
-/** An EPUB replaces only the diary. */
-function planReplacement(local: RecordSet, archive: ArchiveContent): RestorePlan {
-  const incoming = getIncomingRecords(local, archive);
-  const records =
-    archive.type === 'epub'
-      ? { ...local, pregnancy: incoming.pregnancy, entries: incoming.entries, photos: incoming.photos }
-      : { ...incoming, settings: { ...incoming.settings, lastBackupAt: archive.exportedAt } };
-  // Staging renames every file, which is no change to its photo.
-  const renamedPhotos = applyStagedFiles(local.photos, archive, () => true);
-  return { records, changes: compareRecordSets({ ...local, photos: renamedPhotos }, records) };
+/** A local draft stays for as long as its pregnancy does, since it is newer than any file. */
+function replaceAllRecords(local: RecordSet, { records, exportedAt }: ArchiveContent): RecordSet {
+  const localDraftIds = new Set(local.drafts.map(({ id }) => id));
+  const drafts = [...local.drafts, ...records.drafts.filter(({ id }) => !localDraftIds.has(id))];
+  return {
+    ...dropOrphanRows({ ...records, drafts }),
+    settings: { ...records.settings, lastBackupAt: exportedAt },
+  };
+}
+
+/** Replaces the diary of the book's pregnancy, and adds that pregnancy if it is not a local one. */
+function replaceDiary(local: RecordSet, file: RecordSet, answers: MergeAnswers): RecordSet {
+  const book = adoptLocalIds(file, matchPregnancies(local, file, answers));
+  const bookIds = new Set(listRows(book).map(({ id }) => id));
+  const localIds = new Set(listRows(local).map(({ id }) => id));
+  const keptEntries = local.entries.filter(
+    ({ id, pregnancyId }) => !bookIds.has(pregnancyId) && !bookIds.has(id),
+  );
+  const keptEntryIds = new Set(keptEntries.map(({ id }) => id));
+  return {
+    ...local,
+    pregnancies: [...local.pregnancies, ...book.pregnancies.filter(({ id }) => !localIds.has(id))],
+    babies: [...local.babies, ...book.babies.filter(({ id }) => !localIds.has(id))],
+    entries: [...keptEntries, ...book.entries],
+    photos: [...local.photos.filter(({ entryId }) => keptEntryIds.has(entryId)), ...book.photos],
+  };
 }
 
 export function planRestore(
   { records: local, missingPhotoIds }: StorageSnapshot,
   archive: ArchiveContent,
-  choice: RestoreChoice,
+  { mode, answers }: RestoreChoice,
   now: Date,
 ): RestorePlan {
-  if (choice.mode === 'replace') return planReplacement(local, archive);
-  const repairedPhotos = applyStagedFiles(local.photos, archive, ({ id }) => missingPhotoIds.has(id));
-  const records = mergeRecords({ ...local, photos: repairedPhotos }, getIncomingRecords(local, archive), {
-    pregnancySource: choice.pregnancySource,
-    now: now.toISOString(),
-    createId: createUuid,
-  });
-  return { records, changes: compareRecordSets(local, records) };
+  const file = archive.records;
+  if (mode === 'merge') {
+    const repaired = applyStagedFiles(local, file, (photoId) => missingPhotoIds.has(photoId));
+    const records = mergeRecords(repaired, file, { answers, now: now.toISOString(), createId: createUuid });
+    return { records, changes: compareRecordSets(local, records) };
+  }
+  const records =
+    archive.type === 'epub' ? replaceDiary(local, file, answers) : replaceAllRecords(local, archive);
+  // Staging renames every file, which is no change to its photo.
+  const renamePhotos = (recordSet: RecordSet): RecordSet => applyStagedFiles(recordSet, file, () => true);
+  return { records, changes: compareRecordSets(renamePhotos(local), renamePhotos(records)) };
 }

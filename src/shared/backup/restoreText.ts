@@ -6,21 +6,29 @@ import { PHOTO_TYPE } from '@/src/shared/diary/diaryRecords';
 import { formatList, joinSentences } from '@/src/shared/i18n/formatList';
 import { joinDetails } from '@/src/shared/i18n/textFormat';
 import { formatPregnancyStatus } from '@/src/shared/pregnancy/gestationLabels';
+import { PREGNANCY_TYPE } from '@/src/shared/pregnancy/pregnancyRecord';
 import type { ChangeKind, RecordChanges, ValueName } from '@/src/shared/records/recordChanges';
 import { formatRecordCounts } from '@/src/shared/records/recordCounts';
+import { RECORD_KEYS } from '@/src/shared/records/recordTypes';
 import type { ArchiveContent, ArchiveType } from './archiveSchemas';
 
 /** "Made Jun 13, 2025 · due Oct 10, 2025" */
 export function describeArchive({ exportedAt, records }: ArchiveContent, timeZone: string): string {
   const exportDate = formatMediumDate(getLocalDate(new Date(exportedAt), timeZone));
-  return joinDetails(t`Made ${exportDate}`, formatPregnancyStatus(records.pregnancy));
+  return joinDetails(
+    t`Made ${exportDate}`,
+    records.pregnancies.length === 1 && records.pregnancies[0]
+      ? formatPregnancyStatus(records.pregnancies[0])
+      : formatRowCount(PREGNANCY_TYPE, records.pregnancies.length),
+  );
 }
 
 function formatValueName(name: ValueName): string {
   const labels: Record<ValueName, string> = {
     dueDate: t`your due date`,
     lmpDate: t`your last period`,
-    outcome: t`the birth or ending that was recorded`,
+    endDate: t`the day on which counting stopped`,
+    activeBabies: t`your choice of one baby or twins`,
     heightCm: t`your height`,
     prePregnancyWeightKg: t`your starting weight`,
     weightUnit: t`your choice of units`,
@@ -35,7 +43,7 @@ type ChangeSentences = Partial<Record<ChangeKind, (list: string) => string>>;
 function describeChanges(changes: RecordChanges, sentences: ChangeSentences): string[] {
   return Object.entries(sentences).flatMap(([kind, formatSentence]) => {
     const { counts, valueNames } = changes[kind as ChangeKind];
-    const list = formatList([...formatRecordCounts(counts), ...valueNames.map(formatValueName)]);
+    const list = formatList([...formatRecordCounts(counts, RECORD_KEYS), ...valueNames.map(formatValueName)]);
     return list ? formatSentence(list) : [];
   });
 }
@@ -55,7 +63,9 @@ export function describeReplacement(changes: RecordChanges, type: ArchiveType): 
     updated: (list) => t`Overwrites ${list} with what the file has.`,
   });
   return joinSentences([
-    ...(type === 'epub' ? [t`Replaces only the diary: your dates and other records stay.`] : []),
+    ...(type === 'epub'
+      ? [t`Replaces only the diary of this pregnancy: your dates and other records stay.`]
+      : []),
     ...(losses.length > 0 ? losses : [t`Nothing on this phone is lost.`]),
   ]);
 }

@@ -5,14 +5,15 @@ import { readZipDirectory } from '@/src/shared/archive/readZipDirectory';
 import { readZipEntry } from '@/src/shared/archive/readZipEntry';
 import type { ZipEntry } from '@/src/shared/archive/zipHeaders';
 import type { StorageServices } from '@/src/shared/database/AppStorage';
-import type { DiaryPhoto } from '@/src/shared/diary/diaryRecords';
+import { listReferencedFileNames, mapPhotoFiles } from '@/src/shared/diary/photoFileReferences';
 import { createPhotoFileName } from '@/src/shared/diary/photoFiles';
 import { ExpectedError } from '@/src/shared/errors/failureCause';
 import { runCleanupSteps } from '@/src/shared/errors/runCleanupSteps';
+import type { RecordSet } from '@/src/shared/records/recordTypes';
 import { assertFreeSpace } from '@/src/shared/services/assertFreeSpace';
 import type { FileReadHandle, FileSystem } from '@/src/shared/services/FileSystem';
 import { reportProgress, type TaskControl } from '@/src/shared/tasks/taskControl';
-import type { ArchiveContent, ArchiveRecords } from './archiveSchemas';
+import type { ArchiveContent } from './archiveSchemas';
 import { parseArchive } from './parseArchive';
 import { deleteStagingFiles, getStagingDirectoryUri } from './temporaryFiles';
 
@@ -51,12 +52,14 @@ async function stagePhotos(
   return stagedFileNames;
 }
 
-/** Returns `records` with `photos` alone, and without the entries that held nothing but the other photos. */
-function keepPhotos(records: ArchiveRecords, photos: DiaryPhoto[]): ArchiveRecords {
-  const emptiedEntryIds = new Set(records.photos.map(({ entryId }) => entryId));
-  for (const { entryId } of photos) emptiedEntryIds.delete(entryId);
-  const entries = records.entries.filter(({ id, title, body }) => title || body || !emptiedEntryIds.has(id));
-  return { ...records, entries, photos };
+/** Returns `records` without the entries that held nothing but photos of `original`, which it lacks. */
+function dropEmptiedEntries(records: RecordSet, original: RecordSet): RecordSet {
+  const emptiedEntryIds = new Set(original.photos.map(({ entryId }) => entryId));
+  for (const { entryId } of records.photos) emptiedEntryIds.delete(entryId);
+  return {
+    ...records,
+    entries: records.entries.filter(({ id, title, body }) => title || body || !emptiedEntryIds.has(id)),
+  };
 }
 
 async function extractArchive(
@@ -70,12 +73,13 @@ async function extractArchive(
   const directory = readZipDirectory(handle, fileByteCount);
   const { photoNamePrefix, records, ...details } = await parseArchive(handle, directory);
 
-  function findEntry(photo: DiaryPhoto): ZipEntry | undefined {
-    const entry = directory.entries.get(photoNamePrefix + photo.fileName);
+  function findEntry(fileName: string): ZipEntry | undefined {
+    const entry = directory.entries.get(photoNamePrefix + fileName);
     return entry?.byteCount ? entry : undefined;
   }
 
-  const photoEntries = [...new Set(records.photos.flatMap((photo) => findEntry(photo) ?? []))];
+  const fileNames = listReferencedFileNames(records);
+  const photoEntries = fileNames.flatMap((fileName) => findEntry(fileName) ?? []);
   for (const { byteCount } of photoEntries) assertWithinLimit('maxPhotoByteCount', byteCount);
   await deleteStagingFiles(services);
   const stagedFileNames = await stagePhotos(fileSystem, handle, photoEntries, control).catch(
@@ -86,16 +90,13 @@ async function extractArchive(
     },
   );
 
-  const photos = records.photos.flatMap((photo) => {
-    const fileName = stagedFileNames.get(findEntry(photo));
-    return fileName ? { ...photo, fileName } : [];
-  });
-  const skippedPhotoCount = records.photos.length - photos.length;
+  const stagedRecords = mapPhotoFiles(records, ({ fileName }) => stagedFileNames.get(findEntry(fileName)));
+  const skippedPhotoCount = fileNames.length - stagedFileNames.size;
   const isDamaged = directory.isDamaged || stagedFileNames.size < photoEntries.length;
   const damage = { reason: isDamaged ? 'damaged' : 'missingPhoto', skippedPhotoCount } as const;
   return {
     ...details,
-    records: keepPhotos(records, photos),
+    records: dropEmptiedEntries(stagedRecords, records),
     damage: isDamaged || skippedPhotoCount > 0 ? damage : null,
   };
 }

@@ -1,6 +1,7 @@
 import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 import { SystemUiError } from '@/src/shared/errors/SystemUiError';
+import { usePregnancy } from '@/src/shared/pregnancy/usePregnancy';
 import { useServices } from '@/src/shared/services/useServices';
 import { useSaveSettings } from '@/src/shared/settings/useSettings';
 import { showToast } from '@/src/shared/stores/toastStore';
@@ -24,9 +25,10 @@ interface FullBackupTask extends CancelableTask<BackupDestination, ExportedFile 
 export function useEpubExport(): CancelableTask<ExportedFile | null, ExportedFile> {
   const context = useBackupContext();
   const { shareSheet } = useServices();
+  const pregnancyId = usePregnancy().id;
   return useCancelableTask(
     async (file: ExportedFile | null, control) => {
-      if (!file) return shareArchive(context, shareSheet, 'epub', control);
+      if (!file) return shareArchive(context, shareSheet, { type: 'epub', pregnancyId }, control);
       await shareExportedFile(shareSheet, 'epub', file);
       return file;
     },
@@ -49,7 +51,7 @@ export function useFullBackup(): FullBackupTask {
 
   const task = useCancelableTask(
     async (destination: BackupDestination, control) => {
-      if (destination === 'share') return shareArchive(context, shareSheet, 'fullBackup', control);
+      if (destination === 'share') return shareArchive(context, shareSheet, { type: 'fullBackup' }, control);
       const directory = await directoryPicker.pickDirectory().catch((error: unknown) => {
         throw new SystemUiError('directoryPicker', error);
       });

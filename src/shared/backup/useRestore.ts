@@ -2,6 +2,7 @@ import { t } from '@lingui/core/macro';
 import { useEffect } from 'react';
 import { useReloadQueries } from '@/src/shared/database/useReloadQueries';
 import { SystemUiError } from '@/src/shared/errors/SystemUiError';
+import { openPregnancy } from '@/src/shared/pregnancy/useOpenedPregnancyId';
 import type { RecordChanges } from '@/src/shared/records/recordChanges';
 import { useServices } from '@/src/shared/services/useServices';
 import { useCancelableTask, type CancelableTask } from '@/src/shared/tasks/useCancelableTask';
@@ -46,6 +47,7 @@ export function useRestore(): RestoreTasks {
   const restore = useCancelableTask(async ({ archive, choice }: RestoreInput, control) => {
     check.reset();
     const changes = await restoreArchive(context, archive, choice, control);
+    openPregnancy(null);
     await reloadQueries();
     return { changes, skippedPhotoCount: archive.damage?.skippedPhotoCount ?? 0 };
   }, canceledMessage);

@@ -14,7 +14,12 @@ export function formatOutcomeLine(pregnancy: Pregnancy): string | null {
   const date = pregnancy.endDate ?? pregnancy.dueDate;
   const dateText = formatFullDate(date);
   const weekLabel = formatWeekLabel(pregnancy, date);
-  const lines = { ongoing: t`Due ${dateText}`, birth: t`Born ${dateText}, at ${weekLabel}`, loss: null };
+  const lines = {
+    ongoing: t`Due ${dateText}`,
+    unfinished: t`Due ${dateText}`,
+    birth: t`Born ${dateText}, at ${weekLabel}`,
+    loss: null,
+  };
   return lines[getPregnancyPolicy(pregnancy).state];
 }
 

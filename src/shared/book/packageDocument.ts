@@ -22,12 +22,16 @@ function serializeJson(value: unknown): string {
 }
 
 /** An EPUB is shared with third parties, so it carries no weights, appointments or settings. */
-function buildRestoreMetadata({ pregnancy, entries, photos }: BookRecords, exportedAt: string): Markup[] {
+function buildRestoreMetadata(
+  { pregnancy, babies, entries, photos }: BookRecords,
+  exportedAt: string,
+): Markup[] {
   const values = {
     format: FORMAT_IDENTIFIER,
     version: FORMAT_VERSION,
     exportedAt,
-    pregnancy,
+    pregnancies: [pregnancy],
+    babies,
     entries,
     photos,
   };

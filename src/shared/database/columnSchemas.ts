@@ -13,3 +13,15 @@ export const timestampSchema = z.iso
   .datetime({ offset: true })
   .transform((text) => new Date(text).toISOString());
 export const timestampFields = { createdAt: timestampSchema, updatedAt: timestampSchema };
+
+export const timeSchema = z.iso.time({ precision: -1 });
+
+/** A column that may be null, and absent from a file. */
+export function createOptionalSchema<Schema extends z.ZodType>(
+  schema: Schema,
+): z.ZodDefault<z.ZodNullable<Schema>> {
+  return schema.nullable().default(null);
+}
+
+/** The timestamp of a row whose own is unknown. It loses every merge. */
+export const UNKNOWN_TIMESTAMP = '1970-01-01T00:00:00.000Z';

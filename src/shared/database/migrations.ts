@@ -1,6 +1,7 @@
 import { ExpectedError } from '@/src/shared/errors/failureCause';
 import type { SqlConnection } from '@/src/shared/services/Sqlite';
 import { runTransaction } from './sql';
+import { VERSION_2_MIGRATION } from './version2Migration';
 
 /**
  * Migration N is at index N − 1, and `user_version` counts the applied ones. A released migration never changes.
@@ -72,7 +73,7 @@ const MIGRATIONS = [
      value TEXT NOT NULL
   );`,
 
-  `CREATE TABLE found_photo (fileName TEXT PRIMARY KEY NOT NULL);`,
+  VERSION_2_MIGRATION,
 ];
 
 export class NewerDatabaseError extends ExpectedError {

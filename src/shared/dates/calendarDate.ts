@@ -41,3 +41,30 @@ export function clampDate(date: IsoDate, range: DateRange): IsoDate {
   if (date < range.firstDate) return range.firstDate;
   return date > range.lastDate ? range.lastDate : date;
 }
+
+/** A day that the target month lacks becomes that month's last day. */
+export function addCalendarMonths(date: IsoDate, monthCount: number): IsoDate {
+  const start = new Date(getUtcMidnight(date));
+  const [year, month] = [start.getUTCFullYear(), start.getUTCMonth() + monthCount];
+  return formatUtcDate(Math.min(Date.UTC(year, month, start.getUTCDate()), Date.UTC(year, month + 1, 0)));
+}
+
+/** A form starts with no date when `date` is outside `range`, so that nothing is stored under a date nobody chose. */
+export function getDefaultDate(date: IsoDate, range: DateRange): IsoDate | null {
+  return isDateInRange(date, range) ? date : null;
+}
+
+export function getEarliestDate(dates: readonly IsoDate[]): IsoDate {
+  return dates.reduce((earliest, date) => (date < earliest ? date : earliest));
+}
+
+export function getLatestDate(dates: readonly IsoDate[]): IsoDate {
+  return dates.reduce((latest, date) => (date > latest ? date : latest));
+}
+
+export function getEnclosingRange(ranges: readonly DateRange[]): DateRange {
+  return {
+    firstDate: getEarliestDate(ranges.map(({ firstDate }) => firstDate)),
+    lastDate: getLatestDate(ranges.map(({ lastDate }) => lastDate)),
+  };
+}

@@ -5,7 +5,7 @@ import type { FileSystem } from '@/src/shared/services/FileSystem';
 import type { ImageFile } from '@/src/shared/services/photoServices';
 import type { SqlConnection } from '@/src/shared/services/Sqlite';
 import { deleteDraft, upsertDraft } from './diaryDraftRepository';
-import { areFormValuesEqual, type DiaryFormValues, type FormPhoto } from './diaryForm';
+import { areFormValuesEqual, type DiaryFormValues, type EntryValues, type FormPhoto } from './diaryForm';
 import type { PhotoKind } from './diaryRecords';
 import { deleteEntry, upsertEntry } from './diaryRepository';
 import type { DiaryEdit } from './loadDiaryEdit';
@@ -30,7 +30,7 @@ export interface DiaryEditSession {
   writeDraft: (database: SqlConnection) => Promise<void>;
   /** Moves `image` into the photo directory, and appends it to the draft and then to the form. */
   addPhoto: (database: SqlConnection, image: ImageFile, kind: PhotoKind) => Promise<void>;
-  saveEntry: (database: SqlConnection, values: DiaryFormValues) => Promise<void>;
+  saveEntry: (database: SqlConnection, values: EntryValues) => Promise<void>;
   deleteEntry: (database: SqlConnection) => Promise<void>;
   discardDraft: (database: SqlConnection) => Promise<void>;
   /** Deletes the files that the edit left unused. Runs when the editor unmounts, and keeps an unfinished draft. */
@@ -39,7 +39,7 @@ export interface DiaryEditSession {
 
 export function createDiaryEditSession(
   { clock, fileSystem }: { clock: Clock; fileSystem: FileSystem },
-  { draftId, entryId, isEntryStored, baseRevision, baseValues, draftStatus }: DiaryEdit,
+  { pregnancyId, draftId, entryId, isEntryStored, baseRevision, baseValues, draftStatus }: DiaryEdit,
   form: EditedForm,
 ): DiaryEditSession {
   let isEnded = false;
@@ -52,7 +52,8 @@ export function createDiaryEditSession(
   async function writeValues(database: SqlConnection, values: DiaryFormValues): Promise<void> {
     if (isEnded || (writtenValues && areFormValuesEqual(values, writtenValues))) return;
     if (!isDraftPinned && areFormValuesEqual(values, baseValues)) await deleteDraft(database, draftId);
-    else await upsertDraft(database, draftId, { ...values, baseRevision }, clock.getNow().toISOString());
+    else
+      await upsertDraft(database, { id: draftId, pregnancyId }, { ...values, baseRevision }, clock.getNow());
     writtenValues = values;
   }
 
@@ -97,7 +98,7 @@ export function createDiaryEditSession(
       endWithWrite(database, values.photos, async () => {
         // A new `updatedAt` on an unchanged entry would win a merge against a real edit.
         if (isEntryStored && areFormValuesEqual(values, baseValues)) return;
-        await upsertEntry(database, entryId, values, clock.getNow());
+        await upsertEntry(database, entryId, { ...values, pregnancyId }, clock.getNow());
       }),
     deleteEntry: (database) => endWithWrite(database, [], () => deleteEntry(database, entryId)),
     discardDraft(database) {

@@ -1,32 +1,38 @@
 import { t } from '@lingui/core/macro';
 import { z } from 'zod';
 import type { IsoDate } from '@/src/shared/dates/calendarDate';
-import { createTextSchema } from '@/src/shared/forms/formRules';
-import { createRecordDateSchema } from '@/src/shared/pregnancy/recordDateSchema';
+import { createDateSchema, createTextSchema } from '@/src/shared/forms/formRules';
+import { getRecordDateRange } from '@/src/shared/pregnancy/gestation';
 import { diaryPhotoSchema, MAX_PHOTOS_PER_ENTRY } from './diaryRecords';
 
 export const MAX_TITLE_LENGTH = 80;
 export const MAX_BODY_LENGTH = 5000;
 
 /** Its order is its index in the form's `photos`. */
-const formPhotoSchema = diaryPhotoSchema.omit({ entryId: true, order: true });
+export const formPhotoSchema = diaryPhotoSchema.omit({ entryId: true, order: true });
 
 export type FormPhoto = z.infer<typeof formPhotoSchema>;
 
 export interface DiaryFormValues {
-  date: IsoDate;
+  /** Null until the user picks one, when today is outside the allowed range. */
+  date: IsoDate | null;
   title: string;
   body: string;
   photos: FormPhoto[];
 }
 
+/** The values of a valid form. */
+export interface EntryValues extends DiaryFormValues {
+  date: IsoDate;
+}
+
 export function createDiaryFormSchema(
   dueDate: IsoDate,
-  storedDate: IsoDate,
-): z.ZodType<DiaryFormValues, DiaryFormValues> {
+  storedDate: IsoDate | null,
+): z.ZodType<EntryValues, DiaryFormValues> {
   return z
     .object({
-      date: createRecordDateSchema(dueDate, storedDate),
+      date: createDateSchema(getRecordDateRange(dueDate), storedDate),
       title: createTextSchema(MAX_TITLE_LENGTH),
       body: createTextSchema(MAX_BODY_LENGTH),
       photos: z.array(formPhotoSchema).max(MAX_PHOTOS_PER_ENTRY, {

@@ -8,6 +8,7 @@ export const MAX_PHOTOS_PER_ENTRY = 6;
 
 export const diaryEntrySchema = z.object({
   id: idSchema,
+  pregnancyId: idSchema,
   date: dateSchema,
   title: textSchema,
   body: textSchema,
@@ -42,6 +43,7 @@ export const ENTRY_TYPE: RecordType<DiaryEntry> = {
 export const PHOTO_TYPE: RecordType<DiaryPhoto> = {
   name: 'diary_photo',
   schema: diaryPhotoSchema,
+  parent: { column: 'entryId', type: ENTRY_TYPE },
   orderBy: 'entryId, "order"',
   // A photo has no timestamp. `arrangeMergedPhotos` takes its kind and order from the newer entry.
   mergeRows: (localPhoto) => localPhoto,

@@ -1,7 +1,7 @@
 import { selectFirstRow, upsertRows } from '@/src/shared/database/sql';
 import { getNextTimestamps } from '@/src/shared/database/versionedRows';
 import type { SqlConnection } from '@/src/shared/services/Sqlite';
-import type { DiaryFormValues } from './diaryForm';
+import type { EntryValues } from './diaryForm';
 import type { DatedPhoto, DiaryEntryWithPhotos, PhotoFilter } from './diaryPhotos';
 import { ENTRY_TYPE, PHOTO_TYPE, type DiaryEntry, type DiaryPhoto, type PhotoKind } from './diaryRecords';
 import { collapseWhitespace, EXCERPT_LENGTH, type DiarySummary } from './diarySummary';
@@ -11,22 +11,24 @@ const NO_LIMIT = -1;
 /** Returns at most `limit` summaries, newest first. The order is that of `diary_entry_by_date`, so nothing is sorted. */
 export async function selectDiarySummaries(
   database: SqlConnection,
-  limit = NO_LIMIT,
+  pregnancyId: string,
+  { limit = NO_LIMIT, lastDate = '9999-12-31' } = {},
 ): Promise<DiarySummary[]> {
   const rows = await database.selectRows<DiarySummary>(
     `SELECT id, date, title, substr(ltrim(body, char(9, 10, 13, 32)), 1, ${EXCERPT_LENGTH}) AS excerpt,
        (SELECT count(*) FROM diary_photo WHERE entryId = entry.id) AS photoCount,
        (SELECT fileName FROM diary_photo WHERE entryId = entry.id ORDER BY "order" LIMIT 1) AS thumbnailFileName
-     FROM diary_entry AS entry ORDER BY date DESC, createdAt DESC LIMIT ?`,
-    [limit],
+     FROM diary_entry AS entry WHERE pregnancyId = ? AND date <= ? ORDER BY date DESC, createdAt DESC LIMIT ?`,
+    [pregnancyId, lastDate, limit],
   );
   return rows.map((row) => ({ ...row, excerpt: collapseWhitespace(row.excerpt) }));
 }
 
 export function selectEntryTexts(
   database: SqlConnection,
+  pregnancyId: string,
 ): Promise<Pick<DiaryEntry, 'id' | 'title' | 'body'>[]> {
-  return database.selectRows('SELECT id, title, body FROM diary_entry');
+  return database.selectRows('SELECT id, title, body FROM diary_entry WHERE pregnancyId = ?', [pregnancyId]);
 }
 
 export async function selectEntry(
@@ -45,17 +47,27 @@ export async function selectEntry(
 }
 
 /** Returns the matching photos, oldest first. */
-export function selectDatedPhotos(database: SqlConnection, filter: PhotoFilter): Promise<DatedPhoto[]> {
+export function selectDatedPhotos(
+  database: SqlConnection,
+  pregnancyId: string,
+  filter: PhotoFilter,
+): Promise<DatedPhoto[]> {
   const [column, value] = 'kind' in filter ? ['kind', filter.kind] : ['entryId', filter.entryId];
   return database.selectRows(
     `SELECT photo.*, entry.date FROM diary_photo AS photo JOIN diary_entry AS entry ON entry.id = photo.entryId
-     WHERE photo.${column} = ? ORDER BY entry.date, entry.createdAt, entry.id, photo."order"`,
-    [value],
+     WHERE entry.pregnancyId = ? AND photo.${column} = ? ORDER BY entry.date, entry.createdAt, entry.id, photo."order"`,
+    [pregnancyId, value],
   );
 }
 
-export async function selectStoredPhotoKinds(database: SqlConnection): Promise<PhotoKind[]> {
-  const rows = await database.selectRows<{ kind: PhotoKind }>('SELECT DISTINCT kind FROM diary_photo');
+export async function selectStoredPhotoKinds(
+  database: SqlConnection,
+  pregnancyId: string,
+): Promise<PhotoKind[]> {
+  const rows = await database.selectRows<{ kind: PhotoKind }>(
+    'SELECT DISTINCT kind FROM diary_photo JOIN diary_entry AS entry ON entry.id = entryId WHERE pregnancyId = ?',
+    [pregnancyId],
+  );
   return rows.map(({ kind }) => kind);
 }
 
@@ -69,7 +81,7 @@ export function selectPhotosById(database: SqlConnection, photoIds: string[]): P
 export async function upsertEntry(
   database: SqlConnection,
   entryId: string,
-  { photos, ...fields }: DiaryFormValues,
+  { photos, ...fields }: EntryValues & Pick<DiaryEntry, 'pregnancyId'>,
   now: Date,
 ): Promise<void> {
   const timestamps = getNextTimestamps(await selectEntry(database, entryId), now);

@@ -72,6 +72,7 @@ async function readPhotosByDate(
 export async function convertFoundPhotosToEntries(
   services: FoundPhotoServices,
   database: SqlConnection,
+  pregnancyId: string,
   control: TaskControl,
 ): Promise<number> {
   const photosByDate = await readPhotosByDate(services, await selectFoundPhotoNames(database), control);
@@ -83,7 +84,7 @@ export async function convertFoundPhotosToEntries(
         await upsertEntry(
           database,
           createUuid(),
-          { date, title: '', body: '', photos },
+          { pregnancyId, date, title: '', body: '', photos },
           services.clock.getNow(),
         );
       }

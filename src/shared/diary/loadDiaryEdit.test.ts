@@ -6,7 +6,7 @@ import {
   REPLACE,
   restoreBytes,
 } from '@/tests/support/archives';
-import { buildDiaryEntry, buildDiaryPhoto } from '@/tests/support/builders';
+import { buildDiaryEntry, buildDiaryPhoto, PREGNANCY_ID } from '@/tests/support/builders';
 import { buildRecordSet } from '@/tests/support/buildRecordSet';
 import { createDiaryEditSession } from './DiaryEditSession';
 import { loadDiaryEdit } from './loadDiaryEdit';
@@ -19,7 +19,7 @@ let context;
 
 function loadEdit(request) {
   return context.storage.runOperation((database) =>
-    loadDiaryEdit(database, { defaultDate: '2025-06-25', ...request }),
+    loadDiaryEdit(database, { pregnancyId: PREGNANCY_ID, defaultDate: '2025-06-25', ...request }),
   );
 }
 

@@ -8,6 +8,7 @@ import { selectEntry, selectPhotosById } from './diaryRepository';
 
 /** What the editor starts from, and where it writes. */
 export interface DiaryEdit {
+  pregnancyId: string;
   draftId: string;
   /** The entry that Save writes. It differs from `draftId` only for a conflicting draft. */
   entryId: string;
@@ -21,10 +22,11 @@ export interface DiaryEdit {
 }
 
 interface EditRequest {
+  pregnancyId: string;
   entryId?: string;
   date?: IsoDate;
   /** The date of a new entry when `date` is not given. */
-  defaultDate: IsoDate;
+  defaultDate: IsoDate | null;
 }
 
 /** Merge can add photos without changing `updatedAt`. File names are left out, since a restore renames files. */
@@ -32,9 +34,10 @@ function getRevision({ updatedAt, photos }: DiaryEntryWithPhotos): string {
   return JSON.stringify([updatedAt, ...photos.map(({ id }) => id)]);
 }
 
-function startNewEdit(date: IsoDate, entryId = createUuid()): DiaryEdit {
+function startNewEdit(pregnancyId: string, date: IsoDate | null, entryId = createUuid()): DiaryEdit {
   const values = { date, title: '', body: '', photos: [] };
   return {
+    pregnancyId,
     draftId: entryId,
     entryId,
     isEntryStored: false,
@@ -49,7 +52,7 @@ function startStoredEdit(entry: DiaryEntryWithPhotos): DiaryEdit {
   const { id, date, title, body } = entry;
   const values = { date, title, body, photos: entry.photos.map(({ entryId, order, ...photo }) => photo) };
   return {
-    ...startNewEdit(date, id),
+    ...startNewEdit(entry.pregnancyId, date, id),
     isEntryStored: true,
     baseRevision: getRevision(entry),
     baseValues: values,
@@ -74,12 +77,18 @@ async function reconcilePhotos(
   });
 }
 
-async function resumeDraft(database: SqlConnection, draft: DiaryDraft): Promise<DiaryEdit> {
+async function resumeDraft(
+  database: SqlConnection,
+  pregnancyId: string,
+  draft: DiaryDraft,
+): Promise<DiaryEdit> {
   const { id, date, title, body, baseRevision } = draft;
   const entry = await selectEntry(database, id);
   const isConflicting = entry !== null && getRevision(entry) !== baseRevision;
   const edit =
-    entry && !isConflicting ? startStoredEdit(entry) : startNewEdit(date, isConflicting ? createUuid() : id);
+    entry && !isConflicting
+      ? startStoredEdit(entry)
+      : startNewEdit(pregnancyId, date, isConflicting ? createUuid() : id);
   return {
     ...edit,
     draftId: id,
@@ -91,17 +100,18 @@ async function resumeDraft(database: SqlConnection, draft: DiaryDraft): Promise<
 
 /**
  * Resumes the draft of `entryId`. Without `entryId`, resumes the latest draft of a new entry, on `date` if that is
- * given. Returns null when `entryId` names neither an entry nor a draft.
+ * given. If `entryId` names neither an entry nor a draft, it starts that entry on `date`, and without one returns null.
  */
 export async function loadDiaryEdit(
   database: SqlConnection,
-  { entryId, date, defaultDate }: EditRequest,
+  { pregnancyId, entryId, date, defaultDate }: EditRequest,
 ): Promise<DiaryEdit | null> {
-  const draft = (await selectDrafts(database)).find((candidate) =>
+  const draft = (await selectDrafts(database, pregnancyId)).find((candidate) =>
     entryId ? candidate.id === entryId : !candidate.hasStoredEntry && (!date || candidate.date === date),
   );
-  if (draft) return resumeDraft(database, draft);
-  if (!entryId) return startNewEdit(date ?? defaultDate);
+  if (draft) return resumeDraft(database, pregnancyId, draft);
+  if (!entryId) return startNewEdit(pregnancyId, date ?? defaultDate);
   const entry = await selectEntry(database, entryId);
-  return entry && startStoredEdit(entry);
+  if (entry) return startStoredEdit(entry);
+  return date ? startNewEdit(pregnancyId, date, entryId) : null;
 }

@@ -1,10 +1,11 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useId } from 'react';
-import { useStorage, useStorageQuery, type StorageQuery } from '@/src/shared/database/useStorage';
-import { clampDate, type IsoDate } from '@/src/shared/dates/calendarDate';
+import { useStorage } from '@/src/shared/database/useStorage';
+import { getDefaultDate, type IsoDate } from '@/src/shared/dates/calendarDate';
 import { useToday } from '@/src/shared/dates/useToday';
 import { getRecordDateRange } from '@/src/shared/pregnancy/gestation';
 import { usePregnancy } from '@/src/shared/pregnancy/usePregnancy';
+import { usePregnancyQuery, type PregnancyQuery } from '@/src/shared/pregnancy/usePregnancyQuery';
 import { selectDrafts, type DiaryDraft } from './diaryDraftRepository';
 import type { DatedPhoto, DiaryEntryWithPhotos, PhotoFilter } from './diaryPhotos';
 import type { PhotoKind } from './diaryRecords';
@@ -22,29 +23,31 @@ import { loadDiaryEdit, type DiaryEdit } from './loadDiaryEdit';
 export const DIARY_KEY = ['diary'];
 export const DRAFTS_KEY = [...DIARY_KEY, 'drafts'];
 
-export const SUMMARIES_QUERY: StorageQuery<DiarySummary[]> = {
+export const SUMMARIES_QUERY: PregnancyQuery<DiarySummary[]> = {
   queryKey: [...DIARY_KEY, 'summaries'],
-  selectData: (database) => selectDiarySummaries(database),
+  selectData: selectDiarySummaries,
 };
 
-export const DRAFTS_QUERY: StorageQuery<DiaryDraft[]> = { queryKey: DRAFTS_KEY, selectData: selectDrafts };
+export const DRAFTS_QUERY: PregnancyQuery<DiaryDraft[]> = { queryKey: DRAFTS_KEY, selectData: selectDrafts };
 
 /** Every entry, newest first. */
 export function useDiarySummaries(): UseQueryResult<DiarySummary[]> {
-  return useStorageQuery(SUMMARIES_QUERY);
+  return usePregnancyQuery(SUMMARIES_QUERY);
 }
 
 /** The data is null for an empty diary. */
 export function useLatestDiarySummary(): UseQueryResult<DiarySummary | null> {
-  return useStorageQuery({
-    queryKey: [...DIARY_KEY, 'latest'],
-    selectData: async (database) => (await selectDiarySummaries(database, 1))[0] ?? null,
+  const today = useToday();
+  return usePregnancyQuery({
+    queryKey: [...DIARY_KEY, 'latest', today],
+    selectData: async (database, pregnancyId) =>
+      (await selectDiarySummaries(database, pregnancyId, { limit: 1, lastDate: today }))[0] ?? null,
   });
 }
 
 /** The data is null for a missing entry. */
 export function useDiaryEntry(entryId: string): UseQueryResult<DiaryEntryWithPhotos | null> {
-  return useStorageQuery({
+  return usePregnancyQuery({
     queryKey: [...DIARY_KEY, 'entry', entryId],
     selectData: (database) => selectEntry(database, entryId),
   });
@@ -52,38 +55,41 @@ export function useDiaryEntry(entryId: string): UseQueryResult<DiaryEntryWithPho
 
 /** Oldest first. */
 export function useDatedPhotos(filter: PhotoFilter): UseQueryResult<DatedPhoto[]> {
-  return useStorageQuery({
+  return usePregnancyQuery({
     queryKey: [...DIARY_KEY, 'photos', filter],
-    selectData: (database) => selectDatedPhotos(database, filter),
+    selectData: (database, pregnancyId) => selectDatedPhotos(database, pregnancyId, filter),
   });
 }
 
 /** The types that at least one stored photo has. */
 export function useStoredPhotoKinds(): UseQueryResult<PhotoKind[]> {
-  return useStorageQuery({ queryKey: [...DIARY_KEY, 'photoKinds'], selectData: selectStoredPhotoKinds });
+  return usePregnancyQuery({ queryKey: [...DIARY_KEY, 'photoKinds'], selectData: selectStoredPhotoKinds });
 }
 
 export function useDiarySearchIndex(): UseQueryResult<SearchIndex> {
-  return useStorageQuery({
+  return usePregnancyQuery({
     queryKey: [...DIARY_KEY, 'searchIndex'],
-    selectData: async (database) => buildSearchIndex(await selectEntryTexts(database)),
+    selectData: async (database, pregnancyId) =>
+      buildSearchIndex(await selectEntryTexts(database, pregnancyId)),
   });
 }
 
 /** Refreshed when an editor closes. */
 export function useDiaryDrafts(): UseQueryResult<DiaryDraft[]> {
-  return useStorageQuery(DRAFTS_QUERY);
+  return usePregnancyQuery(DRAFTS_QUERY);
 }
 
 /** Reads once for each mounted editor: a cached result would be older than the draft. */
 export function useDiaryEdit(entryId?: string, date?: IsoDate): UseQueryResult<DiaryEdit | null> {
   const storage = useStorage();
-  const dateRange = getRecordDateRange(usePregnancy().dueDate);
-  const defaultDate = clampDate(useToday(), dateRange);
+  const { id: pregnancyId, dueDate } = usePregnancy();
+  const defaultDate = getDefaultDate(useToday(), getRecordDateRange(dueDate));
   return useQuery({
     queryKey: ['diaryEdit', useId()],
     queryFn: () =>
-      storage.runOperation((database) => loadDiaryEdit(database, { entryId, date, defaultDate })),
+      storage.runOperation((database) =>
+        loadDiaryEdit(database, { pregnancyId, entryId, date, defaultDate }),
+      ),
     gcTime: 0,
   });
 }

@@ -6,12 +6,19 @@ import { useStorage } from '@/src/shared/database/useStorage';
 import { usePregnancy } from '@/src/shared/pregnancy/usePregnancy';
 import { useServices } from '@/src/shared/services/useServices';
 import { createDiaryEditSession, type DiaryEditSession } from './DiaryEditSession';
-import { areFormValuesEqual, createDiaryFormSchema, type DiaryFormValues } from './diaryForm';
+import {
+  areFormValuesEqual,
+  createDiaryFormSchema,
+  type DiaryFormValues,
+  type EntryValues,
+} from './diaryForm';
 import type { DiaryEdit } from './loadDiaryEdit';
 import { DRAFTS_KEY } from './useDiary';
 
+export type DiaryFormHandle = UseFormReturn<DiaryFormValues, unknown, EntryValues>;
+
 interface DiaryForm {
-  form: UseFormReturn<DiaryFormValues>;
+  form: DiaryFormHandle;
   session: DiaryEditSession;
   hasChanges: boolean;
   /** Set if the last write of the draft failed, so the changes would not survive a kill. */

@@ -1,6 +1,7 @@
 import { t } from '@lingui/core/macro';
 import { useQueryClient, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 import { useStorage, useStorageMutation, useStorageQuery } from '@/src/shared/database/useStorage';
+import { usePregnancy } from '@/src/shared/pregnancy/usePregnancy';
 import { useServices } from '@/src/shared/services/useServices';
 import { useCancelableTask, type CancelableTask } from '@/src/shared/tasks/useCancelableTask';
 import { convertFoundPhotosToEntries, selectFoundPhotoNames, unregisterFoundPhotos } from './foundPhotos';
@@ -17,12 +18,13 @@ export function useFoundPhotoNames(): UseQueryResult<string[]> {
 export function useKeepFoundPhotos(): CancelableTask<void, number> {
   const services = useServices();
   const storage = useStorage();
+  const pregnancyId = usePregnancy().id;
   const queryClient = useQueryClient();
 
   return useCancelableTask(
     async (_input: void, control) => {
       const count = await storage.runOperation((database) =>
-        convertFoundPhotosToEntries(services, database, control),
+        convertFoundPhotosToEntries(services, database, pregnancyId, control),
       );
       await queryClient.invalidateQueries({ queryKey: DIARY_KEY });
       return count;

@@ -25,8 +25,13 @@ export function createTextSchema(maxLength: number): z.ZodString {
 }
 
 /** `storedDate` stays valid even outside `range`, which a due date change can move. */
-export function createDateSchema(range: DateRange, storedDate?: IsoDate): z.ZodString {
-  return z.string().refine((date) => date === storedDate || isDateInRange(date, range), {
-    error: formatRangeRequest(range),
-  });
+export function createDateSchema(
+  range: DateRange,
+  storedDate?: IsoDate | null,
+): z.ZodType<IsoDate, IsoDate | null> {
+  const error = formatRangeRequest(range);
+  const dateSchema = z
+    .string({ error })
+    .refine((date) => date === storedDate || isDateInRange(date, range), { error });
+  return z.string().nullable().pipe(dateSchema);
 }

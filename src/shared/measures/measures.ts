@@ -67,6 +67,13 @@ export const HEIGHT_MEASURES: Record<WeightUnit, Measure> = {
   lb: { ...HEIGHT, unit: 'in', majorUnit: { symbol: 'ft', size: 12 }, unitSize: CENTIMETERS_PER_INCH },
 };
 
+const BIRTH_LENGTH = { ...HEIGHT, storedRange: { min: 15, max: 70 } };
+
+export const BIRTH_LENGTH_MEASURES: Record<WeightUnit, Measure> = {
+  kg: { ...BIRTH_LENGTH, unit: 'cm', unitSize: 1 },
+  lb: { ...BIRTH_LENGTH, unit: 'in', unitSize: CENTIMETERS_PER_INCH },
+};
+
 export function roundToDecimals(value: number, decimalCount: number, round = Math.round): number {
   return round(value * 10 ** decimalCount) / 10 ** decimalCount;
 }

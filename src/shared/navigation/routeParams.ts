@@ -26,6 +26,9 @@ export type RootStackParams = DiaryParams &
     Settings: undefined;
     DueDate: undefined;
     Birth: undefined;
+    Babies: undefined;
+    NewPregnancy: undefined;
+    EarlierPregnancies: undefined;
     Loss: undefined;
     Privacy: undefined;
     Sources: undefined;

@@ -1,9 +1,12 @@
-import { DEFAULT_DATING_INPUT, resolveDating } from './dating';
+import { buildPregnancy } from '@/tests/support/builders';
+import { DEFAULT_DATING_INPUT, getDateKey, resolveDating, restoreDatingInput } from './dating';
 import { formatDatingError } from './datingText';
+import { getDueDateRanges } from './dueDateRanges';
 
 function resolveMethod(method, date, overrides = {}) {
   return resolveDating(
-    { ...DEFAULT_DATING_INPUT, method, dates: { [method]: date }, ...overrides },
+    { ...DEFAULT_DATING_INPUT, method, dates: { [getDateKey(method)]: date }, ...overrides },
+    getDueDateRanges([], null, '2025-05-01'),
     '2025-05-01',
   );
 }
@@ -36,4 +39,26 @@ it.each([
 
 it('moves the due date earlier for a short cycle', () => {
   expect(resolveMethod('cycle', '2025-01-03', { cycleLengthDays: 24 }).dating.dueDate).toBe('2025-10-06');
+});
+
+it.each([
+  ['lmp', '2025-01-03', {}],
+  ['cycle', '2025-01-03', { cycleLengthDays: 35 }],
+  ['transfer', '2025-01-22', { embryoAgeDays: 3 }],
+  ['scan', '2025-03-14', { scanWeek: 10, scanDayOfWeek: 2 }],
+  ['conception', '2025-01-17', {}],
+])('restores the input of the method %s', (method, date, values) => {
+  const { dating } = resolveMethod(method, date, values);
+
+  expect(restoreDatingInput(dating)).toMatchObject({
+    method,
+    dates: { [getDateKey(method)]: date },
+    ...values,
+  });
+});
+
+it('restores a due date that its method no longer gives as that date', () => {
+  const pregnancy = buildPregnancy({ datingMethod: 'cycle', lmpDate: '2025-01-03', cycleLengthDays: 35 });
+
+  expect(restoreDatingInput(pregnancy).method).toBe('dueDate');
 });

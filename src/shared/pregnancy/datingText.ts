@@ -23,7 +23,8 @@ function formatMethodRange(method: DatingMethod, range: DateRange): string {
 }
 
 export function formatDatingError(method: DatingMethod, error: DatingError): string {
-  if (error.code === 'missingDate') return t`Choose a date first.`;
+  if (error.range.firstDate > error.range.lastDate)
+    return t`No date fits this way yet. Try again later, or choose another way.`;
   const request = formatMethodRange(method, error.range);
   return error.code === 'futureDate' ? joinSentences([t`That date is in the future.`, request]) : request;
 }

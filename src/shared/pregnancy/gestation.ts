@@ -1,5 +1,6 @@
 import {
   addCalendarDays,
+  addCalendarMonths,
   clampDate,
   countDaysBetween,
   type DateRange,
@@ -79,7 +80,7 @@ export function getCalendarRange(dueDate: IsoDate): DateRange {
   };
 }
 
-/** Returns the dates that can be picked for an entry, a weight or an appointment: days −14 to 330. */
+/** Returns the dates that can be picked for an entry or a weight: days −14 to 330. */
 export function getRecordDateRange(dueDate: IsoDate): DateRange {
   return {
     firstDate: getDateOfGestDay(dueDate, FIRST_RECORD_GEST_DAY),
@@ -87,8 +88,18 @@ export function getRecordDateRange(dueDate: IsoDate): DateRange {
   };
 }
 
-/** Returns the dates that can be picked for a birth or a loss: the record range, up to today. */
-export function getEndDateRange(dueDate: IsoDate, today: IsoDate): DateRange {
+/** An appointment can be up to a year after the due date. */
+export function getAppointmentDateRange(dueDate: IsoDate): DateRange {
+  return { ...getRecordDateRange(dueDate), lastDate: addCalendarMonths(dueDate, 12) };
+}
+
+/** Returns the dates that can be picked for a loss: the record range, up to today. */
+export function getLossDateRange(dueDate: IsoDate, today: IsoDate): DateRange {
   const recordRange = getRecordDateRange(dueDate);
   return { ...recordRange, lastDate: clampDate(today, recordRange) };
+}
+
+/** As `getLossDateRange`, from day 0. It is empty before that day. */
+export function getBirthDateRange(dueDate: IsoDate, today: IsoDate): DateRange {
+  return { ...getLossDateRange(dueDate, today), firstDate: getDateOfGestDay(dueDate, 0) };
 }

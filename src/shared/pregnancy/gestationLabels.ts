@@ -113,6 +113,11 @@ export function formatDistanceFromDue(daysToDue: number): string {
 /** "due Oct 10, 2025", "born Oct 3, 2025" or "ended Apr 1, 2025" */
 export function formatPregnancyStatus(timeline: PregnancyTimeline): string {
   const date = formatMediumDate(timeline.endDate ?? timeline.dueDate);
-  const statuses = { ongoing: t`due ${date}`, birth: t`born ${date}`, loss: t`ended ${date}` };
+  const statuses = {
+    ongoing: t`due ${date}`,
+    unfinished: t`due ${date}`,
+    birth: t`born ${date}`,
+    loss: t`ended ${date}`,
+  };
   return statuses[getPregnancyPolicy(timeline).state];
 }

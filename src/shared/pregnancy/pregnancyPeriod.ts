@@ -1,10 +1,10 @@
 import type { IsoDate } from '@/src/shared/dates/calendarDate';
 import { getGestationalAge } from './gestation';
-import { getPregnancyPolicy } from './pregnancyPolicy';
+import { getPregnancyPolicy, type PregnancyStatus } from './pregnancyPolicy';
 import type { Pregnancy } from './pregnancyRecord';
 
 /** The fields of a pregnancy that decide how a date is labeled. */
-export type PregnancyTimeline = Pick<Pregnancy, 'dueDate' | 'endDate' | 'outcome'>;
+export type PregnancyTimeline = Pick<Pregnancy, 'dueDate' | 'endDate' | 'outcome'> & PregnancyStatus;
 
 /** The span that a date is grouped under: a diary heading or a chapter of the EPUB. */
 export type PregnancyPeriod =

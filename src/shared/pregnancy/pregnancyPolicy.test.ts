@@ -1,30 +1,23 @@
 import { buildPregnancy } from '@/tests/support/builders';
 import { getPregnancyPolicy } from './pregnancyPolicy';
 
+const REVEALED_FLAGS = ['areBabyWeightsVisible', 'arePhotosVisible'];
+const BABY_FLAGS = [
+  'isDueDateVisible',
+  'isBabyVisible',
+  'areReferencesVisible',
+  'areAppointmentsVisible',
+  ...REVEALED_FLAGS,
+];
+
 it.each([
-  [
-    null,
-    [
-      'isCountdownVisible',
-      'isDueDateVisible',
-      'areReferencesVisible',
-      'areBabyWeightsVisible',
-      'arePhotosVisible',
-    ],
-  ],
-  [
-    'birth',
-    [
-      'isBirthVisible',
-      'isDueDateVisible',
-      'areReferencesVisible',
-      'areBabyWeightsVisible',
-      'arePhotosVisible',
-    ],
-  ],
-  ['ended', []],
-])('with the outcome %s sets only %j', (outcome, expectedFlags) => {
-  const policy = getPregnancyPolicy(buildPregnancy({ outcome }));
+  [{}, ['isCountdownVisible', ...BABY_FLAGS]],
+  [{ isEarlier: true }, BABY_FLAGS],
+  [{ outcome: 'birth' }, ['isBirthVisible', ...BABY_FLAGS]],
+  [{ outcome: 'ended' }, []],
+  [{ outcome: 'ended', isRevealed: true }, REVEALED_FLAGS],
+])('for %j sets only %j', (fields, expectedFlags) => {
+  const policy = getPregnancyPolicy(buildPregnancy(fields));
 
   expect(Object.keys(policy).filter((flag) => policy[flag] === true)).toEqual(expectedFlags);
 });

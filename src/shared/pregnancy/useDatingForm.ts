@@ -1,10 +1,23 @@
 import { useState } from 'react';
+import { getEnclosingRange, type DateRange } from '@/src/shared/dates/calendarDate';
 import { useToday } from '@/src/shared/dates/useToday';
-import { resolveDating, type Dating, type DatingInput } from './dating';
+import {
+  DEFAULT_DATING_INPUT,
+  getMethodDateRanges,
+  resolveDating,
+  restoreDatingInput,
+  type Dating,
+  type DatingInput,
+} from './dating';
 import { formatDatingError } from './datingText';
+import { getDueDateRanges } from './dueDateRanges';
+import type { Pregnancy } from './pregnancyRecord';
+import { usePregnancies } from './usePregnancy';
 
 export interface DatingForm {
   input: DatingInput;
+  /** The dates that the method's picker offers. */
+  range: DateRange;
   /** Null while the input is incomplete or refused. */
   dating: Dating | null;
   /** A missing date is reported only after a submit. */
@@ -14,16 +27,20 @@ export interface DatingForm {
   submitForm: (onValid: (dating: Dating) => void) => void;
 }
 
-export function useDatingForm(initialInput: DatingInput): DatingForm {
+/** The form for the due date of `pregnancy`, or of a new one if it is null. */
+export function useDatingForm(pregnancy: Pregnancy | null): DatingForm {
   const today = useToday();
-  const [input, setInput] = useState(initialInput);
+  const dueDateRanges = getDueDateRanges(usePregnancies().data ?? [], pregnancy?.id ?? null, today);
+  const [input, setInput] = useState(pregnancy ? restoreDatingInput(pregnancy) : DEFAULT_DATING_INPUT);
   const [isSubmitted, setIsSubmitted] = useState(false);
-  const { dating, error } = resolveDating(input, today);
-  const isErrorVisible = isSubmitted || input.dates[input.method] !== initialInput.dates[input.method];
+  const { dating, error } = resolveDating(input, dueDateRanges, today);
+  const isErrorVisible = error !== null && (isSubmitted || error.code !== 'missingDate');
+
   return {
     input,
+    range: getEnclosingRange(getMethodDateRanges(input, dueDateRanges, today)),
     dating,
-    error: isErrorVisible && error !== null ? formatDatingError(input.method, error) : undefined,
+    error: isErrorVisible ? formatDatingError(input.method, error) : undefined,
     updateInput(changes) {
       setInput({ ...input, ...changes });
       setIsSubmitted(false);

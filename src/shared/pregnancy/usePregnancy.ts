@@ -1,26 +1,30 @@
 import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
-import { createContext } from 'react';
+import { createContext, useState } from 'react';
 import { v4 as createUuid } from 'uuid';
+import { upsertRows } from '@/src/shared/database/sql';
 import { useStorageMutation, useStorageQuery } from '@/src/shared/database/useStorage';
-import { saveVersionedRow } from '@/src/shared/database/versionedRows';
+import { getNextTimestamps, type RowFields } from '@/src/shared/database/versionedRows';
 import { useRequiredContext } from '@/src/shared/hooks/useRequiredContext';
 import { useServices } from '@/src/shared/services/useServices';
 import type { Dating } from './dating';
-import { getPregnancyPolicy, type PregnancyPolicy } from './pregnancyPolicy';
-import { PREGNANCY_TABLE, type Pregnancy } from './pregnancyRecord';
-import { selectPregnancy } from './pregnancyRepository';
+import { getPregnancyPolicy, type PregnancyPolicy, type PregnancyStatus } from './pregnancyPolicy';
+import { createPregnancy, PREGNANCY_TYPE, type Pregnancy } from './pregnancyRecord';
+import { selectPregnancies, updatePregnancy } from './pregnancyRepository';
 
-export const PREGNANCY_KEY = ['pregnancy'];
+export const PREGNANCIES_KEY = ['pregnancies'];
 
-export const PregnancyContext = createContext<Pregnancy | null>(null);
+/** The pregnancy that every screen shows. */
+export type OpenPregnancy = Pregnancy & Required<PregnancyStatus>;
 
-/** The data is null before Setup. */
-export function usePregnancyQuery(): UseQueryResult<Pregnancy | null> {
-  return useStorageQuery({ queryKey: PREGNANCY_KEY, selectData: selectPregnancy });
+export const PregnancyContext = createContext<OpenPregnancy | null>(null);
+
+/** The data is sorted by due date, and is empty before Setup. */
+export function usePregnancies(): UseQueryResult<Pregnancy[]> {
+  return useStorageQuery({ queryKey: PREGNANCIES_KEY, selectData: selectPregnancies });
 }
 
-/** Returns the pregnancy on a screen that exists only after Setup. */
-export function usePregnancy(): Pregnancy {
+/** Returns the open pregnancy, on a screen that exists only after Setup. */
+export function usePregnancy(): OpenPregnancy {
   return useRequiredContext(PregnancyContext, 'PregnancyContext');
 }
 
@@ -28,16 +32,21 @@ export function usePregnancyPolicy(): PregnancyPolicy {
   return getPregnancyPolicy(usePregnancy());
 }
 
-/** Creates the pregnancy or changes its due date. A null `lmpDate` keeps the stored last period. */
-export function useSaveDating(): UseMutationResult<void, Error, Dating> {
+/** The new pregnancy becomes the open one, since its due date must be the latest. */
+export function useCreatePregnancy(): UseMutationResult<void, Error, Dating> {
   const { clock } = useServices();
-  return useStorageMutation([PREGNANCY_KEY], async (database, dating) => {
-    const stored = await selectPregnancy(database);
-    const fields = {
-      ...(stored ?? { id: createUuid(), endDate: null, outcome: null }),
-      ...dating,
-      lmpDate: dating.lmpDate ?? stored?.lmpDate ?? null,
-    };
-    await saveVersionedRow(database, PREGNANCY_TABLE, fields, clock.getNow());
+  // A second tap on Save must not add a second pregnancy.
+  const [id] = useState(() => createUuid());
+  return useStorageMutation([PREGNANCIES_KEY], async (database, dating) => {
+    const pregnancy = createPregnancy({ id, ...dating, ...getNextTimestamps(null, clock.getNow()) });
+    await upsertRows(database, PREGNANCY_TYPE, [pregnancy]);
   });
+}
+
+export function useUpdatePregnancy(): UseMutationResult<void, Error, Partial<RowFields<Pregnancy>>> {
+  const { clock } = useServices();
+  const { id } = usePregnancy();
+  return useStorageMutation([PREGNANCIES_KEY], (database, changes) =>
+    updatePregnancy(database, id, changes, clock.getNow()),
+  );
 }

@@ -1,38 +1,11 @@
 import type { RecordRow, RecordType } from '@/src/shared/database/RecordType';
-import { fillMissingValues, isNewerRow } from '@/src/shared/database/versionedRows';
+import { fillMissingValues } from '@/src/shared/database/versionedRows';
 import { arrangeMergedPhotos, type OverflowEntryOptions } from '@/src/shared/diary/mergeDiary';
-import type { Pregnancy } from '@/src/shared/pregnancy/pregnancyRecord';
-import { buildRecordLists, RECORD_TYPES, type RecordSet } from './recordTypes';
-
-export type PregnancySource = 'phone' | 'backup';
+import { adoptLocalIds, matchPregnancies, mergePregnancyCopies, type MergeAnswers } from './matchPregnancies';
+import { buildRecordLists, RECORD_TYPES, type RecordLists, type RecordSet } from './recordTypes';
 
 interface MergeOptions extends OverflowEntryOptions {
-  /** The pregnancy to keep if the two conflict. */
-  pregnancySource: PregnancySource;
-}
-
-/** Returns whether two separately created pregnancies disagree, so that no timestamp can decide between them. */
-export function hasPregnancyConflict(local: Pregnancy | null, incoming: Pregnancy | null): boolean {
-  if (!local || !incoming || local.id === incoming.id) return false;
-  return (
-    local.dueDate !== incoming.dueDate ||
-    local.outcome !== incoming.outcome ||
-    local.endDate !== incoming.endDate
-  );
-}
-
-function mergePregnancy(
-  local: Pregnancy | null,
-  incoming: Pregnancy | null,
-  pregnancySource: PregnancySource,
-): Pregnancy | null {
-  if (!local || !incoming) return local ?? incoming;
-  const prefersIncoming =
-    local.id === incoming.id
-      ? isNewerRow(incoming, local)
-      : hasPregnancyConflict(local, incoming) && pregnancySource === 'backup';
-  const [kept, other] = prefersIncoming ? [incoming, local] : [local, incoming];
-  return { ...kept, lmpDate: kept.lmpDate ?? other.lmpDate };
+  answers: MergeAnswers;
 }
 
 /** Returns every row of both lists, and the result of the type's merge rule where both have an id. */
@@ -45,13 +18,27 @@ function mergeById(type: RecordType, localRows: RecordRow[], incomingRows: Recor
   return [...rows.values()];
 }
 
-/** Returns the local records after Merge. Merging the same `incoming` again changes nothing. */
-export function mergeRecords(local: RecordSet, incoming: RecordSet, options: MergeOptions): RecordSet {
+/** Leaves out each incoming draft that the user has since saved as a local entry. */
+function dropSavedDrafts(local: RecordLists, incoming: RecordLists): RecordLists {
+  const entryTimes = new Map(local.entries.map(({ id, updatedAt }) => [id, updatedAt]));
+  return {
+    ...incoming,
+    drafts: incoming.drafts.filter(({ id, updatedAt }) => (entryTimes.get(id) ?? '') < updatedAt),
+  };
+}
+
+/** Returns the local records after Merge. Merging the same `file` again changes nothing. */
+export function mergeRecords(local: RecordSet, file: RecordSet, options: MergeOptions): RecordSet {
+  const matches = matchPregnancies(local, file, options.answers).filter(({ answers }) => answers.isSame);
+  const incoming = dropSavedDrafts(local, adoptLocalIds(file, matches));
   const lists = buildRecordLists((key) => mergeById(RECORD_TYPES[key], local[key], incoming[key]));
+  const mergedCopies = matches.map(mergePregnancyCopies);
   return {
     ...lists,
     ...arrangeMergedPhotos(lists, local, incoming, options),
-    pregnancy: mergePregnancy(local.pregnancy, incoming.pregnancy, options.pregnancySource),
-    settings: fillMissingValues(local.settings, incoming.settings),
+    pregnancies: lists.pregnancies.map(
+      (pregnancy) => mergedCopies.find(({ id }) => id === pregnancy.id) ?? pregnancy,
+    ),
+    settings: fillMissingValues(local.settings, file.settings),
   };
 }

@@ -1,28 +1,20 @@
 import type { RecordRow } from '@/src/shared/database/RecordType';
-import { DEFAULT_SETTINGS, type Preferences } from '@/src/shared/settings/settings';
+import { DEFAULT_SETTINGS, preferencesSchema, type Preferences } from '@/src/shared/settings/settings';
 import type { RecordCounts } from './recordCounts';
 import { mapRecordTypes, type RecordSet } from './recordTypes';
 
 export type ChangeKind = 'added' | 'updated' | 'deleted';
 
-/** The single values that a restore can change, by the name under which the user is told of them. */
-function getNamedValues({ pregnancy, settings }: RecordSet): Record<ValueName, unknown> {
-  const { heightCm, prePregnancyWeightKg, weightUnit, referenceBandsVisible } = {
-    ...DEFAULT_SETTINGS,
-    ...settings,
-  };
-  return {
-    dueDate: pregnancy?.dueDate ?? null,
-    lmpDate: pregnancy?.lmpDate ?? null,
-    outcome: pregnancy?.outcome ? `${pregnancy.outcome} ${pregnancy.endDate}` : null,
-    heightCm,
-    prePregnancyWeightKg,
-    weightUnit,
-    referenceBandsVisible,
-  };
-}
+const PREGNANCY_VALUE_NAMES = [
+  'dueDate',
+  'lmpDate',
+  'endDate',
+  'prePregnancyWeightKg',
+  'activeBabies',
+] as const;
 
-export type ValueName = 'dueDate' | 'lmpDate' | 'outcome' | keyof Preferences;
+/** The single values that a restore can change, which the user is told of by name. */
+export type ValueName = (typeof PREGNANCY_VALUE_NAMES)[number] | keyof Preferences;
 
 export type RecordChanges = Record<ChangeKind, { counts: RecordCounts; valueNames: ValueName[] }>;
 
@@ -48,15 +40,41 @@ function listRowChanges(beforeRows: RecordRow[], afterRows: RecordRow[]): (Chang
   return [...changes, ...Array.from(unmatchedRows, (): ChangeKind => 'deleted')];
 }
 
+function listValueChanges(before: RecordSet, after: RecordSet): [ValueName, ChangeKind | null][] {
+  const [beforeSettings, afterSettings] = [
+    { ...DEFAULT_SETTINGS, ...before.settings },
+    { ...DEFAULT_SETTINGS, ...after.settings },
+  ];
+  const settingChanges = preferencesSchema
+    .keyof()
+    .options.map((name): [ValueName, ChangeKind | null] => [
+      name,
+      getValueChange(beforeSettings[name], afterSettings[name]),
+    ]);
+  const pregnancyChanges = before.pregnancies.flatMap((beforeRow) => {
+    const afterRow = after.pregnancies.find(({ id }) => id === beforeRow.id);
+    return PREGNANCY_VALUE_NAMES.map((name): [ValueName, ChangeKind | null] => [
+      name,
+      getValueChange(beforeRow[name], afterRow?.[name] ?? null),
+    ]);
+  });
+  return [...pregnancyChanges, ...settingChanges];
+}
+
 export function compareRecordSets(before: RecordSet, after: RecordSet): RecordChanges {
   const rowChanges = mapRecordTypes((key) => listRowChanges(before[key], after[key]));
-  const [beforeValues, afterValues] = [getNamedValues(before), getNamedValues(after)];
-  const valueNames = Object.keys(beforeValues) as ValueName[];
+  const valueChanges = listValueChanges(before, after);
 
   function collectChanges(kind: ChangeKind): RecordChanges[ChangeKind] {
+    const counts = mapRecordTypes((key) => rowChanges[key].filter((change) => change === kind).length);
+    const valueNames = [
+      ...new Set(valueChanges.flatMap(([name, change]) => (change === kind ? [name] : []))),
+    ];
+    // The names say more about a changed pregnancy than its count does.
+    const hasNamedChange = valueChanges.some(([name, change]) => change && !(name in DEFAULT_SETTINGS));
     return {
-      counts: mapRecordTypes((key) => rowChanges[key].filter((change) => change === kind).length),
-      valueNames: valueNames.filter((name) => getValueChange(beforeValues[name], afterValues[name]) === kind),
+      counts: kind === 'updated' && hasNamedChange ? { ...counts, pregnancies: 0 } : counts,
+      valueNames,
     };
   }
 

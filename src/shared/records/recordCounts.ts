@@ -7,9 +7,10 @@ export function countRecords(records: RecordLists): RecordCounts {
   return mapRecordTypes((key) => records[key].length);
 }
 
+/** The types that the user thinks of as collections. */
+export const COLLECTION_KEYS = RECORD_KEYS.filter((key) => !RECORD_TYPES[key].isDetail);
+
 /** Returns "3 entries" and the like, for each count that is not zero. */
-export function formatRecordCounts(counts: RecordCounts): string[] {
-  return RECORD_KEYS.filter((key) => counts[key] > 0).map((key) =>
-    formatRowCount(RECORD_TYPES[key], counts[key]),
-  );
+export function formatRecordCounts(counts: RecordCounts, keys = COLLECTION_KEYS): string[] {
+  return keys.filter((key) => counts[key] > 0).map((key) => formatRowCount(RECORD_TYPES[key], counts[key]));
 }

@@ -1,14 +1,12 @@
 import type { RecordRow } from '@/src/shared/database/RecordType';
 import { runTransaction, selectFirstRow, upsertRows } from '@/src/shared/database/sql';
-import { PREGNANCY_TABLE } from '@/src/shared/pregnancy/pregnancyRecord';
-import { selectPregnancy } from '@/src/shared/pregnancy/pregnancyRepository';
 import type { SqlConnection } from '@/src/shared/services/Sqlite';
 import { selectSettings, SETTINGS_TABLE, upsertSettings } from '@/src/shared/settings/settingsRepository';
 import type { RecordCounts } from './recordCounts';
 import { readRecordLists, RECORD_KEYS, RECORD_TYPES, type RecordSet } from './recordTypes';
 
 /** The tables of a `RecordSet`, each after the table that it references. */
-export const RECORD_SET_TABLE_NAMES = [PREGNANCY_TABLE, ...Object.values(RECORD_TYPES), SETTINGS_TABLE].map(
+export const RECORD_SET_TABLE_NAMES = [...Object.values(RECORD_TYPES), SETTINGS_TABLE].map(
   ({ name }) => name,
 );
 
@@ -16,17 +14,17 @@ export async function selectRecordSet(database: SqlConnection): Promise<RecordSe
   const lists = await readRecordLists((key) =>
     database.selectRows(`SELECT * FROM ${RECORD_TYPES[key].name} ORDER BY ${RECORD_TYPES[key].orderBy}`),
   );
-  return { pregnancy: await selectPregnancy(database), ...lists, settings: await selectSettings(database) };
+  return { ...lists, settings: await selectSettings(database) };
 }
 
 export function upsertRecordSet(database: SqlConnection, records: RecordSet): Promise<void> {
   return runTransaction(database, async () => {
-    if (records.pregnancy) await upsertRows(database, PREGNANCY_TABLE, [records.pregnancy]);
     for (const key of RECORD_KEYS) await upsertRows<RecordRow>(database, RECORD_TYPES[key], records[key]);
     await upsertSettings(database, records.settings);
   });
 }
 
+/** Counts the rows of every pregnancy. */
 export async function selectRecordCounts(database: SqlConnection): Promise<RecordCounts> {
   const columns = RECORD_KEYS.map((key) => `(SELECT count(*) FROM ${RECORD_TYPES[key].name}) AS ${key}`);
   const counts = await selectFirstRow<RecordCounts>(database, `SELECT ${columns.join(', ')}`);

@@ -10,7 +10,7 @@ async function selectNames(source) {
 }
 
 it('declares every table that a backup carries', async () => {
-  const deviceTableNames = ['diary_draft', 'found_photo'];
+  const deviceTableNames = ['found_photo'];
 
   expect(await selectNames("SELECT name FROM sqlite_master WHERE type = 'table'")).toEqual(
     [...RECORD_SET_TABLE_NAMES, ...deviceTableNames].sort(),

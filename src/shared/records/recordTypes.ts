@@ -1,20 +1,24 @@
 import { APPOINTMENT_TYPE, type ClinicAppointment } from '@/src/shared/appointments/appointmentRecord';
+import { BABY_TYPE, type Baby } from '@/src/shared/babies/babyRecord';
 import type { RecordRow, RecordType } from '@/src/shared/database/RecordType';
 import { ENTRY_TYPE, PHOTO_TYPE, type DiaryEntry, type DiaryPhoto } from '@/src/shared/diary/diaryRecords';
-import type { Pregnancy } from '@/src/shared/pregnancy/pregnancyRecord';
+import { DRAFT_TYPE, type DraftRow } from '@/src/shared/diary/draftRecord';
+import { PREGNANCY_TYPE, type Pregnancy } from '@/src/shared/pregnancy/pregnancyRecord';
 import type { Settings } from '@/src/shared/settings/settings';
 import { WEIGHT_TYPE, type WeightRecord } from '@/src/shared/weights/weightRecord';
 
 export interface RecordLists {
+  pregnancies: Pregnancy[];
+  babies: Baby[];
   entries: DiaryEntry[];
   photos: DiaryPhoto[];
+  drafts: DraftRow[];
   weights: WeightRecord[];
   appointments: ClinicAppointment[];
 }
 
-/** Every stored row except drafts. `settings` holds only the keys that are stored. */
+/** Everything that a full backup holds. `settings` has only the keys that are stored. */
 export interface RecordSet extends RecordLists {
-  pregnancy: Pregnancy | null;
   settings: Partial<Settings>;
 }
 
@@ -22,8 +26,11 @@ export type RecordKey = keyof RecordLists;
 
 /** Each type follows the types that it references. */
 export const RECORD_TYPES: Record<RecordKey, RecordType> = {
+  pregnancies: PREGNANCY_TYPE,
+  babies: BABY_TYPE,
   entries: ENTRY_TYPE,
   photos: PHOTO_TYPE,
+  drafts: DRAFT_TYPE,
   weights: WEIGHT_TYPE,
   appointments: APPOINTMENT_TYPE,
 } satisfies { [Key in RecordKey]: RecordType<RecordLists[Key][number]> };
@@ -49,4 +56,4 @@ export async function readRecordLists(
   return lists as RecordLists;
 }
 
-export const EMPTY_RECORD_SET: RecordSet = { ...buildRecordLists(() => []), pregnancy: null, settings: {} };
+export const EMPTY_RECORD_SET: RecordSet = { ...buildRecordLists(() => []), settings: {} };

@@ -6,39 +6,36 @@ import {
   STAGING_DATABASE_NAME,
   writeStagingDatabase,
 } from '@/src/shared/database/databaseFiles';
-import { upsertRows, type SqlRow } from '@/src/shared/database/sql';
-import { DRAFT_TABLE } from '@/src/shared/diary/diaryDraftRepository';
 import { registerFoundPhotos } from '@/src/shared/diary/foundPhotos';
 import { getPhotoDirectoryUri } from '@/src/shared/diary/photoFiles';
 import { upsertRecordSet } from '@/src/shared/records/recordSetRepository';
-import { EMPTY_RECORD_SET, type RecordSet } from '@/src/shared/records/recordTypes';
+import { EMPTY_RECORD_SET } from '@/src/shared/records/recordTypes';
 import { salvageData, type SalvagedData } from './salvageRecords';
 
-const NO_DATA: SalvagedData = { records: EMPTY_RECORD_SET, drafts: [] };
+const NO_DATA: SalvagedData = { records: EMPTY_RECORD_SET, isDueDateLost: false };
 
 /**
  * Sets the database aside and creates a new one, with the old one's readable rows if `keepsRecords` is true. Every
- * photo that those rows do not reference becomes a found photo. Resolves with the records that were kept.
+ * photo that those rows do not reference becomes a found photo. Resolves with what was kept.
  */
 export function replaceDatabase(
   { fileSystem, sqlite }: StorageServices,
   storage: AppStorage,
   keepsRecords: boolean,
-): Promise<RecordSet> {
+): Promise<SalvagedData> {
   return storage.runWhileClosed(async () => {
-    const { records, drafts } = keepsRecords
+    const data = keepsRecords
       ? await runWithDatabase(sqlite, DATABASE_NAME, salvageData).catch(() => NO_DATA)
       : NO_DATA;
     fileSystem.createDirectory(getPhotoDirectoryUri(fileSystem));
     await writeStagingDatabase(sqlite, async (database) => {
-      await upsertRecordSet(database, records);
-      await upsertRows<SqlRow>(database, DRAFT_TABLE, drafts);
+      await upsertRecordSet(database, data.records);
       await registerFoundPhotos(database, fileSystem);
     });
     if (sqlite.listDatabases().includes(DATABASE_NAME)) {
       await sqlite.renameDatabase(DATABASE_NAME, `damaged-${createUuid()}.db`);
     }
     await sqlite.renameDatabase(STAGING_DATABASE_NAME, DATABASE_NAME);
-    return records;
+    return data;
   });
 }

@@ -2,6 +2,7 @@ import { t } from '@lingui/core/macro';
 import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
 import { useStorage } from '@/src/shared/database/useStorage';
 import { runCleanupSteps } from '@/src/shared/errors/runCleanupSteps';
+import { openPregnancy } from '@/src/shared/pregnancy/useOpenedPregnancyId';
 import { useServices } from '@/src/shared/services/useServices';
 import { showToast } from '@/src/shared/stores/toastStore';
 import { endUndoRun } from '@/src/shared/stores/undoRun';
@@ -24,6 +25,7 @@ export function useDeleteAll(): UseMutationResult<void, Error, void> {
           ? t`All data was deleted.`
           : t`Your records were deleted, but some files could not be. Uninstalling Tenmoon removes them.`;
       endUndoRun();
+      openPregnancy(null);
       showToast(message, { isForNextScreen: true });
       await queryClient.resetQueries();
     },

@@ -5,7 +5,6 @@ import type { IsoDate, IsoDateTime } from '@/src/shared/dates/calendarDate';
 export const preferencesSchema = z.object({
   weightUnit: z.enum(['kg', 'lb']),
   heightCm: z.number().positive().nullable(),
-  prePregnancyWeightKg: z.number().positive().nullable(),
   referenceBandsVisible: z.boolean(),
 });
 
@@ -16,13 +15,15 @@ export type WeightUnit = Preferences['weightUnit'];
 export interface Settings extends Preferences {
   lastBackupAt: IsoDateTime | null;
   calendarScrollAnchor: IsoDate | null;
+  /** The losses whose photos and baby weights the user has asked to see. */
+  revealedPregnancyIds: string[];
 }
 
 export const DEFAULT_SETTINGS: Settings = {
   weightUnit: 'kg',
   heightCm: null,
-  prePregnancyWeightKg: null,
   referenceBandsVisible: true,
   lastBackupAt: null,
   calendarScrollAnchor: null,
+  revealedPregnancyIds: [],
 };

@@ -5,7 +5,7 @@ import { useRequiredContext } from '@/src/shared/hooks/useRequiredContext';
 import type { Settings } from './settings';
 import { selectSettings, upsertSettings } from './settingsRepository';
 
-const SETTINGS_KEY = ['settings'];
+export const SETTINGS_KEY = ['settings'];
 
 export const SettingsContext = createContext<Settings | null>(null);
 

@@ -1,4 +1,16 @@
+/** The night panel is the same in both themes. */
+const PANEL_COLORS = {
+  panelStart: '#4A1722',
+  panelEnd: '#7C2438',
+  onPanel: '#FFF4F2',
+  onPanelSecondary: '#F7BFBF',
+  panelTrack: '#FFF4F229',
+  moonlight: '#FFE9C7',
+  panelProgress: '#FFD9A0',
+};
+
 export const LIGHT_PALETTE = {
+  ...PANEL_COLORS,
   background: '#FFEFED',
   surface: '#FFFFFF',
   surfaceTint: '#FFE0DE',
@@ -13,6 +25,8 @@ export const LIGHT_PALETTE = {
   success: '#2B6B57',
   successTint: '#E0F1E9',
   highlightTint: '#FFF0CC',
+  /** The second line of a graph. */
+  secondSeries: '#2F5D9E',
   danger: '#B3261E',
   toast: '#5E1F26',
   onToast: '#FFE0DE',
@@ -26,6 +40,7 @@ export type Palette = typeof LIGHT_PALETTE;
 export type ColorName = keyof Palette;
 
 export const DARK_PALETTE: Palette = {
+  ...PANEL_COLORS,
   background: '#1E1316',
   surface: '#2C1C21',
   surfaceTint: '#47272F',
@@ -39,6 +54,7 @@ export const DARK_PALETTE: Palette = {
   success: '#8FD6BA',
   successTint: '#1F3830',
   highlightTint: '#40321A',
+  secondSeries: '#9EC2F5',
   danger: '#FFB4AB',
   toast: '#6E424A',
   onToast: '#FCE9E8',

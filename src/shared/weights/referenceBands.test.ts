@@ -1,5 +1,5 @@
 import { FETAL_WEIGHT_BAND } from './fetalWeightBand';
-import { buildWeightGainBand, clipBand, interpolateBand } from './referenceBands';
+import { buildWeightGainBand, clipBand, getTwinTotalGain, interpolateBand } from './referenceBands';
 
 describe('buildWeightGainBand', () => {
   it('runs from no gain at day 0, through 0.5–2 kg at week 14, to the total at week 40', () => {
@@ -43,4 +43,13 @@ describe('clipBand', () => {
   ])('keeps the WHO weeks between %d and %d', (min, max, expected) => {
     expect(clipBand(FETAL_WEIGHT_BAND, { min, max }).map(({ week }) => week)).toEqual(expected);
   });
+});
+
+it.each([
+  [47, null],
+  [48, { kg: { min: 17, max: 25 }, lb: { min: 37, max: 54 } }],
+  [64, { kg: { min: 14, max: 23 }, lb: { min: 31, max: 50 } }],
+  [77, { kg: { min: 11, max: 19 }, lb: { min: 25, max: 42 } }],
+])('gives the twin total for %i kg at 160 cm', (weightKg, expectedTotal) => {
+  expect(getTwinTotalGain(160, weightKg)).toEqual(expectedTotal);
 });

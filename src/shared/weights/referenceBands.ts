@@ -1,5 +1,6 @@
 import type { NumberRange } from '@/src/shared/measures/measures';
 import { DAYS_PER_WEEK, DUE_GEST_DAY, SECOND_TRIMESTER_WEEK } from '@/src/shared/pregnancy/gestation';
+import type { WeightUnit } from '@/src/shared/settings/settings';
 
 /** The usual range at `week`, which may be fractional. */
 interface BandPoint {
@@ -22,10 +23,26 @@ function getTotalGainKg(bmi: number): NumberRange {
   return { min: 5, max: 9 };
 }
 
+function calculateBmi(heightCm: number, weightKg: number): number {
+  // Dividing by squared meters would put 64 kg at 160 cm just under a BMI of 25.
+  return (weightKg * 10_000) / heightCm ** 2;
+}
+
+/** The Institute of Medicine's provisional total for twins, as published in each unit. It has none below a BMI of 18.5. */
+export function getTwinTotalGain(
+  heightCm: number,
+  prePregnancyWeightKg: number,
+): Record<WeightUnit, NumberRange> | null {
+  const bmi = calculateBmi(heightCm, prePregnancyWeightKg);
+  if (bmi < 18.5) return null;
+  if (bmi < 25) return { kg: { min: 17, max: 25 }, lb: { min: 37, max: 54 } };
+  if (bmi < 30) return { kg: { min: 14, max: 23 }, lb: { min: 31, max: 50 } };
+  return { kg: { min: 11, max: 19 }, lb: { min: 25, max: 42 } };
+}
+
 /** Returns the mother's usual weight in kilograms, from day 0 to 40w0d. */
 export function buildWeightGainBand(heightCm: number, prePregnancyWeightKg: number): ReferenceBand {
-  // Dividing by squared meters would put 64 kg at 160 cm just under a BMI of 25.
-  const bmi = (prePregnancyWeightKg * 10_000) / heightCm ** 2;
+  const bmi = calculateBmi(heightCm, prePregnancyWeightKg);
   const gains = [
     { week: 0, min: 0, max: 0 },
     { week: SECOND_TRIMESTER_WEEK, ...FIRST_TRIMESTER_GAIN_KG },

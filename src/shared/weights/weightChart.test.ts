@@ -19,7 +19,7 @@ function buildBabyChart({ date = '2025-04-25', value = 150, ...overrides } = {})
 
 describe('getVisibleBand', () => {
   it.each(['mother', 'baby'])('ends the %s band at the birth', (subject) => {
-    const pregnancy = buildPregnancy({ outcome: 'birth', endDate: '2025-09-26' });
+    const pregnancy = buildPregnancy({ outcome: 'birth', endDate: '2025-09-26', prePregnancyWeightKg: 59 });
 
     expect(getVisibleBand(subject, pregnancy, SETTINGS).at(-1).week).toBe(38);
   });
@@ -28,6 +28,12 @@ describe('getVisibleBand', () => {
     const pregnancy = buildPregnancy({ outcome: 'ended', endDate: '2025-06-20' });
 
     expect(getVisibleBand(subject, pregnancy, SETTINGS)).toEqual([]);
+  });
+
+  it.each(['mother', 'baby'])('has no %s band for twins', (subject) => {
+    expect(
+      getVisibleBand(subject, buildPregnancy({ activeBabies: 'both', prePregnancyWeightKg: 59 }), SETTINGS),
+    ).toEqual([]);
   });
 
   it('has no mother band without a height', () => {

@@ -1,19 +1,22 @@
+import { hasTwins } from '@/src/shared/babies/babyRecord';
 import { buildValueAxis, buildWeekAxis, getExtent, type Axis } from '@/src/shared/charts/chartScales';
 import { isDateInRange, type IsoDate } from '@/src/shared/dates/calendarDate';
 import { convertToAmount, type Measure, type UnitSymbol } from '@/src/shared/measures/measures';
 import { DAYS_PER_WEEK, getGestationalAge, getRecordDateRange } from '@/src/shared/pregnancy/gestation';
 import type { PregnancyTimeline } from '@/src/shared/pregnancy/pregnancyPeriod';
 import { getPregnancyPolicy } from '@/src/shared/pregnancy/pregnancyPolicy';
+import type { Pregnancy } from '@/src/shared/pregnancy/pregnancyRecord';
 import type { Preferences } from '@/src/shared/settings/settings';
 import { FETAL_WEIGHT_BAND } from './fetalWeightBand';
 import { buildWeightGainBand, clipBand, type ReferenceBand } from './referenceBands';
-import type { WeightRecord, WeightSubject } from './weightRecord';
+import type { ShownWeight } from './shownWeights';
+import type { WeightSubject } from './weightRecord';
 
 /** The value axis covers the band for this long after the last record. Later weeks would flatten early points. */
 const BAND_LOOKAHEAD_WEEKS = 4;
 
 export interface WeightChartPoint {
-  weight: WeightRecord;
+  weight: ShownWeight;
   week: number;
   value: number;
 }
@@ -30,7 +33,7 @@ export interface WeightChartData {
 
 interface WeightChartOptions {
   /** At least one, sorted by date. */
-  weights: readonly WeightRecord[];
+  weights: readonly ShownWeight[];
   measure: Measure;
   /** In stored values. */
   band: ReferenceBand;
@@ -42,14 +45,15 @@ export function getFractionalWeek(dueDate: IsoDate, date: IsoDate): number {
   return getGestationalAge(dueDate, date).gestDay / DAYS_PER_WEEK;
 }
 
-/** Returns the band in stored values, up to `endDate`. It is empty when hidden, unknown, or after a loss. */
+/** Returns the band in stored values, up to `endDate`. It is empty when hidden or unknown, for twins, and after a loss. */
 export function getVisibleBand(
   subject: WeightSubject,
-  timeline: PregnancyTimeline,
-  { heightCm, prePregnancyWeightKg, referenceBandsVisible }: Preferences,
+  pregnancy: Pregnancy,
+  { heightCm, referenceBandsVisible }: Preferences,
 ): ReferenceBand {
-  const { dueDate, endDate } = timeline;
-  if (!referenceBandsVisible || !getPregnancyPolicy(timeline).areReferencesVisible) return [];
+  const { dueDate, endDate, prePregnancyWeightKg } = pregnancy;
+  if (!referenceBandsVisible || hasTwins(pregnancy) || !getPregnancyPolicy(pregnancy).areReferencesVisible)
+    return [];
   const weeks = { min: 0, max: endDate === null ? Infinity : getFractionalWeek(dueDate, endDate) };
   if (subject === 'baby') return clipBand(FETAL_WEIGHT_BAND, weeks);
   if (heightCm === null || prePregnancyWeightKg === null) return [];
@@ -59,7 +63,7 @@ export function getVisibleBand(
 /** Returns pounds in place of ounces once a record reaches one. `size` is the count of `measure.unit` in it. */
 function getAxisUnit(
   measure: Measure,
-  weights: readonly WeightRecord[],
+  weights: readonly ShownWeight[],
 ): { symbol: UnitSymbol; size: number } {
   const { majorUnit, unit } = measure;
   const maxAmount = convertToAmount(measure, getExtent(weights.map(({ value }) => value)).max);

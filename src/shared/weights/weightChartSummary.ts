@@ -8,13 +8,14 @@ import { formatSpokenWeekLabel } from '@/src/shared/pregnancy/gestationLabels';
 import type { PregnancyTimeline } from '@/src/shared/pregnancy/pregnancyPeriod';
 import type { WeightUnit } from '@/src/shared/settings/settings';
 import { interpolateBand, type ReferenceBand } from './referenceBands';
+import type { ShownWeight } from './shownWeights';
 import { getFractionalWeek } from './weightChart';
-import { WEIGHT_TYPE, type WeightRecord } from './weightRecord';
-import { formatWeight } from './weightText';
+import { WEIGHT_TYPE } from './weightRecord';
+import { formatWeight, formatWeightWeek } from './weightText';
 
 interface SummaryOptions {
-  first: WeightRecord;
-  latest: WeightRecord;
+  first: ShownWeight;
+  latest: ShownWeight;
   weightCount: number;
   band: ReferenceBand;
   timeline: PregnancyTimeline;
@@ -32,8 +33,8 @@ export function formatWeightChartSummary({
 }: SummaryOptions): string {
   const measure = WEIGHT_MEASURES[latest.subject][weightUnit];
   const range = interpolateBand(band, getFractionalWeek(timeline.dueDate, latest.date));
-  const formatPoint = (weight: WeightRecord): string =>
-    joinLabels(formatWeight(weight, weightUnit), formatSpokenWeekLabel(timeline, weight.date));
+  const formatPoint = (weight: ShownWeight): string =>
+    joinLabels(formatWeight(weight, weightUnit), formatWeightWeek(timeline, weight, formatSpokenWeekLabel));
   const weights = formatRowCount(WEIGHT_TYPE, weightCount);
   const firstPoint = formatPoint(first);
   const latestPoint = formatPoint(latest);

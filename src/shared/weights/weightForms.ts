@@ -1,24 +1,25 @@
 import { t } from '@lingui/core/macro';
 import { z } from 'zod';
 import type { IsoDate } from '@/src/shared/dates/calendarDate';
-import { createTextSchema } from '@/src/shared/forms/formRules';
+import { createDateSchema, createTextSchema } from '@/src/shared/forms/formRules';
 import {
   createMeasureSchema,
   createOptionalMeasureSchema,
   type MeasureInput,
 } from '@/src/shared/measures/measureInput';
 import { HEIGHT_MEASURES, WEIGHT_MEASURES, type Measure } from '@/src/shared/measures/measures';
-import { createRecordDateSchema } from '@/src/shared/pregnancy/recordDateSchema';
+import { getRecordDateRange } from '@/src/shared/pregnancy/gestation';
+import type { Pregnancy } from '@/src/shared/pregnancy/pregnancyRecord';
 import type { Preferences } from '@/src/shared/settings/settings';
 import type { WeightRecord } from './weightRecord';
 
 export const MAX_WEIGHT_NOTE_LENGTH = 200;
 
-type WeightFormInput = { date: IsoDate; value: MeasureInput; note: string };
+type WeightFormInput = { date: IsoDate | null; value: MeasureInput; note: string };
 type WeightFormOutput = Pick<WeightRecord, 'date' | 'value' | 'note'>;
 
 type PrePregnancyFormInput = { heightCm: MeasureInput; prePregnancyWeightKg: MeasureInput };
-type PrePregnancyFormOutput = Pick<Preferences, 'heightCm' | 'prePregnancyWeightKg'>;
+export type PrePregnancyValues = Pick<Preferences, 'heightCm'> & Pick<Pregnancy, 'prePregnancyWeightKg'>;
 
 export function createWeightFormSchema(
   measure: Measure,
@@ -26,7 +27,7 @@ export function createWeightFormSchema(
   storedWeight?: WeightRecord,
 ): z.ZodType<WeightFormOutput, WeightFormInput> {
   return z.object({
-    date: createRecordDateSchema(dueDate, storedWeight?.date),
+    date: createDateSchema(getRecordDateRange(dueDate), storedWeight?.date),
     value: createMeasureSchema(measure, storedWeight?.value),
     note: createTextSchema(MAX_WEIGHT_NOTE_LENGTH),
   });
@@ -34,8 +35,8 @@ export function createWeightFormSchema(
 
 /** The band needs both values, so the form takes both or neither. */
 export function createPrePregnancyFormSchema(
-  stored: Preferences,
-): z.ZodType<PrePregnancyFormOutput, PrePregnancyFormInput> {
+  stored: PrePregnancyValues & Pick<Preferences, 'weightUnit'>,
+): z.ZodType<PrePregnancyValues, PrePregnancyFormInput> {
   return z
     .object({
       heightCm: createOptionalMeasureSchema(HEIGHT_MEASURES[stored.weightUnit], stored.heightCm),

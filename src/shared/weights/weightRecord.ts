@@ -1,15 +1,23 @@
 import { plural } from '@lingui/core/macro';
 import { z } from 'zod';
-import { dateSchema, idSchema, textSchema, timestampSchema } from '@/src/shared/database/columnSchemas';
+import { babyNumberSchema } from '@/src/shared/babies/babyRecord';
+import {
+  createOptionalSchema,
+  dateSchema,
+  idSchema,
+  textSchema,
+  timestampSchema,
+  UNKNOWN_TIMESTAMP,
+} from '@/src/shared/database/columnSchemas';
 import type { RecordType } from '@/src/shared/database/RecordType';
 import { mergeVersionedRows } from '@/src/shared/database/versionedRows';
 
-/** The timestamp of a weight that was stored without one. It loses every merge. */
-const UNKNOWN_TIMESTAMP = '1970-01-01T00:00:00.000Z';
-
 export const weightRecordSchema = z.object({
   id: idSchema,
+  pregnancyId: idSchema,
   subject: z.enum(['mother', 'baby']),
+  /** Null for the mother. */
+  babyNumber: createOptionalSchema(babyNumberSchema),
   date: dateSchema,
   /** Kilograms for the mother, grams for the baby. */
   value: z.number().positive(),

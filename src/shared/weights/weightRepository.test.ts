@@ -1,7 +1,7 @@
-import { buildWeightRecord } from '@/tests/support/builders';
+import { buildWeightRecord, PREGNANCY_ID } from '@/tests/support/builders';
 import { buildRecordSet } from '@/tests/support/buildRecordSet';
 import { createTestStorage } from '@/tests/support/testStorage';
-import { selectLatestWeight, selectWeights } from './weightRepository';
+import { selectLatestMotherWeight, selectWeights } from './weightRepository';
 
 const WEIGHTS = [
   buildWeightRecord({ value: 63, date: '2025-06-23', createdAt: '2025-06-23T20:00:00.000Z' }),
@@ -10,19 +10,19 @@ const WEIGHTS = [
   buildWeightRecord({ value: 702, date: '2025-06-25', subject: 'baby' }),
 ];
 
-async function runQuery(selectData, weights = WEIGHTS) {
-  const { storage } = await createTestStorage(buildRecordSet({ weights }));
-  return storage.runOperation((database) => selectData(database, 'mother'));
+async function runQuery(selectData, parameter) {
+  const { storage } = await createTestStorage(buildRecordSet({ weights: WEIGHTS }));
+  return storage.runOperation((database) => selectData(database, PREGNANCY_ID, parameter));
 }
 
 it('sorts one subject by date, then by creation', async () => {
-  expect((await runQuery(selectWeights)).map(({ value }) => value)).toEqual([61, 62, 63]);
+  expect((await runQuery(selectWeights, 'mother')).map(({ value }) => value)).toEqual([61, 62, 63]);
 });
 
 it('selects the last record of the latest date', async () => {
-  expect(await runQuery(selectLatestWeight)).toMatchObject({ value: 63 });
+  expect(await runQuery(selectLatestMotherWeight, '2025-06-25')).toMatchObject({ value: 63 });
 });
 
-it('selects null when the subject has no records', async () => {
-  expect(await runQuery(selectLatestWeight, [])).toBeNull();
+it('selects null when every record is in the future', async () => {
+  expect(await runQuery(selectLatestMotherWeight, '2025-02-01')).toBeNull();
 });

@@ -1,6 +1,6 @@
 import { formatLength } from '@/src/shared/measures/measureText';
 import { buildPregnancy, buildWeightRecord } from '@/tests/support/builders';
-import { formatWeight, formatWeightChange, formatWeightSubject } from './weightText';
+import { formatWeight, formatWeightChange, formatWeightOwner } from './weightText';
 
 it.each([
   ['mother', 60, 'kg', '60.0 kg'],
@@ -29,11 +29,12 @@ it.each([
 
 it.each([
   ['2025-10-02', 'Baby, estimated'],
-  ['2025-10-03', 'Baby'],
+  ['2025-10-03', 'Baby, estimated'],
+  ['2025-10-04', 'Baby'],
 ])('labels a baby weight of %s as "%s" after a birth on 2025-10-03', (date, expected) => {
   const pregnancy = buildPregnancy({ outcome: 'birth', endDate: '2025-10-03' });
 
-  expect(formatWeightSubject(pregnancy, { subject: 'baby', date })).toBe(expected);
+  expect(formatWeightOwner(pregnancy, { subject: 'baby', date }, 'Baby')).toBe(expected);
 });
 
 it.each([

@@ -1,14 +1,12 @@
-import { t } from '@lingui/core/macro';
+import { plural, t } from '@lingui/core/macro';
+import { countDaysBetween } from '@/src/shared/dates/calendarDate';
 import { convertToAmount, roundToDecimals, WEIGHT_MEASURES } from '@/src/shared/measures/measures';
 import { formatAmount, formatStoredValue } from '@/src/shared/measures/measureText';
-import type { PregnancyTimeline } from '@/src/shared/pregnancy/pregnancyPeriod';
-import { getPregnancyPolicy } from '@/src/shared/pregnancy/pregnancyPolicy';
+import { formatWeekLabel } from '@/src/shared/pregnancy/gestationLabels';
+import { getPregnancyPeriod, type PregnancyTimeline } from '@/src/shared/pregnancy/pregnancyPeriod';
 import type { WeightUnit } from '@/src/shared/settings/settings';
-import type { WeightRecord, WeightSubject } from './weightRecord';
-
-export function formatSubjectName(subject: WeightSubject): string {
-  return subject === 'mother' ? t`Mother` : t`Baby`;
-}
+import { isEstimatedWeight, type ShownWeight } from './shownWeights';
+import type { WeightRecord } from './weightRecord';
 
 type WeightValue = Pick<WeightRecord, 'subject' | 'value'>;
 
@@ -26,20 +24,25 @@ export function formatWeightChange(first: WeightValue, later: WeightValue, weigh
   return `${difference > 0 ? '+' : '−'}${magnitudeText}`;
 }
 
-/** A baby's weight is an estimate unless it is dated on or after the birth. */
-export function isEstimatedWeight(
+/** "Your weight", "Pip, estimated", "Pip, at birth" or, after the birth, "Pip" */
+export function formatWeightOwner(
   timeline: PregnancyTimeline,
-  { subject, date }: Pick<WeightRecord, 'subject' | 'date'>,
-): boolean {
-  const isBorn =
-    getPregnancyPolicy(timeline).isBirthVisible && timeline.endDate !== null && date >= timeline.endDate;
-  return subject === 'baby' && !isBorn;
+  weight: ShownWeight,
+  babyLabel: string,
+): string {
+  if (weight.subject === 'mother') return t`Your weight`;
+  if (weight.isBirthWeight) return t`${babyLabel}, at birth`;
+  return isEstimatedWeight(timeline, weight) ? t`${babyLabel}, estimated` : babyLabel;
 }
 
-/** "Mother", "Baby, estimated" or, from the birth on, "Baby" */
-export function formatWeightSubject(
+/** The week label of a weight. After a birth only the baby has an age, so the mother's label counts the days since. */
+export function formatWeightWeek(
   timeline: PregnancyTimeline,
-  weight: Pick<WeightRecord, 'subject' | 'date'>,
+  { subject, date }: Pick<ShownWeight, 'subject' | 'date'>,
+  formatLabel = formatWeekLabel,
 ): string {
-  return isEstimatedWeight(timeline, weight) ? t`Baby, estimated` : formatSubjectName(weight.subject);
+  const period = getPregnancyPeriod(timeline, date);
+  if (subject === 'baby' || period.type !== 'afterBirth') return formatLabel(timeline, date);
+  const dayCount = countDaysBetween(period.birthDate, date);
+  return plural(dayCount, { one: '# day after the birth', other: '# days after the birth' });
 }
