@@ -6,6 +6,7 @@ import { createFakeFileSystem, type FakeFileSystem } from './fakeFileSystem';
 import { createFakePhotoServices, type FakePhotoServices } from './fakePhotoServices';
 import { FakeDatePicker, FakeTimePicker } from './fakePickers';
 import { createFakeSqlite, type FakeSqlite } from './fakeSqlite';
+import { createFakeToolServices, type FakeToolServices } from './fakeToolServices';
 import { createFakeTransferServices, type FakeTransferServices } from './fakeTransferServices';
 import { loadSqlJs } from './loadSqlJs';
 
@@ -17,6 +18,7 @@ export interface FakeClock extends Clock {
 export type FakeServices = AppServices &
   FakePhotoServices &
   FakeTransferServices &
+  FakeToolServices &
   FakeCrashServices & { clock: FakeClock; disk: FakeDisk; fileSystem: FakeFileSystem; sqlite: FakeSqlite };
 
 interface FakeServicesOptions {
@@ -45,6 +47,7 @@ export async function createFakeServices(options: FakeServicesOptions = {}): Pro
   return {
     ...createFakePhotoServices(fileSystem),
     ...createFakeTransferServices(fileSystem),
+    ...createFakeToolServices(),
     ...createFakeCrashServices(),
     disk,
     fileSystem,

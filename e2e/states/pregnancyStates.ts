@@ -1,28 +1,8 @@
-import {
-  createFailureStep,
-  createFillStep,
-  createPickStep,
-  createRadioStep,
-  createScrollStep,
-  createTabStep,
-  defineState,
-  EMPTY,
-  SAMPLE,
-} from './steps';
+import { AT_TERM, endPregnancy } from './outcomeSteps';
+import { createPickStep, createRadioStep, createScrollStep, defineState, EMPTY, SAMPLE } from './steps';
 
 const SETUP = { today: '2025-06-25' };
-const AT_TERM = { scenario: 'sample', today: '2025-10-06' };
-
-const openCalendar = createTabStep('Calendar');
-const jumpToDate = (date) => [openCalendar, createPickStep('Date', date)];
 const chooseOtherMethod = (name) => ['IVF, a scan, or another way', createRadioStep(name)];
-const endPregnancy = ['Settings', /^End this pregnancy/, 'Stop counting'];
-const recordBirth = [
-  /^Baby has arrived/,
-  createPickStep(/^Date of birth/, '2025-10-03'),
-  createFillStep('Birth weight (optional)', '3380'),
-  'Save',
-];
 
 export const PREGNANCY_STATES = [
   defineState('setup', SETUP),
@@ -49,54 +29,6 @@ export const PREGNANCY_STATES = [
     createPickStep(/^Scan date/, '2025-03-14'),
     createScrollStep('Restore'),
   ),
-  defineState('today', SAMPLE),
-  defineState('today-empty', EMPTY),
-  defineState('today-before-pregnancy', { ...EMPTY, today: '2024-12-28' }),
-  defineState('today-week-1', { ...EMPTY, today: '2025-01-11' }),
-  defineState('today-due', { ...SAMPLE, today: '2025-10-10' }),
-  defineState('today-past-due', { ...EMPTY, today: '2025-10-18' }),
-  defineState('today-beyond-calendar', { ...EMPTY, today: '2025-11-15' }),
-  defineState('today-born', AT_TERM, recordBirth),
-  defineState('today-ended', SAMPLE, endPregnancy),
-  defineState('calendar', SAMPLE, openCalendar),
-  defineState('calendar-from-due', SAMPLE, openCalendar, 'From due', 'More weeks', 'More weeks'),
-  defineState('calendar-month', SAMPLE, openCalendar, 'Month', createRadioStep('Month 8')),
-  defineState('calendar-week', SAMPLE, openCalendar, 'Week'),
-  defineState('calendar-first-row', EMPTY, jumpToDate('2025-01-03')),
-  defineState('calendar-due-date', EMPTY, jumpToDate('2025-10-12')),
-  defineState('calendar-outside', EMPTY, openCalendar, 'From due', createRadioStep('after')),
-  defineState('calendar-born', AT_TERM, recordBirth, openCalendar),
-  defineState('calendar-ended', SAMPLE, endPregnancy, openCalendar),
-  defineState('day', SAMPLE, openCalendar, /^Mon, Jun 23/),
-  defineState('day-empty', { ...EMPTY, today: '2025-08-20' }, openCalendar, /^Wed, Aug 20/),
-  defineState('counting-guide', EMPTY, openCalendar, 'About counting'),
-  defineState('clinic', SAMPLE, 'Clinic visit'),
-  defineState('clinic-return-dates', SAMPLE, 'Clinic visit', createScrollStep('4 weeks')),
-  defineState('clinic-empty', EMPTY, 'Clinic visit'),
-  defineState('clinic-born', AT_TERM, recordBirth, 'Clinic visit'),
-  defineState('clinic-ended', SAMPLE, endPregnancy, 'Clinic visit'),
-  defineState('appointments', SAMPLE, 'Clinic visit', 'All appointments'),
-  defineState(
-    'appointments-empty',
-    EMPTY,
-    /^Add an appointment/,
-    'Save',
-    'Clinic visit',
-    'All appointments',
-    /^Clinic visit, Today/,
-    'Delete appointment',
-  ),
-  defineState('appointment-new', EMPTY, /^Add an appointment/),
-  defineState('appointment-edit', SAMPLE, /^Midwife/),
-  defineState(
-    'appointment-long-title',
-    EMPTY,
-    /^Add an appointment/,
-    createFillStep('Title', 'Growth scan and consultant review, '.repeat(3)),
-  ),
-  defineState('appointment-save-error', SAMPLE, /^Midwife/, createFailureStep(/INSERT/), 'Save'),
-  defineState('appointment-discard', SAMPLE, /^Midwife/, createFillStep('Title', 'Scan'), 'Close'),
-  defineState('appointment-deleted', SAMPLE, /^Midwife/, 'Delete appointment'),
   defineState('settings', SAMPLE, 'Settings'),
   defineState('settings-about', SAMPLE, 'Settings', createScrollStep('Version')),
   defineState('settings-undo-ending', SAMPLE, endPregnancy, 'Settings', /^Undo/),
@@ -112,5 +44,4 @@ export const PREGNANCY_STATES = [
   defineState('ending', SAMPLE, 'Settings', /^End this pregnancy/),
   defineState('privacy', EMPTY, 'Settings', 'Privacy'),
   defineState('licenses', EMPTY, 'Settings', 'Licenses', /babel.runtime/),
-  defineState('sources', EMPTY, 'Settings', 'Sources'),
 ];

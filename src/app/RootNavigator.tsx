@@ -13,9 +13,13 @@ import { useLaunchCleanup } from '@/src/shared/recovery/useLaunchCleanup';
 import { updateToastForNewRoute } from '@/src/shared/stores/toastStore';
 import { useTheme } from '@/src/shared/theme/useTheme';
 import { backupRoutes, restoreRoutes } from './routes/backupRoutes';
+import { calendarRoutes } from './routes/calendarRoutes';
 import { diaryRoutes } from './routes/diaryRoutes';
+import { pictureRoutes } from './routes/pictureRoutes';
 import { pregnancyRoutes } from './routes/pregnancyRoutes';
 import { RootStack } from './routes/RootStack';
+import { todayRoutes } from './routes/todayRoutes';
+import { toolRoutes } from './routes/toolRoutes';
 import { weightRoutes } from './routes/weightRoutes';
 import { ScreenFrame } from './ScreenFrame';
 import { TabNavigator } from './TabNavigator';
@@ -72,7 +76,11 @@ export function RootNavigator({ pregnancyId, destination, onReady }: RootNavigat
         {pregnancyId ? (
           <RootStack.Group navigationKey={pregnancyId}>
             <RootStack.Screen name="Tabs" component={TabNavigator} />
+            {todayRoutes}
+            {calendarRoutes}
             {pregnancyRoutes}
+            {pictureRoutes}
+            {toolRoutes}
             {diaryRoutes}
             {weightRoutes}
             {backupRoutes}

@@ -5,6 +5,7 @@ import { createDeviceFileSystem } from './deviceFileSystem';
 import { createDevicePhotoServices } from './devicePhotoServices';
 import { deviceSqlite } from './deviceSqlite';
 import { deviceTextSize } from './deviceTextSize';
+import { deviceToolServices } from './deviceToolServices';
 import { deviceTransferServices } from './deviceTransferServices';
 import { SystemDatePicker, SystemTimePicker } from './systemPickers';
 
@@ -13,6 +14,7 @@ export function createDeviceServices(): AppServices {
   return {
     ...createDevicePhotoServices(fileSystem),
     ...deviceTransferServices,
+    ...deviceToolServices,
     ...createDeviceCrashServices(),
     clock: deviceClock,
     textSize: deviceTextSize,

@@ -6,7 +6,7 @@ import { createFakeFileSystem } from '@/dev/fakes/fakeFileSystem';
 import { createFakeSqlite } from '@/dev/fakes/fakeSqlite';
 import { loadSqlJs } from '@/dev/fakes/loadSqlJs';
 import { DATABASE_NAME, runWithDatabase } from '@/src/shared/database/databaseFiles';
-import { VERSION_2_MIGRATION } from '@/src/shared/database/version2Migration';
+import { VERSION_2_MIGRATION } from '@/src/shared/database/version2';
 import { selectRecordSet } from '@/src/shared/records/recordSetRepository';
 import { replaceDatabase } from '@/src/shared/recovery/replaceDatabase';
 import expectedRecords from '@/tests/fixtures/version1/records.json';

@@ -7,7 +7,7 @@ import { RootStack } from './RootStack';
 /** Routes that need a pregnancy. */
 export const backupRoutes = (
   <>
-    <RootStack.Screen name="EpubExport" component={EpubExportScreen} />
+    <RootStack.Screen name="Book" component={EpubExportScreen} />
     <RootStack.Screen name="FullBackup" component={FullBackupScreen} />
     <RootStack.Screen name="DeleteAll" component={DeleteAllScreen} />
   </>

@@ -1,4 +1,3 @@
-import { BellyComparisonScreen } from '@/src/screens/diary/BellyComparisonScreen';
 import { DiaryEditorScreen } from '@/src/screens/diary/DiaryEditorScreen';
 import { DiaryEntryScreen } from '@/src/screens/diary/DiaryEntryScreen';
 import { FoundPhotosScreen } from '@/src/screens/diary/FoundPhotosScreen';
@@ -11,7 +10,6 @@ export const diaryRoutes = (
     <RootStack.Screen name="DiaryEntry" component={DiaryEntryScreen} />
     <RootStack.Screen name="DiaryEditor" component={DiaryEditorScreen} initialParams={{}} />
     <RootStack.Screen name="PhotoViewer" component={PhotoViewerScreen} options={{ animation: 'fade' }} />
-    <RootStack.Screen name="BellyComparison" component={BellyComparisonScreen} />
     <RootStack.Screen name="FoundPhotos" component={FoundPhotosScreen} />
   </RootStack.Group>
 );

@@ -1,8 +1,3 @@
-import { CountingGuideScreen } from '@/src/screens/calendar/CountingGuideScreen';
-import { DayScreen } from '@/src/screens/calendar/DayScreen';
-import { AppointmentEditorScreen } from '@/src/screens/clinic/AppointmentEditorScreen';
-import { AppointmentsScreen } from '@/src/screens/clinic/AppointmentsScreen';
-import { ClinicVisitScreen } from '@/src/screens/clinic/ClinicVisitScreen';
 import { BabiesScreen } from '@/src/screens/pregnancy/BabiesScreen';
 import { BirthScreen } from '@/src/screens/pregnancy/BirthScreen';
 import { DueDateScreen } from '@/src/screens/pregnancy/DueDateScreen';
@@ -13,15 +8,10 @@ import { LicensesScreen } from '@/src/screens/settings/LicensesScreen';
 import { PrivacyScreen } from '@/src/screens/settings/PrivacyScreen';
 import { SettingsScreen } from '@/src/screens/settings/SettingsScreen';
 import { SourcesScreen } from '@/src/screens/settings/SourcesScreen';
-import { RootStack, SHEET_OPTIONS } from './RootStack';
+import { RootStack } from './RootStack';
 
 export const pregnancyRoutes = (
   <>
-    <RootStack.Screen name="Day" component={DayScreen} options={SHEET_OPTIONS} />
-    <RootStack.Screen name="CountingGuide" component={CountingGuideScreen} />
-    <RootStack.Screen name="ClinicVisit" component={ClinicVisitScreen} />
-    <RootStack.Screen name="Appointments" component={AppointmentsScreen} />
-    <RootStack.Screen name="AppointmentEditor" component={AppointmentEditorScreen} />
     <RootStack.Screen name="Settings" component={SettingsScreen} />
     <RootStack.Screen name="DueDate" component={DueDateScreen} />
     <RootStack.Screen name="Birth" component={BirthScreen} />

@@ -20,7 +20,7 @@ import { countRecords } from '@/src/shared/records/recordCounts';
 import { EMPTY_RECORD_SET } from '@/src/shared/records/recordTypes';
 import { BookCoverPreview } from './BookCoverPreview';
 
-export function EpubExportScreen({ navigation }: RootScreenProps<'EpubExport'>): ReactElement {
+export function EpubExportScreen({ navigation }: RootScreenProps<'Book'>): ReactElement {
   const summariesQuery = useDiarySummaries();
   const summaries = summariesQuery.data;
   const task = useEpubExport();

@@ -20,7 +20,7 @@ export function RecordsSection(): ReactElement {
           icon="book-open-page-variant-outline"
           title={t`Export diary as EPUB`}
           subtitle={t`An e-book to read anywhere`}
-          onPress={() => navigation.navigate('EpubExport')}
+          onPress={() => navigation.navigate('Book')}
         />
         <ListRow
           icon="shield-check-outline"

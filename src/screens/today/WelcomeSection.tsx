@@ -29,7 +29,7 @@ export function WelcomeSection({ birthDate }: WelcomeSectionProps): ReactElement
         <Button
           label={t`Make the book`}
           icon="book-open-page-variant-outline"
-          onPress={() => navigation.navigate('EpubExport')}
+          onPress={() => navigation.navigate('Book')}
           style={styles.button}
         />
       </Row>

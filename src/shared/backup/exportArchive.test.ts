@@ -1,5 +1,6 @@
 import { getPhotoUri } from '@/src/shared/diary/photoFiles';
 import { InsufficientSpaceError } from '@/src/shared/errors/failureCause';
+import { mapRecordTypes } from '@/src/shared/records/recordTypes';
 import { TaskCanceledError } from '@/src/shared/tasks/taskControl';
 import {
   buildFullRecordSet,
@@ -42,7 +43,14 @@ it('writes the format, version, time and counts to the manifest', async () => {
     format: 'pregcal-backup',
     version: 2,
     exportedAt: EXPORTED_AT,
-    counts: { pregnancies: 1, babies: 0, drafts: 0, entries: 2, photos: 3, weights: 1, appointments: 1 },
+    counts: {
+      ...mapRecordTypes(() => 0),
+      pregnancies: 1,
+      entries: 2,
+      photos: 3,
+      weights: 1,
+      appointments: 1,
+    },
   });
 });
 

@@ -33,6 +33,7 @@ function formatValueName(name: ValueName): string {
     prePregnancyWeightKg: t`your starting weight`,
     weightUnit: t`your choice of units`,
     referenceBandsVisible: t`whether the usual range is shown`,
+    babyDrawingVisible: t`whether the drawing is shown`,
   };
   return labels[name];
 }

@@ -14,6 +14,8 @@ export const timestampSchema = z.iso
   .transform((text) => new Date(text).toISOString());
 export const timestampFields = { createdAt: timestampSchema, updatedAt: timestampSchema };
 
+/** SQLite has no boolean type. */
+export const flagSchema = z.literal([0, 1]).default(0);
 export const timeSchema = z.iso.time({ precision: -1 });
 
 /** A column that may be null, and absent from a file. */

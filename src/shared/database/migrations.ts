@@ -1,7 +1,7 @@
 import { ExpectedError } from '@/src/shared/errors/failureCause';
 import type { SqlConnection } from '@/src/shared/services/Sqlite';
 import { runTransaction } from './sql';
-import { VERSION_2_MIGRATION } from './version2Migration';
+import { VERSION_2_MIGRATION } from './version2';
 
 /**
  * Migration N is at index N − 1, and `user_version` counts the applied ones. A released migration never changes.

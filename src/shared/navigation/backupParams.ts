@@ -1,5 +1,5 @@
 export type BackupParams = {
-  EpubExport: undefined;
+  Book: undefined;
   /** `isSaveOnly` hides Share: Delete all empties the cache, from which a shared file may still be read. */
   FullBackup: { isSaveOnly: boolean } | undefined;
   Restore: undefined;

@@ -16,6 +16,5 @@ export type DiaryParams = {
   };
   /** `photoId` is the first page shown. */
   PhotoViewer: { photoId: string; filter: PhotoFilter };
-  BellyComparison: undefined;
   FoundPhotos: undefined;
 };

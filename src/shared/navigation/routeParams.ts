@@ -1,30 +1,30 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { IsoDate } from '@/src/shared/dates/calendarDate';
 import type { BackupParams } from './backupParams';
+import type { CalendarParams, CalendarTabParams } from './calendarParams';
 import type { DiaryParams } from './diaryParams';
+import type { PictureParams } from './pictureParams';
+import type { TodayParams } from './todayParams';
+import type { ToolParams } from './toolParams';
 import type { WeightParams } from './weightParams';
 
 export type TabParams = {
   Today: undefined;
-  /** Each new `todayRequestId` makes the Calendar jump to today. */
-  Calendar: { todayRequestId: string } | undefined;
+  Calendar: CalendarTabParams;
   Diary: undefined;
   Weights: undefined;
 };
 
-export type RootStackParams = DiaryParams &
+export type RootStackParams = TodayParams &
+  CalendarParams &
+  DiaryParams &
+  PictureParams &
+  ToolParams &
   WeightParams &
   BackupParams & {
     Setup: undefined;
     Tabs: NavigatorScreenParams<TabParams> | undefined;
-    Day: { date: IsoDate };
-    CountingGuide: undefined;
-    ClinicVisit: undefined;
-    Appointments: undefined;
-    AppointmentEditor: { appointmentId?: string; date?: IsoDate };
     Settings: undefined;
-    DueDate: undefined;
     Birth: undefined;
     Babies: undefined;
     NewPregnancy: undefined;

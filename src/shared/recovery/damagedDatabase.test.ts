@@ -14,7 +14,9 @@ import { deleteAllData } from './deleteAllData';
 import { replaceDatabase } from './replaceDatabase';
 
 const PAGE_SIZE = 4096;
-const PAGE_COUNT = 44;
+const PAGE_COUNT = 64;
+/** The pages of the schema come first, and those of the entries last. */
+const ENTRY_PAGE_OFFSET = (PAGE_COUNT - 14) * PAGE_SIZE;
 
 const entries = Array.from({ length: 40 }, () => buildDiaryEntry({ body: 'A long day. '.repeat(120) }));
 const records = buildFullRecordSet({
@@ -104,13 +106,16 @@ describe.each(DAMAGE_CASES)('a database with %s', (_, damageBytes) => {
 });
 
 it('keeps the entries on both sides of a zeroed page', async () => {
-  const context = await recoverContext((bytes) => bytes.fill(0, 30 * PAGE_SIZE, 31 * PAGE_SIZE), true);
+  const context = await recoverContext(
+    (bytes) => bytes.fill(0, ENTRY_PAGE_OFFSET, ENTRY_PAGE_OFFSET + PAGE_SIZE),
+    true,
+  );
 
   expect((await readSnapshot(context)).entries).toHaveLength(38);
 });
 
 it('keeps the entries before the cut of a truncated file', async () => {
-  const context = await recoverContext((bytes) => bytes.slice(0, 30 * PAGE_SIZE), true);
+  const context = await recoverContext((bytes) => bytes.slice(0, ENTRY_PAGE_OFFSET), true);
 
   expect((await readSnapshot(context)).entries.slice(0, 2)).toEqual(entries.slice(0, 2));
 });

@@ -6,10 +6,11 @@ import type { FileSystem } from './FileSystem';
 import type { PhotoServices } from './photoServices';
 import type { Sqlite } from './Sqlite';
 import type { TextSize } from './TextSize';
+import type { ToolServices } from './toolServices';
 import type { TransferServices } from './transferServices';
 
 /** Everything that the app needs from the phone and that a browser or Jest cannot supply. */
-export interface AppServices extends PhotoServices, TransferServices, CrashServices {
+export interface AppServices extends PhotoServices, TransferServices, ToolServices, CrashServices {
   clock: Clock;
   textSize: TextSize;
   sqlite: Sqlite;

@@ -6,10 +6,13 @@ export const preferencesSchema = z.object({
   weightUnit: z.enum(['kg', 'lb']),
   heightCm: z.number().positive().nullable(),
   referenceBandsVisible: z.boolean(),
+  babyDrawingVisible: z.boolean(),
 });
 
 export type Preferences = z.infer<typeof preferencesSchema>;
 export type WeightUnit = Preferences['weightUnit'];
+
+export type ReminderType = 'appointment' | 'newWeek' | 'backup';
 
 /** Preferences, plus device state that is not backed up. */
 export interface Settings extends Preferences {
@@ -17,13 +20,17 @@ export interface Settings extends Preferences {
   calendarScrollAnchor: IsoDate | null;
   /** The losses whose photos and baby weights the user has asked to see. */
   revealedPregnancyIds: string[];
+  /** Null until the user has been offered reminders. */
+  enabledReminders: ReminderType[] | null;
 }
 
 export const DEFAULT_SETTINGS: Settings = {
   weightUnit: 'kg',
   heightCm: null,
   referenceBandsVisible: true,
+  babyDrawingVisible: true,
   lastBackupAt: null,
   calendarScrollAnchor: null,
   revealedPregnancyIds: [],
+  enabledReminders: null,
 };

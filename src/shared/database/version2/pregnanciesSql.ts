@@ -1,5 +1,5 @@
 /** An added column cannot be both NOT NULL and a foreign key, so the record schemas require `pregnancyId`. */
-export const VERSION_2_MIGRATION = `
+export const PREGNANCIES_SQL = `
   CREATE TABLE found_photo (fileName TEXT PRIMARY KEY NOT NULL);
 
   DROP INDEX pregnancy_single_row;
@@ -13,13 +13,6 @@ export const VERSION_2_MIGRATION = `
   UPDATE pregnancy SET prePregnancyWeightKg = (SELECT value ->> '$' FROM settings WHERE key = 'prePregnancyWeightKg');
   DELETE FROM settings WHERE key = 'prePregnancyWeightKg';
 
-  ALTER TABLE diary_entry ADD COLUMN pregnancyId TEXT REFERENCES pregnancy (id) ON DELETE CASCADE;
-  UPDATE diary_entry SET pregnancyId = (SELECT id FROM pregnancy);
-  DROP INDEX diary_entry_by_date;
-  CREATE INDEX diary_entry_by_date ON diary_entry (pregnancyId, date, createdAt);
-
-  ALTER TABLE diary_draft ADD COLUMN pregnancyId TEXT REFERENCES pregnancy (id) ON DELETE CASCADE;
-  UPDATE diary_draft SET pregnancyId = (SELECT id FROM pregnancy);
 
   ALTER TABLE weight_record ADD COLUMN pregnancyId TEXT REFERENCES pregnancy (id) ON DELETE CASCADE;
   ALTER TABLE weight_record ADD COLUMN babyNumber INTEGER;
@@ -27,8 +20,6 @@ export const VERSION_2_MIGRATION = `
   DROP INDEX weight_record_by_date;
   CREATE INDEX weight_record_by_date ON weight_record (pregnancyId, subject, date, createdAt);
 
-  ALTER TABLE clinic_appointment ADD COLUMN pregnancyId TEXT REFERENCES pregnancy (id) ON DELETE CASCADE;
-  UPDATE clinic_appointment SET pregnancyId = (SELECT id FROM pregnancy);
 
   CREATE TABLE baby (
     id TEXT PRIMARY KEY NOT NULL,

@@ -1,0 +1,35 @@
+import { plural } from '@lingui/core/macro';
+import { z } from 'zod';
+import {
+  createOptionalSchema,
+  flagSchema,
+  idSchema,
+  textSchema,
+  timestampFields,
+} from '@/src/shared/database/columnSchemas';
+import type { RecordType } from '@/src/shared/database/RecordType';
+import { mergeVersionedRows } from '@/src/shared/database/versionedRows';
+
+const bagItemSchema = z.object({
+  id: idSchema,
+  pregnancyId: idSchema,
+  category: z.enum(['papers', 'labor', 'afterBirth', 'baby']),
+  /** Names a suggested item. Null for an item that the user added. */
+  suggestionCode: createOptionalSchema(textSchema),
+  /** Null for a suggested item that the user has not renamed. */
+  title: createOptionalSchema(textSchema),
+  isPacked: flagSchema,
+  isRemoved: flagSchema,
+  ...timestampFields,
+});
+
+export type BagItem = z.infer<typeof bagItemSchema>;
+
+export const BAG_ITEM_TYPE: RecordType<BagItem> = {
+  name: 'bag_item',
+  schema: bagItemSchema,
+  isDetail: true,
+  orderBy: 'createdAt, id',
+  mergeRows: mergeVersionedRows,
+  formatNoun: (count) => plural(count, { one: 'hospital bag item', other: 'hospital bag items' }),
+};

@@ -1,0 +1,6 @@
+export type PictureParams = {
+  BellyPhoto: undefined;
+  BellyComparison: undefined;
+  ShareWeek: { week?: number } | undefined;
+  ShareBirth: undefined;
+};
