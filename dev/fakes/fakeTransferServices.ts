@@ -1,7 +1,7 @@
 import { v4 as createUuid } from 'uuid';
-import { getPickedDocumentDirectoryUri } from '@/src/shared/backup/temporaryFiles';
+import { getPickedDocumentDirectoryUri, getPrintDirectoryUri } from '@/src/shared/backup/temporaryFiles';
 import type { FileSystem } from '@/src/shared/services/FileSystem';
-import type { TransferServices } from '@/src/shared/services/transferServices';
+import type { PageFormat, TransferServices } from '@/src/shared/services/transferServices';
 
 export interface FakeTransferServices extends TransferServices {
   /** The content of each shared file, by file name. */
@@ -10,6 +10,8 @@ export interface FakeTransferServices extends TransferServices {
   savedFiles: Map<string, Uint8Array>;
   /** Each pick takes the first of these. With none left, the document picker is canceled. */
   documentsToPick: Uint8Array[];
+  /** What the printer received, in order. Its file holds the HTML, since only a browser can make a PDF. */
+  printJobs: { html: string; format: PageFormat }[];
 }
 
 function getFileName(uri: string): string {
@@ -20,6 +22,7 @@ export function createFakeTransferServices(fileSystem: FileSystem): FakeTransfer
   const sharedFiles = new Map<string, Uint8Array>();
   const savedFiles = new Map<string, Uint8Array>();
   const documentsToPick: Uint8Array[] = [];
+  const printJobs: FakeTransferServices['printJobs'] = [];
 
   async function pickDocument(): Promise<string | null> {
     const bytes = documentsToPick.shift();
@@ -42,13 +45,23 @@ export function createFakeTransferServices(fileSystem: FileSystem): FakeTransfer
     sharedFiles.set(getFileName(uri), await fileSystem.readFile(uri));
   }
 
+  async function printToPdf(html: string, format: PageFormat): Promise<string> {
+    printJobs.push({ html, format });
+    const uri = `${getPrintDirectoryUri(fileSystem)}/${createUuid()}.pdf`;
+    fileSystem.createDirectory(getPrintDirectoryUri(fileSystem));
+    fileSystem.writeFile(uri, new TextEncoder().encode(html));
+    return uri;
+  }
+
   return {
     sharedFiles,
     savedFiles,
     documentsToPick,
+    printJobs,
     documentPicker: { pickDocument },
     directoryPicker: { pickDirectory: async () => ({ copyFile }) },
     shareSheet: { shareFile },
+    printer: { printToPdf },
     imageCache: { clearCache: async () => undefined },
   };
 }

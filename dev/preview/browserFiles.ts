@@ -28,5 +28,7 @@ export async function chooseFiles(
 
 export async function downloadFile(fileSystem: FileSystem, uri: string): Promise<void> {
   const href = URL.createObjectURL(createBlob(await fileSystem.readFile(uri), 'application/octet-stream'));
-  Object.assign(document.createElement('a'), { href, download: uri.split('/').at(-1) }).click();
+  // A page cannot make a PDF, so the fake printer's file holds HTML, which the browser can open and print.
+  const download = uri.slice(uri.lastIndexOf('/') + 1).replace(/\.pdf$/, '.pdf.html');
+  Object.assign(document.createElement('a'), { href, download }).click();
 }

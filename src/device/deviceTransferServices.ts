@@ -3,11 +3,13 @@ import { shareAsync } from 'expo-sharing';
 import type { TransferServices } from '@/src/shared/services/transferServices';
 import { deviceDirectoryPicker } from './deviceDirectoryPicker';
 import { deviceDocumentPicker } from './deviceDocumentPicker';
+import { devicePrinter } from './devicePrinter';
 
 export const deviceTransferServices: TransferServices = {
   documentPicker: deviceDocumentPicker,
   directoryPicker: deviceDirectoryPicker,
   shareSheet: { shareFile: (uri, { mimeType, uti }) => shareAsync(uri, { mimeType, UTI: uti }) },
+  printer: devicePrinter,
   imageCache: {
     async clearCache() {
       await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);

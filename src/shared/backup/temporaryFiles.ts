@@ -17,6 +17,11 @@ export function getPickedDocumentDirectoryUri(fileSystem: FileSystem): string {
   return `${fileSystem.cacheDirectoryUri}/DocumentPicker`;
 }
 
+/** Where the printer writes a PDF. */
+export function getPrintDirectoryUri(fileSystem: FileSystem): string {
+  return `${fileSystem.cacheDirectoryUri}/Print`;
+}
+
 export async function deleteStagingFiles({ fileSystem, sqlite }: StorageServices): Promise<void> {
   await sqlite.deleteDatabase(STAGING_DATABASE_NAME);
   deletePathIfPresent(fileSystem, getStagingDirectoryUri(fileSystem));

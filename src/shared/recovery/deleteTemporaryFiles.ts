@@ -2,6 +2,7 @@ import {
   deleteStagingFiles,
   getExportDirectoryUri,
   getPickedDocumentDirectoryUri,
+  getPrintDirectoryUri,
 } from '@/src/shared/backup/temporaryFiles';
 import type { StorageServices } from '@/src/shared/database/AppStorage';
 import { runCleanupSteps } from '@/src/shared/errors/runCleanupSteps';
@@ -9,8 +10,8 @@ import { deletePathIfPresent } from '@/src/shared/services/deletePathIfPresent';
 import { emptyTrash } from './deleteAllData';
 
 /**
- * Deletes what an earlier run left: restore staging, shared exports, picked documents and trash. Call it before an
- * export or a restore can start. The image picker's cache stays, because Android can deliver a pending camera photo
+ * Deletes what an earlier run left: restore staging, shared exports, picked documents, PDFs and trash. Call it before
+ * an export or a restore can start. The image picker's cache stays, because Android can deliver a pending camera photo
  * after launch. Resolves with the errors, and the next launch tries again.
  */
 export function deleteTemporaryFiles(services: StorageServices): Promise<unknown[]> {
@@ -19,6 +20,7 @@ export function deleteTemporaryFiles(services: StorageServices): Promise<unknown
     () => deleteStagingFiles(services),
     () => deletePathIfPresent(fileSystem, getExportDirectoryUri(fileSystem)),
     () => deletePathIfPresent(fileSystem, getPickedDocumentDirectoryUri(fileSystem)),
+    () => deletePathIfPresent(fileSystem, getPrintDirectoryUri(fileSystem)),
     async () => void (await emptyTrash(fileSystem)),
   ]);
 }

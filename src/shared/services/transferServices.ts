@@ -31,9 +31,26 @@ export interface ImageCache {
   clearCache(): Promise<void>;
 }
 
+/** In points, of which an inch has 72. */
+export interface PageFormat {
+  width: number;
+  height: number;
+  /** The margin on each side, for iOS. Android reads it from the HTML's `@page` rule, so state it there too. */
+  margin?: number;
+}
+
+export interface Printer {
+  /**
+   * Returns the URI of a new PDF in the cache directory, which the caller moves or deletes. `html` can load images
+   * and fonts from `data:` URIs only.
+   */
+  printToPdf(html: string, format: PageFormat): Promise<string>;
+}
+
 export interface TransferServices {
   documentPicker: DocumentPicker;
   directoryPicker: DirectoryPicker;
   shareSheet: ShareSheet;
+  printer: Printer;
   imageCache: ImageCache;
 }
