@@ -20,6 +20,8 @@ export function buildSampleAppointments(pregnancyId: string): ClinicAppointment[
   return APPOINTMENTS.map((fields) => ({
     id: createUuid(),
     pregnancyId,
+    askedQuestions: null,
+    location: null,
     ...fields,
     ...buildSampleTimestamps('2025-03-01'),
   }));

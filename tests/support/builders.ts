@@ -70,6 +70,8 @@ export function buildAppointment(overrides = {}) {
     time: null,
     title: 'Midwife',
     note: '',
+    askedQuestions: null,
+    location: null,
     ...TIMESTAMPS,
     ...overrides,
   };

@@ -37,7 +37,7 @@ export function AppointmentForm({ initialAppointment, defaultDate }: Appointment
     schema: createAppointmentSchema(dueDate, storedRow?.date),
     defaultValues: storedRow ?? { date: defaultDate, time: null, title: '', note: '' },
     mode: 'onChange',
-    buildFields: (values, id) => ({ ...values, id, pregnancyId }),
+    buildFields: (values, id) => ({ askedQuestions: null, location: null, ...values, id, pregnancyId }),
     saveMutation: useSaveAppointment(),
     deleteMutation: useDeleteAppointment(),
   });

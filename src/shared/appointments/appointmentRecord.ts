@@ -1,6 +1,7 @@
 import { plural } from '@lingui/core/macro';
 import { z } from 'zod';
 import {
+  createOptionalSchema,
   dateSchema,
   idSchema,
   textSchema,
@@ -16,7 +17,11 @@ const clinicAppointmentSchema = z.object({
   date: dateSchema,
   time: timeSchema.nullable(),
   title: textSchema,
+  /** One question a line. */
   note: textSchema,
+  /** The lines of `note` that are checked off, one a line. */
+  askedQuestions: createOptionalSchema(textSchema),
+  location: createOptionalSchema(textSchema),
   ...timestampFields,
 });
 

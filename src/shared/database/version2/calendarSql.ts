@@ -1,6 +1,8 @@
 export const CALENDAR_SQL = `
   ALTER TABLE clinic_appointment ADD COLUMN pregnancyId TEXT REFERENCES pregnancy (id) ON DELETE CASCADE;
   UPDATE clinic_appointment SET pregnancyId = (SELECT id FROM pregnancy);
+  ALTER TABLE clinic_appointment ADD COLUMN askedQuestions TEXT;
+  ALTER TABLE clinic_appointment ADD COLUMN location TEXT;
 
   CREATE TABLE saved_date (
     id TEXT PRIMARY KEY NOT NULL,
