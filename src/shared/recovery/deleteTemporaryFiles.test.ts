@@ -29,6 +29,16 @@ it('deletes a staging database that has no staging directory', async () => {
   expect(context.sqlite.listDatabases()).toEqual(['tenmoon.db']);
 });
 
+it('deletes captured pictures', async () => {
+  const context = await createBackupContext();
+  context.fileSystem.createDirectory('file:///cache/captures');
+  context.fileSystem.writeFile('file:///cache/captures/week-24.jpg', new Uint8Array(1));
+
+  await deleteTemporaryFiles(context);
+
+  expect(context.fileSystem.hasPath('file:///cache/captures')).toBe(false);
+});
+
 it("keeps the image picker's cache", async () => {
   const context = await createBackupContext();
   context.fileSystem.createDirectory('file:///cache/ImagePicker');
