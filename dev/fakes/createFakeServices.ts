@@ -39,6 +39,10 @@ function createFakeClock(): FakeClock {
   };
 }
 
+function getRuntimeRegionCode(): string | null {
+  return new Intl.Locale(new Intl.DateTimeFormat().resolvedOptions().locale).maximize().region ?? null;
+}
+
 /** In-memory services for the preview and the tests. */
 export async function createFakeServices(options: FakeServicesOptions = {}): Promise<FakeServices> {
   const disk = createFakeDisk();
@@ -53,6 +57,7 @@ export async function createFakeServices(options: FakeServicesOptions = {}): Pro
     fileSystem,
     sqlite: createFakeSqlite(await loadSqlJs(), disk, options.sqliteOptions),
     clock,
+    region: { getRegionCode: getRuntimeRegionCode },
     textSize: { getFontScale: () => options.fontScale ?? 1, subscribe: () => () => undefined },
     DatePicker: FakeDatePicker,
     TimePicker: FakeTimePicker,

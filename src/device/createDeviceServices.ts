@@ -3,6 +3,7 @@ import { deviceClock } from './deviceClock';
 import { createDeviceCrashServices } from './deviceCrashServices';
 import { createDeviceFileSystem } from './deviceFileSystem';
 import { createDevicePhotoServices } from './devicePhotoServices';
+import { deviceRegion } from './deviceRegion';
 import { deviceSqlite } from './deviceSqlite';
 import { deviceTextSize } from './deviceTextSize';
 import { deviceToolServices } from './deviceToolServices';
@@ -17,6 +18,7 @@ export function createDeviceServices(): AppServices {
     ...deviceToolServices,
     ...createDeviceCrashServices(),
     clock: deviceClock,
+    region: deviceRegion,
     textSize: deviceTextSize,
     sqlite: deviceSqlite,
     fileSystem,

@@ -12,6 +12,7 @@ import { useSaveSettings, useSettings } from '@/src/shared/settings/useSettings'
 const UNIT_DESCRIPTIONS: Record<WeightUnit, MessageDescriptor> = {
   kg: msg`Kilograms, grams and centimeters`,
   lb: msg`Pounds, ounces, feet and inches`,
+  st: msg`Stones, pounds, ounces, feet and inches`,
 };
 
 export function UnitsScreen(): ReactElement {

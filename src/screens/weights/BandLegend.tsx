@@ -62,11 +62,12 @@ function BabyLegend(): ReactElement {
 }
 
 function describeTwinTotal(heightCm: number, weightKg: number, weightUnit: WeightUnit): string {
-  const total = getTwinTotalGain(heightCm, weightKg)?.[weightUnit];
+  const unit = weightUnit === 'kg' ? 'kg' : 'lb';
+  const total = getTwinTotalGain(heightCm, weightKg)?.[unit];
   if (!total)
     return t`No twin range is published for your starting weight. Your midwife or doctor can advise you.`;
   const [min, max] = [formatInteger(total.min), formatInteger(total.max)];
-  return t`Usual total gain with twins: ${min}–${max} ${weightUnit}`;
+  return t`Usual total gain with twins: ${min}–${max} ${unit}`;
 }
 
 /** Opens the form for height and weight before pregnancy, and offers it until both are known. */

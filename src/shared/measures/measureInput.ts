@@ -23,6 +23,7 @@ export const EMPTY_MEASURE_INPUT: MeasureInput = { majorText: '', amountText: ''
 const UNIT_SUFFIXES: Record<UnitSymbol, RegExp> = {
   kg: / ?(kgs?|kilos?|kilograms?)\.?$/,
   g: / ?(gr?|grams?)\.?$/,
+  st: / ?(st|stones?)\.?$/,
   lb: / ?(lbs?|pounds?)\.?$/,
   oz: / ?(oz|ounces?)\.?$/,
   cm: / ?cm\.?$/,

@@ -18,6 +18,7 @@ const optionalDecimalFormat = new Intl.NumberFormat(undefined, { maximumFraction
 const UNIT_NAMES: Record<UnitSymbol, MessageDescriptor> = {
   kg: msg`kilograms`,
   g: msg`grams`,
+  st: msg`stones`,
   lb: msg`pounds`,
   oz: msg`ounces`,
   cm: msg`centimeters`,
@@ -25,12 +26,18 @@ const UNIT_NAMES: Record<UnitSymbol, MessageDescriptor> = {
   in: msg`inches`,
 };
 
+const WEIGHT_UNIT_LABELS: Record<WeightUnit, MessageDescriptor> = {
+  kg: msg`kg and g`,
+  lb: msg`lb and oz`,
+  st: msg`st and lb`,
+};
+
 export function formatUnitName(unit: UnitSymbol): string {
   return t(UNIT_NAMES[unit]);
 }
 
 export function formatWeightUnit(weightUnit: WeightUnit): string {
-  return weightUnit === 'kg' ? t`kg and g` : t`lb and oz`;
+  return t(WEIGHT_UNIT_LABELS[weightUnit]);
 }
 
 interface AmountPart {

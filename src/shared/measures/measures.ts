@@ -1,6 +1,6 @@
 import type { WeightUnit } from '@/src/shared/settings/settings';
 
-export type UnitSymbol = 'kg' | 'g' | 'lb' | 'oz' | 'cm' | 'ft' | 'in';
+export type UnitSymbol = 'kg' | 'g' | 'st' | 'lb' | 'oz' | 'cm' | 'ft' | 'in';
 
 export interface NumberRange {
   min: number;
@@ -45,33 +45,53 @@ const HEIGHT = {
   storedRange: { min: 100, max: 230 },
 } as const;
 
+const POUNDS_AND_OUNCES: Measure = {
+  ...BABY_WEIGHT,
+  unit: 'oz',
+  majorUnit: { symbol: 'lb', size: 16 },
+  unitSize: GRAMS_PER_OUNCE,
+  decimalCount: 1,
+};
+
+const FEET_AND_INCHES: Measure = {
+  ...HEIGHT,
+  unit: 'in',
+  majorUnit: { symbol: 'ft', size: 12 },
+  unitSize: CENTIMETERS_PER_INCH,
+};
+
 export const WEIGHT_MEASURES: Record<'mother' | 'baby', Record<WeightUnit, Measure>> = {
   mother: {
     kg: { ...MOTHER_WEIGHT, unit: 'kg', unitSize: 1 },
     lb: { ...MOTHER_WEIGHT, unit: 'lb', unitSize: KILOGRAMS_PER_POUND },
+    st: {
+      ...MOTHER_WEIGHT,
+      unit: 'lb',
+      majorUnit: { symbol: 'st', size: 14 },
+      unitSize: KILOGRAMS_PER_POUND,
+      hasFixedDecimal: false,
+    },
   },
   baby: {
     kg: { ...BABY_WEIGHT, unit: 'g', unitSize: 1, decimalCount: 0 },
-    lb: {
-      ...BABY_WEIGHT,
-      unit: 'oz',
-      majorUnit: { symbol: 'lb', size: 16 },
-      unitSize: GRAMS_PER_OUNCE,
-      decimalCount: 1,
-    },
+    lb: POUNDS_AND_OUNCES,
+    st: POUNDS_AND_OUNCES,
   },
 };
 
 export const HEIGHT_MEASURES: Record<WeightUnit, Measure> = {
   kg: { ...HEIGHT, unit: 'cm', unitSize: 1 },
-  lb: { ...HEIGHT, unit: 'in', majorUnit: { symbol: 'ft', size: 12 }, unitSize: CENTIMETERS_PER_INCH },
+  lb: FEET_AND_INCHES,
+  st: FEET_AND_INCHES,
 };
 
 const BIRTH_LENGTH = { ...HEIGHT, storedRange: { min: 15, max: 70 } };
+const BIRTH_INCHES: Measure = { ...BIRTH_LENGTH, unit: 'in', unitSize: CENTIMETERS_PER_INCH };
 
 export const BIRTH_LENGTH_MEASURES: Record<WeightUnit, Measure> = {
   kg: { ...BIRTH_LENGTH, unit: 'cm', unitSize: 1 },
-  lb: { ...BIRTH_LENGTH, unit: 'in', unitSize: CENTIMETERS_PER_INCH },
+  lb: BIRTH_INCHES,
+  st: BIRTH_INCHES,
 };
 
 export function roundToDecimals(value: number, decimalCount: number, round = Math.round): number {

@@ -4,6 +4,7 @@ import type { CrashServices } from './crashServices';
 import type { DatePickerProps, TimePickerProps } from './DateTimePicker';
 import type { FileSystem } from './FileSystem';
 import type { PhotoServices } from './photoServices';
+import type { Region } from './Region';
 import type { Sqlite } from './Sqlite';
 import type { TextSize } from './TextSize';
 import type { ToolServices } from './toolServices';
@@ -12,6 +13,7 @@ import type { TransferServices } from './transferServices';
 /** Everything that the app needs from the phone and that a browser or Jest cannot supply. */
 export interface AppServices extends PhotoServices, TransferServices, ToolServices, CrashServices {
   clock: Clock;
+  region: Region;
   textSize: TextSize;
   sqlite: Sqlite;
   fileSystem: FileSystem;

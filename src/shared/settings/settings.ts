@@ -3,7 +3,7 @@ import type { IsoDate, IsoDateTime } from '@/src/shared/dates/calendarDate';
 
 /** The settings that a full backup carries. */
 export const preferencesSchema = z.object({
-  weightUnit: z.enum(['kg', 'lb']),
+  weightUnit: z.enum(['kg', 'lb', 'st']),
   heightCm: z.number().positive().nullable(),
   referenceBandsVisible: z.boolean(),
   babyDrawingVisible: z.boolean(),

@@ -1,6 +1,5 @@
 import type { NumberRange } from '@/src/shared/measures/measures';
 import { DAYS_PER_WEEK, DUE_GEST_DAY, SECOND_TRIMESTER_WEEK } from '@/src/shared/pregnancy/gestation';
-import type { WeightUnit } from '@/src/shared/settings/settings';
 
 /** The usual range at `week`, which may be fractional. */
 interface BandPoint {
@@ -32,7 +31,7 @@ function calculateBmi(heightCm: number, weightKg: number): number {
 export function getTwinTotalGain(
   heightCm: number,
   prePregnancyWeightKg: number,
-): Record<WeightUnit, NumberRange> | null {
+): Record<'kg' | 'lb', NumberRange> | null {
   const bmi = calculateBmi(heightCm, prePregnancyWeightKg);
   if (bmi < 18.5) return null;
   if (bmi < 25) return { kg: { min: 17, max: 25 }, lb: { min: 37, max: 54 } };
