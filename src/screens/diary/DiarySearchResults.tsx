@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
-import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { useEffect, useRef, type ReactElement } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
 import { ScrollContent } from '@/src/components/layout/ScrollContent';
 import { QueryFallback } from '@/src/components/status/QueryFallback';
 import { AppText } from '@/src/components/text/AppText';
@@ -11,8 +11,9 @@ import { searchSummaries } from '@/src/shared/diary/diarySearch';
 import type { DiarySummary } from '@/src/shared/diary/diarySummary';
 import { useDiarySearchIndex } from '@/src/shared/diary/useDiary';
 import { useAnnouncement } from '@/src/shared/hooks/useAnnouncement';
+import { parseSearchTerms } from '@/src/shared/search/foldText';
 import { SPACING } from '@/src/shared/theme/metrics';
-import { DiaryEntryList } from './DiaryEntryList';
+import { DiarySearchRow } from './DiarySearchRow';
 
 interface DiarySearchResultsProps {
   summaries: DiarySummary[];
@@ -21,11 +22,15 @@ interface DiarySearchResultsProps {
 
 export function DiarySearchResults({ summaries, searchText }: DiarySearchResultsProps): ReactElement {
   const indexQuery = useDiarySearchIndex();
-  const matches = indexQuery.data && searchSummaries(summaries, indexQuery.data, searchText);
+  const searchIndex = indexQuery.data;
+  const list = useRef<FlatList<DiarySummary>>(null);
+  const terms = parseSearchTerms(searchText);
+  const matches = searchIndex && searchSummaries(summaries, searchIndex, terms);
   const matchCountText = matches && formatRowCount(ENTRY_TYPE, matches.length);
   useAnnouncement(matchCountText);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [searchText]);
 
-  if (!matches) return <QueryFallback query={indexQuery} />;
+  if (!searchIndex || !matches) return <QueryFallback query={indexQuery} />;
   if (matches.length === 0) {
     // It stays at the top, since the keyboard would cover a centered `StatusView`.
     return (
@@ -37,9 +42,17 @@ export function DiarySearchResults({ summaries, searchText }: DiarySearchResults
     );
   }
   return (
-    <DiaryEntryList
-      summaries={matches}
-      header={
+    <FlatList
+      ref={list}
+      data={matches}
+      renderItem={({ item }) => <DiarySearchRow summary={item} searchIndex={searchIndex} terms={terms} />}
+      initialNumToRender={6}
+      maxToRenderPerBatch={5}
+      windowSize={3}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+      ListHeaderComponent={
         <AppText variant="captionLabel" color="textSecondary" style={styles.matchCount}>
           {matchCountText}
         </AppText>
@@ -49,6 +62,7 @@ export function DiarySearchResults({ summaries, searchText }: DiarySearchResults
 }
 
 const styles = StyleSheet.create({
+  content: { gap: SPACING.md, padding: SPACING.lg },
   noMatches: { alignItems: 'center', gap: SPACING.sm, paddingTop: 2 * SPACING.xl },
   matchCount: { paddingHorizontal: SPACING.xs },
 });

@@ -1,0 +1,96 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+import { PressableView } from '@/src/components/buttons/PressableView';
+import { Card } from '@/src/components/cards/Card';
+import { PhotoThumbnail } from '@/src/components/diary/PhotoThumbnail';
+import { Row } from '@/src/components/layout/Row';
+import { AppText } from '@/src/components/text/AppText';
+import { Badge } from '@/src/components/text/Badge';
+import { formatShortDate } from '@/src/shared/dates/dateText';
+import { formatSpokenEntryDate } from '@/src/shared/diary/diaryLabels';
+import { buildMatchExcerpt, type SearchIndex } from '@/src/shared/diary/diarySearch';
+import type { DiarySummary } from '@/src/shared/diary/diarySummary';
+import { joinLabels } from '@/src/shared/i18n/textFormat';
+import { useRootNavigation } from '@/src/shared/navigation/useRootNavigation';
+import { formatWeekLabel } from '@/src/shared/pregnancy/gestationLabels';
+import { usePregnancy } from '@/src/shared/pregnancy/usePregnancy';
+import { splitAtMatches } from '@/src/shared/search/matchText';
+import { SPACING } from '@/src/shared/theme/metrics';
+import { useTheme } from '@/src/shared/theme/useTheme';
+
+interface HighlightedTextProps {
+  text: string;
+  terms: string[];
+}
+
+/** A match keeps its font, because a change of font would break the joins of Arabic and Indic letters. */
+function HighlightedText({ text, terms }: HighlightedTextProps): ReactElement {
+  const { colors } = useTheme();
+  const matchStyle = { color: colors.panelStart, backgroundColor: colors.panelProgress };
+  return (
+    <>
+      {splitAtMatches(text, terms).map((segment, index) =>
+        segment.isMatch ? (
+          <Text key={index} testID="search-match" style={matchStyle}>
+            {segment.text}
+          </Text>
+        ) : (
+          segment.text
+        ),
+      )}
+    </>
+  );
+}
+
+interface DiarySearchRowProps {
+  summary: DiarySummary;
+  searchIndex: SearchIndex;
+  terms: string[];
+}
+
+export function DiarySearchRow({ summary, searchIndex, terms }: DiarySearchRowProps): ReactElement {
+  const { id, date, thumbnailFileName } = summary;
+  const { isLargeText } = useTheme();
+  const pregnancy = usePregnancy();
+  const navigation = useRootNavigation();
+  const title = summary.title.trim();
+  const excerpt = buildMatchExcerpt(searchIndex, id, terms);
+
+  return (
+    <PressableView
+      aria-label={joinLabels(title || excerpt, formatSpokenEntryDate(pregnancy, date))}
+      accessibilityHint={title ? excerpt : undefined}
+      onPress={() => navigation.navigate('DiaryEntry', { entryId: id })}
+    >
+      <Card style={styles.card}>
+        <View style={styles.text}>
+          <Row style={styles.dateRow}>
+            <Badge label={formatWeekLabel(pregnancy, date)} />
+            <AppText variant="caption" color="textSecondary">
+              {formatShortDate(date)}
+            </AppText>
+          </Row>
+          {title !== '' && (
+            <AppText variant="heading">
+              <HighlightedText text={title} terms={terms} />
+            </AppText>
+          )}
+          {excerpt !== '' && (
+            <AppText variant={title ? 'caption' : 'body'} color="textSecondary" numberOfLines={3}>
+              <HighlightedText text={excerpt} terms={terms} />
+            </AppText>
+          )}
+        </View>
+        {thumbnailFileName !== null && !isLargeText && (
+          <PhotoThumbnail fileName={thumbnailFileName} size={76} />
+        )}
+      </Card>
+    </PressableView>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'flex-start' },
+  text: { flex: 1, gap: SPACING.xs },
+  dateRow: { rowGap: SPACING.xxs },
+});
