@@ -8,6 +8,7 @@ import { FakeDatePicker, FakeTimePicker } from './fakePickers';
 import { createFakeSqlite, type FakeSqlite } from './fakeSqlite';
 import { createFakeToolServices, type FakeToolServices } from './fakeToolServices';
 import { createFakeTransferServices, type FakeTransferServices } from './fakeTransferServices';
+import { createFakeViewCapture } from './fakeViewCapture';
 import { loadSqlJs } from './loadSqlJs';
 
 export interface FakeClock extends Clock {
@@ -59,6 +60,7 @@ export async function createFakeServices(options: FakeServicesOptions = {}): Pro
     clock,
     region: { getRegionCode: getRuntimeRegionCode },
     textSize: { getFontScale: () => options.fontScale ?? 1, subscribe: () => () => undefined },
+    viewCapture: createFakeViewCapture(fileSystem),
     DatePicker: FakeDatePicker,
     TimePicker: FakeTimePicker,
   };

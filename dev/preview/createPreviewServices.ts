@@ -6,6 +6,7 @@ import type { AppServices } from '@/src/shared/services/AppServices';
 import { createBlob } from './browserFiles';
 import { createBrowserPhotoServices } from './browserPhotoServices';
 import { createBrowserTransferServices } from './browserTransferServices';
+import { createBrowserViewCapture } from './browserViewCapture';
 import type { PreviewOptions } from './previewOptions';
 
 /** Records the synchronous time of work that a phone does not do, which the benchmarks subtract. */
@@ -77,6 +78,7 @@ export async function createPreviewServices(options: PreviewOptions): Promise<Ap
     ...services,
     ...createBrowserPhotoServices(services, options),
     ...createBrowserTransferServices(services),
+    viewCapture: createBrowserViewCapture(services.fileSystem),
     fileSystem: { ...services.fileSystem, getImageSourceUri: createImageUriResolver(services) },
   };
 }

@@ -8,6 +8,7 @@ import { deviceSqlite } from './deviceSqlite';
 import { deviceTextSize } from './deviceTextSize';
 import { deviceToolServices } from './deviceToolServices';
 import { deviceTransferServices } from './deviceTransferServices';
+import { createDeviceViewCapture } from './deviceViewCapture';
 import { SystemDatePicker, SystemTimePicker } from './systemPickers';
 
 export function createDeviceServices(): AppServices {
@@ -22,6 +23,7 @@ export function createDeviceServices(): AppServices {
     textSize: deviceTextSize,
     sqlite: deviceSqlite,
     fileSystem,
+    viewCapture: createDeviceViewCapture(fileSystem),
     DatePicker: SystemDatePicker,
     TimePicker: SystemTimePicker,
   };

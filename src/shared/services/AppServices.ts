@@ -9,6 +9,7 @@ import type { Sqlite } from './Sqlite';
 import type { TextSize } from './TextSize';
 import type { ToolServices } from './toolServices';
 import type { TransferServices } from './transferServices';
+import type { ViewCapture } from './ViewCapture';
 
 /** Everything that the app needs from the phone and that a browser or Jest cannot supply. */
 export interface AppServices extends PhotoServices, TransferServices, ToolServices, CrashServices {
@@ -17,6 +18,7 @@ export interface AppServices extends PhotoServices, TransferServices, ToolServic
   textSize: TextSize;
   sqlite: Sqlite;
   fileSystem: FileSystem;
+  viewCapture: ViewCapture;
   /** A picker is open for as long as it is mounted. */
   DatePicker: ComponentType<DatePickerProps>;
   TimePicker: ComponentType<TimePickerProps>;
