@@ -44,7 +44,7 @@ test('stores real JPEGs upright, within 1,600 px and without EXIF', async ({ pag
 
   await pressButton(page, 'Save');
 
-  await expect(page.getByRole('button', { name: /^3 photos,/ }).locator('img')).toHaveJSProperty(
+  await expect(page.getByRole('button', { name: /, 3 photos$/ }).locator('img')).toHaveJSProperty(
     'naturalWidth',
     1600,
   );

@@ -7,8 +7,9 @@ import type { ImageSize, PhotoServices, PhotoSource } from '@/src/shared/service
 interface FakeImage extends ImageSize {
   /** Identifies the picture. Resizing keeps it. */
   subject?: string;
-  /** Resizing removes it. */
+  /** Resizing removes these two. */
   location?: string;
+  takenDate?: string;
   quality?: number;
 }
 
@@ -74,7 +75,11 @@ export function createFakePhotoServices(fileSystem: FileSystem): FakePhotoServic
         const images = state.selection.slice(0, source === 'camera' ? 1 : selectionLimit);
         state.selection = [];
         if (images.length === 0) return { status: 'canceled' };
-        return { status: 'picked', uris: images.map((image) => writeImage(image)) };
+        const photos = images.map((image) => ({
+          uri: writeImage(image),
+          takenDate: image.takenDate ?? null,
+        }));
+        return { status: 'picked', photos };
       },
       getPendingPhotoUris: async () => state.pendingSelection.splice(0).map((image) => writeImage(image)),
     },

@@ -16,13 +16,21 @@ export async function createSampleEntry(
   dayOffset: number,
 ): Promise<{ entry: DiaryEntry; photos: DiaryPhoto[] }> {
   const date = addCalendarDays(originalDate, dayOffset);
-  const entry = { id: createUuid(), pregnancyId, date, title, body, ...buildSampleTimestamps(date) };
+  const entry: DiaryEntry = {
+    id: createUuid(),
+    pregnancyId,
+    date,
+    title,
+    body,
+    isExcludedFromBook: 0,
+    ...buildSampleTimestamps(date),
+  };
   const { week } = getGestationalAge(SAMPLE_DUE_DATE, originalDate);
   const images = await Promise.all(scenes.map((sceneName, order) => getSamplePhoto(sceneName, week, order)));
   const photos = images.map(({ bytes, ...fields }, order) => {
     const fileName = createPhotoFileName();
     fileSystem.writeFile(getPhotoUri(fileSystem, fileName), bytes);
-    return { id: createUuid(), entryId: entry.id, fileName, order, ...fields };
+    return { id: createUuid(), entryId: entry.id, fileName, order, sourceFingerprint: null, ...fields };
   });
   return { entry, photos };
 }

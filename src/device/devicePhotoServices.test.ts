@@ -32,7 +32,7 @@ describe('the camera', () => {
 
     expect(await photoPicker.pickPhotos('camera', 6)).toEqual({
       status: 'picked',
-      uris: ['file:///cache/ImagePicker/a.heic'],
+      photos: [{ uri: 'file:///cache/ImagePicker/a.heic', takenDate: null }],
     });
   });
 
@@ -70,9 +70,20 @@ it('opens the library for a limited, ordered selection of uncompressed images', 
   expect(launchImageLibraryAsync).toHaveBeenCalledWith({
     mediaTypes: ['images'],
     quality: 1,
+    exif: true,
     allowsMultipleSelection: true,
     orderedSelection: true,
     selectionLimit: 4,
+  });
+});
+
+it('returns a library photo’s date, and none of its other metadata', async () => {
+  const exif = { DateTimeOriginal: '2025:05:10 23:30:00', GPSLatitude: 51.5 };
+  launchImageLibraryAsync.mockResolvedValue({ canceled: false, assets: [{ uri: 'file:///a.heic', exif }] });
+
+  expect(await photoPicker.pickPhotos('library', 4)).toEqual({
+    status: 'picked',
+    photos: [{ uri: 'file:///a.heic', takenDate: '2025-05-10' }],
   });
 });
 

@@ -9,6 +9,7 @@ import {
   type ImagePickerResult,
 } from 'expo-image-picker';
 import { openSettings } from 'expo-linking';
+import { readExifDate } from '@/src/shared/diary/exifDate';
 import { getPickerDirectoryUri } from '@/src/shared/diary/photoCache';
 import type { FileSystem } from '@/src/shared/services/FileSystem';
 import type {
@@ -25,9 +26,10 @@ const PICKER_OPTIONS: ImagePickerOptions = { mediaTypes: ['images'], quality: 1 
 const PERMISSION_REJECTED_CODE = 'ERR_USER_REJECTED_PERMISSIONS';
 
 function convertPickerResult(result: ImagePickerResult): PhotoPickResult {
-  return result.canceled
-    ? { status: 'canceled' }
-    : { status: 'picked', uris: result.assets.map(({ uri }) => uri) };
+  if (result.canceled) return { status: 'canceled' };
+  // Only the date leaves this function, since `exif` can hold a location.
+  const photos = result.assets.map(({ uri, exif }) => ({ uri, takenDate: readExifDate(exif) }));
+  return { status: 'picked', photos };
 }
 
 async function takePhoto(): Promise<PhotoPickResult> {
@@ -45,6 +47,7 @@ async function choosePhotos(selectionLimit: number): Promise<PhotoPickResult> {
   return convertPickerResult(
     await launchImageLibraryAsync({
       ...PICKER_OPTIONS,
+      exif: true,
       allowsMultipleSelection: true,
       orderedSelection: true,
       selectionLimit,

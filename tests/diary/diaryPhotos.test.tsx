@@ -30,7 +30,7 @@ describe('an entry with an ultrasound and a belly photo', () => {
   });
 
   it('is listed with a thumbnail', async () => {
-    const item = await screen.findByRole('button', { name: /^2 photos, 24 weeks 5 days/ });
+    const item = await screen.findByRole('button', { name: /^Ultrasound and belly, 24 weeks 5 days/ });
 
     expect(item).toContainElement(screen.getByTestId('stored-photo'));
   });

@@ -37,6 +37,7 @@ export function buildDiaryEntry(overrides = {}) {
     date: '2025-06-23',
     title: 'A title',
     body: 'A note',
+    isExcludedFromBook: 0,
     ...TIMESTAMPS,
     ...overrides,
   };
@@ -45,7 +46,16 @@ export function buildDiaryEntry(overrides = {}) {
 /** `overrides` must hold `entryId`. */
 export function buildDiaryPhoto(overrides) {
   const id = createId();
-  return { id, kind: 'other', fileName: `${id}.jpg`, width: 1600, height: 1200, order: 0, ...overrides };
+  return {
+    id,
+    kind: 'other',
+    fileName: `${id}.jpg`,
+    width: 1600,
+    height: 1200,
+    order: 0,
+    sourceFingerprint: null,
+    ...overrides,
+  };
 }
 
 export function buildWeightRecord(overrides = {}) {

@@ -26,9 +26,10 @@ export function DiaryDraftsCard({ drafts }: DiaryDraftsCardProps): ReactElement 
           subtitle={joinDetails(
             date && formatShortDate(date),
             formatDiaryTitle({
+              id,
               title: '',
               excerpt: collapseWhitespace(title) || collapseWhitespace(body),
-              photoCount: photos.length,
+              photos,
             }),
           )}
           onPress={() => navigation.navigate('DiaryEditor', { entryId: id })}

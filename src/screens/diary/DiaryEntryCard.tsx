@@ -30,7 +30,7 @@ export function DiaryEntryCard({ summary }: DiaryEntryCardProps): ReactElement {
   const hasTitle = summary.title.trim() !== '';
   const title = formatDiaryTitle(summary);
   const labelParts = [title, formatSpokenEntryDate(pregnancy, date)];
-  if (photoCount > 0 && (hasTitle || excerpt)) labelParts.push(formatRowCount(PHOTO_TYPE, photoCount));
+  if (photoCount > 0) labelParts.push(formatRowCount(PHOTO_TYPE, photoCount));
   return (
     <PressableView
       aria-label={joinLabels(...labelParts)}

@@ -1,16 +1,15 @@
-import { v4 as createUuid } from 'uuid';
 import { runTransaction } from '@/src/shared/database/sql';
 import type { Clock } from '@/src/shared/services/Clock';
 import type { FileSystem } from '@/src/shared/services/FileSystem';
-import type { ImageFile } from '@/src/shared/services/photoServices';
 import type { SqlConnection } from '@/src/shared/services/Sqlite';
 import { deleteDraft, upsertDraft } from './diaryDraftRepository';
 import { areFormValuesEqual, type DiaryFormValues, type EntryValues, type FormPhoto } from './diaryForm';
 import type { PhotoKind } from './diaryRecords';
 import { deleteEntry, upsertEntry } from './diaryRepository';
+import { moveImageToPhotos, type ImportedImage } from './importPhoto';
 import type { DiaryEdit } from './loadDiaryEdit';
 import { clearPhotoCache } from './photoCache';
-import { createPhotoFileName, deleteUnreferencedPhotos, getPhotoUri } from './photoFiles';
+import { deleteUnreferencedPhotos } from './photoFiles';
 
 interface EditedForm {
   getValues: () => DiaryFormValues;
@@ -29,7 +28,7 @@ export interface DiaryEditSession {
   /** Stores the form as the draft, or deletes the draft when the form has no changes. */
   writeDraft: (database: SqlConnection) => Promise<void>;
   /** Moves `image` into the photo directory, and appends it to the draft and then to the form. */
-  addPhoto: (database: SqlConnection, image: ImageFile, kind: PhotoKind) => Promise<void>;
+  addPhoto: (database: SqlConnection, image: ImportedImage, kind: PhotoKind) => Promise<void>;
   saveEntry: (database: SqlConnection, values: EntryValues) => Promise<void>;
   deleteEntry: (database: SqlConnection) => Promise<void>;
   discardDraft: (database: SqlConnection) => Promise<void>;
@@ -84,11 +83,10 @@ export function createDiaryEditSession(
       writtenValues = null;
     },
     writeDraft: (database) => writeValues(database, form.getValues()),
-    async addPhoto(database, { uri, width, height }, kind) {
+    async addPhoto(database, image, kind) {
       if (isEnded) return;
-      const photo = { id: createUuid(), kind, fileName: createPhotoFileName(), width, height };
+      const photo = await moveImageToPhotos(fileSystem, image, kind);
       editedFileNames.push(photo.fileName);
-      await fileSystem.moveFile(uri, getPhotoUri(fileSystem, photo.fileName));
       const values = form.getValues();
       await writeValues(database, { ...values, photos: [...values.photos, photo] });
       // The form is read again, because the user can delete a photo during the write.

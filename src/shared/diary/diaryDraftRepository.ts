@@ -1,6 +1,12 @@
 import { deleteRow, upsertRows } from '@/src/shared/database/sql';
 import type { SqlConnection } from '@/src/shared/services/Sqlite';
-import { DRAFT_TYPE, parseDraftContent, type DraftContent, type DraftRow } from './draftRecord';
+import {
+  DRAFT_TYPE,
+  draftContentSchema,
+  parseDraftContent,
+  type DraftContent,
+  type DraftRow,
+} from './draftRecord';
 
 export interface DiaryDraft extends DraftContent {
   id: string;
@@ -14,7 +20,11 @@ export async function selectDrafts(database: SqlConnection, pregnancyId: string)
      FROM diary_draft AS draft WHERE pregnancyId = ? ORDER BY updatedAt DESC`,
     [pregnancyId],
   );
-  return rows.map((row) => ({ ...parseDraftContent(row), id: row.id, hasStoredEntry: row.entryCount > 0 }));
+  return rows.map((row) => ({
+    ...draftContentSchema.parse(parseDraftContent(row)),
+    id: row.id,
+    hasStoredEntry: row.entryCount > 0,
+  }));
 }
 
 export function upsertDraft(

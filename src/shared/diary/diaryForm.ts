@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { IsoDate } from '@/src/shared/dates/calendarDate';
 import { createDateSchema, createTextSchema } from '@/src/shared/forms/formRules';
 import { getRecordDateRange } from '@/src/shared/pregnancy/gestation';
-import { diaryPhotoSchema, MAX_PHOTOS_PER_ENTRY } from './diaryRecords';
+import { diaryPhotoSchema, MAX_PHOTOS_PER_ENTRY, type DiaryEntry } from './diaryRecords';
 
 export const MAX_TITLE_LENGTH = 80;
 export const MAX_BODY_LENGTH = 5000;
@@ -18,6 +18,7 @@ export interface DiaryFormValues {
   date: IsoDate | null;
   title: string;
   body: string;
+  isExcludedFromBook: DiaryEntry['isExcludedFromBook'];
   photos: FormPhoto[];
 }
 
@@ -25,6 +26,8 @@ export interface DiaryFormValues {
 export interface EntryValues extends DiaryFormValues {
   date: IsoDate;
 }
+
+export const BLANK_ENTRY_FIELDS = { title: '', body: '', isExcludedFromBook: 0 } as const;
 
 export function createDiaryFormSchema(
   dueDate: IsoDate,
@@ -35,7 +38,8 @@ export function createDiaryFormSchema(
       date: createDateSchema(getRecordDateRange(dueDate), storedDate),
       title: createTextSchema(MAX_TITLE_LENGTH),
       body: createTextSchema(MAX_BODY_LENGTH),
-      photos: z.array(formPhotoSchema).max(MAX_PHOTOS_PER_ENTRY, {
+      isExcludedFromBook: z.literal([0, 1]),
+      photos: z.array(z.custom<FormPhoto>()).max(MAX_PHOTOS_PER_ENTRY, {
         error: t`An entry holds up to ${MAX_PHOTOS_PER_ENTRY} photos. Remove some to save.`,
       }),
     })
@@ -50,6 +54,7 @@ export function areFormValuesEqual(first: DiaryFormValues, second: DiaryFormValu
     first.date === second.date &&
     first.title === second.title &&
     first.body === second.body &&
+    first.isExcludedFromBook === second.isExcludedFromBook &&
     first.photos.length === second.photos.length &&
     first.photos.every(
       ({ id, kind }, index) => id === second.photos[index]?.id && kind === second.photos[index].kind,

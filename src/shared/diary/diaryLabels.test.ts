@@ -5,10 +5,17 @@ it.each([
   [{ title: ' ', excerpt: 'A short note' }, 'A short note'],
   [{ excerpt: 'One two three four five six seven' }, 'One two three four five six…'],
   [{ excerpt: '👶'.repeat(60) }, `${'👶'.repeat(48)}…`],
-  [{ photoCount: 1 }, '1 photo'],
+  [{ photos: [{ kind: 'ultrasound' }, { kind: 'other' }] }, 'At the ultrasound'],
+  [{ photos: [{ kind: 'belly' }] }, 'My belly'],
+  [{ photos: [{ kind: 'belly' }, { kind: 'ultrasound' }] }, 'Ultrasound and belly'],
+  [{ photos: [{ kind: 'other' }] }, 'A moment to keep'],
+  [{ id: 'pregnancy:birth', excerpt: 'It began at night' }, 'The birth'],
+  [{ id: 'pregnancy:birth', title: 'Hello' }, 'Hello'],
   [{}, 'Untitled'],
 ])('titles %j as %s', (fields, expectedTitle) => {
-  expect(formatDiaryTitle({ title: '', excerpt: '', photoCount: 0, ...fields })).toBe(expectedTitle);
+  expect(formatDiaryTitle({ id: 'entry', title: '', excerpt: '', photos: [], ...fields })).toBe(
+    expectedTitle,
+  );
 });
 
 it.each([

@@ -1,6 +1,13 @@
 import { plural } from '@lingui/core/macro';
 import { z } from 'zod';
-import { dateSchema, idSchema, textSchema, timestampFields } from '@/src/shared/database/columnSchemas';
+import {
+  createOptionalSchema,
+  dateSchema,
+  flagSchema,
+  idSchema,
+  textSchema,
+  timestampFields,
+} from '@/src/shared/database/columnSchemas';
 import type { RecordType } from '@/src/shared/database/RecordType';
 import { mergeVersionedRows } from '@/src/shared/database/versionedRows';
 
@@ -12,6 +19,7 @@ export const diaryEntrySchema = z.object({
   date: dateSchema,
   title: textSchema,
   body: textSchema,
+  isExcludedFromBook: flagSchema,
   ...timestampFields,
 });
 
@@ -26,6 +34,8 @@ export const diaryPhotoSchema = z.object({
     .int()
     .min(0)
     .max(MAX_PHOTOS_PER_ENTRY - 1),
+  /** Identifies the picked original, so that an import by date can skip it. */
+  sourceFingerprint: createOptionalSchema(textSchema),
 });
 
 export type DiaryEntry = z.infer<typeof diaryEntrySchema>;

@@ -4,9 +4,24 @@ import type { SqlConnection } from '@/src/shared/services/Sqlite';
 import type { EntryValues } from './diaryForm';
 import type { DatedPhoto, DiaryEntryWithPhotos, PhotoFilter } from './diaryPhotos';
 import { ENTRY_TYPE, PHOTO_TYPE, type DiaryEntry, type DiaryPhoto, type PhotoKind } from './diaryRecords';
-import { collapseWhitespace, EXCERPT_LENGTH, type DiarySummary } from './diarySummary';
+import { collapseWhitespace, EXCERPT_LENGTH, type DiarySummary, type SummaryPhoto } from './diarySummary';
 
 const NO_LIMIT = -1;
+
+interface SummaryRow extends Omit<DiarySummary, 'photos' | 'photoCount' | 'thumbnailFileName'> {
+  photosJson: string;
+}
+
+function convertSummaryRow({ excerpt, photosJson, ...fields }: SummaryRow): DiarySummary {
+  const photos = JSON.parse(photosJson) as SummaryPhoto[];
+  return {
+    ...fields,
+    excerpt: collapseWhitespace(excerpt),
+    photos,
+    photoCount: photos.length,
+    thumbnailFileName: photos[0]?.fileName ?? null,
+  };
+}
 
 /** Returns at most `limit` summaries, newest first. The order is that of `diary_entry_by_date`, so nothing is sorted. */
 export async function selectDiarySummaries(
@@ -14,14 +29,16 @@ export async function selectDiarySummaries(
   pregnancyId: string,
   { limit = NO_LIMIT, lastDate = '9999-12-31' } = {},
 ): Promise<DiarySummary[]> {
-  const rows = await database.selectRows<DiarySummary>(
-    `SELECT id, date, title, substr(ltrim(body, char(9, 10, 13, 32)), 1, ${EXCERPT_LENGTH}) AS excerpt,
-       (SELECT count(*) FROM diary_photo WHERE entryId = entry.id) AS photoCount,
-       (SELECT fileName FROM diary_photo WHERE entryId = entry.id ORDER BY "order" LIMIT 1) AS thumbnailFileName
+  const rows = await database.selectRows<SummaryRow>(
+    `SELECT id, date, title, isExcludedFromBook,
+       substr(ltrim(body, char(9, 10, 13, 32)), 1, ${EXCERPT_LENGTH}) AS excerpt,
+       (SELECT json_group_array(
+          json_object('fileName', fileName, 'kind', kind, 'width', width, 'height', height) ORDER BY "order"
+        ) FROM diary_photo WHERE entryId = entry.id) AS photosJson
      FROM diary_entry AS entry WHERE pregnancyId = ? AND date <= ? ORDER BY date DESC, createdAt DESC LIMIT ?`,
     [pregnancyId, lastDate, limit],
   );
-  return rows.map((row) => ({ ...row, excerpt: collapseWhitespace(row.excerpt) }));
+  return rows.map(convertSummaryRow);
 }
 
 export function selectEntryTexts(

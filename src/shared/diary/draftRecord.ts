@@ -1,14 +1,22 @@
 import { plural } from '@lingui/core/macro';
 import { z } from 'zod';
-import { dateSchema, idSchema, textSchema, timestampSchema } from '@/src/shared/database/columnSchemas';
+import {
+  dateSchema,
+  flagSchema,
+  idSchema,
+  textSchema,
+  timestampSchema,
+} from '@/src/shared/database/columnSchemas';
 import { isJson } from '@/src/shared/database/isJson';
 import type { RecordType } from '@/src/shared/database/RecordType';
 import { formPhotoSchema, type DiaryFormValues, type FormPhoto } from './diaryForm';
 
-const draftContentSchema = z.looseObject({
+/** Parsing supplies the fields that a version 1 draft lacks. */
+export const draftContentSchema = z.looseObject({
   date: dateSchema.nullable(),
   title: textSchema,
   body: textSchema,
+  isExcludedFromBook: flagSchema,
   photos: z.array(formPhotoSchema),
   /** The revision of the stored entry when the draft began, or null for a new entry. */
   baseRevision: z.string().nullable(),

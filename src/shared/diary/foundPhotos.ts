@@ -6,7 +6,7 @@ import type { AppServices } from '@/src/shared/services/AppServices';
 import type { FileSystem } from '@/src/shared/services/FileSystem';
 import type { SqlConnection } from '@/src/shared/services/Sqlite';
 import { reportProgress, type TaskControl } from '@/src/shared/tasks/taskControl';
-import type { FormPhoto } from './diaryForm';
+import { BLANK_ENTRY_FIELDS, type FormPhoto } from './diaryForm';
 import { MAX_PHOTOS_PER_ENTRY } from './diaryRecords';
 import { upsertEntry } from './diaryRepository';
 import { getPhotoUri, listUnreferencedPhotos } from './photoFiles';
@@ -59,6 +59,7 @@ async function readPhotosByDate(
       fileName,
       width: image.width,
       height: image.height,
+      sourceFingerprint: null,
     };
     image.release();
     const date = getSavedDate(services, fileName);
@@ -84,7 +85,7 @@ export async function convertFoundPhotosToEntries(
         await upsertEntry(
           database,
           createUuid(),
-          { pregnancyId, date, title: '', body: '', photos },
+          { ...BLANK_ENTRY_FIELDS, pregnancyId, date, photos },
           services.clock.getNow(),
         );
       }

@@ -1,13 +1,23 @@
+import { v4 as createUuid } from 'uuid';
 import { ExpectedError } from '@/src/shared/errors/failureCause';
 import { assertFreeSpace } from '@/src/shared/services/assertFreeSpace';
 import type { FileSystem } from '@/src/shared/services/FileSystem';
 import type { ImageFile, PhotoResizer } from '@/src/shared/services/photoServices';
+import type { FormPhoto } from './diaryForm';
 import { getStoredPhotoSize } from './diaryPhotos';
+import type { PhotoKind } from './diaryRecords';
 import { deleteCachedPath } from './photoCache';
+import { createPhotoFileName, getPhotoUri } from './photoFiles';
+import { readPhotoFingerprint } from './photoFingerprint';
 
 const JPEG_QUALITY = 0.8;
 
 const JPEG_END_MARKER = 0xffd9;
+
+/** A resized JPEG in the cache directory. */
+export interface ImportedImage extends ImageFile {
+  sourceFingerprint: string | null;
+}
 
 /** The picked file is no image that the phone can decode. */
 export class UnreadableImageError extends ExpectedError {
@@ -40,13 +50,13 @@ function assertCompleteJpeg(fileSystem: FileSystem, uri: string): void {
 export async function importPhoto(
   { fileSystem, photoResizer }: { fileSystem: FileSystem; photoResizer: PhotoResizer },
   sourceUri: string,
-  storeImage: (image: ImageFile) => Promise<void>,
+  storeImage: (image: ImportedImage) => Promise<void>,
 ): Promise<void> {
   let image: ImageFile | undefined;
   try {
     image = await resizePhoto(photoResizer, sourceUri);
     assertCompleteJpeg(fileSystem, image.uri);
-    await storeImage(image);
+    await storeImage({ ...image, sourceFingerprint: readPhotoFingerprint(fileSystem, sourceUri) });
   } catch (error) {
     if (!(error instanceof UnreadableImageError)) assertFreeSpace(fileSystem, 0);
     throw error;
@@ -54,4 +64,15 @@ export async function importPhoto(
     if (image) deleteCachedPath(fileSystem, image.uri);
   }
   deleteCachedPath(fileSystem, sourceUri);
+}
+
+/** Moves `image` into the photo directory. Call it in the storage operation that records the returned photo. */
+export async function moveImageToPhotos(
+  fileSystem: FileSystem,
+  { uri, width, height, sourceFingerprint }: ImportedImage,
+  kind: PhotoKind,
+): Promise<FormPhoto> {
+  const fileName = createPhotoFileName();
+  await fileSystem.moveFile(uri, getPhotoUri(fileSystem, fileName));
+  return { id: createUuid(), kind, fileName, width, height, sourceFingerprint };
 }

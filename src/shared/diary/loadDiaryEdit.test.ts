@@ -75,6 +75,7 @@ it('starts a separate entry on another date', async () => {
     date: '2025-05-02',
     title: '',
     body: '',
+    isExcludedFromBook: 0,
     photos: [],
   });
 });

@@ -2,7 +2,7 @@ import { v4 as createUuid } from 'uuid';
 import type { IsoDate } from '@/src/shared/dates/calendarDate';
 import type { SqlConnection } from '@/src/shared/services/Sqlite';
 import { selectDrafts, type DiaryDraft } from './diaryDraftRepository';
-import type { DiaryFormValues, FormPhoto } from './diaryForm';
+import { BLANK_ENTRY_FIELDS, type DiaryFormValues, type FormPhoto } from './diaryForm';
 import type { DiaryEntryWithPhotos } from './diaryPhotos';
 import { selectEntry, selectPhotosById } from './diaryRepository';
 
@@ -35,7 +35,7 @@ function getRevision({ updatedAt, photos }: DiaryEntryWithPhotos): string {
 }
 
 function startNewEdit(pregnancyId: string, date: IsoDate | null, entryId = createUuid()): DiaryEdit {
-  const values = { date, title: '', body: '', photos: [] };
+  const values = { ...BLANK_ENTRY_FIELDS, date, photos: [] };
   return {
     pregnancyId,
     draftId: entryId,
@@ -49,8 +49,9 @@ function startNewEdit(pregnancyId: string, date: IsoDate | null, entryId = creat
 }
 
 function startStoredEdit(entry: DiaryEntryWithPhotos): DiaryEdit {
-  const { id, date, title, body } = entry;
-  const values = { date, title, body, photos: entry.photos.map(({ entryId, order, ...photo }) => photo) };
+  const { id, date, title, body, isExcludedFromBook } = entry;
+  const photos = entry.photos.map(({ entryId, order, ...photo }) => photo);
+  const values = { date, title, body, isExcludedFromBook, photos };
   return {
     ...startNewEdit(entry.pregnancyId, date, id),
     isEntryStored: true,
@@ -82,18 +83,19 @@ async function resumeDraft(
   pregnancyId: string,
   draft: DiaryDraft,
 ): Promise<DiaryEdit> {
-  const { id, date, title, body, baseRevision } = draft;
+  const { id, date, title, body, isExcludedFromBook, baseRevision } = draft;
   const entry = await selectEntry(database, id);
   const isConflicting = entry !== null && getRevision(entry) !== baseRevision;
   const edit =
     entry && !isConflicting
       ? startStoredEdit(entry)
       : startNewEdit(pregnancyId, date, isConflicting ? createUuid() : id);
+  const photos = await reconcilePhotos(database, draft.photos, edit.entryId);
   return {
     ...edit,
     draftId: id,
     baseRevision,
-    initialValues: { date, title, body, photos: await reconcilePhotos(database, draft.photos, edit.entryId) },
+    initialValues: { date, title, body, isExcludedFromBook, photos },
     draftStatus: isConflicting ? 'conflicting' : 'resumed',
   };
 }

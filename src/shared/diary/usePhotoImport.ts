@@ -91,7 +91,8 @@ export function usePhotoImport(
       showToast(formatPickerFailure(source, error));
     });
     if (result?.status === 'denied') void explainDeniedPermission(source, services.systemSettings);
-    const failures = result?.status === 'picked' ? await importPhotos(result.uris) : [];
+    const failures =
+      result?.status === 'picked' ? await importPhotos(result.photos.map(({ uri }) => uri)) : [];
     if (source === 'camera') return [...failedPhotos, ...failures];
     for (const { uri } of failures) deleteCachedPath(services.fileSystem, uri);
     return failedPhotos;

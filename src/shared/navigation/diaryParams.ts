@@ -3,7 +3,8 @@ import type { PhotoFilter } from '@/src/shared/diary/diaryPhotos';
 import type { PhotoKind } from '@/src/shared/diary/diaryRecords';
 
 export type DiaryParams = {
-  DiaryEntry: { entryId: string };
+  /** `photoId` is the first photo shown. */
+  DiaryEntry: { entryId: string; photoId?: string };
   DiaryEditor: {
     /** A stored entry or a draft. Without it, the editor opens a new entry. */
     entryId?: string;

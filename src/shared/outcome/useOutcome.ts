@@ -9,6 +9,7 @@ import { deleteRow, runTransaction } from '@/src/shared/database/sql';
 import { useStorageMutation } from '@/src/shared/database/useStorage';
 import { saveVersionedRow } from '@/src/shared/database/versionedRows';
 import type { IsoDate } from '@/src/shared/dates/calendarDate';
+import { BIRTH_ENTRY_NAME } from '@/src/shared/diary/birthEntry';
 import { ENTRY_TYPE } from '@/src/shared/diary/diaryRecords';
 import { selectEntry } from '@/src/shared/diary/diaryRepository';
 import { DIARY_KEY } from '@/src/shared/diary/useDiary';
@@ -33,7 +34,7 @@ interface LossInput {
 
 /** The diary entry that holds the birth's photo and its story. */
 export function getBirthEntryId(pregnancyId: string): string {
-  return getSingletonId(pregnancyId, 'birth');
+  return getSingletonId(pregnancyId, BIRTH_ENTRY_NAME);
 }
 
 /** Records or changes the birth. A birth entry on the old date moves with it. */

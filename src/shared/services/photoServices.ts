@@ -1,11 +1,22 @@
+import type { IsoDate } from '@/src/shared/dates/calendarDate';
+
+/** Android's picker throws above this. */
+export const MAX_SELECTION_COUNT = 100;
+
 export type PhotoSource = 'camera' | 'library';
 
-/** `uris` are the picker's copies in the cache directory, with their metadata. They can be HEIC. */
+export interface PickedPhoto {
+  /** The picker's copy in the cache directory, with its metadata. It can be HEIC. */
+  uri: string;
+  /** Null for a camera photo, and for a library photo without a date, such as one from a messenger. */
+  takenDate: IsoDate | null;
+}
+
 export type PhotoPickResult =
-  { status: 'picked'; uris: string[] } | { status: 'canceled' } | { status: 'denied' };
+  { status: 'picked'; photos: PickedPhoto[] } | { status: 'canceled' } | { status: 'denied' };
 
 export interface PhotoPicker {
-  /** `selectionLimit` must be at least 1. The camera takes one photo. */
+  /** `selectionLimit` is from 1 to `MAX_SELECTION_COUNT`. The camera takes one photo. */
   pickPhotos(source: PhotoSource, selectionLimit: number): Promise<PhotoPickResult>;
   /** Returns the photos picked while Android had killed the app, once. */
   getPendingPhotoUris(): Promise<string[]>;
