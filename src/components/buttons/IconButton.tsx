@@ -13,6 +13,8 @@ interface IconButtonProps {
   onLongPress?: () => void;
   onPressOut?: () => void;
   isDisabled?: boolean;
+  /** For a button on the night panel. */
+  isOnPanel?: boolean;
 }
 
 export function IconButton({
@@ -20,6 +22,7 @@ export function IconButton({
   label,
   onPress,
   isDisabled,
+  isOnPanel = false,
   ...holdProps
 }: IconButtonProps): ReactElement {
   const { colors } = useTheme();
@@ -28,10 +31,10 @@ export function IconButton({
       aria-label={label}
       disabled={isDisabled}
       onPress={onPress}
-      style={[styles.button, { backgroundColor: colors.background }]}
+      style={[styles.button, { backgroundColor: isOnPanel ? colors.panelTrack : colors.background }]}
       {...holdProps}
     >
-      <Icon name={icon} color="textPrimary" />
+      <Icon name={icon} color={isOnPanel ? 'onPanel' : 'textPrimary'} />
     </PressableView>
   );
 }

@@ -4,8 +4,18 @@ import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { RADIUS } from '@/src/shared/theme/metrics';
 import { useTheme } from '@/src/shared/theme/useTheme';
 
+interface NightPanelProps extends ViewProps {
+  /** Makes the whole top edge `panelStart`, to continue a bar of that color. */
+  isGradientVertical?: boolean;
+}
+
 /** The dark card that is a screen's focal point. Its text uses the colors `onPanel` and `onPanelSecondary`. */
-export function NightPanel({ style, children, ...viewProps }: ViewProps): ReactElement {
+export function NightPanel({
+  isGradientVertical = false,
+  style,
+  children,
+  ...viewProps
+}: NightPanelProps): ReactElement {
   const { colors } = useTheme();
   const gradientId = useId();
 
@@ -14,7 +24,7 @@ export function NightPanel({ style, children, ...viewProps }: ViewProps): ReactE
       <View style={styles.gradient}>
         <Svg aria-hidden width="100%" height="100%" viewBox="0 0 1 1" preserveAspectRatio="none">
           <Defs>
-            <LinearGradient id={gradientId} x1={0} y1={0} x2={1} y2={1}>
+            <LinearGradient id={gradientId} x1={0} y1={0} x2={isGradientVertical ? 0 : 1} y2={1}>
               <Stop offset={0} stopColor={colors.panelStart} />
               <Stop offset={1} stopColor={colors.panelEnd} />
             </LinearGradient>

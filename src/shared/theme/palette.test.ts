@@ -6,6 +6,8 @@ const TEXT_PAIRS = [
   ...['textPrimary', 'textSecondary', 'accent', 'danger'].flatMap((text) =>
     SURFACES.map((surface) => [text, surface]),
   ),
+  ...['onPanel', 'onPanelSecondary', 'moonlight'].map((text) => [text, 'panelEnd']),
+  ['panelStart', 'moonlight'],
   ['onAccent', 'accent'],
   ['success', 'successTint'],
   ['success', 'surface'],

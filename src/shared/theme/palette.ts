@@ -7,6 +7,8 @@ const PANEL_COLORS = {
   panelTrack: '#FFF4F229',
   moonlight: '#FFE9C7',
   panelProgress: '#FFD9A0',
+  /** The halo of the drawing. */
+  panelGlow: '#F58C8C52',
 };
 
 export const LIGHT_PALETTE = {
