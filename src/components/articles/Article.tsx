@@ -1,6 +1,6 @@
 import type { MessageDescriptor } from '@lingui/core';
 import { t } from '@lingui/core/macro';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '@/src/components/cards/Card';
 import { ScrollContent } from '@/src/components/layout/ScrollContent';
@@ -14,6 +14,37 @@ export interface ArticleTopic {
   body: MessageDescriptor;
 }
 
+interface ArticleIntroductionProps {
+  text: string;
+}
+
+/** Focusable, so that a hardware keyboard can scroll a screen that has no control. */
+export function ArticleIntroduction({ text }: ArticleIntroductionProps): ReactElement {
+  return (
+    <View tabIndex={0} style={styles.introduction}>
+      <AppText color="textSecondary">{text}</AppText>
+    </View>
+  );
+}
+
+interface ArticleCardProps extends Omit<ArticleTopic, 'body'> {
+  children: ReactNode;
+}
+
+export function ArticleCard({ icon, heading, children }: ArticleCardProps): ReactElement {
+  return (
+    <Card style={styles.card}>
+      <View style={styles.headingRow}>
+        <Icon name={icon} />
+        <AppText role="heading" variant="heading" style={styles.heading}>
+          {t(heading)}
+        </AppText>
+      </View>
+      {children}
+    </Card>
+  );
+}
+
 interface ArticleProps {
   introduction: string;
   topics: ArticleTopic[];
@@ -23,20 +54,11 @@ interface ArticleProps {
 export function Article({ introduction, topics }: ArticleProps): ReactElement {
   return (
     <ScrollContent>
-      {/* Focusable, so that a hardware keyboard can scroll a screen that has no control. */}
-      <View tabIndex={0} style={styles.introduction}>
-        <AppText color="textSecondary">{introduction}</AppText>
-      </View>
+      <ArticleIntroduction text={introduction} />
       {topics.map(({ icon, heading, body }) => (
-        <Card key={heading.id} style={styles.card}>
-          <View style={styles.headingRow}>
-            <Icon name={icon} />
-            <AppText role="heading" variant="heading" style={styles.heading}>
-              {t(heading)}
-            </AppText>
-          </View>
+        <ArticleCard key={heading.id} icon={icon} heading={heading}>
           <AppText>{t(body)}</AppText>
-        </Card>
+        </ArticleCard>
       ))}
     </ScrollContent>
   );
