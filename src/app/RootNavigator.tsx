@@ -5,11 +5,15 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
-import { useRef, type ReactElement } from 'react';
+import { useContext, useRef, type ReactElement } from 'react';
+import { babyToolRoutes } from '@/src/app/routes/toolRoutes';
 import { SetupScreen } from '@/src/screens/pregnancy/SetupScreen';
 import type { RecoveryDestination } from '@/src/screens/recovery/RecoveryOptions';
 import type { RootStackParams } from '@/src/shared/navigation/routeParams';
+import { getPregnancyPolicy } from '@/src/shared/pregnancy/pregnancyPolicy';
+import { PregnancyContext } from '@/src/shared/pregnancy/usePregnancy';
 import { useLaunchCleanup } from '@/src/shared/recovery/useLaunchCleanup';
+import { useReminderSchedule } from '@/src/shared/reminders/useReminderSchedule';
 import { updateToastForNewRoute } from '@/src/shared/stores/toastStore';
 import { useTheme } from '@/src/shared/theme/useTheme';
 import { backupRoutes, restoreRoutes } from './routes/backupRoutes';
@@ -42,7 +46,9 @@ export function RootNavigator({ pregnancyId, destination, onReady }: RootNavigat
   const { colors, isDark } = useTheme();
   const container = useNavigationContainerRef<RootStackParams>();
   const focusedRouteKey = useRef<string>(undefined);
+  const pregnancy = useContext(PregnancyContext);
   useLaunchCleanup();
+  useReminderSchedule();
 
   function finishLaunch(): void {
     trackFocusedRoute();
@@ -73,14 +79,15 @@ export function RootNavigator({ pregnancyId, destination, onReady }: RootNavigat
           <ScreenFrame hasTabBar={route.name === 'Tabs'}>{children}</ScreenFrame>
         )}
       >
-        {pregnancyId ? (
-          <RootStack.Group navigationKey={pregnancyId}>
+        {pregnancy ? (
+          <RootStack.Group navigationKey={pregnancyId ?? undefined}>
             <RootStack.Screen name="Tabs" component={TabNavigator} />
             {todayRoutes}
             {calendarRoutes}
             {pregnancyRoutes}
             {pictureRoutes}
             {toolRoutes}
+            {getPregnancyPolicy(pregnancy).isBabyVisible && babyToolRoutes}
             {diaryRoutes}
             {weightRoutes}
             {backupRoutes}

@@ -6,6 +6,7 @@ import { useDraftRecovery } from '@/src/screens/diary/useDraftRecovery';
 import { TodayScreen } from '@/src/screens/today/TodayScreen';
 import { WeightsScreen } from '@/src/screens/weights/WeightsScreen';
 import type { TabParams } from '@/src/shared/navigation/routeParams';
+import { useReminderTaps } from '@/src/shared/reminders/useReminderTaps';
 import { TabBar } from './TabBar';
 import { useTabPrefetch } from './useTabPrefetch';
 
@@ -14,6 +15,7 @@ const Tabs = createBottomTabNavigator<TabParams>();
 export function TabNavigator(): ReactElement {
   useDraftRecovery();
   useTabPrefetch();
+  useReminderTaps();
   return (
     <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       <Tabs.Screen name="Today" component={TodayScreen} />

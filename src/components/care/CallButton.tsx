@@ -1,10 +1,21 @@
 import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { Button } from '@/src/components/buttons/Button';
+import { useClinicContact, useDialNumber } from '@/src/shared/clinicContact/useClinicContact';
 import { useRootNavigation } from '@/src/shared/navigation/useRootNavigation';
 
-/** The header action of every screen that records a health value. */
+/** The header action of every screen that records a health value. Without a stored number it opens When to call. */
 export function CallButton(): ReactElement {
   const navigation = useRootNavigation();
-  return <Button label={t`Call`} icon="phone" isCompact onPress={() => navigation.navigate('WhenToCall')} />;
+  const { data: contact } = useClinicContact();
+  const dialNumber = useDialNumber();
+  return (
+    <Button
+      label={t`Call`}
+      icon="phone"
+      variant="secondary"
+      isCompact
+      onPress={() => (contact ? dialNumber(contact.phoneNumber) : navigation.navigate('WhenToCall'))}
+    />
+  );
 }

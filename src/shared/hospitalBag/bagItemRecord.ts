@@ -10,10 +10,14 @@ import {
 import type { RecordType } from '@/src/shared/database/RecordType';
 import { mergeVersionedRows } from '@/src/shared/database/versionedRows';
 
+export const BAG_CATEGORIES = ['papers', 'labor', 'afterBirth', 'baby'] as const;
+
+export type BagCategory = (typeof BAG_CATEGORIES)[number];
+
 const bagItemSchema = z.object({
   id: idSchema,
   pregnancyId: idSchema,
-  category: z.enum(['papers', 'labor', 'afterBirth', 'baby']),
+  category: z.enum(BAG_CATEGORIES),
   /** Names a suggested item. Null for an item that the user added. */
   suggestionCode: createOptionalSchema(textSchema),
   /** Null for a suggested item that the user has not renamed. */

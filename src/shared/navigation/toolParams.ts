@@ -4,5 +4,10 @@ export type ToolParams = {
   Contractions: undefined;
   Movements: undefined;
   HospitalBag: undefined;
+  BagItemEditor: { itemId?: string };
+  ContractionHistory: undefined;
+  ContractionEditor: { contractionId: string };
+  WaterBreak: undefined;
+  MovementHistory: undefined;
   Reminders: undefined;
 };
