@@ -1,41 +1,37 @@
 import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
-import { BloodPressureRow } from '@/src/components/bloodPressure/BloodPressureRow';
+import { v4 as createUuid } from 'uuid';
 import { IconButton } from '@/src/components/buttons/IconButton';
 import { RowCard } from '@/src/components/cards/RowCard';
 import { FoundPhotosCard } from '@/src/components/diary/FoundPhotosCard';
 import { ScreenHeader } from '@/src/components/headers/ScreenHeader';
-import { HospitalBagRow } from '@/src/components/hospitalBag/HospitalBagRow';
 import { ScrollContent } from '@/src/components/layout/ScrollContent';
 import { ListRow } from '@/src/components/lists/ListRow';
 import { NewPregnancyRow } from '@/src/components/pregnancy/NewPregnancyRow';
-import { useLatestBloodPressure } from '@/src/shared/bloodPressure/useBloodPressures';
 import { formatLongDate } from '@/src/shared/dates/dateText';
 import { useToday } from '@/src/shared/dates/useToday';
 import { useRootNavigation } from '@/src/shared/navigation/useRootNavigation';
-import { getGestationalAge } from '@/src/shared/pregnancy/gestation';
+import { EARLY_TERM_WEEK, getGestationalAge } from '@/src/shared/pregnancy/gestation';
 import { getNewPregnancyOffer } from '@/src/shared/pregnancy/newPregnancyOffer';
 import { usePregnancy, usePregnancyPolicy } from '@/src/shared/pregnancy/usePregnancy';
-import { isGuideWeek } from '@/src/shared/weekGuide/weekTexts';
 import { BackupReminderCard } from './BackupReminderCard';
-import { CountdownPanel } from './CountdownPanel';
+import { CountdownCard } from './CountdownCard';
 import { LatestRecordsCard } from './LatestRecordsCard';
-import { NextAppointmentRow } from './NextAppointmentRow';
-import { QuickActions } from './QuickActions';
+import { NextAppointmentCard } from './NextAppointmentCard';
 import { QuietCard } from './QuietCard';
-import { useTodayPlan } from './useTodayPlan';
-import { WeekRow } from './WeekRow';
 import { WelcomeSection } from './WelcomeSection';
 
 export function TodayScreen(): ReactElement {
   const navigation = useRootNavigation();
   const pregnancy = usePregnancy();
-  const { dueDate, endDate, isEarlier } = pregnancy;
+  const { dueDate, endDate } = pregnancy;
   const { state, isBabyVisible, isBirthVisible, isCountdownVisible } = usePregnancyPolicy();
   const today = useToday();
-  const { week } = getGestationalAge(dueDate, today);
-  const { quickActionIds, isHospitalBagOffered, isBirthOffered } = useTodayPlan();
-  const { data: bloodPressure } = useLatestBloodPressure();
+  const isBirthOffered = isCountdownVisible && getGestationalAge(dueDate, today).week >= EARLY_TERM_WEEK;
+
+  function openCalendarAtToday(): void {
+    navigation.navigate('Tabs', { screen: 'Calendar', params: { todayRequestId: createUuid() } });
+  }
 
   return (
     <>
@@ -63,41 +59,27 @@ export function TodayScreen(): ReactElement {
           subtitle={t`Choose how to keep them`}
           onPress={() => navigation.navigate('FoundPhotos')}
         />
-        {isCountdownVisible && <CountdownPanel />}
+        {isCountdownVisible && <CountdownCard onOpenCalendar={openCalendarAtToday} />}
         {isBirthVisible && endDate && <WelcomeSection birthDate={endDate} />}
         {!isCountdownVisible && !isBirthVisible && <QuietCard />}
-        <QuickActions actionIds={quickActionIds} />
         {getNewPregnancyOffer(pregnancy, today).isOnToday && (
           <RowCard>
             <NewPregnancyRow />
           </RowCard>
         )}
-        {!isEarlier && (
+        <BackupReminderCard />
+        {isBirthOffered && (
           <RowCard>
-            {isCountdownVisible && isGuideWeek(week) && <WeekRow week={week} />}
-            <NextAppointmentRow />
-          </RowCard>
-        )}
-        {isHospitalBagOffered && (
-          <RowCard>
-            <HospitalBagRow />
-            {isBirthOffered && (
-              <ListRow
-                icon="baby-face-outline"
-                title={t`Baby has arrived`}
-                subtitle={t`When the day comes, record it here`}
-                onPress={() => navigation.navigate('Birth')}
-              />
-            )}
+            <ListRow
+              icon="baby-face-outline"
+              title={t`Baby has arrived`}
+              subtitle={t`When the day comes, record it here`}
+              onPress={() => navigation.navigate('Birth')}
+            />
           </RowCard>
         )}
         {isBabyVisible && <LatestRecordsCard />}
-        {bloodPressure && (
-          <RowCard>
-            <BloodPressureRow reading={bloodPressure} />
-          </RowCard>
-        )}
-        <BackupReminderCard />
+        {!pregnancy.isEarlier && <NextAppointmentCard />}
       </ScrollContent>
     </>
   );

@@ -11,7 +11,6 @@ import { useDiaryEntry } from '@/src/shared/diary/useDiary';
 import { useRootNavigation } from '@/src/shared/navigation/useRootNavigation';
 import { getBirthEntryId } from '@/src/shared/outcome/useOutcome';
 import { usePregnancy } from '@/src/shared/pregnancy/usePregnancy';
-import { SPACING } from '@/src/shared/theme/metrics';
 
 interface WelcomeSectionProps {
   birthDate: IsoDate;
@@ -31,13 +30,6 @@ export function WelcomeSection({ birthDate }: WelcomeSectionProps): ReactElement
           label={t`Make the book`}
           icon="book-open-page-variant-outline"
           onPress={() => navigation.navigate('Book')}
-          style={styles.button}
-        />
-        <Button
-          label={t`Share the news`}
-          icon="export-variant"
-          variant="secondary"
-          onPress={() => navigation.navigate('ShareBirth')}
           style={styles.button}
         />
       </Row>
@@ -68,5 +60,5 @@ export function WelcomeSection({ birthDate }: WelcomeSectionProps): ReactElement
 }
 
 const styles = StyleSheet.create({
-  button: { flexGrow: 1, paddingHorizontal: SPACING.md },
+  button: { flexGrow: 1 },
 });

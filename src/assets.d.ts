@@ -1,0 +1,4 @@
+declare module '*.svg' {
+  const assetId: number;
+  export default assetId;
+}
