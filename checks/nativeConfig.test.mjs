@@ -4,7 +4,7 @@ import { existsSync } from 'node:fs';
 import { test } from 'node:test';
 
 const config = JSON.parse(execSync('npx expo config --type introspect --json', { encoding: 'utf8' }));
-const { infoPlist } = config._internal.modResults.ios;
+const { entitlements, infoPlist } = config._internal.modResults.ios;
 const { manifest } = config._internal.modResults.android.manifest;
 
 function getAndroidPermissions(isBlocked) {
@@ -51,20 +51,43 @@ test('Android requests only the permissions in use', () => {
     'ACCESS_NETWORK_STATE',
     'CAMERA',
     'INTERNET',
+    'POST_NOTIFICATIONS',
+    'RECEIVE_BOOT_COMPLETED',
     'VIBRATE',
+    'WAKE_LOCK',
     'WRITE_EXTERNAL_STORAGE',
   ]);
 });
 
 test('Android blocks the unused permissions that libraries add', () => {
-  assert.deepEqual(getAndroidPermissions(true), [
-    'ACCESS_WIFI_STATE',
-    'READ_EXTERNAL_STORAGE',
-    'RECORD_AUDIO',
-    'SYSTEM_ALERT_WINDOW',
-  ]);
+  assert.deepEqual(
+    getAndroidPermissions(true).filter((name) => !name.includes('.')),
+    ['ACCESS_WIFI_STATE', 'READ_APP_BADGE', 'READ_EXTERNAL_STORAGE', 'RECORD_AUDIO', 'SYSTEM_ALERT_WINDOW'],
+  );
 });
 
 test('Android’s cloud backup is off', () => {
   assert.equal(manifest.application[0].$['android:allowBackup'], 'false');
+});
+
+test('Android blocks the permission to receive push messages', () => {
+  assert.ok(getAndroidPermissions(true).includes('com.google.android.c2dm.permission.RECEIVE'));
+});
+
+test('iOS has no push entitlement and no background mode', () => {
+  assert.deepEqual([Object.keys(entitlements), infoPlist.UIBackgroundModes], [[], undefined]);
+});
+
+test('Android removes each component that starts Firebase or receives its messages', () => {
+  const { provider, receiver, service } = manifest.application[0];
+  const components = [...provider, ...receiver, ...service].map(({ $ }) => [
+    $['android:name'].split('.').at(-1),
+    $['tools:node'],
+  ]);
+  assert.deepEqual(components, [
+    ['FirebaseInitProvider', 'remove'],
+    ['FirebaseInstanceIdReceiver', 'remove'],
+    ['FirebaseMessagingService', 'remove'],
+    ['ExpoFirebaseMessagingService', 'remove'],
+  ]);
 });

@@ -1,0 +1,89 @@
+import { t } from '@lingui/core/macro';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button } from '@/src/components/buttons/Button';
+import { Card } from '@/src/components/cards/Card';
+import { CallNotice } from '@/src/components/care/CallNotice';
+import { CaptionedHeading } from '@/src/components/headers/CaptionedHeading';
+import { DividedList } from '@/src/components/layout/DividedList';
+import type { Contraction } from '@/src/shared/contractions/contractionRecord';
+import {
+  filterLastHour,
+  getContractionAdvice,
+  LONG_CONTRACTION_SECONDS,
+  summarizeContractions,
+} from '@/src/shared/contractions/contractionRules';
+import { formatContractionAdvice } from '@/src/shared/contractions/contractionText';
+import { useWaterBreak } from '@/src/shared/contractions/useContractions';
+import { countElapsedSeconds } from '@/src/shared/dates/instantText';
+import { useToday } from '@/src/shared/dates/useToday';
+import { useClockValue } from '@/src/shared/hooks/useClockValue';
+import { useRootNavigation } from '@/src/shared/navigation/useRootNavigation';
+import { getGestationalAge } from '@/src/shared/pregnancy/gestation';
+import { formatWeekLabel } from '@/src/shared/pregnancy/gestationLabels';
+import { usePregnancy } from '@/src/shared/pregnancy/usePregnancy';
+import { SPACING } from '@/src/shared/theme/metrics';
+import { ContractionRow } from './ContractionRow';
+import { HourChart } from './HourChart';
+import { SummaryFigures } from './SummaryFigures';
+
+const MINUTE_MS = 60_000;
+const SHOWN_ROW_COUNT = 2;
+
+interface LastHourSectionProps {
+  contractions: Contraction[];
+}
+
+export function LastHourSection({ contractions }: LastHourSectionProps): ReactElement {
+  const navigation = useRootNavigation();
+  const pregnancy = usePregnancy();
+  const today = useToday();
+  const { data: waterBreak } = useWaterBreak();
+  const minuteStartMs = useClockValue((nowMs) => nowMs - (nowMs % MINUTE_MS));
+  const lastHour = filterLastHour(contractions, minuteStartMs);
+  const running = lastHour.findLast(({ isRunning }) => isRunning);
+  const isRunningLong = useClockValue(
+    (nowMs) =>
+      running !== undefined && countElapsedSeconds(running.startedAt, nowMs) > LONG_CONTRACTION_SECONDS,
+  );
+  const { week } = getGestationalAge(pregnancy.dueDate, today);
+  const advice = getContractionAdvice(lastHour, week, Boolean(waterBreak));
+  const latestFirst = contractions.slice(-SHOWN_ROW_COUNT - 1).reverse();
+
+  return (
+    <>
+      <CallNotice
+        message={formatContractionAdvice(advice, week)}
+        isUrgent={advice !== 'term' && advice !== 'preterm'}
+      />
+      {isRunningLong && (
+        <CallNotice message={t`If this contraction has lasted over two minutes, call now.`} isUrgent />
+      )}
+      <CaptionedHeading title={t`The last hour`} caption={formatWeekLabel(pregnancy, today)} />
+      <Card style={styles.card}>
+        <SummaryFigures summary={summarizeContractions(lastHour)} />
+        <HourChart contractions={lastHour} endMs={minuteStartMs + MINUTE_MS} />
+        <DividedList>
+          {latestFirst.slice(0, SHOWN_ROW_COUNT).map((contraction, index) => (
+            <ContractionRow
+              key={contraction.id}
+              contraction={contraction}
+              previous={latestFirst[index + 1]}
+            />
+          ))}
+          {contractions.length > SHOWN_ROW_COUNT && (
+            <Button
+              label={t`All contractions`}
+              variant="text"
+              onPress={() => navigation.navigate('ContractionHistory')}
+            />
+          )}
+        </DividedList>
+      </Card>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.sm, paddingBottom: SPACING.xxs },
+});
