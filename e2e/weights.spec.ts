@@ -59,7 +59,7 @@ test('a vertical drag on the graph scrolls the weights and selects nothing', asy
 
 for (const [locale, expectedText] of [
   ['de-DE', '63,5'],
-  ['ar-EG', '٦٣٫٥'],
+  ['ar-EG', '63.5'],
 ]) {
   test.describe(`weights in ${locale}`, () => {
     test.use({ locale });

@@ -1,4 +1,6 @@
 import { plural, t } from '@lingui/core/macro';
+import { convertToAsciiDigits } from '@/src/shared/i18n/digits';
+import { isolateText } from '@/src/shared/i18n/textDirection';
 import {
   countDaysBetween,
   getUtcMidnight,
@@ -7,10 +9,18 @@ import {
   type IsoDate,
 } from './calendarDate';
 
-/** Formats in UTC, so that the result does not depend on the phone's time zone. */
-function createDateFormatter(options: Intl.DateTimeFormatOptions): (date: IsoDate) => string {
+/**
+ * Formats in UTC, so that the result does not depend on the phone's time zone. The result has the digits 0–9, and is
+ * isolated if the phone's locale is right-to-left.
+ */
+function createTimestampFormatter(options: Intl.DateTimeFormatOptions): (timestamp: number) => string {
   const dateFormat = new Intl.DateTimeFormat(undefined, { ...options, timeZone: 'UTC' });
-  return (date) => dateFormat.format(getUtcMidnight(date));
+  return (timestamp) => isolateText(convertToAsciiDigits(dateFormat.format(timestamp)));
+}
+
+export function createDateFormatter(options: Intl.DateTimeFormatOptions): (date: IsoDate) => string {
+  const formatTimestamp = createTimestampFormatter(options);
+  return (date) => formatTimestamp(getUtcMidnight(date));
 }
 
 /** "Wed" */
@@ -36,16 +46,15 @@ export const formatFullDate = createDateFormatter({
 /** "Wednesday, June 25" */
 export const formatLongDate = createDateFormatter({ weekday: 'long', month: 'long', day: 'numeric' });
 
-const twelveHourFormat = new Intl.DateTimeFormat(undefined, {
+const formatTwelveHourTime = createTimestampFormatter({
   hour: 'numeric',
   minute: '2-digit',
   hourCycle: 'h12',
-  timeZone: 'UTC',
 });
 
 /** "3:30 PM" or "15:30". The second is not left to `Intl`, which on Android prints 00:30 as 24:30. */
 export function formatTime(time: ClockTime, uses24HourClock: boolean): string {
-  return uses24HourClock ? time : twelveHourFormat.format(Date.parse(`2000-01-01T${time}:00Z`));
+  return uses24HourClock ? time : formatTwelveHourTime(Date.parse(`2000-01-01T${time}:00Z`));
 }
 
 export function formatDayCount(dayCount: number): string {
