@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { buildRecordSet } from './buildRecordSet';
-import { openTab, pickValue, pressButton, renderApp, typeText } from './renderApp';
+import { openTab, pickValue, pressButton, readStoredRecords, renderApp, typeText } from './renderApp';
 
 /** Starts the app with `records` added to a pregnancy, and opens the Weights tab. */
 export async function openWeightsTab(records = {}, today = '2025-06-25') {
@@ -24,4 +24,8 @@ export async function addMotherWeight(text, date) {
 
 export function findGraph() {
   return screen.findByRole('img', { name: /Graph of/ });
+}
+
+export async function readStoredWeights(services) {
+  return (await readStoredRecords(services)).weights;
 }

@@ -4,16 +4,17 @@ import {
   pickValue,
   pressButton,
   pressControl,
-  readStoredRecords,
   restartApp,
   openTab,
   typeText,
 } from '@/tests/support/renderApp';
-import { addMotherWeight, findGraph, openWeightsTab, saveAndCloseForm } from '@/tests/support/weightSteps';
-
-async function readStoredWeights(services) {
-  return (await readStoredRecords(services)).weights;
-}
+import {
+  addMotherWeight,
+  findGraph,
+  openWeightsTab,
+  readStoredWeights,
+  saveAndCloseForm,
+} from '@/tests/support/weightSteps';
 
 describe('adding', () => {
   it('two weights give two points and +3.5 kg', async () => {

@@ -7,8 +7,12 @@ import type { MeasureInput } from '@/src/shared/measures/measureInput';
 import type { Measure } from '@/src/shared/measures/measures';
 import { formatUnitName } from '@/src/shared/measures/measureText';
 import { SPACING } from '@/src/shared/theme/metrics';
+import { useTheme } from '@/src/shared/theme/useTheme';
 import { FieldError } from './FieldError';
 import { TextField } from './TextField';
+
+/** The width that "12.5 oz" needs at the normal text size. The two inputs stack where both do not fit. */
+const MIN_INPUT_WIDTH = 120;
 
 interface MeasureFieldProps {
   label: string;
@@ -29,6 +33,7 @@ export function MeasureField({
   autoFocus,
 }: MeasureFieldProps): ReactElement {
   const { unit, majorUnit } = measure;
+  const inputStyle = { flexGrow: 1, flexShrink: 1, flexBasis: MIN_INPUT_WIDTH * useTheme().fontScale };
   const unitName = formatUnitName(unit);
   const amountProps = {
     variant: 'title',
@@ -53,7 +58,7 @@ export function MeasureField({
     <View role="group" aria-label={label} style={styles.group}>
       <AppText variant="label">{label}</AppText>
       <View style={styles.inputs}>
-        <View style={styles.input}>
+        <View style={inputStyle}>
           <TextField
             label={capitalizeText(formatUnitName(majorUnit.symbol))}
             variant="title"
@@ -64,7 +69,7 @@ export function MeasureField({
             autoFocus={autoFocus}
           />
         </View>
-        <View style={styles.input}>
+        <View style={inputStyle}>
           <TextField {...amountProps} label={capitalizeText(unitName)} />
         </View>
       </View>
@@ -75,6 +80,5 @@ export function MeasureField({
 
 const styles = StyleSheet.create({
   group: { gap: 6 },
-  inputs: { flexDirection: 'row', gap: SPACING.md },
-  input: { flex: 1 },
+  inputs: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
 });

@@ -26,6 +26,8 @@ interface RecordEditorOptions<Row, Input extends FieldValues, Output> {
   buildFields: (values: Output, id: string) => RowFields<Row>;
   saveMutation: UseMutationResult<void, Error, RowFields<Row>>;
   deleteMutation: UseMutationResult<void, Error, Row>;
+  /** Runs before a save, which it cancels by resolving to false. */
+  confirmSave?: (fields: RowFields<Row>) => Promise<boolean>;
   onSaved?: () => void;
   onInvalid?: (errors: FieldErrors<Input>) => void;
 }
@@ -35,6 +37,8 @@ interface RecordEditor<Input extends FieldValues, Output> {
   footerProps: ComponentProps<typeof SaveFooter>;
   /** Null for a new record. */
   deleteButtonProps: { isBusy: boolean; onPress: () => void } | null;
+  /** Saves and keeps the screen open for a new record, whose values `onNextRecord` sets. */
+  saveAndContinue: (onNextRecord: (savedValues: Output) => void) => void;
 }
 
 /** The form of one record. It saves or deletes and then closes the screen, and asks before changes are discarded. */
@@ -49,27 +53,33 @@ export function useRecordEditor<Row extends RecordRow, Input extends FieldValues
     buildFields,
     saveMutation,
     deleteMutation,
+    confirmSave,
     onSaved,
     onInvalid,
   } = options;
   // A second tap on Save must update the row of the first.
-  const [id] = useState(() => storedRow?.id ?? createUuid());
+  const [id, setId] = useState(() => storedRow?.id ?? createUuid());
   const form = useForm<Input, unknown, Output>({ mode, resolver: zodResolver(schema), defaultValues });
   const closeScreen = useDiscardGuard(useFormState({ control: form.control }).isDirty);
 
-  function saveValues(values: Output): void {
-    saveMutation.mutate(buildFields(values, id), {
-      onSuccess() {
-        onSaved?.();
-        closeScreen();
-      },
-    });
+  function submitForm(onFinished: (savedValues: Output) => void): void {
+    async function saveValues(values: Output): Promise<void> {
+      const fields = buildFields(values, id);
+      if (confirmSave && !(await confirmSave(fields))) return;
+      saveMutation.mutate(fields, {
+        onSuccess() {
+          onSaved?.();
+          onFinished(values);
+        },
+      });
+    }
+    void form.handleSubmit(saveValues, onInvalid)();
   }
 
   return {
     form,
     footerProps: {
-      onSave: () => void form.handleSubmit(saveValues, onInvalid)(),
+      onSave: () => submitForm(closeScreen),
       isBusy: saveMutation.isPending,
       saveError: saveMutation.error,
       deleteError: deleteMutation.error,
@@ -80,5 +90,10 @@ export function useRecordEditor<Row extends RecordRow, Input extends FieldValues
           onPress: () => deleteMutation.mutate(storedRow, { onSuccess: closeScreen }),
         }
       : null,
+    saveAndContinue: (onNextRecord) =>
+      submitForm((savedValues) => {
+        setId(createUuid());
+        onNextRecord(savedValues);
+      }),
   };
 }

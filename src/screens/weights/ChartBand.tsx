@@ -1,8 +1,8 @@
 import { useId, type ReactElement } from 'react';
 import { ClipPath, Defs, G, Path, Rect } from 'react-native-svg';
+import { buildLinePath, type ChartGeometry } from '@/src/components/charts/chartGeometry';
 import { useTheme } from '@/src/shared/theme/useTheme';
 import type { ReferenceBand } from '@/src/shared/weights/referenceBands';
-import { buildLinePath, type ChartGeometry } from './chartGeometry';
 
 export const BAND_OPACITY = 0.18;
 export const MEDIAN_DASHES = '4 4';

@@ -3,9 +3,9 @@ import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { Keyboard, StyleSheet } from 'react-native';
 import { Button } from '@/src/components/buttons/Button';
-import { SegmentedControl } from '@/src/components/buttons/SegmentedControl';
 import { Card } from '@/src/components/cards/Card';
 import { MeasureField } from '@/src/components/fields/MeasureField';
+import { SaveError } from '@/src/components/fields/SaveError';
 import { SaveFooter } from '@/src/components/fields/SaveFooter';
 import { FormTextField } from '@/src/components/forms/FormTextField';
 import { useRecordEditor } from '@/src/components/forms/useRecordEditor';
@@ -13,19 +13,24 @@ import { ScreenHeader } from '@/src/components/headers/ScreenHeader';
 import { Divider } from '@/src/components/layout/Divider';
 import { ScrollContent } from '@/src/components/layout/ScrollContent';
 import { RecordDateField } from '@/src/components/pregnancy/RecordDateField';
-import { getActiveBabyNumbers, type BabyNumber } from '@/src/shared/babies/babyRecord';
-import { useBabyLabel } from '@/src/shared/babies/useBabies';
+import type { BabyNumber } from '@/src/shared/babies/babyRecord';
 import type { IsoDate } from '@/src/shared/dates/calendarDate';
-import { createMeasureInput } from '@/src/shared/measures/measureInput';
+import { formatMonthDay } from '@/src/shared/dates/dateText';
+import { createMeasureInput, EMPTY_MEASURE_INPUT, isInputEmpty } from '@/src/shared/measures/measureInput';
 import { WEIGHT_MEASURES } from '@/src/shared/measures/measures';
-import { usePregnancy, usePregnancyPolicy } from '@/src/shared/pregnancy/usePregnancy';
-import { useSettings } from '@/src/shared/settings/useSettings';
+import { usePregnancy } from '@/src/shared/pregnancy/usePregnancy';
+import type { WeightUnit } from '@/src/shared/settings/settings';
+import { useSaveSettings, useSettings } from '@/src/shared/settings/useSettings';
+import { showToast } from '@/src/shared/stores/toastStore';
 import { isEstimatedWeight } from '@/src/shared/weights/shownWeights';
+import { useWeightConfirmation } from '@/src/shared/weights/useWeightConfirmation';
 import { useDeleteWeight, useSaveWeight } from '@/src/shared/weights/useWeights';
 import { createWeightFormSchema, MAX_WEIGHT_NOTE_LENGTH } from '@/src/shared/weights/weightForms';
 import type { WeightRecord, WeightSubject } from '@/src/shared/weights/weightRecord';
 import { selectWeightSubject } from '@/src/shared/weights/weightSubjectStore';
-import { formatWeightWeek } from '@/src/shared/weights/weightText';
+import { formatWeight, formatWeightWeek } from '@/src/shared/weights/weightText';
+import { WeightOwnerSwitch } from './WeightOwnerSwitch';
+import { WeightUnitSwitch } from './WeightUnitSwitch';
 
 const VALUE_LABELS = { mother: msg`Your weight`, baby: msg`Baby’s weight` };
 
@@ -39,14 +44,14 @@ interface WeightFormProps {
 
 export function WeightForm({ initialWeight, initialBabyNumber, defaultDate }: WeightFormProps): ReactElement {
   const pregnancy = usePregnancy();
-  const { weightUnit } = useSettings();
-  const { areBabyWeightsVisible } = usePregnancyPolicy();
+  // The field must change its unit in the same render as its text, before the setting is stored.
+  const [weightUnit, setWeightUnit] = useState(useSettings().weightUnit);
+  const settingsMutation = useSaveSettings();
   const [storedRow] = useState(initialWeight);
   const [babyNumber, setBabyNumber] = useState(storedRow ? storedRow.babyNumber : initialBabyNumber);
   const subject: WeightSubject = babyNumber === null ? 'mother' : 'baby';
-  const getBabyLabel = useBabyLabel();
   const measure = WEIGHT_MEASURES[subject][weightUnit];
-  const { form, footerProps, deleteButtonProps } = useRecordEditor({
+  const { form, footerProps, deleteButtonProps, saveAndContinue } = useRecordEditor({
     storedRow,
     schema: createWeightFormSchema(measure, pregnancy.dueDate, storedRow),
     defaultValues: {
@@ -57,42 +62,46 @@ export function WeightForm({ initialWeight, initialBabyNumber, defaultDate }: We
     buildFields: (values, id) => ({ ...values, id, pregnancyId: pregnancy.id, subject, babyNumber }),
     saveMutation: useSaveWeight(),
     deleteMutation: useDeleteWeight(),
+    confirmSave: useWeightConfirmation(weightUnit),
     onSaved: () => selectWeightSubject(subject),
     onInvalid(errors) {
       // The keyboard covers the errors of the lower fields.
       if (!errors.value) Keyboard.dismiss();
     },
   });
-  const { control, resetField } = form;
+  const { control, reset, resetField } = form;
   const date = useController({ control, name: 'date' });
   const value = useController({ control, name: 'value' });
 
-  function changeOwner(owner: BabyNumber | 0): void {
+  function changeOwner(nextBabyNumber: BabyNumber | null): void {
     // The mother's number is no baby's, and the reverse.
-    if ((owner === 0) !== (subject === 'mother')) resetField('value');
-    setBabyNumber(owner === 0 ? null : owner);
+    if ((nextBabyNumber === null) !== (subject === 'mother')) resetField('value');
+    setBabyNumber(nextBabyNumber);
+  }
+
+  /** A stored value is converted. A typed number stays as typed if the new unit has a single input too. */
+  function changeUnit(nextUnit: WeightUnit): void {
+    if (nextUnit === weightUnit) return;
+    const nextMeasure = WEIGHT_MEASURES[subject][nextUnit];
+    const keepsTypedText = value.fieldState.isDirty && !measure.majorUnit && !nextMeasure.majorUnit;
+    resetField('value', { defaultValue: createMeasureInput(nextMeasure, storedRow?.value) });
+    if (keepsTypedText) value.field.onChange(value.field.value);
+    setWeightUnit(nextUnit);
+    settingsMutation.mutate({ weightUnit: nextUnit });
+  }
+
+  function startNextWeight(saved: Pick<WeightRecord, 'date' | 'value'>): void {
+    const weight = formatWeight({ subject, value: saved.value }, weightUnit);
+    const savedDate = formatMonthDay(saved.date);
+    showToast(t`${weight} saved for ${savedDate}`);
+    reset({ date: saved.date, value: EMPTY_MEASURE_INPUT, note: '' });
   }
 
   const isEstimate = isEstimatedWeight(pregnancy, { subject, date: date.field.value ?? pregnancy.dueDate });
-  // A stored weight can move between twins, but not between the mother and a baby.
-  const ownerOptions = [
-    ...(storedRow ? [] : [{ value: 0 as const, label: t`Mother` }]),
-    ...(storedRow?.subject === 'mother' ? [] : getActiveBabyNumbers(pregnancy)).map((value) => ({
-      value,
-      label: getBabyLabel(value),
-    })),
-  ];
   return (
     <>
       <ScreenHeader title={storedRow ? t`Edit weight` : t`New weight`} exit="close">
-        {ownerOptions.length > 1 && areBabyWeightsVisible && (
-          <SegmentedControl
-            label={t`Whose weight`}
-            options={ownerOptions}
-            value={babyNumber ?? 0}
-            onChange={changeOwner}
-          />
-        )}
+        <WeightOwnerSwitch value={babyNumber} onChange={changeOwner} storedSubject={storedRow?.subject} />
       </ScreenHeader>
       <ScrollContent>
         <Card>
@@ -104,6 +113,8 @@ export function WeightForm({ initialWeight, initialBabyNumber, defaultDate }: We
             error={value.fieldState.error?.message}
             autoFocus={!storedRow}
           />
+          <WeightUnitSwitch subject={subject} value={weightUnit} onChange={changeUnit} />
+          <SaveError error={settingsMutation.error} />
           <RecordDateField
             weekLabel={date.field.value && formatWeightWeek(pregnancy, { subject, date: date.field.value })}
             value={date.field.value}
@@ -120,7 +131,16 @@ export function WeightForm({ initialWeight, initialBabyNumber, defaultDate }: We
             style={styles.note}
           />
         </Card>
-        {deleteButtonProps && <Button label={t`Delete weight`} variant="dangerText" {...deleteButtonProps} />}
+        {deleteButtonProps ? (
+          <Button label={t`Delete weight`} variant="dangerText" {...deleteButtonProps} />
+        ) : (
+          <Button
+            label={t`Save and add another`}
+            variant="secondary"
+            isDisabled={footerProps.isBusy || isInputEmpty(value.field.value)}
+            onPress={() => saveAndContinue(startNextWeight)}
+          />
+        )}
       </ScrollContent>
       <SaveFooter {...footerProps} />
     </>
@@ -128,5 +148,5 @@ export function WeightForm({ initialWeight, initialBabyNumber, defaultDate }: We
 }
 
 const styles = StyleSheet.create({
-  note: { minHeight: 92 },
+  note: { minHeight: 64 },
 });

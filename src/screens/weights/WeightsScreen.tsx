@@ -2,6 +2,7 @@ import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/src/components/buttons/Button';
+import { ChartRecordList } from '@/src/components/charts/ChartRecordList';
 import { ScreenHeader } from '@/src/components/headers/ScreenHeader';
 import { RevealCard } from '@/src/components/pregnancy/RevealCard';
 import { QueryFallback } from '@/src/components/status/QueryFallback';
@@ -10,7 +11,8 @@ import { usePregnancyPolicy } from '@/src/shared/pregnancy/usePregnancy';
 import { SPACING } from '@/src/shared/theme/metrics';
 import { useStoredWeights, useWeights } from '@/src/shared/weights/useWeights';
 import { selectWeightSubject, useWeightSubjectStore } from '@/src/shared/weights/weightSubjectStore';
-import { WeightList } from './WeightList';
+import { WeightChartCard } from './WeightChartCard';
+import { WeightRow } from './WeightRow';
 import { WeightsEmptyView } from './WeightsEmptyView';
 import { WeightSubjectSwitch } from './WeightSubjectSwitch';
 
@@ -44,7 +46,15 @@ export function WeightsScreen(): ReactElement {
       )}
       {!weights && <QueryFallback query={weightsQuery} />}
       {weights?.length === 0 && <WeightsEmptyView subject={subject} onAdd={openEditor} />}
-      {weights && weights.length > 0 && <WeightList key={subject} weights={weights} />}
+      {weights && weights.length > 0 && (
+        <ChartRecordList
+          key={subject}
+          records={weights}
+          renderRow={(weight) => <WeightRow weight={weight} />}
+        >
+          <WeightChartCard weights={weights} />
+        </ChartRecordList>
+      )}
     </>
   );
 }

@@ -54,11 +54,11 @@ export function buildValueAxis(values: readonly number[], minStep: number): Axis
   return { ...getExtent(ticks), ticks };
 }
 
-/** Returns an axis that covers `weeks` with a margin, and has a tick every 2, 4, 8 or more weeks. */
-export function buildWeekAxis(weeks: readonly number[]): Axis {
+/** Returns an axis that covers `weeks` with a margin, and has a tick every 1, 2, 4 or more weeks. `minSpan` is at least 4. */
+export function buildWeekAxis(weeks: readonly number[], minSpan = MIN_WEEK_SPAN): Axis {
   const extent = getExtent(weeks);
   const paddedRange = { min: Math.floor(extent.min) - 1, max: Math.ceil(extent.max) + 2 };
-  const { min, max } = widenRange(paddedRange, MIN_WEEK_SPAN, extent.min < 0 ? paddedRange.min : 0);
+  const { min, max } = widenRange(paddedRange, minSpan, extent.min < 0 ? paddedRange.min : 0);
   const step = 2 ** Math.ceil(Math.log2((max - min) / MAX_WEEK_INTERVAL_COUNT));
   return { min, max, ticks: listMultiples(step, Math.ceil(min / step), Math.floor(max / step)) };
 }

@@ -3,7 +3,7 @@ import { createMeasureInput, createMeasureSchema, createOptionalMeasureSchema } 
 import { HEIGHT_MEASURES, WEIGHT_MEASURES } from './measures';
 import { formatStoredValue } from './measureText';
 
-const { kg: KILOGRAMS, lb: POUNDS } = WEIGHT_MEASURES.mother;
+const { kg: KILOGRAMS, lb: POUNDS, st: STONES } = WEIGHT_MEASURES.mother;
 const { kg: GRAMS, lb: POUNDS_AND_OUNCES } = WEIGHT_MEASURES.baby;
 
 /** Returns the stored value, or the error message. */
@@ -67,6 +67,20 @@ describe('pounds', () => {
   });
 });
 
+describe('stones and pounds', () => {
+  it('stores 10 st 7 lb to 0.01 kg', () => {
+    expect(parseInput(STONES, '7', '10')).toBe(66.68);
+  });
+
+  it.each([
+    ['10.5', '', 'Enter whole stones, and the rest in pounds.'],
+    ['', '150', 'Enter fewer than 14 pounds, and the rest in stones.'],
+    ['72', '', 'Enter a number between 4 st 10.2 lb and 31 st 6.9 lb.'],
+  ])('refuses %j st %j lb', (stones, pounds, expected) => {
+    expect(parseInput(STONES, pounds, stones)).toBe(expected);
+  });
+});
+
 describe('pounds and ounces', () => {
   it.each([
     ['7', '8', 3402],
@@ -120,6 +134,7 @@ describe('a valid value reads back as typed', () => {
 
   it.each([
     ['lb and oz', POUNDS_AND_OUNCES, 160, 1, 2116],
+    ['st and lb', STONES, 140, 662, 4409],
     ['ft and in', HEIGHT_MEASURES.lb, 120, 394, 905],
   ])('in %s', (_units, measure, tenthsPerMajorUnit, min, max) => {
     const property = fc.property(fc.integer({ min, max }), (tenthCount) => {

@@ -37,7 +37,7 @@ function removeUnitSuffix(text: string, unit: UnitSymbol): string {
   return normalizeNumberText(text).replace(UNIT_SUFFIXES[unit], '');
 }
 
-function isInputEmpty({ majorText, amountText }: MeasureInput): boolean {
+export function isInputEmpty({ majorText, amountText }: MeasureInput): boolean {
   return `${majorText}${amountText}`.trim() === '';
 }
 

@@ -1,5 +1,7 @@
 import type { MessageDescriptor } from '@lingui/core';
 import { msg, t } from '@lingui/core/macro';
+import { formatList } from '@/src/shared/i18n/formatList';
+import { createNumberFormatter } from '@/src/shared/i18n/numbers';
 import type { WeightUnit } from '@/src/shared/settings/settings';
 import {
   CENTIMETERS_PER_INCH,
@@ -9,11 +11,7 @@ import {
   type UnitSymbol,
 } from './measures';
 
-const fixedDecimalFormat = new Intl.NumberFormat(undefined, {
-  minimumFractionDigits: 1,
-  maximumFractionDigits: 1,
-});
-const optionalDecimalFormat = new Intl.NumberFormat(undefined, { maximumFractionDigits: 1 });
+const formatFixedDecimal = createNumberFormatter({ minimumFractionDigits: 1, maximumFractionDigits: 1 });
 
 const UNIT_NAMES: Record<UnitSymbol, MessageDescriptor> = {
   kg: msg`kilograms`,
@@ -40,19 +38,22 @@ export function formatWeightUnit(weightUnit: WeightUnit): string {
   return t(WEIGHT_UNIT_LABELS[weightUnit]);
 }
 
+/** "kg" or "st and lb" */
+export function formatMeasureSymbols({ majorUnit, unit }: Measure): string {
+  return formatList(majorUnit ? [majorUnit.symbol, unit] : [unit]);
+}
+
 interface AmountPart {
   numberText: string;
   unit: UnitSymbol;
 }
 
 /** "62" or "62.5", in the phone's region. */
-export function formatDecimal(value: number): string {
-  return optionalDecimalFormat.format(value);
-}
+export const formatDecimal = createNumberFormatter({ maximumFractionDigits: 1 });
 
 /** Formats a number of `measure.unit`, without the symbol. */
 export function formatAmountNumber(measure: Measure, amount: number): string {
-  return measure.hasFixedDecimal ? fixedDecimalFormat.format(amount) : formatDecimal(amount);
+  return measure.hasFixedDecimal ? formatFixedDecimal(amount) : formatDecimal(amount);
 }
 
 /** Returns one part for "64.8 kg" or "5.3 oz", and two for "7 lb 8 oz". */

@@ -6,6 +6,8 @@ import { useStorageMutation, useStorageQuery } from '@/src/shared/database/useSt
 import { getNextTimestamps, type RowFields } from '@/src/shared/database/versionedRows';
 import { useRequiredContext } from '@/src/shared/hooks/useRequiredContext';
 import { useServices } from '@/src/shared/services/useServices';
+import { storeRegionalUnit } from '@/src/shared/settings/regionalUnit';
+import { SETTINGS_KEY } from '@/src/shared/settings/useSettings';
 import type { Dating } from './dating';
 import { getPregnancyPolicy, type PregnancyPolicy, type PregnancyStatus } from './pregnancyPolicy';
 import { createPregnancy, PREGNANCY_TYPE, type Pregnancy } from './pregnancyRecord';
@@ -34,10 +36,12 @@ export function usePregnancyPolicy(): PregnancyPolicy {
 
 /** The new pregnancy becomes the open one, since its due date must be the latest. */
 export function useCreatePregnancy(): UseMutationResult<void, Error, Dating> {
-  const { clock } = useServices();
+  const { clock, region } = useServices();
   // A second tap on Save must not add a second pregnancy.
   const [id] = useState(() => createUuid());
-  return useStorageMutation([PREGNANCIES_KEY], async (database, dating) => {
+  return useStorageMutation([SETTINGS_KEY, PREGNANCIES_KEY], async (database, dating) => {
+    const isNewInstall = (await selectPregnancies(database)).length === 0;
+    if (isNewInstall) await storeRegionalUnit(database, region.getRegionCode());
     const pregnancy = createPregnancy({ id, ...dating, ...getNextTimestamps(null, clock.getNow()) });
     await upsertRows(database, PREGNANCY_TYPE, [pregnancy]);
   });

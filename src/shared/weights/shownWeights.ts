@@ -1,5 +1,5 @@
 import type { BabyFields } from '@/src/shared/babies/babyRecord';
-import { countDaysBetween } from '@/src/shared/dates/calendarDate';
+import { countDaysBetween, type IsoDate } from '@/src/shared/dates/calendarDate';
 import { getPregnancyPeriod, type PregnancyTimeline } from '@/src/shared/pregnancy/pregnancyPeriod';
 import { getPregnancyPolicy } from '@/src/shared/pregnancy/pregnancyPolicy';
 import type { WeightRecord } from './weightRecord';
@@ -41,6 +41,11 @@ export function isEstimatedWeight(
   { subject, date, isBirthWeight }: Pick<ShownWeight, 'subject' | 'date' | 'isBirthWeight'>,
 ): boolean {
   return subject === 'baby' && !isBirthWeight && getPregnancyPeriod(timeline, date).type !== 'afterBirth';
+}
+
+/** Returns the last of the sorted `weights` on or before `today`. */
+export function findLatestWeight(weights: readonly ShownWeight[], today: IsoDate): ShownWeight | undefined {
+  return weights.findLast(({ date }) => date <= today);
 }
 
 /** Returns one list for the mother or for each baby that has a weight, by baby number. */

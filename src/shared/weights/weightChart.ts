@@ -1,8 +1,9 @@
 import { hasTwins } from '@/src/shared/babies/babyRecord';
-import { buildValueAxis, buildWeekAxis, getExtent, type Axis } from '@/src/shared/charts/chartScales';
-import { isDateInRange, type IsoDate } from '@/src/shared/dates/calendarDate';
+import type { ChartAxesData, ChartPoint } from '@/src/shared/charts/chartData';
+import { buildValueAxis, buildWeekAxis, getExtent } from '@/src/shared/charts/chartScales';
+import type { IsoDate } from '@/src/shared/dates/calendarDate';
 import { convertToAmount, type Measure, type UnitSymbol } from '@/src/shared/measures/measures';
-import { DAYS_PER_WEEK, getGestationalAge, getRecordDateRange } from '@/src/shared/pregnancy/gestation';
+import { getFractionalWeek, getTodayWeek } from '@/src/shared/pregnancy/chartWeeks';
 import type { PregnancyTimeline } from '@/src/shared/pregnancy/pregnancyPeriod';
 import { getPregnancyPolicy } from '@/src/shared/pregnancy/pregnancyPolicy';
 import type { Pregnancy } from '@/src/shared/pregnancy/pregnancyRecord';
@@ -15,20 +16,10 @@ import type { WeightSubject } from './weightRecord';
 /** The value axis covers the band for this long after the last record. Later weeks would flatten early points. */
 const BAND_LOOKAHEAD_WEEKS = 4;
 
-export interface WeightChartPoint {
-  weight: ShownWeight;
-  week: number;
-  value: number;
-}
-
-/** Everything that the graph draws. Weeks are fractional, and values are in `unit`. */
-export interface WeightChartData {
-  unit: UnitSymbol;
-  points: WeightChartPoint[];
+/** Everything that the graph draws. Values are in `unit`. */
+interface WeightChartData extends ChartAxesData {
+  points: (ChartPoint & { weight: ShownWeight })[];
   band: ReferenceBand;
-  todayWeek: number | null;
-  weekAxis: Axis;
-  valueAxis: Axis;
 }
 
 interface WeightChartOptions {
@@ -39,10 +30,6 @@ interface WeightChartOptions {
   band: ReferenceBand;
   timeline: PregnancyTimeline;
   today: IsoDate;
-}
-
-export function getFractionalWeek(dueDate: IsoDate, date: IsoDate): number {
-  return getGestationalAge(dueDate, date).gestDay / DAYS_PER_WEEK;
 }
 
 /** Returns the band in stored values, up to `endDate`. It is empty when hidden or unknown, for twins, and after a loss. */
@@ -82,14 +69,13 @@ export function buildWeightChartData({
   const convertToAxisValue = (value: number): number => convertToAmount(measure, value) / axisUnit.size;
 
   const points = weights.map((weight) => ({
+    id: weight.id,
     weight,
     week: getFractionalWeek(dueDate, weight.date),
     value: convertToAxisValue(weight.value),
   }));
   const weeks = points.map(({ week }) => week);
-  const hasTodayLine =
-    getPregnancyPolicy(timeline).isCountdownVisible && isDateInRange(today, getRecordDateRange(dueDate));
-  const todayWeek = hasTodayLine ? getFractionalWeek(dueDate, today) : null;
+  const todayWeek = getTodayWeek(timeline, today);
   const weekAxis = buildWeekAxis(todayWeek === null ? weeks : [...weeks, todayWeek]);
 
   const axisBand = clipBand(band, weekAxis).map(({ week, low, high, median }) => ({

@@ -4,18 +4,19 @@ import { joinSentences } from '@/src/shared/i18n/formatList';
 import { joinLabels } from '@/src/shared/i18n/textFormat';
 import { WEIGHT_MEASURES } from '@/src/shared/measures/measures';
 import { formatStoredValue } from '@/src/shared/measures/measureText';
+import { getFractionalWeek } from '@/src/shared/pregnancy/chartWeeks';
 import { formatSpokenWeekLabel } from '@/src/shared/pregnancy/gestationLabels';
 import type { PregnancyTimeline } from '@/src/shared/pregnancy/pregnancyPeriod';
 import type { WeightUnit } from '@/src/shared/settings/settings';
 import { interpolateBand, type ReferenceBand } from './referenceBands';
 import type { ShownWeight } from './shownWeights';
-import { getFractionalWeek } from './weightChart';
 import { WEIGHT_TYPE } from './weightRecord';
 import { formatWeight, formatWeightWeek } from './weightText';
 
 interface SummaryOptions {
   first: ShownWeight;
-  latest: ShownWeight;
+  /** Undefined if every weight is dated after today. */
+  latest: ShownWeight | undefined;
   weightCount: number;
   band: ReferenceBand;
   timeline: PregnancyTimeline;
@@ -31,16 +32,18 @@ export function formatWeightChartSummary({
   timeline,
   weightUnit,
 }: SummaryOptions): string {
-  const measure = WEIGHT_MEASURES[latest.subject][weightUnit];
-  const range = interpolateBand(band, getFractionalWeek(timeline.dueDate, latest.date));
+  const measure = WEIGHT_MEASURES[first.subject][weightUnit];
   const formatPoint = (weight: ShownWeight): string =>
     joinLabels(formatWeight(weight, weightUnit), formatWeightWeek(timeline, weight, formatSpokenWeekLabel));
   const weights = formatRowCount(WEIGHT_TYPE, weightCount);
   const firstPoint = formatPoint(first);
-  const latestPoint = formatPoint(latest);
 
   const sentences = [t`Graph of ${weights} by week.`];
-  if (weightCount > 1) sentences.push(t`First: ${firstPoint}.`);
+  if (first !== latest) sentences.push(t`First: ${firstPoint}.`);
+  if (!latest) return joinSentences(sentences);
+
+  const latestPoint = formatPoint(latest);
+  const range = interpolateBand(band, getFractionalWeek(timeline.dueDate, latest.date));
   sentences.push(t`Latest: ${latestPoint}.`);
   if (range) {
     const low = formatStoredValue(measure, range.low);

@@ -1,6 +1,6 @@
+import type { ChartAxesData } from '@/src/shared/charts/chartData';
 import { createLinearScale } from '@/src/shared/charts/chartScales';
 import { formatDecimal } from '@/src/shared/measures/measureText';
-import type { WeightChartData, WeightChartPoint } from '@/src/shared/weights/weightChart';
 
 /** The approximate width of a digit, as a share of the font size. */
 const DIGIT_WIDTH_RATIO = 0.6;
@@ -16,8 +16,6 @@ export interface Position {
   y: number;
 }
 
-export type PlottedPoint = WeightChartPoint & Position;
-
 /** Pixel positions within the SVG. */
 export interface ChartGeometry {
   width: number;
@@ -25,13 +23,12 @@ export interface ChartGeometry {
   plot: { left: number; right: number; top: number; bottom: number };
   getX: (week: number) => number;
   getY: (value: number) => number;
-  points: PlottedPoint[];
   /** Every week tick, or every second one where the labels would touch. */
   labeledWeeks: number[];
 }
 
 /** Leaves margins around the plot for axis labels of `fontSize`. */
-export function buildChartGeometry(data: WeightChartData, width: number, fontSize: number): ChartGeometry {
+export function buildChartGeometry(data: ChartAxesData, width: number, fontSize: number): ChartGeometry {
   const labelLength = Math.max(...data.valueAxis.ticks.map((tick) => formatDecimal(tick).length));
   const top = 2 * fontSize + LABEL_GAP;
   const plot = {
@@ -42,11 +39,10 @@ export function buildChartGeometry(data: WeightChartData, width: number, fontSiz
   };
   const getX = createLinearScale(data.weekAxis, plot.left, plot.right);
   const getY = createLinearScale(data.valueAxis, plot.bottom, plot.top);
-  const points = data.points.map((point) => ({ ...point, x: getX(point.week), y: getY(point.value) }));
   const { ticks } = data.weekAxis;
   const hasLabelOverlap = ticks.length * fontSize * WEEK_LABEL_WIDTH_RATIO > plot.right - plot.left;
   const labeledWeeks = hasLabelOverlap ? ticks.filter((_tick, index) => index % 2 === 0) : ticks;
-  return { width, height: plot.bottom + fontSize + 1.5 * LABEL_GAP, plot, getX, getY, points, labeledWeeks };
+  return { width, height: plot.bottom + fontSize + 1.5 * LABEL_GAP, plot, getX, getY, labeledWeeks };
 }
 
 export function buildLinePath(positions: readonly Position[]): string {

@@ -1,17 +1,19 @@
 import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { G, Line, Text } from 'react-native-svg';
+import type { ChartAxesData } from '@/src/shared/charts/chartData';
 import { formatDecimal } from '@/src/shared/measures/measureText';
 import type { FontStyle } from '@/src/shared/theme/typography';
 import { useTheme } from '@/src/shared/theme/useTheme';
-import type { WeightChartData } from '@/src/shared/weights/weightChart';
 import { LABEL_GAP, type ChartGeometry } from './chartGeometry';
 
 /** The drop from a label's center to its baseline, as a share of the font size. */
 const BASELINE_RATIO = 0.35;
+/** The approximate width of a letter, as a share of the font size. */
+const UNIT_LETTER_WIDTH_RATIO = 0.75;
 
 interface ChartAxesProps {
-  data: WeightChartData;
+  data: ChartAxesData;
   geometry: ChartGeometry;
   font: FontStyle;
 }
@@ -30,11 +32,11 @@ export function ChartAxes({ data, geometry, font }: ChartAxesProps): ReactElemen
   const labelX = plot.left - LABEL_GAP;
   const captionY = plot.top - fontSize - LABEL_GAP / 2;
   // Keeps the today label clear of the unit label.
-  const minTodayLabelX = plot.left + 1.5 * fontSize;
+  const minTodayLabelX = (data.unit.length * UNIT_LETTER_WIDTH_RATIO + 2) * fontSize;
   const todayX = data.todayWeek === null ? null : getX(data.todayWeek);
   return (
     <>
-      <Text {...labelProps} x={labelX} y={captionY} textAnchor="end">
+      <Text {...labelProps} x={0} y={captionY}>
         {data.unit}
       </Text>
       {data.valueAxis.ticks.map((tick) => (

@@ -1,0 +1,59 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { useRef, type ReactElement, type ReactNode } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { Divider } from '@/src/components/layout/Divider';
+import { RADIUS, SPACING } from '@/src/shared/theme/metrics';
+import { useTheme } from '@/src/shared/theme/useTheme';
+
+/** The rows that fit below the chart on a tall phone. */
+const INITIAL_ROW_COUNT = 5;
+
+interface ChartRecordListProps<Item> {
+  /** Earliest first. */
+  records: readonly Item[];
+  renderRow: (record: Item) => ReactElement;
+  /** The cards above the rows. */
+  children: ReactNode;
+}
+
+/** A chart, and below it its records from the latest to the earliest, as slices of one virtualized card. */
+export function ChartRecordList<Item extends { id: string }>({
+  records,
+  renderRow,
+  children,
+}: ChartRecordListProps<Item>): ReactElement {
+  const { colors } = useTheme();
+  const listRef = useRef<FlatList<Item>>(null);
+  useScrollToTop(listRef);
+  return (
+    <FlatList
+      ref={listRef}
+      data={[...records].reverse()}
+      initialNumToRender={INITIAL_ROW_COUNT}
+      windowSize={7}
+      ListHeaderComponent={<View style={styles.header}>{children}</View>}
+      renderItem={({ item, index }) => (
+        <View
+          style={[
+            styles.row,
+            { backgroundColor: colors.surface },
+            index === 0 && styles.firstRow,
+            index === records.length - 1 && styles.lastRow,
+          ]}
+        >
+          {index > 0 && <Divider />}
+          {renderRow(item)}
+        </View>
+      )}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { padding: SPACING.lg },
+  header: { gap: SPACING.md, marginBottom: SPACING.md },
+  row: { paddingHorizontal: SPACING.lg },
+  firstRow: { borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
+  lastRow: { borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
+});
