@@ -44,10 +44,12 @@ test('stores real JPEGs upright, within 1,600 px and without EXIF', async ({ pag
 
   await pressButton(page, 'Save');
 
-  await expect(page.getByRole('button', { name: /, 3 photos$/ }).locator('img')).toHaveJSProperty(
-    'naturalWidth',
-    1600,
-  );
+  await expect(
+    page
+      .getByRole('button', { name: /, 3 photos$/ })
+      .locator('img')
+      .first(),
+  ).toHaveJSProperty('naturalWidth', 1600);
   expect(await inspectStoredFiles(page)).toEqual([
     { size: '1600x1200', topRightColor: 'blue', isJpeg: true, hasExif: false },
     { size: '1200x1600', topRightColor: 'red', isJpeg: true, hasExif: false },

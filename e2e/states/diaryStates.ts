@@ -1,5 +1,6 @@
-import { createJpegFile, openEntry, openNewEntry, pickFiles } from '../support/diary';
+import { createDatedFiles, createJpegFile, openEntry, openNewEntry, pickFiles } from '../support/diary';
 import { restartPreview, runSql } from '../support/storedRecords';
+import { IMPORT_STATES } from './importStates';
 import {
   createFailureStep,
   createFillStep,
@@ -40,6 +41,31 @@ async function stallImport(page) {
   await pickFiles(page, 'Library', [file, file, file]);
 }
 
+async function pickOlderPhotos(page) {
+  await pickFiles(page, 'Library', await createDatedFiles(page, ['2025-05-10', '2025-05-10', '2025-05-10']));
+}
+
+const SEVEN_PHOTOS_SQL = `INSERT INTO diary_draft (id, pregnancyId, updatedAt, content)
+  SELECT 'draft', (SELECT id FROM pregnancy), '2025-06-25T11:00:00.000Z', json_object(
+    'date', '2025-06-25', 'title', 'Picnic', 'body', '', 'baseRevision', NULL, 'photos', json_group_array(
+      json_object('id', id || 'copy', 'kind', kind, 'fileName', fileName, 'width', width, 'height', height)))
+  FROM (SELECT * FROM diary_photo LIMIT 7)`;
+
+const leaveOutEntries = createSqlStep('UPDATE diary_entry SET isExcludedFromBook = 1');
+const removeWords = createSqlStep(
+  "UPDATE diary_entry SET title = '', body = '' WHERE id IN (SELECT entryId FROM diary_photo)",
+  "UPDATE diary_entry SET title = ''",
+);
+const writeInTwoDirections = [
+  openNewEntry,
+  createFillStep('Title', 'From both grandmothers'),
+  createFillStep(
+    'Text',
+    'They each sent a line today.\n\nننتظرك بفارغ الصبر يا صغيري.\n\nAnd then they both cried.',
+  ),
+  'Save',
+];
+
 export const DIARY_STATES = [
   defineState('diary', SAMPLE, openDiary),
   defineState('diary-empty', EMPTY, openDiary),
@@ -51,6 +77,9 @@ export const DIARY_STATES = [
     createHeadingStep('Your records didn’t open'),
   ),
   defineState('diary-draft', SAMPLE, leaveDraft, openDiary),
+  defineState('diary-untitled', SAMPLE, removeWords, openDiary),
+  defineState('diary-left-out', SAMPLE, leaveOutEntries, openDiary),
+  defineState('diary-one-entry', EMPTY, writeInTwoDirections),
   defineState('diary-long-text', SAMPLE, writeLongEntry),
   defineState('diary-missing-photos', SAMPLE, deletePhotoFiles, openDiary),
   defineState('diary-after-birth', SAMPLE, createOutcomeStep('birth', '2025-06-18'), openDiary),
@@ -85,6 +114,8 @@ export const DIARY_STATES = [
     /^The afternoon/,
     createScrollStep(LONG_TITLE),
   ),
+  defineState('diary-entry-left-out', SAMPLE, leaveOutEntries, openScanEntry),
+  defineState('diary-entry-two-directions', EMPTY, writeInTwoDirections, /^From both/),
   defineState('diary-entry-missing-photo', SAMPLE, deletePhotoFiles, openScanEntry),
   defineState(
     'diary-entry-gone',
@@ -106,6 +137,24 @@ export const DIARY_STATES = [
     createScrollStep('Library'),
   ),
   defineState('diary-editor-photo-type', SAMPLE, openScanEditor, /^Type of photo 1/),
+  defineState('diary-editor-own-date', SAMPLE, openNewEntry, pickOlderPhotos, createScrollStep('3 of 6')),
+  defineState(
+    'diary-editor-type-offer',
+    SAMPLE,
+    openNewEntry,
+    pickOlderPhotos,
+    createScrollStep('3 of 6'),
+    /^Type of photo 1/,
+    'Ultrasound',
+  ),
+  defineState('diary-editor-seven-photos', SAMPLE, createSqlStep(SEVEN_PHOTOS_SQL), 'Continue', 'Save'),
+  defineState(
+    'diary-editor-left-out',
+    SAMPLE,
+    leaveOutEntries,
+    openScanEditor,
+    createScrollStep('Delete entry'),
+  ),
   defineState('diary-editor-photo-removed', SAMPLE, openScanEditor, 'Remove photo 2'),
   defineState(
     'diary-editor-adding-photos',
@@ -165,6 +214,7 @@ export const DIARY_STATES = [
     'Save',
     createHeadingStep(/^Save without/),
   ),
-  defineState('diary-editor-discard', EMPTY, openNewEntry, createFillStep('Title', 'Two lines'), 'Close'),
+  defineState('diary-editor-keep-draft', EMPTY, openNewEntry, createFillStep('Title', 'Two lines'), 'Close'),
   defineState('diary-editor-delete', SAMPLE, openScanEditor, 'Delete entry'),
+  ...IMPORT_STATES,
 ];

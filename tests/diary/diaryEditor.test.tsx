@@ -1,9 +1,12 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { SPECIAL_CHARACTER_TEXT } from '@/tests/support/archives';
+import { buildDiaryPhoto, buildDraft } from '@/tests/support/builders';
+import { buildRecordSet } from '@/tests/support/buildRecordSet';
 import {
   buildDiary,
   listPhotoFileNames,
   openEditor,
+  openEntry,
   renderDiary,
   renderNewEntry,
   saveEntry,
@@ -81,6 +84,17 @@ describe('a new entry', () => {
 
     expect(await screen.findByText(message)).toBeOnTheScreen();
     expect(screen.getByText(counter)).toBeOnTheScreen();
+  });
+
+  it.each([
+    [63, 0],
+    [64, 1],
+  ])('shows for a title of %i characters %i counter', async (length, expectedCount) => {
+    await renderNewEntry();
+
+    await typeText('Title', 'a'.repeat(length));
+
+    expect(screen.queryAllByText(/ \/ (80|5,000)$/)).toHaveLength(expectedCount);
   });
 
   it('stores text exactly, without NUL and lone surrogates', async () => {
@@ -190,4 +204,24 @@ it('advances updatedAt of an edited entry after the clock was set back', async (
   await saveEntry();
 
   expect((await readStoredRecords(services)).entries[0].updatedAt).toBe('2025-06-25T15:00:00.001Z');
+});
+
+it('says beside Save that seven photos are too many', async () => {
+  const photos = Array.from({ length: 7 }, () => buildDiaryPhoto({}));
+  await renderDiary(buildRecordSet({ drafts: [buildDraft({ photos })] }));
+  await pressButton(/^Continue your draft/);
+
+  await pressButton('Save');
+
+  const message = await screen.findByText('An entry holds up to 6 photos. Remove some to save.');
+  expect(screen.getByTestId('save-footer')).toContainElement(message);
+});
+
+it('aligns each paragraph of a saved entry by its own script', async () => {
+  await renderDiary(buildDiary({ title: 'Two lines', body: 'Hello\nمرحبا' }));
+
+  await openEntry('Two lines');
+
+  expect(await screen.findByText('مرحبا')).toHaveStyle({ writingDirection: 'rtl', textAlign: 'right' });
+  expect(screen.getByText('Hello')).toHaveStyle({ writingDirection: 'ltr', textAlign: 'left' });
 });

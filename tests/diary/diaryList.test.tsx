@@ -5,6 +5,7 @@ import {
   buildDiary,
   buildImage,
   listAccessibleNames,
+  openEditor,
   pickImages,
   renderDiary,
   saveEntry,
@@ -46,6 +47,21 @@ describe('the list', () => {
     expect(await screen.findByRole('button', { name: /^A title/ })).toHaveTextContent(
       '24w3dMon, Jun 23A titleFirst line Second line',
     );
+  });
+
+  it('names the untitled entry of the birth', async () => {
+    await renderDiary(buildDiary({ id: 'pregnancy:birth', title: '', body: '', kinds: ['other'] }));
+
+    expect(await screen.findByText('The birth')).toBeOnTheScreen();
+  });
+
+  it('does not say what the hidden photos of a loss show', async () => {
+    await renderDiary({
+      ...buildDiary({ title: '', body: '', kinds: ['belly'] }),
+      pregnancies: [buildPregnancy(LOSS)],
+    });
+
+    expect(await screen.findByRole('button', { name: /^Put away,/ })).toBeOnTheScreen();
   });
 
   it.each([
@@ -155,6 +171,40 @@ describe('galleries', () => {
     expect((await readStoredRecords(services)).photos).toMatchObject([{ kind: 'ultrasound' }]);
   });
 
+  it('shows a photo saved from a long gallery', async () => {
+    const services = await renderDiary(
+      buildDiary(...Array(20).fill({ date: '2025-03-28', kinds: ['ultrasound'] })),
+    );
+    await pressControl('radio', 'Ultrasounds');
+    await pressButton('Add');
+
+    await pickImages(services, 'Camera', buildImage());
+    await saveEntry();
+
+    expect(await screen.findByRole('button', { name: /^Ultrasound, 24 weeks 5 days/ })).toBeOnTheScreen();
+  });
+
+  it('shows the list after saving an entry that the gallery does not hold', async () => {
+    await renderDiary(records);
+    await pressControl('radio', 'Ultrasounds');
+    await pressButton('Add');
+
+    await typeText('Title', 'Words only');
+    await saveEntry();
+
+    expect(await screen.findByRole('button', { name: /^Words only,/ })).toBeOnTheScreen();
+  });
+
+  it('opens an entry at the photo that the viewer shows', async () => {
+    await renderDiary(records);
+    await pressControl('radio', 'Ultrasounds');
+    await pressButton(/^Ultrasound, 24 weeks/);
+
+    await pressButton('Open entry');
+
+    expect(await screen.findByText('Ultrasound · 2 / 2')).toBeOnTheScreen();
+  });
+
   it('offers only the galleries that hold photos after a loss', async () => {
     await renderDiary({ ...buildDiary({ kinds: ['ultrasound'] }), pregnancies: [buildPregnancy(LOSS)] });
 
@@ -179,4 +229,19 @@ describe('galleries', () => {
 
     expect(screen.getByText('4 weeks apart')).toBeOnTheScreen();
   });
+});
+
+it('forgets a search once the diary is empty', async () => {
+  await renderDiary(buildDiary({ title: 'Picnic' }));
+  await pressButton('Search');
+  await typeText('Search titles and text', 'picnic');
+  await openEditor('Picnic');
+  await pressButton('Delete entry');
+  await pressButton('Delete');
+
+  await pressButton('Add');
+  await typeText('Title', 'Kicks');
+  await saveEntry();
+
+  expect(await screen.findByRole('button', { name: /^Kicks,/ })).toBeOnTheScreen();
 });

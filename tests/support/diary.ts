@@ -3,7 +3,7 @@ import { readFakeImage } from '@/dev/fakes/fakePhotoServices';
 import { getPhotoDirectoryUri, getPhotoUri } from '@/src/shared/diary/photoFiles';
 import { buildDiaryEntry, buildDiaryPhoto } from './builders';
 import { buildRecordSet } from './buildRecordSet';
-import { openTab, pressButton, readStoredRecords, renderApp } from './renderApp';
+import { launchApp, openTab, pressButton, readStoredRecords, renderApp } from './renderApp';
 
 export function buildImage(overrides = {}) {
   return { width: 4032, height: 3024, subject: 'a scan', location: '51.5,-0.1', ...overrides };
@@ -46,6 +46,19 @@ export async function pickImages(services, buttonName, ...images) {
   services.photoState.selection = images;
   await pressButton(buttonName);
   await screen.findByRole('button', { name: 'Save', disabled: false });
+}
+
+/** A killed process runs no unmount effects, so the database closes, and the files return, before the next launch. */
+export async function killAndRelaunch(services) {
+  const { fileSystem } = services;
+  const cachedFiles = listCacheUris(services).map((uri) => [uri, fileSystem.files.get(uri)]);
+  services.sqlite.simulateProcessKill();
+  screen.unmount();
+  for (const [uri, bytes] of cachedFiles) {
+    fileSystem.createDirectory(uri.slice(0, uri.lastIndexOf('/')));
+    fileSystem.writeFile(uri, bytes);
+  }
+  await launchApp(services);
 }
 
 export function waitForEditorClosed() {

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Icon } from '@/src/components/text/Icon';
 import { RADIUS } from '@/src/shared/theme/metrics';
 import { useTheme } from '@/src/shared/theme/useTheme';
-import { NoteTile } from './NoteTile';
 import { StoredPhoto } from './StoredPhoto';
 
 interface PhotoThumbnailProps {
-  /** Null shows the tile of an entry without photos. */
+  /** Null shows a quotation mark, for an entry without photos. */
   fileName: string | null;
   size: number;
 }
@@ -16,11 +16,20 @@ export function PhotoThumbnail({ fileName, size }: PhotoThumbnailProps): ReactEl
   const { colors } = useTheme();
   return (
     <View style={[styles.frame, { width: size, height: size, backgroundColor: colors.surfaceTint }]}>
-      {fileName === null ? <NoteTile size={size} /> : <StoredPhoto fileName={fileName} contentFit="cover" />}
+      {fileName === null ? (
+        <Icon name="format-quote-open" size={size * 0.6} />
+      ) : (
+        <StoredPhoto fileName={fileName} contentFit="cover" />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: { borderRadius: RADIUS.thumbnail, overflow: 'hidden' },
+  frame: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.thumbnail,
+    overflow: 'hidden',
+  },
 });

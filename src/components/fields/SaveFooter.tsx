@@ -15,20 +15,30 @@ interface SaveFooterProps {
   isBusy: boolean;
   saveError: Error | null;
   deleteError?: Error | null;
+  /** Another message that must be in view when Save is pressed. */
+  problem?: string;
 }
 
 /** A Save button that stays above the keyboard, within reach of a thumb. The iOS decimal keypad has no return key. */
-export function SaveFooter({ onSave, isBusy, saveError, deleteError }: SaveFooterProps): ReactElement {
+export function SaveFooter({
+  onSave,
+  isBusy,
+  saveError,
+  deleteError,
+  problem,
+}: SaveFooterProps): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   return (
     <KeyboardStickyView offset={{ opened: insets.bottom }}>
       <View
+        testID="save-footer"
         style={[
           styles.footer,
           { backgroundColor: colors.background, paddingBottom: insets.bottom + SPACING.sm },
         ]}
       >
+        <FieldError message={problem} />
         <SaveError error={saveError} />
         <FieldError message={deleteError && formatFailure(t`This couldn’t be deleted.`, deleteError)} />
         <Button label={t`Save`} isBusy={isBusy} onPress={onSave} />

@@ -14,7 +14,7 @@ interface TextFieldProps extends Omit<AppTextInputProps, 'onFocus' | 'onBlur' | 
   label: string;
   value: string;
   error?: string;
-  /** Shows a counter. Text over the limit is kept, and the form's schema reports it. */
+  /** Shows a counter near the limit. Text over the limit is kept, and the form's schema reports it. */
   characterLimit?: number;
   /** A unit after the input, such as "kg". */
   suffix?: string;

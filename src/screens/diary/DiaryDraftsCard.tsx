@@ -17,7 +17,7 @@ export function DiaryDraftsCard({ drafts }: DiaryDraftsCardProps): ReactElement 
   const navigation = useRootNavigation();
   return (
     <RowCard>
-      {drafts.map(({ id, date, title, body, photos }) => (
+      {drafts.map(({ id, date, title, body, photos, isExcludedFromBook }) => (
         <ListRow
           key={id}
           icon="file-document-edit-outline"
@@ -31,6 +31,7 @@ export function DiaryDraftsCard({ drafts }: DiaryDraftsCardProps): ReactElement 
               excerpt: collapseWhitespace(title) || collapseWhitespace(body),
               photos,
             }),
+            isExcludedFromBook === 1 && t`Left out of the book`,
           )}
           onPress={() => navigation.navigate('DiaryEditor', { entryId: id })}
         />

@@ -3,24 +3,24 @@ import { useEffect, type ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
 import { Button } from '@/src/components/buttons/Button';
 import { Card } from '@/src/components/cards/Card';
-import { FieldError } from '@/src/components/fields/FieldError';
-import { SaveError } from '@/src/components/fields/SaveError';
 import { ScreenHeader } from '@/src/components/headers/ScreenHeader';
 import { ScrollContent } from '@/src/components/layout/ScrollContent';
 import { RecordDateField } from '@/src/components/pregnancy/RecordDateField';
-import { useStorage, useStorageMutation } from '@/src/shared/database/useStorage';
+import { useStorageMutation } from '@/src/shared/database/useStorage';
 import { confirmSaveWithoutPhotos } from '@/src/shared/diary/confirmSaveWithoutPhotos';
 import type { DiaryEdit } from '@/src/shared/diary/loadDiaryEdit';
 import { DIARY_KEY, useDiaryEdit } from '@/src/shared/diary/useDiary';
 import { useDiaryForm } from '@/src/shared/diary/useDiaryForm';
+import { useDraftGuard } from '@/src/shared/diary/useDraftGuard';
 import { usePhotoImport } from '@/src/shared/diary/usePhotoImport';
 import { formatFailure } from '@/src/shared/errors/formatFailure';
-import { useDiscardGuard } from '@/src/shared/hooks/useDiscardGuard';
 import type { RootScreenProps } from '@/src/shared/navigation/routeParams';
 import { showDialog } from '@/src/shared/stores/dialogStore';
 import { showToast } from '@/src/shared/stores/toastStore';
+import { BookExclusionField } from './BookExclusionField';
 import { DiaryFallback } from './DiaryFallback';
 import { DiaryPhotosField } from './DiaryPhotosField';
+import { DiarySaveFooter } from './DiarySaveFooter';
 import { DiaryTextFields } from './DiaryTextFields';
 import { DraftNoticeCard } from './DraftNoticeCard';
 
@@ -34,7 +34,6 @@ function DiaryEditor({
   navigation,
   route,
 }: DiaryEditorScreenProps & { edit: DiaryEdit }): ReactElement {
-  const storage = useStorage();
   const { form, session, hasChanges, draftError } = useDiaryForm(edit);
   const photoImport = usePhotoImport(session, route.params.photoKind ?? 'other', route.params.recoveredUris);
   const saveMutation = useStorageMutation([DIARY_KEY], session.saveEntry);
@@ -43,10 +42,9 @@ function DiaryEditor({
   const hasFailedPhotos = photoImport.failedPhotos.length > 0;
   const isFinished = saveMutation.isSuccess || deleteMutation.isSuccess;
 
-  useDiscardGuard(!isFinished && (hasChanges || isImporting || hasFailedPhotos), () => {
-    storage
-      .runOperation(session.discardDraft)
-      .catch((error) => showToast(formatFailure(t`The draft couldn’t be deleted.`, error)));
+  useDraftGuard(session, {
+    hasChanges: !isFinished && (hasChanges || isImporting || hasFailedPhotos),
+    isDraftComplete: !draftError && !isImporting && !hasFailedPhotos,
   });
 
   // In an effect, so that the discard guard is already off.
@@ -80,28 +78,7 @@ function DiaryEditor({
 
   return (
     <>
-      <ScreenHeader
-        title={edit.isEntryStored ? t`Edit entry` : t`New entry`}
-        exit="close"
-        actions={
-          <Button
-            label={t`Save`}
-            isCompact
-            isDisabled={isImporting}
-            isBusy={saveMutation.isPending}
-            onPress={() => void submitForm()}
-          />
-        }
-      >
-        <SaveError error={saveMutation.error} />
-        <FieldError
-          message={
-            draftError && !saveMutation.isError
-              ? formatFailure(t`Your draft isn’t being kept.`, draftError)
-              : null
-          }
-        />
-      </ScreenHeader>
+      <ScreenHeader title={edit.isEntryStored ? t`Edit entry` : t`New entry`} exit="close" />
       <ScrollContent>
         {edit.draftStatus !== 'none' && <DraftNoticeCard draftStatus={edit.draftStatus} />}
         <Card>
@@ -119,10 +96,18 @@ function DiaryEditor({
         </Card>
         <DiaryTextFields form={form} />
         <DiaryPhotosField form={form} photoImport={photoImport} />
+        <BookExclusionField form={form} />
         {edit.isEntryStored && (
           <Button label={t`Delete entry`} variant="dangerText" onPress={() => void confirmDeletion()} />
         )}
       </ScrollContent>
+      <DiarySaveFooter
+        form={form}
+        draftError={draftError}
+        saveError={saveMutation.error}
+        isBusy={isImporting || saveMutation.isPending}
+        onSave={() => void submitForm()}
+      />
     </>
   );
 }

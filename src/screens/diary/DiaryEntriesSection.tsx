@@ -1,15 +1,19 @@
 import { msg, t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Button } from '@/src/components/buttons/Button';
+import { RowCard } from '@/src/components/cards/RowCard';
+import { ListRow } from '@/src/components/lists/ListRow';
 import { RevealCard } from '@/src/components/pregnancy/RevealCard';
 import { QueryFallback } from '@/src/components/status/QueryFallback';
 import { StatusView } from '@/src/components/status/StatusView';
 import { useDiaryDrafts, useDiarySummaries } from '@/src/shared/diary/useDiary';
+import { useRootNavigation } from '@/src/shared/navigation/useRootNavigation';
 import { usePregnancyPolicy } from '@/src/shared/pregnancy/usePregnancy';
 import { SPACING } from '@/src/shared/theme/metrics';
 import { DiaryDraftsCard } from './DiaryDraftsCard';
 import { DiaryEntryList } from './DiaryEntryList';
-import { PhotoPrints } from './PhotoPrints';
+import { PhotoPrints } from '@/src/components/diary/PhotoPrints';
 
 const EMPTY_STATES = {
   ongoing: {
@@ -37,9 +41,11 @@ const EMPTY_STATES = {
 /** The unsaved drafts and every entry, or the empty state. */
 export function DiaryEntriesSection(): ReactElement {
   const { state, arePhotosVisible } = usePregnancyPolicy();
+  const navigation = useRootNavigation();
   const summariesQuery = useDiarySummaries();
   const summaries = summariesQuery.data;
   const { data: drafts = [], isPending: areDraftsPending } = useDiaryDrafts();
+  const openImport = (): void => navigation.navigate('ImportByDate');
 
   // Drafts that arrived later would move the entries under the user's finger.
   if (!summaries || areDraftsPending) return <QueryFallback query={summariesQuery} />;
@@ -47,7 +53,14 @@ export function DiaryEntriesSection(): ReactElement {
   if (summaries.length === 0 && drafts.length === 0) {
     const { message, ...icons } = EMPTY_STATES[state];
     return (
-      <StatusView illustration={<PhotoPrints {...icons} />} title={t`No entries yet`} message={t(message)} />
+      <StatusView illustration={<PhotoPrints {...icons} />} title={t`No entries yet`} message={t(message)}>
+        <Button
+          label={t`Add photos by date`}
+          icon="image-plus-outline"
+          variant="secondary"
+          onPress={openImport}
+        />
+      </StatusView>
     );
   }
   return (
@@ -60,6 +73,16 @@ export function DiaryEntriesSection(): ReactElement {
             {drafts.length > 0 && <DiaryDraftsCard drafts={drafts} />}
           </View>
         ) : null
+      }
+      footer={
+        <RowCard>
+          <ListRow
+            icon="image-plus-outline"
+            title={t`Fill in earlier weeks`}
+            subtitle={t`Photos from your library, each on its own day`}
+            onPress={openImport}
+          />
+        </RowCard>
       }
     />
   );

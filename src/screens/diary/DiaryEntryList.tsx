@@ -5,7 +5,7 @@ import { Row } from '@/src/components/layout/Row';
 import { Moon } from '@/src/components/pregnancy/Moon';
 import { AppText } from '@/src/components/text/AppText';
 import type { DiarySummary } from '@/src/shared/diary/diarySummary';
-import { formatPeriodTitle } from '@/src/shared/pregnancy/gestationLabels';
+import { formatMonthWeekRange, formatPeriodTitle } from '@/src/shared/pregnancy/gestationLabels';
 import { groupByPeriod, type PregnancyPeriod } from '@/src/shared/pregnancy/pregnancyPeriod';
 import { usePregnancy } from '@/src/shared/pregnancy/usePregnancy';
 import { SPACING } from '@/src/shared/theme/metrics';
@@ -18,9 +18,14 @@ function renderItem({ item }: ListRenderItemInfo<ListItem>): ReactElement {
   return (
     <Row style={styles.heading}>
       {item.period.type === 'month' && <Moon month={item.period.month} size={18} />}
-      <AppText role="heading" variant="heading">
+      <AppText role="heading" variant="heading" style={styles.title}>
         {formatPeriodTitle(item.period)}
       </AppText>
+      {item.period.type === 'month' && (
+        <AppText variant="caption" color="textSecondary">
+          {formatMonthWeekRange(item.period.month)}
+        </AppText>
+      )}
     </Row>
   );
 }
@@ -28,10 +33,11 @@ function renderItem({ item }: ListRenderItemInfo<ListItem>): ReactElement {
 interface DiaryEntryListProps {
   summaries: DiarySummary[];
   header: ReactElement | null;
+  footer: ReactElement;
 }
 
 /** Entries under the headings of their pregnancy months. */
-export function DiaryEntryList({ summaries, header }: DiaryEntryListProps): ReactElement {
+export function DiaryEntryList({ summaries, header, footer }: DiaryEntryListProps): ReactElement {
   const items = groupByPeriod(usePregnancy(), summaries).flatMap(({ key, period, items }): ListItem[] => [
     { id: `period:${key}`, period },
     ...items,
@@ -41,11 +47,10 @@ export function DiaryEntryList({ summaries, header }: DiaryEntryListProps): Reac
       data={items}
       renderItem={renderItem}
       ListHeaderComponent={header}
-      initialNumToRender={6}
-      maxToRenderPerBatch={5}
+      ListFooterComponent={footer}
+      initialNumToRender={4}
+      maxToRenderPerBatch={4}
       windowSize={3}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     />
   );
@@ -53,5 +58,6 @@ export function DiaryEntryList({ summaries, header }: DiaryEntryListProps): Reac
 
 const styles = StyleSheet.create({
   content: { gap: SPACING.md, padding: SPACING.lg, paddingBottom: FLOATING_ACTIONS_CLEARANCE },
+  title: { flexGrow: 1 },
   heading: { marginTop: SPACING.xs, paddingHorizontal: SPACING.xs },
 });

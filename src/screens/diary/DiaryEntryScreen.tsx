@@ -8,6 +8,7 @@ import { Card } from '@/src/components/cards/Card';
 import { ScreenHeader } from '@/src/components/headers/ScreenHeader';
 import { ScrollContent } from '@/src/components/layout/ScrollContent';
 import { RevealCard } from '@/src/components/pregnancy/RevealCard';
+import type { DiaryEntryWithPhotos } from '@/src/shared/diary/diaryPhotos';
 import { useDiaryEntry } from '@/src/shared/diary/useDiary';
 import { usePhotoPaging } from '@/src/shared/diary/usePhotoPaging';
 import { useSharePhoto } from '@/src/shared/diary/useSharePhoto';
@@ -24,17 +25,23 @@ import { PhotoPager } from './PhotoPager';
 /** Leaves the title and the first lines of the text in view. */
 const PAGER_HEIGHT_FRACTION = 0.48;
 
-export function DiaryEntryScreen({ navigation, route }: RootScreenProps<'DiaryEntry'>): ReactElement {
-  const { entryId } = route.params;
+type DiaryEntryScreenProps = RootScreenProps<'DiaryEntry'>;
+
+function DiaryEntryView({
+  entry,
+  navigation,
+  route,
+}: DiaryEntryScreenProps & { entry: DiaryEntryWithPhotos }): ReactElement {
+  const { entryId, photoId } = route.params;
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const { arePhotosVisible } = usePregnancyPolicy();
   const sharePhoto = useSharePhoto();
-  const entryQuery = useDiaryEntry(entryId);
-  const entry = entryQuery.data;
-  const paging = usePhotoPaging(entry?.photos.length ?? 0);
-  if (!entry) return <DiaryFallback title={t`Diary`} query={entryQuery} />;
+  const paging = usePhotoPaging(
+    entry.photos.length,
+    entry.photos.findIndex(({ id }) => id === photoId),
+  );
 
   const editButton = (
     <Button
@@ -102,6 +109,12 @@ export function DiaryEntryScreen({ navigation, route }: RootScreenProps<'DiaryEn
       </ScrollView>
     </>
   );
+}
+
+export function DiaryEntryScreen(props: DiaryEntryScreenProps): ReactElement {
+  const entryQuery = useDiaryEntry(props.route.params.entryId);
+  if (!entryQuery.data) return <DiaryFallback title={t`Diary`} query={entryQuery} />;
+  return <DiaryEntryView entry={entryQuery.data} {...props} />;
 }
 
 const styles = StyleSheet.create({

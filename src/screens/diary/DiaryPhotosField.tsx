@@ -10,6 +10,7 @@ import { RevealCard } from '@/src/components/pregnancy/RevealCard';
 import { AppText } from '@/src/components/text/AppText';
 import { insertPhoto, type FormPhoto } from '@/src/shared/diary/diaryForm';
 import { MAX_PHOTOS_PER_ENTRY, type PhotoKind } from '@/src/shared/diary/diaryRecords';
+import { offerKindForRest } from '@/src/shared/diary/photoKinds';
 import type { DiaryFormHandle } from '@/src/shared/diary/useDiaryForm';
 import type { PhotoImport } from '@/src/shared/diary/usePhotoImport';
 import { formatFailure } from '@/src/shared/errors/formatFailure';
@@ -18,6 +19,7 @@ import { offerUndo } from '@/src/shared/stores/undoRun';
 import { SPACING } from '@/src/shared/theme/metrics';
 import { EditablePhoto } from './EditablePhoto';
 import { ImportProgressTile } from './ImportProgressTile';
+import { TakenDateOffer } from './TakenDateOffer';
 
 interface DiaryPhotosFieldProps {
   form: DiaryFormHandle;
@@ -25,10 +27,9 @@ interface DiaryPhotosFieldProps {
 }
 
 export function DiaryPhotosField({ form, photoImport }: DiaryPhotosFieldProps): ReactElement {
-  const { progress, failedPhotos, pickPhotos, retryFailedPhotos } = photoImport;
+  const { progress, failedPhotos, takenDates, pickPhotos, retryFailedPhotos } = photoImport;
   const {
     field: { value: photos, onChange },
-    fieldState: { error },
   } = useController({ control: form.control, name: 'photos', rules: { deps: 'body' } });
   const undoRunKey = useId();
   const photoCount = photos.length;
@@ -39,8 +40,19 @@ export function DiaryPhotosField({ form, photoImport }: DiaryPhotosFieldProps): 
     onChange(insertPhoto(form.getValues('photos'), photo, index));
   }
 
-  function changeKind(photoId: string, kind: PhotoKind): void {
-    onChange(form.getValues('photos').map((photo) => (photo.id === photoId ? { ...photo, kind } : photo)));
+  function assignKind(targets: FormPhoto[], kind: PhotoKind): void {
+    onChange(
+      form
+        .getValues('photos')
+        .map((photo) => (targets.some(({ id }) => id === photo.id) ? { ...photo, kind } : photo)),
+    );
+  }
+
+  /** Offers `kind` for the photos that share the previous type of `photo`. */
+  function changeKind(photo: FormPhoto, kind: PhotoKind): void {
+    assignKind([photo], kind);
+    const otherPhotos = form.getValues('photos').filter((candidate) => candidate.kind === photo.kind);
+    offerKindForRest(kind, otherPhotos.length, () => assignKind(otherPhotos, kind));
   }
 
   function deletePhoto(photo: FormPhoto, index: number): void {
@@ -85,7 +97,7 @@ export function DiaryPhotosField({ form, photoImport }: DiaryPhotosFieldProps): 
           {...pickerButtonProps}
         />
       </Row>
-      <FieldError message={error?.message} />
+      <TakenDateOffer form={form} takenDates={takenDates} />
       {failedPhotos[0] && !progress && (
         <>
           <FieldError
@@ -103,7 +115,7 @@ export function DiaryPhotosField({ form, photoImport }: DiaryPhotosFieldProps): 
                 photo={photo}
                 index={index}
                 isLast={index === photos.length - 1}
-                onKindChange={(kind) => changeKind(photo.id, kind)}
+                onKindChange={(kind) => changeKind(photo, kind)}
                 onMove={(newIndex) => movePhoto(photo, newIndex)}
                 onDelete={() => deletePhoto(photo, index)}
               />

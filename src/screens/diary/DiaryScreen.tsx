@@ -8,6 +8,7 @@ import { SearchField } from '@/src/components/fields/SearchField';
 import { ScreenHeader } from '@/src/components/headers/ScreenHeader';
 import { Row } from '@/src/components/layout/Row';
 import type { GalleryKind } from '@/src/shared/diary/diaryPhotos';
+import { useAddedItem } from '@/src/shared/diary/useAddedItem';
 import { useDatedPhotos, useDiarySummaries, useStoredPhotoKinds } from '@/src/shared/diary/useDiary';
 import { useBackButton } from '@/src/shared/hooks/useBackButton';
 import { useRootNavigation } from '@/src/shared/navigation/useRootNavigation';
@@ -52,8 +53,19 @@ export function DiaryScreen(): ReactElement {
   const views = useAvailableViews(hasEntries);
   const [selectedView, setSelectedView] = useState<DiaryView>('entries');
   const [searchText, setSearchText] = useState<string | null>(null);
-  const isSearching = searchText !== null && hasEntries;
+  const isSearching = searchText !== null;
   const view = views.includes(selectedView) ? selectedView : 'entries';
+  const photoKind = view === 'entries' ? undefined : view;
+  const addedEntry = useAddedItem(summaries);
+  const [shownEntry, setShownEntry] = useState(addedEntry);
+
+  // A search or a gallery must not hide the next entry.
+  if (!hasEntries && isSearching) setSearchText(null);
+  if (addedEntry !== shownEntry) {
+    setShownEntry(addedEntry);
+    if (addedEntry && !addedEntry.photos.some(({ kind }) => kind === selectedView))
+      setSelectedView('entries');
+  }
 
   useBackButton(isSearching ? () => setSearchText(null) : null);
 
@@ -76,7 +88,21 @@ export function DiaryScreen(): ReactElement {
       <ScreenHeader
         title={t`Diary`}
         actions={
-          hasEntries && <IconButton icon="magnify" label={t`Search`} onPress={() => setSearchText('')} />
+          hasEntries && (
+            <>
+              <IconButton icon="magnify" label={t`Search`} onPress={() => setSearchText('')} />
+              <IconButton
+                icon="image-plus-outline"
+                label={t`Add photos by date`}
+                onPress={() => navigation.navigate('ImportByDate', { photoKind })}
+              />
+              <IconButton
+                icon="book-open-page-variant-outline"
+                label={t`Your book`}
+                onPress={() => navigation.navigate('Book')}
+              />
+            </>
+          )
         }
       >
         {views.length > 1 && (
@@ -101,7 +127,7 @@ export function DiaryScreen(): ReactElement {
         <Button
           label={t`Add`}
           icon="plus"
-          onPress={() => navigation.navigate('DiaryEditor', view === 'entries' ? {} : { photoKind: view })}
+          onPress={() => navigation.navigate('DiaryEditor', { photoKind })}
         />
       </FloatingActions>
     </>

@@ -12,6 +12,7 @@ import type { DiaryFormHandle } from '@/src/shared/diary/useDiaryForm';
 import { sanitizeText } from '@/src/shared/i18n/textInput';
 import { MIN_TOUCH_SIZE, SPACING } from '@/src/shared/theme/metrics';
 import { useTheme } from '@/src/shared/theme/useTheme';
+import { WritingPrompt } from './WritingPrompt';
 
 interface DiaryTextFieldsProps {
   form: DiaryFormHandle;
@@ -74,6 +75,7 @@ export function DiaryTextFields({ form }: DiaryTextFieldsProps): ReactElement {
         scrollEnabled={false}
         style={[styles.input, styles.body]}
       />
+      <WritingPrompt form={form} />
     </Card>
   );
 }
@@ -84,5 +86,5 @@ const styles = StyleSheet.create({
   input: { paddingHorizontal: 0, paddingVertical: SPACING.xs },
   inlineCounter: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   title: { flexGrow: 1, flexShrink: 1, minWidth: 0, minHeight: MIN_TOUCH_SIZE },
-  body: { minHeight: 124 },
+  body: { minHeight: 88 },
 });

@@ -9,7 +9,7 @@ import { SPACING } from '@/src/shared/theme/metrics';
 import { useTheme } from '@/src/shared/theme/useTheme';
 
 const MESSAGES = {
-  resumed: msg`Your unsaved draft is back, just as you left it.`,
+  resumed: msg`Your draft is back, just as you left it.`,
   conflicting: msg`A restored backup changed this entry, so your draft will be saved beside it. Photos that the entry has stay with it.`,
 };
 

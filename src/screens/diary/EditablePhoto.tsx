@@ -2,14 +2,12 @@ import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { PressableView } from '@/src/components/buttons/PressableView';
+import { PhotoKindButton } from '@/src/components/diary/PhotoKindButton';
 import { StoredPhoto } from '@/src/components/diary/StoredPhoto';
-import { AppText } from '@/src/components/text/AppText';
 import { Icon, type IconName } from '@/src/components/text/Icon';
 import type { FormPhoto } from '@/src/shared/diary/diaryForm';
-import { diaryPhotoSchema, type PhotoKind } from '@/src/shared/diary/diaryRecords';
-import { formatPhotoKind } from '@/src/shared/diary/photoKinds';
-import { showDialog } from '@/src/shared/stores/dialogStore';
-import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/src/shared/theme/metrics';
+import type { PhotoKind } from '@/src/shared/diary/diaryRecords';
+import { MIN_TOUCH_SIZE, RADIUS } from '@/src/shared/theme/metrics';
 import { useTheme } from '@/src/shared/theme/useTheme';
 
 interface CornerButtonProps {
@@ -50,21 +48,7 @@ export function EditablePhoto({
 }: EditablePhotoProps): ReactElement {
   const { colors } = useTheme();
   const position = index + 1;
-  const kindName = formatPhotoKind(photo.kind);
   const isUltrasound = photo.kind === 'ultrasound';
-
-  async function chooseKind(): Promise<void> {
-    const kind = await showDialog({
-      title: t`Type of photo`,
-      message: t`The type decides which gallery shows it.`,
-      actions: diaryPhotoSchema.shape.kind.options.map((value) => ({
-        value,
-        label: formatPhotoKind(value),
-        variant: value === photo.kind ? 'primary' : 'secondary',
-      })),
-    });
-    if (kind) onKindChange(kind);
-  }
 
   return (
     <>
@@ -95,18 +79,7 @@ export function EditablePhoto({
           />
         )}
       </View>
-      <PressableView
-        aria-label={t`Type of photo ${position}, ${kindName}`}
-        onPress={() => void chooseKind()}
-        style={styles.kindButton}
-      >
-        <View style={[styles.kindPill, { backgroundColor: colors.surfaceTint }]}>
-          <AppText variant="smallLabel" color="accent" maxScale={1.4} style={styles.kindLabel}>
-            {kindName}
-          </AppText>
-          <Icon name="chevron-down" size={18} />
-        </View>
-      </PressableView>
+      <PhotoKindButton label={t`Type of photo ${position}`} kind={photo.kind} onChange={onKindChange} />
     </>
   );
 }
@@ -118,16 +91,4 @@ const styles = StyleSheet.create({
   topRight: { top: 0, right: 0 },
   bottomLeft: { bottom: 0, left: 0 },
   bottomRight: { bottom: 0, right: 0 },
-  kindButton: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', alignItems: 'flex-start' },
-  kindPill: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    maxWidth: '100%',
-    gap: SPACING.xxs,
-    paddingLeft: SPACING.md,
-    paddingRight: 6,
-    paddingVertical: 6,
-    borderRadius: RADIUS.card,
-  },
-  kindLabel: { flexShrink: 1 },
 });

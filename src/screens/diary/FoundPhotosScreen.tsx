@@ -19,7 +19,7 @@ import {
 import { formatFailure } from '@/src/shared/errors/formatFailure';
 import type { RootScreenProps } from '@/src/shared/navigation/routeParams';
 import { showDialog } from '@/src/shared/stores/dialogStore';
-import { PhotoPrints } from './PhotoPrints';
+import { PhotoPrints } from '@/src/components/diary/PhotoPrints';
 
 export function FoundPhotosScreen({ navigation }: RootScreenProps<'FoundPhotos'>): ReactElement {
   const fileNames = useFoundPhotoNames().data ?? [];

@@ -1,5 +1,6 @@
 import { msg, t } from '@lingui/core/macro';
-import type { ReactElement } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { FLOATING_ACTIONS_CLEARANCE } from '@/src/components/buttons/FloatingActions';
 import { PressableView } from '@/src/components/buttons/PressableView';
@@ -8,13 +9,16 @@ import { StatusView } from '@/src/components/status/StatusView';
 import { formatSpokenEntryDate } from '@/src/shared/diary/diaryLabels';
 import type { GalleryKind } from '@/src/shared/diary/diaryPhotos';
 import { formatPhotoKind } from '@/src/shared/diary/photoKinds';
+import { useAddedItem } from '@/src/shared/diary/useAddedItem';
 import { useDatedPhotos } from '@/src/shared/diary/useDiary';
 import { joinLabels } from '@/src/shared/i18n/textFormat';
 import { useRootNavigation } from '@/src/shared/navigation/useRootNavigation';
 import { usePregnancy, usePregnancyPolicy } from '@/src/shared/pregnancy/usePregnancy';
 import { SPACING } from '@/src/shared/theme/metrics';
 import { DatedPhotoCard } from './DatedPhotoCard';
-import { PhotoPrints } from './PhotoPrints';
+import { PhotoPrints } from '@/src/components/diary/PhotoPrints';
+
+const COLUMN_COUNT = 2;
 
 const EMPTY_TITLES = { ultrasound: msg`No ultrasounds yet`, belly: msg`No belly photos yet` };
 
@@ -22,7 +26,7 @@ interface PhotoGalleryProps {
   kind: GalleryKind;
 }
 
-/** Every photo of one type, in week order. */
+/** Every photo of one type, in week order. It scrolls to a photo that has just been added. */
 export function PhotoGallery({ kind }: PhotoGalleryProps): ReactElement {
   const pregnancy = usePregnancy();
   const { state } = usePregnancyPolicy();
@@ -30,6 +34,12 @@ export function PhotoGallery({ kind }: PhotoGalleryProps): ReactElement {
   const photosQuery = useDatedPhotos({ kind });
   const photos = photosQuery.data;
   const kindName = formatPhotoKind(kind);
+  const [rowHeight, setRowHeight] = useState(0);
+  const addedPhoto = useAddedItem(photos);
+  const [shownPhoto, setShownPhoto] = useState(addedPhoto);
+  // A covered list cannot scroll, so it waits for the editor to close.
+  if (useIsFocused() && addedPhoto && addedPhoto !== shownPhoto) setShownPhoto(addedPhoto);
+
   if (!photos) return <QueryFallback query={photosQuery} />;
 
   if (photos.length === 0) {
@@ -41,10 +51,21 @@ export function PhotoGallery({ kind }: PhotoGalleryProps): ReactElement {
       />
     );
   }
+  const shownIndex = Math.max(
+    photos.findIndex(({ id }) => id === shownPhoto?.id),
+    0,
+  );
   return (
     <FlatList
+      key={shownPhoto?.id}
       data={photos}
-      numColumns={2}
+      numColumns={COLUMN_COUNT}
+      initialScrollIndex={Math.floor(shownIndex / COLUMN_COUNT)}
+      getItemLayout={
+        rowHeight > 0 || shownPhoto
+          ? (_photos, index) => ({ length: rowHeight, offset: rowHeight * index, index })
+          : undefined
+      }
       initialNumToRender={4}
       windowSize={5}
       contentContainerStyle={styles.content}
@@ -52,7 +73,10 @@ export function PhotoGallery({ kind }: PhotoGalleryProps): ReactElement {
         <PressableView
           aria-label={joinLabels(kindName, formatSpokenEntryDate(pregnancy, item.date))}
           onPress={() => navigation.navigate('PhotoViewer', { photoId: item.id, filter: { kind } })}
-          style={styles.cell}
+          onLayout={({ nativeEvent }) =>
+            setRowHeight((height) => Math.max(height, nativeEvent.layout.height))
+          }
+          style={[styles.cell, { minHeight: rowHeight }]}
         >
           <DatedPhotoCard photo={item} />
         </PressableView>

@@ -66,7 +66,9 @@ function PhotoViewer({
                   <IconButton
                     icon="book-open-variant"
                     label={t`Open entry`}
-                    onPress={() => navigation.push('DiaryEntry', { entryId: photo.entryId })}
+                    onPress={() =>
+                      navigation.push('DiaryEntry', { entryId: photo.entryId, photoId: photo.id })
+                    }
                   />
                 )}
                 <IconButton

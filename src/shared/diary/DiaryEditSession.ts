@@ -3,11 +3,18 @@ import type { Clock } from '@/src/shared/services/Clock';
 import type { FileSystem } from '@/src/shared/services/FileSystem';
 import type { SqlConnection } from '@/src/shared/services/Sqlite';
 import { deleteDraft, upsertDraft } from './diaryDraftRepository';
-import { areFormValuesEqual, type DiaryFormValues, type EntryValues, type FormPhoto } from './diaryForm';
+import {
+  areFormValuesEqual,
+  isEntryEmpty,
+  type DiaryFormValues,
+  type EntryValues,
+  type FormPhoto,
+} from './diaryForm';
 import type { PhotoKind } from './diaryRecords';
 import { deleteEntry, upsertEntry } from './diaryRepository';
 import { moveImageToPhotos, type ImportedImage } from './importPhoto';
 import type { DiaryEdit } from './loadDiaryEdit';
+import { writePendingPick } from './pendingPick';
 import { clearPhotoCache } from './photoCache';
 import { deleteUnreferencedPhotos } from './photoFiles';
 
@@ -23,12 +30,14 @@ interface EditedForm {
 export interface DiaryEditSession {
   /** True after a save, a delete or a discard. No draft is written from then on. */
   isEnded: () => boolean;
-  /** A pinned draft is stored even without changes, so that a photo recovered after a kill finds its entry. */
-  setDraftPinned: (isPinned: boolean) => void;
+  /** Whether `values` are worth a draft. A new entry with only a date is not. */
+  hasChanges: (values: DiaryFormValues) => boolean;
+  /** Records where photos of type `kind` belong, so that one recovered after a kill finds its entry. */
+  recordPendingPick: (kind: PhotoKind) => void;
   /** Stores the form as the draft, or deletes the draft when the form has no changes. */
   writeDraft: (database: SqlConnection) => Promise<void>;
-  /** Moves `image` into the photo directory, and appends it to the draft and then to the form. */
-  addPhoto: (database: SqlConnection, image: ImportedImage, kind: PhotoKind) => Promise<void>;
+  /** Moves `image` into the photo directory, and appends it to the draft and then to the form. Returns its id. */
+  addPhoto: (database: SqlConnection, image: ImportedImage, kind: PhotoKind) => Promise<string | null>;
   saveEntry: (database: SqlConnection, values: EntryValues) => Promise<void>;
   deleteEntry: (database: SqlConnection) => Promise<void>;
   discardDraft: (database: SqlConnection) => Promise<void>;
@@ -42,15 +51,18 @@ export function createDiaryEditSession(
   form: EditedForm,
 ): DiaryEditSession {
   let isEnded = false;
-  let isDraftPinned = false;
   const editedFileNames = baseValues.photos.map(({ fileName }) => fileName);
   let entryPhotos = baseValues.photos;
   /** Null while the stored draft may differ from the form. */
   let writtenValues: DiaryFormValues | null = null;
 
+  function hasChanges(values: DiaryFormValues): boolean {
+    return isEntryStored ? !areFormValuesEqual(values, baseValues) : !isEntryEmpty(values);
+  }
+
   async function writeValues(database: SqlConnection, values: DiaryFormValues): Promise<void> {
     if (isEnded || (writtenValues && areFormValuesEqual(values, writtenValues))) return;
-    if (!isDraftPinned && areFormValuesEqual(values, baseValues)) await deleteDraft(database, draftId);
+    if (!hasChanges(values)) await deleteDraft(database, draftId);
     else
       await upsertDraft(database, { id: draftId, pregnancyId }, { ...values, baseRevision }, clock.getNow());
     writtenValues = values;
@@ -78,19 +90,25 @@ export function createDiaryEditSession(
 
   return {
     isEnded: () => isEnded,
-    setDraftPinned(isPinned) {
-      isDraftPinned = isPinned;
-      writtenValues = null;
-    },
+    hasChanges,
+    recordPendingPick: (kind) =>
+      writePendingPick(fileSystem, {
+        destination: 'draft',
+        pregnancyId,
+        draftId,
+        date: form.getValues().date,
+        kind,
+      }),
     writeDraft: (database) => writeValues(database, form.getValues()),
     async addPhoto(database, image, kind) {
-      if (isEnded) return;
+      if (isEnded) return null;
       const photo = await moveImageToPhotos(fileSystem, image, kind);
       editedFileNames.push(photo.fileName);
       const values = form.getValues();
       await writeValues(database, { ...values, photos: [...values.photos, photo] });
       // The form is read again, because the user can delete a photo during the write.
       form.setPhotos([...form.getValues().photos, photo]);
+      return photo.id;
     },
     saveEntry: (database, values) =>
       endWithWrite(database, values.photos, async () => {

@@ -1,5 +1,6 @@
 import { deleteRow, upsertRows } from '@/src/shared/database/sql';
 import type { SqlConnection } from '@/src/shared/services/Sqlite';
+import { isEntryEmpty } from './diaryForm';
 import {
   DRAFT_TYPE,
   draftContentSchema,
@@ -10,21 +11,22 @@ import {
 
 export interface DiaryDraft extends DraftContent {
   id: string;
-  hasStoredEntry: boolean;
+  updatedAt: string;
 }
 
-/** Returns the pregnancy's drafts, the last written first. */
+/** Returns the pregnancy's drafts, the last written first. Version 1 stored empty ones, which are left out. */
 export async function selectDrafts(database: SqlConnection, pregnancyId: string): Promise<DiaryDraft[]> {
-  const rows = await database.selectRows<DraftRow & { entryCount: number }>(
-    `SELECT *, (SELECT count(*) FROM diary_entry WHERE id = draft.id) AS entryCount
-     FROM diary_draft AS draft WHERE pregnancyId = ? ORDER BY updatedAt DESC`,
+  const rows = await database.selectRows<DraftRow>(
+    'SELECT * FROM diary_draft WHERE pregnancyId = ? ORDER BY updatedAt DESC',
     [pregnancyId],
   );
-  return rows.map((row) => ({
-    ...draftContentSchema.parse(parseDraftContent(row)),
-    id: row.id,
-    hasStoredEntry: row.entryCount > 0,
-  }));
+  return rows
+    .map((row) => ({
+      ...draftContentSchema.parse(parseDraftContent(row)),
+      id: row.id,
+      updatedAt: row.updatedAt,
+    }))
+    .filter((draft) => draft.baseRevision !== null || !isEntryEmpty(draft));
 }
 
 export function upsertDraft(

@@ -29,6 +29,14 @@ export interface EntryValues extends DiaryFormValues {
 
 export const BLANK_ENTRY_FIELDS = { title: '', body: '', isExcludedFromBook: 0 } as const;
 
+export function isEntryEmpty({
+  title,
+  body,
+  photos,
+}: Pick<DiaryFormValues, 'title' | 'body' | 'photos'>): boolean {
+  return photos.length === 0 && `${title}${body}`.trim() === '';
+}
+
 export function createDiaryFormSchema(
   dueDate: IsoDate,
   storedDate: IsoDate | null,
@@ -43,7 +51,7 @@ export function createDiaryFormSchema(
         error: t`An entry holds up to ${MAX_PHOTOS_PER_ENTRY} photos. Remove some to save.`,
       }),
     })
-    .refine(({ title, body, photos }) => photos.length > 0 || `${title}${body}`.trim() !== '', {
+    .refine((values) => !isEntryEmpty(values), {
       path: ['body'],
       error: t`Add a title, a few words or a photo.`,
     });

@@ -62,28 +62,16 @@ it('returns null for an id that names neither an entry nor a draft', async () =>
   expect(await loadEdit({ entryId: 'unknown' })).toBeNull();
 });
 
-it('resumes the draft of a new entry on the requested date', async () => {
+it('starts a separate entry beside the draft of the same date', async () => {
   await writeDraft({ date: '2025-05-01' });
 
-  expect((await loadEdit({ date: '2025-05-01' })).initialValues.body).toBe('Drafted');
-});
-
-it('starts a separate entry on another date', async () => {
-  await writeDraft({ date: '2025-05-01' });
-
-  expect((await loadEdit({ date: '2025-05-02' })).initialValues).toEqual({
-    date: '2025-05-02',
+  expect((await loadEdit({ date: '2025-05-01' })).initialValues).toEqual({
+    date: '2025-05-01',
     title: '',
     body: '',
     isExcludedFromBook: 0,
     photos: [],
   });
-});
-
-it('does not resume the draft of a stored entry as a new entry', async () => {
-  await writeDraft({ entryId: entry.id });
-
-  expect((await loadEdit({})).draftStatus).toBe('none');
 });
 
 describe('saving a draft after a restore', () => {

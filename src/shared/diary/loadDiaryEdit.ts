@@ -101,18 +101,16 @@ async function resumeDraft(
 }
 
 /**
- * Resumes the draft of `entryId`. Without `entryId`, resumes the latest draft of a new entry, on `date` if that is
- * given. If `entryId` names neither an entry nor a draft, it starts that entry on `date`, and without one returns null.
+ * Starts a new entry, or with `entryId` resumes that draft or edits that entry. If `entryId` names neither, it starts
+ * that entry on `date`, and without one returns null.
  */
 export async function loadDiaryEdit(
   database: SqlConnection,
   { pregnancyId, entryId, date, defaultDate }: EditRequest,
 ): Promise<DiaryEdit | null> {
-  const draft = (await selectDrafts(database, pregnancyId)).find((candidate) =>
-    entryId ? candidate.id === entryId : !candidate.hasStoredEntry && (!date || candidate.date === date),
-  );
-  if (draft) return resumeDraft(database, pregnancyId, draft);
   if (!entryId) return startNewEdit(pregnancyId, date ?? defaultDate);
+  const draft = (await selectDrafts(database, pregnancyId)).find(({ id }) => id === entryId);
+  if (draft) return resumeDraft(database, pregnancyId, draft);
   const entry = await selectEntry(database, entryId);
   if (entry) return startStoredEdit(entry);
   return date ? startNewEdit(pregnancyId, date, entryId) : null;

@@ -2,6 +2,8 @@
 import { deletePathIfPresent } from '@/src/shared/services/deletePathIfPresent';
 import type { FileSystem } from '@/src/shared/services/FileSystem';
 import type { PhotoPicker } from '@/src/shared/services/photoServices';
+import { getPendingPickUri } from './pendingPick';
+import { readPhotoFingerprint } from './photoFingerprint';
 
 /** Where expo-image-picker writes, on both platforms. */
 export function getPickerDirectoryUri(fileSystem: FileSystem): string {
@@ -26,21 +28,27 @@ export function deleteCachedPath(fileSystem: FileSystem, uri: string): void {
 export function clearPhotoCache(fileSystem: FileSystem): void {
   deleteCachedPath(fileSystem, getPickerDirectoryUri(fileSystem));
   deleteCachedPath(fileSystem, getResizerDirectoryUri(fileSystem));
+  deleteCachedPath(fileSystem, getPendingPickUri(fileSystem));
+}
+
+function listPickedUris(fileSystem: FileSystem): string[] {
+  const directoryUri = getPickerDirectoryUri(fileSystem);
+  if (!fileSystem.hasPath(directoryUri)) return [];
+  return fileSystem
+    .listDirectory(directoryUri)
+    .map((fileName) => `${directoryUri}/${fileName}`)
+    .filter((uri) => fileSystem.getFileSize(uri) > 0);
 }
 
 /**
- * Returns the photos that a killed process picked and never added: Android's pending result, or else the files
- * that are still in the picker's directory. Call it once, at launch.
+ * Returns the photos that a killed process picked and never added: the files that are still in the picker's directory,
+ * and Android's pending result. Android copies the camera's file, so equal files count once. Call it at launch.
  */
 export async function findInterruptedPhotoUris(
   fileSystem: FileSystem,
   photoPicker: PhotoPicker,
 ): Promise<string[]> {
   const pendingUris = await photoPicker.getPendingPhotoUris().catch(() => []);
-  const directoryUri = getPickerDirectoryUri(fileSystem);
-  if (pendingUris.length > 0 || !fileSystem.hasPath(directoryUri)) return pendingUris;
-  return fileSystem
-    .listDirectory(directoryUri)
-    .map((fileName) => `${directoryUri}/${fileName}`)
-    .filter((uri) => fileSystem.getFileSize(uri) > 0);
+  const uris = [...pendingUris, ...listPickedUris(fileSystem)];
+  return [...new Map(uris.map((uri) => [readPhotoFingerprint(fileSystem, uri) ?? uri, uri])).values()];
 }

@@ -5,13 +5,15 @@ import { formatInteger } from '@/src/shared/i18n/numbers';
 import type { PhotoSource } from '@/src/shared/services/photoServices';
 import { UnreadableImageError } from './importPhoto';
 
+export function formatUnreadableCount(photoCount: number): string {
+  return plural(photoCount, {
+    one: 'A photo couldn’t be saved. It is damaged, or in a format that this phone can’t open.',
+    other: '# photos couldn’t be saved. They are damaged, or in a format that this phone can’t open.',
+  });
+}
+
 export function formatImportFailure(photoCount: number, error: unknown): string {
-  if (error instanceof UnreadableImageError) {
-    return plural(photoCount, {
-      one: 'The photo couldn’t be saved. It is damaged, or in a format that this phone can’t open.',
-      other: '# photos couldn’t be saved. They are damaged, or in a format that this phone can’t open.',
-    });
-  }
+  if (error instanceof UnreadableImageError) return formatUnreadableCount(photoCount);
   return formatFailure(
     plural(photoCount, { one: 'The photo couldn’t be saved.', other: '# photos couldn’t be saved.' }),
     error,

@@ -6,12 +6,7 @@ import { useStorage } from '@/src/shared/database/useStorage';
 import { usePregnancy } from '@/src/shared/pregnancy/usePregnancy';
 import { useServices } from '@/src/shared/services/useServices';
 import { createDiaryEditSession, type DiaryEditSession } from './DiaryEditSession';
-import {
-  areFormValuesEqual,
-  createDiaryFormSchema,
-  type DiaryFormValues,
-  type EntryValues,
-} from './diaryForm';
+import { createDiaryFormSchema, type DiaryFormValues, type EntryValues } from './diaryForm';
 import type { DiaryEdit } from './loadDiaryEdit';
 import { DRAFTS_KEY } from './useDiary';
 
@@ -45,7 +40,7 @@ export function useDiaryForm(edit: DiaryEdit): DiaryForm {
       },
     }),
   );
-  const [hasChanges, setHasChanges] = useState(!areFormValuesEqual(initialValues, baseValues));
+  const [hasChanges, setHasChanges] = useState(session.hasChanges(initialValues));
   const [draftError, setDraftError] = useState<Error | null>(null);
 
   useEffect(
@@ -53,7 +48,7 @@ export function useDiaryForm(edit: DiaryEdit): DiaryForm {
       form.subscribe({
         formState: { values: true },
         callback({ values }) {
-          setHasChanges(!areFormValuesEqual(values, baseValues));
+          setHasChanges(session.hasChanges(values));
           storage.runOperation(session.writeDraft).then(
             () => setDraftError(null),
             // Keeping the first error saves a render for each keystroke.
@@ -61,7 +56,7 @@ export function useDiaryForm(edit: DiaryEdit): DiaryForm {
           );
         },
       }),
-    [baseValues, form, session, storage],
+    [form, session, storage],
   );
 
   useEffect(

@@ -1,27 +1,16 @@
-import { msg, t } from '@lingui/core/macro';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useCrashReporter } from '@/src/shared/crashReporting/useCrashReporter';
 import { useStorage } from '@/src/shared/database/useStorage';
-import type { PhotoSource, SystemSettings } from '@/src/shared/services/photoServices';
+import type { IsoDate } from '@/src/shared/dates/calendarDate';
+import type { PhotoSource, PickedPhoto } from '@/src/shared/services/photoServices';
 import { useServices } from '@/src/shared/services/useServices';
-import { showDialog } from '@/src/shared/stores/dialogStore';
 import { showToast } from '@/src/shared/stores/toastStore';
 import type { DiaryEditSession } from './DiaryEditSession';
 import type { PhotoKind } from './diaryRecords';
 import { importPhoto } from './importPhoto';
 import { clearPhotoCache, deleteCachedPath } from './photoCache';
-import { formatImportFailure, formatPickerFailure } from './photoImportText';
-
-const PERMISSION_TEXTS = {
-  camera: {
-    title: msg`Camera access is off`,
-    message: msg`To take a photo, allow Tenmoon to use the camera in your phone’s settings. You can still write and save this entry.`,
-  },
-  library: {
-    title: msg`Photo access is off`,
-    message: msg`To choose photos, allow Tenmoon to use your photos in your phone’s settings. You can still write and save this entry.`,
-  },
-};
+import { formatImportFailure } from './photoImportText';
+import { usePhotoPicker } from './usePhotoPicker';
 
 /** `totalCount` is 0 while the picker is open. */
 export interface ImportProgress {
@@ -29,8 +18,7 @@ export interface ImportProgress {
   totalCount: number;
 }
 
-interface FailedPhoto {
-  uri: string;
+interface FailedPhoto extends PickedPhoto {
   error: unknown;
 }
 
@@ -39,23 +27,11 @@ export interface PhotoImport {
   progress: ImportProgress | null;
   /** Camera photos that could not be stored. They exist nowhere else, so they are kept until the edit ends. */
   failedPhotos: FailedPhoto[];
+  /** The day on which each photo that this editor added was taken, by photo id. */
+  takenDates: Record<string, IsoDate | null>;
   pickPhotos: (source: PhotoSource, selectionLimit: number) => void;
   /** Resolves to the number of photos that failed again. */
   retryFailedPhotos: () => Promise<number>;
-}
-
-async function explainDeniedPermission(source: PhotoSource, systemSettings: SystemSettings): Promise<void> {
-  const { title, message } = PERMISSION_TEXTS[source];
-  const choice = await showDialog({
-    title: t(title),
-    message: t(message),
-    actions: [{ label: t`Open settings`, value: 'settings' }],
-    cancelLabel: t`Not now`,
-  });
-  if (choice === null) return;
-  await systemSettings
-    .openSettings()
-    .catch(() => showToast(t`Open your phone’s settings and choose Tenmoon.`));
 }
 
 /** Adds picked photos of type `kind` to `session`, one at a time. `recoveredUris` are added on mount. */
@@ -69,15 +45,22 @@ export function usePhotoImport(
   const { reportUnexpectedError } = useCrashReporter();
   const [progress, setProgress] = useState<ImportProgress | null>(null);
   const [failedPhotos, setFailedPhotos] = useState<FailedPhoto[]>([]);
+  const [takenDates, setTakenDates] = useState<PhotoImport['takenDates']>({});
+  const openPicker = usePhotoPicker();
   const isRunning = useRef(false);
 
-  async function importPhotos(uris: string[]): Promise<FailedPhoto[]> {
+  function addPhoto({ uri, takenDate }: PickedPhoto): Promise<void> {
+    return importPhoto(services, uri, async (image) => {
+      const photoId = await storage.runOperation((database) => session.addPhoto(database, image, kind));
+      if (photoId !== null) setTakenDates((dates) => ({ ...dates, [photoId]: takenDate }));
+    });
+  }
+
+  async function importPhotos(photos: PickedPhoto[]): Promise<FailedPhoto[]> {
     const failures: FailedPhoto[] = [];
-    for (const [completedCount, uri] of uris.entries()) {
-      setProgress({ completedCount, totalCount: uris.length });
-      await importPhoto(services, uri, (image) =>
-        storage.runOperation((database) => session.addPhoto(database, image, kind)),
-      ).catch((error: unknown) => failures.push({ uri, error }));
+    for (const [completedCount, photo] of photos.entries()) {
+      setProgress({ completedCount, totalCount: photos.length });
+      await addPhoto(photo).catch((error: unknown) => failures.push({ ...photo, error }));
     }
     for (const { error } of failures) reportUnexpectedError(error);
     if (failures[0] && !session.isEnded()) showToast(formatImportFailure(failures.length, failures[0].error));
@@ -86,22 +69,10 @@ export function usePhotoImport(
 
   /** Returns the photos to keep for a retry. */
   async function pickAndImport(source: PhotoSource, selectionLimit: number): Promise<FailedPhoto[]> {
-    const result = await services.photoPicker.pickPhotos(source, selectionLimit).catch((error: unknown) => {
-      reportUnexpectedError(error);
-      showToast(formatPickerFailure(source, error));
-    });
-    if (result?.status === 'denied') void explainDeniedPermission(source, services.systemSettings);
-    const failures =
-      result?.status === 'picked' ? await importPhotos(result.photos.map(({ uri }) => uri)) : [];
+    const failures = await importPhotos(await openPicker(source, selectionLimit));
     if (source === 'camera') return [...failedPhotos, ...failures];
     for (const { uri } of failures) deleteCachedPath(services.fileSystem, uri);
     return failedPhotos;
-  }
-
-  /** A failed write does not stop the picker. The form reports it at its next change. */
-  async function pinDraft(isPinned: boolean): Promise<void> {
-    session.setDraftPinned(isPinned);
-    await storage.runOperation(session.writeDraft).catch(() => undefined);
   }
 
   /** Resolves to the number of photos that are kept for a retry. */
@@ -109,12 +80,11 @@ export function usePhotoImport(
     if (isRunning.current) return failedPhotos.length;
     isRunning.current = true;
     setProgress({ completedCount: 0, totalCount: 0 });
-    await pinDraft(true);
+    session.recordPendingPick(kind);
+    // Android can kill the app behind the picker. A failed write is reported by the form, and does not stop the pick.
+    await storage.runOperation(session.writeDraft).catch(() => undefined);
     const keptPhotos = await task();
-    if (keptPhotos.length === 0) {
-      clearPhotoCache(services.fileSystem);
-      await pinDraft(false);
-    }
+    if (keptPhotos.length === 0) clearPhotoCache(services.fileSystem);
     setFailedPhotos(keptPhotos);
     setProgress(null);
     isRunning.current = false;
@@ -122,14 +92,16 @@ export function usePhotoImport(
   }
 
   const importRecoveredPhotos = useEffectEvent(() => {
-    if (recoveredUris) void runImport(() => importPhotos(recoveredUris));
+    if (recoveredUris)
+      void runImport(() => importPhotos(recoveredUris.map((uri) => ({ uri, takenDate: null }))));
   });
   useEffect(() => importRecoveredPhotos(), []);
 
   return {
     progress,
     failedPhotos,
+    takenDates,
     pickPhotos: (source, selectionLimit) => void runImport(() => pickAndImport(source, selectionLimit)),
-    retryFailedPhotos: () => runImport(() => importPhotos(failedPhotos.map(({ uri }) => uri))),
+    retryFailedPhotos: () => runImport(() => importPhotos(failedPhotos)),
   };
 }

@@ -17,5 +17,7 @@ export type DiaryParams = {
   };
   /** `photoId` is the first page shown. */
   PhotoViewer: { photoId: string; filter: PhotoFilter };
+  /** `photoKind` is the type that each day starts with. */
+  ImportByDate: { photoKind?: PhotoKind } | undefined;
   FoundPhotos: undefined;
 };

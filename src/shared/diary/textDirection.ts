@@ -1,0 +1,31 @@
+export type TextDirection = 'ltr' | 'rtl';
+
+/** Consecutive paragraphs of one direction. */
+export interface DirectionalBlock {
+  text: string;
+  direction: TextDirection;
+}
+
+const LETTER = /\p{L}/u;
+
+/** The blocks that Unicode reserves for right-to-left scripts. */
+const RIGHT_TO_LEFT = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc\u{10800}-\u{10fff}\u{1e800}-\u{1efff}]/u;
+
+/** Returns the direction of the first letter, or null for text without letters. */
+export function getTextDirection(text: string): TextDirection | null {
+  const letter = LETTER.exec(text)?.[0];
+  if (letter === undefined) return null;
+  return RIGHT_TO_LEFT.test(letter) ? 'rtl' : 'ltr';
+}
+
+/** Splits `text` at each line break where the direction changes. A paragraph without letters joins its neighbor. */
+export function splitByDirection(text: string): DirectionalBlock[] {
+  const blocks: DirectionalBlock[] = [];
+  for (const paragraph of text.split('\n')) {
+    const lastBlock = blocks.at(-1);
+    const direction = getTextDirection(paragraph) ?? lastBlock?.direction ?? getTextDirection(text) ?? 'ltr';
+    if (lastBlock?.direction === direction) lastBlock.text += `\n${paragraph}`;
+    else blocks.push({ text: paragraph, direction });
+  }
+  return blocks;
+}
