@@ -11,7 +11,7 @@ import { buildRecordSet } from './buildRecordSet';
 import { listAccessibleNames } from './diary';
 import { openTab } from './renderApp';
 
-function getRootNavigation() {
+export function getRootNavigation() {
   return screen.UNSAFE_root.findAll(({ props }) => props.navigation?.getState().type === 'stack')[0].props
     .navigation;
 }

@@ -17,11 +17,11 @@ import { formatContractionAdvice } from '@/src/shared/contractions/contractionTe
 import { useWaterBreak } from '@/src/shared/contractions/useContractions';
 import { countElapsedSeconds } from '@/src/shared/dates/instantText';
 import { useToday } from '@/src/shared/dates/useToday';
-import { useClockValue } from '@/src/shared/hooks/useClockValue';
 import { useRootNavigation } from '@/src/shared/navigation/useRootNavigation';
 import { getGestationalAge } from '@/src/shared/pregnancy/gestation';
 import { formatWeekLabel } from '@/src/shared/pregnancy/gestationLabels';
 import { usePregnancy } from '@/src/shared/pregnancy/usePregnancy';
+import { useClockValue } from '@/src/shared/services/useClockValue';
 import { SPACING } from '@/src/shared/theme/metrics';
 import { ContractionRow } from './ContractionRow';
 import { HourChart } from './HourChart';

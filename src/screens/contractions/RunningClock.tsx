@@ -7,7 +7,7 @@ import { MAX_DURATION_SECONDS } from '@/src/shared/contractions/contractionForms
 import { isTimerInDoubt } from '@/src/shared/contractions/contractionRules';
 import type { IsoDateTime } from '@/src/shared/dates/calendarDate';
 import { countElapsedSeconds, formatStopwatch } from '@/src/shared/dates/instantText';
-import { useClockValue } from '@/src/shared/hooks/useClockValue';
+import { useClockValue } from '@/src/shared/services/useClockValue';
 
 interface RunningClockProps {
   startedAt: IsoDateTime;

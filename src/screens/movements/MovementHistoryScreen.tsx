@@ -10,11 +10,11 @@ import { QueryFallback } from '@/src/components/status/QueryFallback';
 import { formatInstant } from '@/src/shared/dates/instantText';
 import { useLocalClock } from '@/src/shared/dates/useToday';
 import { formatFailure } from '@/src/shared/errors/formatFailure';
-import { useClockValue } from '@/src/shared/hooks/useClockValue';
 import { getSessionMinutes } from '@/src/shared/movements/movementRules';
 import type { MovementSession } from '@/src/shared/movements/movementSessionRecord';
 import { formatSessionResult } from '@/src/shared/movements/movementText';
 import { useDeleteMovementSession, useMovementSessions } from '@/src/shared/movements/useMovementSessions';
+import { useClockValue } from '@/src/shared/services/useClockValue';
 
 export function MovementHistoryScreen(): ReactElement {
   const localClock = useLocalClock();

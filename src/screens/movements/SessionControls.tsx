@@ -6,7 +6,6 @@ import { Button } from '@/src/components/buttons/Button';
 import { RoundButton } from '@/src/components/buttons/RoundButton';
 import { AppText } from '@/src/components/text/AppText';
 import { Icon } from '@/src/components/text/Icon';
-import { useClockValue } from '@/src/shared/hooks/useClockValue';
 import {
   addMovement,
   finishSession,
@@ -18,6 +17,7 @@ import {
 import type { MovementSession } from '@/src/shared/movements/movementSessionRecord';
 import { formatSessionResult } from '@/src/shared/movements/movementText';
 import { usePregnancy } from '@/src/shared/pregnancy/usePregnancy';
+import { useClockValue } from '@/src/shared/services/useClockValue';
 import { useServices } from '@/src/shared/services/useServices';
 import { SPACING } from '@/src/shared/theme/metrics';
 import { MovementDots } from './MovementDots';

@@ -1,7 +1,7 @@
 import { countElapsedSeconds } from '@/src/shared/dates/instantText';
-import { useClockValue } from '@/src/shared/hooks/useClockValue';
 import { getSessionSeconds } from '@/src/shared/movements/movementRules';
 import type { MovementSession } from '@/src/shared/movements/movementSessionRecord';
+import { useClockValue } from '@/src/shared/services/useClockValue';
 
 const RECENT_SECONDS = 15 * 60;
 
