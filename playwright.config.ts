@@ -5,7 +5,8 @@ const port = Number(process.env.PREVIEW_PORT ?? 4173);
 
 const executablePath =
   process.env.CHROMIUM_PATH ??
-  ['chromium', 'chromium-browser', 'google-chrome']
+  // The headless shell comes first, since it starts no browser window for each test.
+  ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome']
     .map((name) => which.sync(name, { nothrow: true }))
     .find(Boolean);
 if (!executablePath) throw new Error('Chromium is not on PATH. Install it or set CHROMIUM_PATH.');

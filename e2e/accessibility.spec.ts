@@ -9,7 +9,8 @@ for (const { name, options, prepare } of SCREEN_STATES) {
     await openPreview(page, options);
     await prepare?.(page);
 
-    const { violations } = await new AxeBuilder({ page }).analyze();
+    // The preview has no frames, so axe needs no second page to combine their results.
+    const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
 
     const findings = violations
       .filter(({ impact }) => impact === 'serious' || impact === 'critical')

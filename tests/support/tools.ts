@@ -43,9 +43,13 @@ export function openRoute(name, parameters) {
   return act(async () => getRootNavigation().navigate(name, parameters));
 }
 
-/** Sets the clock to the UTC time `dateTime`, and presses the button `name`. */
-export async function pressButtonAt({ clock }, dateTime, name) {
+/** Stops the clock at the UTC time `dateTime`. */
+export function freezeClock({ clock }, dateTime) {
+  clock.getNow = () => new Date(`${dateTime}Z`);
+}
+
+export async function pressButtonAt(services, dateTime, name) {
   const button = await screen.findByRole('button', { name });
-  clock.setNow(new Date(`${dateTime}Z`));
+  freezeClock(services, dateTime);
   await fireEventAsync.press(button);
 }

@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { buildPregnancy } from '@/tests/support/builders';
 import { buildRecordSet } from '@/tests/support/buildRecordSet';
 import { pressButton, readStoredRecords, renderApp, restartApp } from '@/tests/support/renderApp';
-import { buildMovementSession, openRoute, pressButtonAt } from '@/tests/support/tools';
+import { buildMovementSession, freezeClock, openRoute, pressButtonAt } from '@/tests/support/tools';
 
 async function openCounter(records = {}) {
   const services = await renderApp({ today: '2025-08-08', records: buildRecordSet(records) });
@@ -45,7 +45,7 @@ it('keeps a running count across a kill', async () => {
   await restartApp(services);
   await openRoute('Movements');
 
-  expect(await screen.findByText(/^1 in \d minutes$/)).toBeOnTheScreen();
+  expect(await screen.findByText('1 in 5 minutes')).toBeOnTheScreen();
 });
 
 it('never calls ten a pass', async () => {
@@ -71,7 +71,7 @@ it('says to call when two hours pass with fewer than ten', async () => {
   const services = await openCounter(buildRunningSession('11:00', 9));
   await screen.findByText(/^9 in/);
 
-  services.clock.setNow(new Date('2025-08-08T13:00Z'));
+  freezeClock(services, '2025-08-08T13:00');
 
   expect(await screen.findByText(/^Fewer than ten movements in two hours.*Call now/)).toBeOnTheScreen();
 });

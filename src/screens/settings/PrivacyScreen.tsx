@@ -7,12 +7,17 @@ const TOPICS: ArticleTopic[] = [
   {
     icon: 'cellphone-lock',
     heading: msg`It stays on your phone`,
-    body: msg`Your dates, diary, photos, weights and appointments are stored only here. Photos are saved without their location.`,
+    body: msg`Your dates, diary, photos, appointments and everything you measure are stored only here. Photos are saved without their location.`,
+  },
+  {
+    icon: 'bell-outline',
+    heading: msg`Reminders`,
+    body: msg`They are off until you turn them on, and come from this phone alone. Their words say nothing about pregnancy.`,
   },
   {
     icon: 'shield-check-outline',
-    heading: msg`Backups and e-books`,
-    body: msg`The files you export are not encrypted, so anyone who has one can open it. An e-book holds your diary and your pregnancy’s dates, but no weights or appointments.`,
+    heading: msg`Backups, books and pictures`,
+    body: msg`The files you export are not encrypted, so anyone who has one can open it. A book holds your diary and your pregnancy’s dates, but no entry you left out, and none of your measurements or appointments. The page for your clinician holds nothing from your diary.`,
   },
   {
     icon: 'cloud-outline',
