@@ -57,6 +57,22 @@ test('a vertical drag on the graph scrolls the weights and selects nothing', asy
   await expect(graph.getByText(/kg ·/)).toHaveCount(0);
 });
 
+for (const width of [320, 390]) {
+  test(`the ounces field shows all of 12.5 at 200% text and ${width} points`, async ({ page }) => {
+    await page.setViewportSize({ width, height: 844 });
+    await openPreview(page, { scenario: 'empty', fontScale: 2 });
+    await openTab(page, 'Weights');
+    await pressControl(page, 'radio', 'Baby');
+    await pressButton(page, 'Add');
+    await pressControl(page, 'radio', 'lb and oz');
+    const input = page.getByRole('textbox', { name: 'Ounces' });
+
+    await input.fill('12.5');
+
+    expect(await input.evaluate(({ scrollWidth, clientWidth }) => scrollWidth - clientWidth)).toBe(0);
+  });
+}
+
 for (const [locale, expectedText] of [
   ['de-DE', '63,5'],
   ['ar-EG', '63.5'],

@@ -9,6 +9,7 @@ import type { FileSystem } from '@/src/shared/services/FileSystem';
 import type { SqlValue } from '@/src/shared/services/Sqlite';
 import type { WeightRecord } from '@/src/shared/weights/weightRecord';
 import { buildSampleAppointments } from './sampleAppointments';
+import { buildSampleBloodPressures } from './sampleBloodPressures';
 import { buildSampleTimestamps, SAMPLE_DUE_DATE } from './sampleDates';
 import { createSampleDiary, createSampleEntry } from './sampleDiary';
 import { buildSampleWeights } from './sampleWeights';
@@ -43,6 +44,7 @@ export async function createSampleRecords(
     ...(await createSampleDiary(fileSystem, pregnancy.id, scale)),
     pregnancies: [pregnancy],
     weights: buildSampleWeights(pregnancy.id, scale),
+    bloodPressures: buildSampleBloodPressures(pregnancy.id, scale),
     appointments: buildSampleAppointments(pregnancy.id),
   };
 }

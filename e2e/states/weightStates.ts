@@ -1,5 +1,6 @@
 import { addCalendarDays } from '@/src/shared/dates/calendarDate';
 import { storeWeightRecords } from '../support/storedRecords';
+import { BLOOD_PRESSURE_STATES } from './bloodPressureStates';
 import {
   createFailureStep,
   createFillStep,
@@ -85,6 +86,7 @@ export const WEIGHT_STATES = [
   buildState('baby', SAMPLE, null, switchToBaby),
   buildState('mother-pounds', SAMPLE, { settings: POUNDS }),
   buildState('baby-pounds', SAMPLE, { settings: POUNDS }, switchToBaby),
+  buildState('mother-stones', SAMPLE, { settings: { weightUnit: 'st' } }),
   buildState('mother-empty', EMPTY, null),
   buildState('baby-empty', EMPTY, null, switchToBaby),
   buildState('records', SAMPLE, null, switchToBaby, (page) =>
@@ -94,6 +96,7 @@ export const WEIGHT_STATES = [
   buildState('band-hidden', SAMPLE, null, 'Hide usual range'),
   buildState('point-selected', EMPTY, { weights: FEW_WEIGHTS, settings: PRE_PREGNANCY }, touchGraph),
   buildMotherState('first-day', [[0, 59]], { ...EMPTY, today: '2025-01-03' }),
+  buildMotherState('future', [[200, 66]]),
   buildMotherState('one-point', [[173, 64.8]]),
   buildState('equal-values', EMPTY, {
     weights: buildWeights('mother', [
@@ -151,7 +154,24 @@ export const WEIGHT_STATES = [
   ),
   buildState('editor-new', SAMPLE, null, 'Add'),
   buildState('editor-edit', SAMPLE, null, openLatestWeight),
-  buildState('editor-ounces', SAMPLE, { settings: POUNDS }, switchToBaby, openLatestWeight),
+  buildState(
+    'editor-ounces',
+    SAMPLE,
+    { settings: POUNDS },
+    switchToBaby,
+    openLatestWeight,
+    createFillStep('Ounces', '12.5'),
+  ),
+  buildState('editor-stones', SAMPLE, null, openLatestWeight, createRadioStep('st and lb')),
+  buildState('editor-implausible', SAMPLE, null, 'Add', createSubmitStep('Your weight', '150')),
+  buildState(
+    'editor-add-another',
+    EMPTY,
+    null,
+    'Add',
+    createFillStep('Your weight', '60'),
+    'Save and add another',
+  ),
   buildState('editor-range-error', EMPTY, null, 'Add', createSubmitStep('Your weight', '250')),
   buildState(
     'editor-long-note',
@@ -178,4 +198,5 @@ export const WEIGHT_STATES = [
     createSubmitStep('Feet', '5'),
   ),
   buildState('units', EMPTY, null, /^Units/),
+  ...BLOOD_PRESSURE_STATES,
 ];

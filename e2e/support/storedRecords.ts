@@ -27,7 +27,7 @@ export async function restartPreview(page) {
   await page.getByRole('heading').first().waitFor();
 }
 
-async function insertRows(page, table, rows) {
+export async function insertRows(page, table, rows) {
   if (rows.length === 0) return;
   const columns = Object.keys(rows[0]);
   const placeholders = rows.map(() => `(${columns.map(() => '?')})`);

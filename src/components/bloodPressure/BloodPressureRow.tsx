@@ -1,7 +1,6 @@
 import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { ListRow } from '@/src/components/lists/ListRow';
-import { getPressureLevel } from '@/src/shared/bloodPressure/bloodPressureLevel';
 import type { BloodPressure } from '@/src/shared/bloodPressure/bloodPressureRecord';
 import {
   formatPressure,
@@ -20,14 +19,15 @@ interface BloodPressureRowProps {
 /** A reading on another feature's screen. Pressing it opens the blood pressure screen. */
 export function BloodPressureRow({ reading }: BloodPressureRowProps): ReactElement {
   const navigation = useRootNavigation();
-  const timeText = formatReadingTime(reading, useLocalClock());
-  const level = getPressureLevel(reading);
-  const advice = level && formatPressureAdvice(level);
+  const clock = useLocalClock();
+  const timeText = formatReadingTime(reading, clock);
+  const advice = formatPressureAdvice(reading, clock.today);
   return (
     <ListRow
       icon="heart-pulse"
-      title={formatPressure(reading)}
-      subtitle={joinDetails(timeText, advice)}
+      title={joinDetails(formatPressure(reading), advice)}
+      titleColor={advice ? 'accent' : undefined}
+      subtitle={timeText}
       accessibilityLabel={joinLabels(t`Blood pressure`, formatSpokenPressure(reading), timeText, advice)}
       onPress={() => navigation.navigate('BloodPressure')}
     />

@@ -1,9 +1,9 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { useRef, type ReactElement, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
+import { CardSlice } from '@/src/components/cards/CardSlice';
 import { Divider } from '@/src/components/layout/Divider';
-import { RADIUS, SPACING } from '@/src/shared/theme/metrics';
-import { useTheme } from '@/src/shared/theme/useTheme';
+import { SPACING } from '@/src/shared/theme/metrics';
 
 /** The rows that fit below the chart on a tall phone. */
 const INITIAL_ROW_COUNT = 5;
@@ -22,7 +22,6 @@ export function ChartRecordList<Item extends { id: string }>({
   renderRow,
   children,
 }: ChartRecordListProps<Item>): ReactElement {
-  const { colors } = useTheme();
   const listRef = useRef<FlatList<Item>>(null);
   useScrollToTop(listRef);
   return (
@@ -33,18 +32,10 @@ export function ChartRecordList<Item extends { id: string }>({
       windowSize={7}
       ListHeaderComponent={<View style={styles.header}>{children}</View>}
       renderItem={({ item, index }) => (
-        <View
-          style={[
-            styles.row,
-            { backgroundColor: colors.surface },
-            index === 0 && styles.firstRow,
-            index === records.length - 1 && styles.lastRow,
-          ]}
-        >
+<CardSlice isFirst={index === 0} isLast={index === records.length - 1}>
           {index > 0 && <Divider />}
           {renderRow(item)}
-        </View>
-      )}
+</CardSlice>)}
       contentContainerStyle={styles.content}
     />
   );
@@ -53,7 +44,4 @@ export function ChartRecordList<Item extends { id: string }>({
 const styles = StyleSheet.create({
   content: { padding: SPACING.lg },
   header: { gap: SPACING.md, marginBottom: SPACING.md },
-  row: { paddingHorizontal: SPACING.lg },
-  firstRow: { borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
-  lastRow: { borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
 });

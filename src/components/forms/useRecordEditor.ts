@@ -28,7 +28,7 @@ interface RecordEditorOptions<Row, Input extends FieldValues, Output> {
   deleteMutation: UseMutationResult<void, Error, Row>;
   /** Runs before a save, which it cancels by resolving to false. */
   confirmSave?: (fields: RowFields<Row>) => Promise<boolean>;
-  onSaved?: () => void;
+  onSaved?: (fields: RowFields<Row>) => void;
   onInvalid?: (errors: FieldErrors<Input>) => void;
 }
 
@@ -68,7 +68,7 @@ export function useRecordEditor<Row extends RecordRow, Input extends FieldValues
       if (confirmSave && !(await confirmSave(fields))) return;
       saveMutation.mutate(fields, {
         onSuccess() {
-          onSaved?.();
+          onSaved?.(fields);
           onFinished(values);
         },
       });

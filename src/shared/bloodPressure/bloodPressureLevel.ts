@@ -16,3 +16,11 @@ export function getPressureLevel({ systolic, diastolic }: PressureValues): Press
     systolic >= PRESSURE_THRESHOLDS[level].systolic || diastolic >= PRESSURE_THRESHOLDS[level].diastolic;
   return (['severe', 'high'] as const).find(reachesThreshold) ?? null;
 }
+
+/** Returns the reading that is furthest above, or nearest below, either `severe` threshold; the later on a tie. */
+export function findHighestReading(readings: readonly BloodPressure[]): BloodPressure | undefined {
+  const { severe } = PRESSURE_THRESHOLDS;
+  const getExcess = ({ systolic, diastolic }: PressureValues): number =>
+    Math.max(systolic - severe.systolic, diastolic - severe.diastolic);
+  return [...readings].sort((first, second) => getExcess(first) - getExcess(second)).at(-1);
+}

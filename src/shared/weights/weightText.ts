@@ -1,9 +1,9 @@
-import { plural, t } from '@lingui/core/macro';
-import { countDaysBetween } from '@/src/shared/dates/calendarDate';
+import { t } from '@lingui/core/macro';
 import { convertToAmount, roundToDecimals, WEIGHT_MEASURES } from '@/src/shared/measures/measures';
 import { formatAmount, formatStoredValue } from '@/src/shared/measures/measureText';
 import { formatWeekLabel } from '@/src/shared/pregnancy/gestationLabels';
-import { getPregnancyPeriod, type PregnancyTimeline } from '@/src/shared/pregnancy/pregnancyPeriod';
+import { formatMotherWeekLabel } from '@/src/shared/pregnancy/motherWeekLabel';
+import type { PregnancyTimeline } from '@/src/shared/pregnancy/pregnancyPeriod';
 import type { WeightUnit } from '@/src/shared/settings/settings';
 import { isEstimatedWeight, type ShownWeight } from './shownWeights';
 import type { WeightRecord } from './weightRecord';
@@ -35,14 +35,10 @@ export function formatWeightOwner(
   return isEstimatedWeight(timeline, weight) ? t`${babyLabel}, estimated` : babyLabel;
 }
 
-/** The week label of a weight. After a birth only the baby has an age, so the mother's label counts the days since. */
 export function formatWeightWeek(
   timeline: PregnancyTimeline,
   { subject, date }: Pick<ShownWeight, 'subject' | 'date'>,
   formatLabel = formatWeekLabel,
 ): string {
-  const period = getPregnancyPeriod(timeline, date);
-  if (subject === 'baby' || period.type !== 'afterBirth') return formatLabel(timeline, date);
-  const dayCount = countDaysBetween(period.birthDate, date);
-  return plural(dayCount, { one: '# day after the birth', other: '# days after the birth' });
+  return subject === 'baby' ? formatLabel(timeline, date) : formatMotherWeekLabel(timeline, date, formatLabel);
 }
