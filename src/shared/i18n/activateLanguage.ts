@@ -9,7 +9,8 @@ function translateWithIsolatedValues(descriptor: MessageDescriptor): string {
     name,
     typeof value === 'string' ? isolateText(value) : value,
   ]);
-  return i18n.t({ ...descriptor, values: Object.fromEntries(entries) });
+  const isolatedDescriptor = { ...descriptor, values: Object.fromEntries(entries) };
+  return i18n.t(isolatedDescriptor);
 }
 
 /** Must run before the first `t`. The locale has no region, which would need `Intl.Locale`, and Hermes lacks that. */
