@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { buildRecordSet } from '@/tests/support/buildRecordSet';
-import { getCenteredDate, scrollCalendarTo } from '@/tests/support/calendar';
+import { getCenteredDate, renderCalendar, scrollCalendarTo } from '@/tests/support/calendar';
 import {
   openTab,
   pickValue,
@@ -11,12 +11,6 @@ import {
   renderApp,
   restartApp,
 } from '@/tests/support/renderApp';
-
-async function renderCalendar(options) {
-  const services = await renderApp(options);
-  await openTab('Calendar');
-  return services;
-}
 
 it('6 weeks before due centers Fri 2025-08-29, 34w0d, month 9', async () => {
   await renderCalendar();
@@ -111,8 +105,20 @@ it('opens after a restart where the user left it', async () => {
   expect(getCenteredDate()).toBe('2025-01-03');
 });
 
+it.each([
+  ['of an earlier day', { calendarScrollAnchor: '2025-02-01', calendarScrolledOn: '2025-06-24' }],
+  ['of version 1', { calendarScrollAnchor: '2025-02-01' }],
+  ['in another pregnancy', { calendarScrollAnchor: '2023-02-01', calendarScrolledOn: '2025-06-25' }],
+])('opens at today with an anchor %s', async (_description, settings) => {
+  await renderCalendar({ records: buildRecordSet({ settings }) });
+
+  expect(getCenteredDate()).toBe('2025-06-25');
+});
+
 describe('with an anchor far from today', () => {
-  const records = buildRecordSet({ settings: { calendarScrollAnchor: '2025-02-01' } });
+  const records = buildRecordSet({
+    settings: { calendarScrollAnchor: '2025-02-01', calendarScrolledOn: '2025-06-25' },
+  });
 
   it('returns to today in one tap', async () => {
     await renderCalendar({ records });
@@ -144,9 +150,9 @@ it('labels the due date row', async () => {
 });
 
 it('explains the ten months', async () => {
-  await renderCalendar();
+  await renderCalendar({ today: '2025-06-20' });
 
-  await pressButton('About counting');
+  await pressButton('Weeks 24–27, How weeks are counted');
 
   expect(screen.getByRole('heading', { name: 'Ten months of four weeks' })).toBeOnTheScreen();
 });

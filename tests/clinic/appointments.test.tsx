@@ -1,4 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { addCalendarDays } from '@/src/shared/dates/calendarDate';
+import { getLocalInstant } from '@/src/shared/dates/timeZone';
 import { findHeading } from '@/tests/support/backupFlows';
 import { buildAppointment } from '@/tests/support/builders';
 import { buildRecordSet } from '@/tests/support/buildRecordSet';
@@ -8,6 +10,7 @@ import {
   pressButton,
   readStoredRecords,
   renderApp,
+  resumeApp,
   typeText,
 } from '@/tests/support/renderApp';
 
@@ -32,10 +35,19 @@ it('adds an appointment', async () => {
   await pickValue(/^Date/, '2025-07-04');
   await pickValue(/^Time/, '08:15');
   await typeText('Title', 'Glucose test');
-  await typeText('Questions and notes', 'Fast first?\n<3 & 👶');
+  await typeText('Location (optional)', 'Room 2');
+  await typeText('Question 1', 'Fast first?');
+  await pressButton('Add a question');
+  await typeText('Question 2', '<3 & 👶');
 
   expect(await saveAndReadAppointments(services)).toMatchObject([
-    { date: '2025-07-04', time: '08:15', title: 'Glucose test', note: 'Fast first?\n<3 & 👶' },
+    {
+      date: '2025-07-04',
+      time: '08:15',
+      title: 'Glucose test',
+      location: 'Room 2',
+      note: 'Fast first?\n<3 & 👶',
+    },
   ]);
 });
 
@@ -71,13 +83,13 @@ it('refuses a title over 80 characters without cutting it', async () => {
 
 it('keeps the text when the save fails', async () => {
   const services = await openStoredAppointment();
-  await typeText('Questions and notes', 'Can I fly?');
+  await typeText('Question 1', 'Can I fly?');
   failOperations(services, /INSERT/);
 
   await pressButton('Save');
 
   expect(await screen.findByText(/couldn’t be saved/)).toBeOnTheScreen();
-  expect(screen.getByLabelText('Questions and notes')).toHaveDisplayValue('Can I fly?');
+  expect(screen.getByLabelText('Question 1')).toHaveDisplayValue('Can I fly?');
 });
 
 it('asks before discarding changes', async () => {
@@ -128,7 +140,7 @@ it('keeps an appointment outside the record range editable', async () => {
 });
 
 it('keeps updatedAt after a Save without changes', async () => {
-  const appointments = [buildAppointment()];
+  const appointments = [buildAppointment({ note: 'Cramps?\n\nFlying? ' })];
   const services = await renderApp({ records: buildRecordSet({ appointments }) });
   await pressButton(/^Midwife/);
 
@@ -145,4 +157,52 @@ it('accepts a date up to a year after the due date', async () => {
   await pickValue(/^Date/, '2026-10-10');
 
   expect(screen.getByText('Sat, Oct 10, 2026')).toBeOnTheScreen();
+});
+
+it('suggests the location of another appointment', async () => {
+  await renderApp({
+    records: buildRecordSet({ appointments: [{ ...appointment, date: '2025-06-01', location: 'Room 2' }] }),
+  });
+  await pressButton(/^Add an appointment/);
+
+  await pressButton('Room 2');
+
+  expect(screen.getByLabelText('Location (optional)')).toHaveDisplayValue('Room 2');
+});
+
+it('offers reminders after a save', async () => {
+  await openStoredAppointment();
+
+  await pressButton('Save');
+
+  expect(await screen.findByRole('button', { name: 'Remind me' })).toBeOnTheScreen();
+});
+
+describe('the list', () => {
+  async function openList(appointments) {
+    const services = await renderApp({ records: buildRecordSet({ appointments }) });
+    await pressButton('Clinic visit');
+    await pressButton('All appointments');
+    await screen.findByRole('heading', { name: 'Coming up' });
+    return services;
+  }
+
+  it('moves an appointment to Earlier an hour after its time', async () => {
+    const { clock } = await openList([buildAppointment({ date: '2025-06-25', time: '15:00' })]);
+
+    clock.setNow(getLocalInstant('2025-06-25', '16:00', clock.getTimeZone()));
+    resumeApp();
+
+    expect(await screen.findByRole('heading', { name: 'Earlier' })).toBeOnTheScreen();
+  });
+
+  it('renders only the first rows of many', async () => {
+    await openList(
+      Array.from({ length: 200 }, (_value, index) =>
+        buildAppointment({ date: addCalendarDays('2025-07-01', index) }),
+      ),
+    );
+
+    expect(screen.getAllByRole('button', { name: /^Midwife/ }).length).toBeLessThan(30);
+  });
 });

@@ -6,11 +6,12 @@ import {
   buildWeightRecord,
 } from '@/tests/support/builders';
 import { buildRecordSet } from '@/tests/support/buildRecordSet';
-import { pressButton, renderApp } from '@/tests/support/renderApp';
+import { pickValue, pressButton, readStoredRecords, renderApp } from '@/tests/support/renderApp';
 
 async function openClinicVisit(overrides) {
-  await renderApp({ records: buildRecordSet(overrides) });
+  const services = await renderApp({ records: buildRecordSet(overrides) });
   await pressButton('Clinic visit');
+  return services;
 }
 
 it('shows the week, month, trimester, due date and last period', async () => {
@@ -36,7 +37,7 @@ it('shows both latest weights', async () => {
     ],
   });
 
-  for (const text of ['64.8 kg', '+5.6 kg · Jun 23', '702 g'])
+  for (const text of ['64.8 kg', '24w3d · Jun 23 +5.6 kg since Mar 1', '702 g'])
     expect(await screen.findByText(text)).toBeOnTheScreen();
 });
 
@@ -68,4 +69,62 @@ it.each([
   await pressButton(`Add an appointment in ${rowText}`);
 
   expect(await screen.findByRole('button', { name: `Date, ${expectedDate}` })).toBeOnTheScreen();
+});
+
+describe('a booked return', () => {
+  it('shows on its row, also when moved by a day', async () => {
+    await openClinicVisit();
+    await pressButton(/^Add an appointment in 2 weeks/);
+    await pickValue(/^Date/, '2025-07-10');
+
+    await pressButton('Save');
+
+    expect(
+      await screen.findByRole('button', { name: '2 weeks, Booked: Thu, Jul 10 · Clinic visit' }),
+    ).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['Open it', 'Appointment'],
+    ['Add another', 'New appointment'],
+  ])('asks first, and "%s" opens "%s"', async (choice, expectedHeading) => {
+    await openClinicVisit({ appointments: [buildAppointment({ date: '2025-07-09' })] });
+
+    await pressButton(/^2 weeks, Booked/);
+    await pressButton(choice);
+
+    expect(await screen.findByRole('heading', { name: expectedHeading })).toBeOnTheScreen();
+  });
+});
+
+describe('the due date', () => {
+  const pregnancy = buildPregnancy({ basis: 'lmp', lmpDate: '2025-01-03' });
+  let services;
+
+  beforeEach(async () => {
+    services = await openClinicVisit({ pregnancy });
+    await pressButton(/^Due date/);
+  });
+
+  it('opens its editor on a scan dated today at the current week', async () => {
+    expect(await screen.findByRole('button', { name: 'Scan date, Wed, Jun 25, 2025' })).toBeOnTheScreen();
+    expect(screen.getByText('No change: 24w5d')).toBeOnTheScreen();
+  });
+
+  it('moves by the days that the scan adds', async () => {
+    await pressButton('More days');
+    await pressButton('Save');
+
+    await screen.findByRole('button', { name: /^Due date, Oct 9/ });
+    expect((await readStoredRecords(services)).pregnancies).toMatchObject([
+      { datingMethod: 'scan', datingDate: '2025-06-25', scanGestDay: 174, lmpDate: '2025-01-03' },
+    ]);
+  });
+
+  it.each(['Back', 'Save'])('stores nothing and asks nothing on %s without an edit', async (name) => {
+    await pressButton(name);
+
+    await screen.findByRole('heading', { name: 'Clinic visit' });
+    expect((await readStoredRecords(services)).pregnancies).toEqual([pregnancy]);
+  });
 });

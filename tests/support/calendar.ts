@@ -1,8 +1,29 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { FlatList } from 'react-native';
+import { buildAppointment } from './builders';
+import { openTab, renderApp } from './renderApp';
 
 const LIST_WIDTH = 390;
 const LIST_HEIGHT = 580;
+
+export function buildSavedDate(overrides = {}) {
+  const { id, pregnancyId, createdAt, updatedAt } = buildAppointment();
+  return {
+    id,
+    pregnancyId,
+    date: '2025-08-29',
+    title: 'Last day at work',
+    createdAt,
+    updatedAt,
+    ...overrides,
+  };
+}
+
+export async function renderCalendar(options) {
+  const services = await renderApp(options);
+  await openTab('Calendar');
+  return services;
+}
 
 function getItemLayout(index) {
   return screen.UNSAFE_getByType(FlatList).props.getItemLayout(null, index);

@@ -2,10 +2,12 @@ import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions, type ListRenderItemInfo } from 'react-native';
 import { buildCalendarItems, type CalendarItem } from '@/src/shared/calendar/calendarItems';
 import type { DayMarks } from '@/src/shared/calendar/dayMarks';
+import type { CalendarTarget } from '@/src/shared/calendar/useCalendarTarget';
+import { isWeekendDate } from '@/src/shared/calendar/weekend';
 import { clampDate, type IsoDate } from '@/src/shared/dates/calendarDate';
-import { useToday } from '@/src/shared/dates/useToday';
 import { getCalendarRange } from '@/src/shared/pregnancy/gestation';
 import { usePregnancy } from '@/src/shared/pregnancy/usePregnancy';
+import { useRegion } from '@/src/shared/settings/useRegion';
 import { RADIUS, SPACING } from '@/src/shared/theme/metrics';
 import { useTheme } from '@/src/shared/theme/useTheme';
 import { CalendarBoundary } from './CalendarBoundary';
@@ -15,13 +17,6 @@ import { CalendarRow } from './CalendarRow';
 
 /** The list's share of the window height, used until the list is measured. */
 const ESTIMATED_HEIGHT_SHARE = 0.7;
-
-export interface CalendarTarget {
-  /** A date outside the list centers the nearest end. */
-  date: IsoDate;
-  /** Null centers the row without flashing it. */
-  flashId: number | null;
-}
 
 interface CalendarListProps {
   /** The row that stays centered when the list's height changes. Null leaves the scroll position alone. */
@@ -40,7 +35,7 @@ export function CalendarList({
 }: CalendarListProps): ReactElement {
   const theme = useTheme();
   const pregnancy = usePregnancy();
-  const today = useToday();
+  const regionCode = useRegion();
   const window = useWindowDimensions();
   const list = useRef<FlatList<CalendarItem>>(null);
   const [listHeight, setListHeight] = useState(window.height * ESTIMATED_HEIGHT_SHARE);
@@ -69,7 +64,8 @@ export function CalendarList({
     return (
       <CalendarRow
         date={item.key}
-        isToday={item.key === today}
+        isWeekend={isWeekendDate(item.key, regionCode)}
+        isJumpResult={item.key === target?.date && target.isJumpResult}
         marks={marksByDate.get(item.key)}
         flashId={item.key === target?.date ? target.flashId : null}
         onPress={onPressDate}

@@ -3,7 +3,6 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PressableView } from '@/src/components/buttons/PressableView';
 import { AppText } from '@/src/components/text/AppText';
-import { formatAppointmentWithTime } from '@/src/shared/appointments/appointmentText';
 import type { DayMarks } from '@/src/shared/calendar/dayMarks';
 import type { IsoDate } from '@/src/shared/dates/calendarDate';
 import { formatMonthDay, formatShortDate, formatWeekday } from '@/src/shared/dates/dateText';
@@ -15,17 +14,25 @@ import {
   formatSpokenWeekLabel,
   formatWeekLabel,
 } from '@/src/shared/pregnancy/gestationLabels';
+import { getMilestonesIncluding, isTestWindow } from '@/src/shared/pregnancy/milestones';
+import { formatMilestoneTitle } from '@/src/shared/pregnancy/milestoneText';
 import { usePregnancy, usePregnancyPolicy } from '@/src/shared/pregnancy/usePregnancy';
 import { SPACING } from '@/src/shared/theme/metrics';
+import type { ColorName } from '@/src/shared/theme/palette';
 import { useTheme } from '@/src/shared/theme/useTheme';
 import { getCalendarRowHeight, MAX_DETAIL_SCALE } from './calendarMetrics';
 import { CalendarRowMarks } from './CalendarRowMarks';
-import { buildDayTags } from './dayTags';
+import { buildDayTags, TAG_STYLES } from './dayTags';
 import { RowFlash } from './RowFlash';
+import { TestWindowBar } from './TestWindowBar';
+
+/** In a narrow row, "Month 10 / past due" takes two short lines and leaves the marks their width. */
+const WRAPPED_MONTH = { maxScale: 1.1, maxWidth: 66 };
 
 interface CalendarRowProps {
   date: IsoDate;
-  isToday: boolean;
+  isWeekend: boolean;
+  isJumpResult: boolean;
   marks: DayMarks | undefined;
   /** Set only on the target of a jump. Each new value flashes the row again. */
   flashId: number | null;
@@ -34,53 +41,81 @@ interface CalendarRowProps {
 
 export const CalendarRow = memo(function CalendarRow({
   date,
-  isToday,
+  isWeekend,
+  isJumpResult,
   marks,
   flashId,
   onPress,
 }: CalendarRowProps): ReactElement {
   const theme = useTheme();
-  const { colors, fontScale, isLargeText } = theme;
+  const { colors, fontScale, isLargeText, isNarrow } = theme;
   const pregnancy = usePregnancy();
-  const { state, areAppointmentsVisible } = usePregnancyPolicy();
+  const { state } = usePregnancyPolicy();
   const { uses24HourClock } = useLocalClock();
-  const appointmentLabel =
-    marks?.appointment &&
-    (areAppointmentsVisible ? formatAppointmentWithTime(marks.appointment, uses24HourClock) : t`Appointment`);
-  const tags = buildDayTags(pregnancy, date, isToday, appointmentLabel);
-  const isHighlighted = tags[0]?.tone === 'solid';
+  const { gestDay, dayOfWeek, daysToDue } = getGestationalAge(pregnancy.dueDate, date);
   const monthLabel = formatMonthLabel(pregnancy, date);
   const hasWeekLabel = monthLabel !== null || state !== 'loss';
-  const isWeekStart = monthLabel !== null && getGestationalAge(pregnancy.dueDate, date).dayOfWeek === 0;
+  const isWeekStart = monthLabel !== null && dayOfWeek === 0;
+  const isMonthWrapped = isNarrow && daysToDue <= 0;
+
+  const dateTags = buildDayTags(pregnancy, marks?.keyDates ?? [], uses24HourClock);
+  const testWindow = getMilestonesIncluding(pregnancy, date).find(isTestWindow);
+  // The window's first day has its key date. Each later week repeats the name, which explains the bar.
+  const windowLabel = testWindow && gestDay > testWindow.firstGestDay && formatMilestoneTitle(testWindow);
+  const tags =
+    windowLabel && isWeekStart ? [...dateTags, { ...TAG_STYLES.milestone, label: windowLabel }] : dateTags;
 
   const accessibilityLabel = joinLabels(
     formatShortDate(date),
     hasWeekLabel && formatSpokenWeekLabel(pregnancy, date),
     monthLabel,
-    ...tags.map((tag) => tag.label),
+    ...dateTags.map((tag) => tag.label),
+    windowLabel,
     marks?.hasEntry && t`diary entry`,
     marks?.hasWeight && t`weight`,
+    marks?.hasBloodPressure && t`blood pressure`,
   );
+
+  function getBackgroundColorName(): ColorName {
+    if (isJumpResult) return 'highlightTint';
+    if (tags[0]?.tone === 'solid') return 'surfaceTint';
+    return isWeekend ? 'background' : 'surface';
+  }
 
   const dateText = (
     <View style={[styles.date, { minWidth: 94 * fontScale }]}>
-      <AppText variant="caption" color="textSecondary" style={{ minWidth: 30 * fontScale }}>
+      <AppText
+        variant={isWeekend ? 'captionLabel' : 'caption'}
+        color={isWeekend ? 'accent' : 'textSecondary'}
+        style={{ minWidth: 30 * fontScale }}
+      >
         {formatWeekday(date)}
       </AppText>
       <AppText variant="label">{formatMonthDay(date)}</AppText>
     </View>
   );
   const weekText = hasWeekLabel && (
-    <AppText variant={isWeekStart ? 'labelBold' : 'body'} align="right" numberOfLines={1} style={styles.week}>
+    <AppText
+      variant={isWeekStart ? 'labelBold' : 'body'}
+      color={isWeekStart ? 'accent' : 'textPrimary'}
+      align="right"
+      numberOfLines={1}
+      style={styles.week}
+    >
       {formatWeekLabel(pregnancy, date)}
     </AppText>
   );
   const monthText = monthLabel && (
-    <AppText variant="small" color="textSecondary" align="right" maxScale={MAX_DETAIL_SCALE}>
+    <AppText
+      variant="small"
+      color="textSecondary"
+      align="right"
+      maxScale={isMonthWrapped ? WRAPPED_MONTH.maxScale : MAX_DETAIL_SCALE}
+      style={isMonthWrapped && { maxWidth: WRAPPED_MONTH.maxWidth }}
+    >
       {capitalizeText(monthLabel)}
     </AppText>
   );
-  const defaultBackgroundColor = isHighlighted ? colors.background : colors.surface;
 
   return (
     <PressableView
@@ -88,12 +123,20 @@ export const CalendarRow = memo(function CalendarRow({
       onPress={() => onPress(date)}
       style={[
         styles.row,
-        { height: getCalendarRowHeight(theme), borderColor: colors.background },
-        { backgroundColor: flashId === null ? defaultBackgroundColor : colors.highlightTint },
+        {
+          height: getCalendarRowHeight(theme),
+          borderColor: isWeekStart ? colors.outline : colors.surfaceTint,
+          backgroundColor: colors[getBackgroundColorName()],
+        },
       ]}
     >
       {flashId !== null && <RowFlash key={flashId} />}
-      {isHighlighted && <View style={[styles.edge, { backgroundColor: colors.accent }]} />}
+      {testWindow && (
+        <TestWindowBar
+          isFirstDay={gestDay === testWindow.firstGestDay}
+          isLastDay={gestDay === testWindow.lastGestDay}
+        />
+      )}
       {isLargeText ? (
         <>
           <View style={styles.line}>
@@ -120,9 +163,8 @@ export const CalendarRow = memo(function CalendarRow({
 });
 
 const styles = StyleSheet.create({
-  row: { justifyContent: 'center', paddingHorizontal: SPACING.lg, borderBottomWidth: 1 },
+  row: { justifyContent: 'center', paddingHorizontal: SPACING.lg, borderTopWidth: 1 },
   line: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: 6 },
   date: { flexDirection: 'row', alignItems: 'baseline', gap: 6 },
   week: { flexShrink: 1 },
-  edge: { position: 'absolute', top: 0, bottom: 0, left: 0, width: 4 },
 });

@@ -3,15 +3,20 @@ import type { ReactElement } from 'react';
 import { PhotoThumbnail } from '@/src/components/diary/PhotoThumbnail';
 import { DividedList } from '@/src/components/layout/DividedList';
 import { ListRow } from '@/src/components/lists/ListRow';
-import { formatAppointmentWithTime } from '@/src/shared/appointments/appointmentText';
-import { useAppointmentRecords } from '@/src/shared/appointments/useAppointmentRecords';
 import { useBabyLabel } from '@/src/shared/babies/useBabies';
+import { getPressureLevel } from '@/src/shared/bloodPressure/bloodPressureLevel';
+import { formatPressure, formatPressureAdvice } from '@/src/shared/bloodPressure/bloodPressureText';
+import type { BloodPressure } from '@/src/shared/bloodPressure/bloodPressureRecord';
+import { useBloodPressures } from '@/src/shared/bloodPressure/useBloodPressures';
 import { formatRowCount } from '@/src/shared/database/RecordType';
 import type { IsoDate } from '@/src/shared/dates/calendarDate';
+import { formatTime } from '@/src/shared/dates/dateText';
 import { useLocalClock } from '@/src/shared/dates/useToday';
 import { formatDiaryTitle } from '@/src/shared/diary/diaryLabels';
 import { PHOTO_TYPE } from '@/src/shared/diary/diaryRecords';
 import { useDiarySummaries } from '@/src/shared/diary/useDiary';
+import { joinDetails } from '@/src/shared/i18n/textFormat';
+import { useKeyDates } from '@/src/shared/keyDates/useKeyDates';
 import { useRootNavigation } from '@/src/shared/navigation/useRootNavigation';
 import { getMilestonesIncluding } from '@/src/shared/pregnancy/milestones';
 import { formatMilestoneDescription, formatMilestoneTitle } from '@/src/shared/pregnancy/milestoneText';
@@ -19,12 +24,13 @@ import { usePregnancy } from '@/src/shared/pregnancy/usePregnancy';
 import { useSettings } from '@/src/shared/settings/useSettings';
 import { useWeights } from '@/src/shared/weights/useWeights';
 import { formatWeight, formatWeightOwner } from '@/src/shared/weights/weightText';
+import { DayKeyDateRow, isListedOnDaySheet } from './DayKeyDateRow';
 
 interface DayRecordListProps {
   date: IsoDate;
 }
 
-/** The entries, weights, appointments and milestones of `date`. Opening one replaces the day sheet. */
+/** The records and key dates of `date`. Opening a record replaces the day sheet. */
 export function DayRecordList({ date }: DayRecordListProps): ReactElement {
   const navigation = useRootNavigation();
   const pregnancy = usePregnancy();
@@ -34,11 +40,23 @@ export function DayRecordList({ date }: DayRecordListProps): ReactElement {
   const entries = useDiarySummaries();
   const motherWeights = useWeights('mother');
   const babyWeights = useWeights('baby');
-  const appointments = useAppointmentRecords();
-  const failedQueries = [entries, motherWeights, babyWeights, appointments].filter((query) => query.error);
+  const readings = useBloodPressures();
+  const { keyDates, incompleteQueries } = useKeyDates();
+  const failedQueries = [entries, motherWeights, babyWeights, readings, ...incompleteQueries].filter(
+    (query) => query.error,
+  );
 
   function filterByDate<Item extends { date: IsoDate }>(items: Item[] | undefined): Item[] {
     return items?.filter((item) => item.date === date) ?? [];
+  }
+
+  function formatReadingDetail(reading: BloodPressure): string {
+    const level = getPressureLevel(reading);
+    return joinDetails(
+      t`Blood pressure`,
+      formatTime(reading.time, uses24HourClock),
+      level && formatPressureAdvice(level),
+    );
   }
 
   return (
@@ -65,16 +83,20 @@ export function DayRecordList({ date }: DayRecordListProps): ReactElement {
           }
         />
       ))}
-      {filterByDate(appointments.data).map((appointment) => (
+      {filterByDate(readings.data).map((reading) => (
         <ListRow
-          key={appointment.id}
-          icon="calendar-clock-outline"
-          iconColor="success"
-          title={formatAppointmentWithTime(appointment, uses24HourClock)}
-          subtitle={t`Appointment`}
-          onPress={() => navigation.replace('AppointmentEditor', { appointmentId: appointment.id })}
+          key={reading.id}
+          icon="heart-pulse"
+          title={formatPressure(reading)}
+          subtitle={formatReadingDetail(reading)}
+          onPress={() => navigation.replace('BloodPressureEditor', { readingId: reading.id })}
         />
       ))}
+      {filterByDate(keyDates)
+        .filter(isListedOnDaySheet)
+        .map((keyDate) => (
+          <DayKeyDateRow key={keyDate.id} keyDate={keyDate} />
+        ))}
       {getMilestonesIncluding(pregnancy, date).map((milestone) => (
         <ListRow
           key={milestone.name}

@@ -56,7 +56,7 @@ export function JumpBar({ jump, onChange }: JumpBarProps): ReactElement {
         ))}
       </View>
       {jump && <JumpControls jump={jump} onChange={onChange} />}
-      {jump && <JumpResult jump={jump} />}
+      {jump && <JumpResult jump={jump} onClose={() => onChange(null)} />}
       {isPickerOpen && (
         <DatePicker
           title={t`Jump to a date`}

@@ -1,8 +1,10 @@
 import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { PressableView } from '@/src/components/buttons/PressableView';
 import { Row } from '@/src/components/layout/Row';
 import { AppText } from '@/src/components/text/AppText';
+import { Icon } from '@/src/components/text/Icon';
 import { getJumpDate, type CalendarJump } from '@/src/shared/calendar/calendarJump';
 import { isDateInRange, type IsoDate } from '@/src/shared/dates/calendarDate';
 import { formatFullDate, formatRelativeDate, formatWeekCount } from '@/src/shared/dates/dateText';
@@ -12,8 +14,9 @@ import { capitalizeText, joinDetails } from '@/src/shared/i18n/textFormat';
 import { getCalendarRange } from '@/src/shared/pregnancy/gestation';
 import { formatWeekAndMonth } from '@/src/shared/pregnancy/gestationLabels';
 import { usePregnancy } from '@/src/shared/pregnancy/usePregnancy';
-import { RADIUS, SPACING } from '@/src/shared/theme/metrics';
+import { MIN_TOUCH_SIZE, RADIUS } from '@/src/shared/theme/metrics';
 import { useTheme } from '@/src/shared/theme/useTheme';
+import { SaveDateButton } from './SaveDateButton';
 
 const MAX_SCALE = 1.3;
 
@@ -35,9 +38,10 @@ function formatQuestion(jump: CalendarJump, today: IsoDate): string {
 
 interface JumpResultProps {
   jump: CalendarJump;
+  onClose: () => void;
 }
 
-export function JumpResult({ jump }: JumpResultProps): ReactElement {
+export function JumpResult({ jump, onClose }: JumpResultProps): ReactElement {
   const { colors } = useTheme();
   const pregnancy = usePregnancy();
   const question = formatQuestion(jump, useToday());
@@ -49,27 +53,43 @@ export function JumpResult({ jump }: JumpResultProps): ReactElement {
 
   return (
     <View style={[styles.panel, { backgroundColor: colors.highlightTint }]}>
-      <AppText variant="caption" color="textSecondary" maxScale={MAX_SCALE}>
-        {question}
-      </AppText>
-      <Row style={styles.result}>
+      <View style={styles.answer}>
+        <AppText variant="caption" color="textSecondary" maxScale={MAX_SCALE}>
+          {question}
+        </AppText>
         <AppText variant="heading" maxScale={MAX_SCALE}>
           {formatFullDate(date)}
         </AppText>
-        <AppText variant="label" maxScale={MAX_SCALE}>
-          {weekAndMonth}
-        </AppText>
-      </Row>
+      </View>
       {outsideNote && (
         <AppText variant="caption" color="textSecondary" maxScale={MAX_SCALE}>
           {outsideNote}
         </AppText>
       )}
+      <Row style={styles.footer}>
+        <AppText variant="label" maxScale={MAX_SCALE}>
+          {weekAndMonth}
+        </AppText>
+        <SaveDateButton date={date} />
+      </Row>
+      <PressableView aria-label={t`Close the result`} onPress={onClose} style={styles.close}>
+        <Icon name="close" size={20} color="textSecondary" />
+      </PressableView>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  panel: { paddingHorizontal: 14, paddingVertical: 10, gap: SPACING.xxs, borderRadius: RADIUS.card },
-  result: { justifyContent: 'space-between', alignItems: 'baseline', rowGap: 0 },
+  panel: { paddingHorizontal: 14, paddingTop: 10, borderRadius: RADIUS.card },
+  answer: { paddingRight: 28 },
+  footer: { justifyContent: 'space-between', rowGap: 0 },
+  close: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    width: MIN_TOUCH_SIZE,
+    height: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });

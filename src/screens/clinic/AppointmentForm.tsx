@@ -12,16 +12,20 @@ import { Divider } from '@/src/components/layout/Divider';
 import { ScrollContent } from '@/src/components/layout/ScrollContent';
 import { RecordDateField } from '@/src/components/pregnancy/RecordDateField';
 import {
+  buildAppointmentInput,
   createAppointmentSchema,
-  MAX_APPOINTMENT_NOTE_LENGTH,
   MAX_APPOINTMENT_TITLE_LENGTH,
 } from '@/src/shared/appointments/appointmentForm';
+import { buildQuestionFields } from '@/src/shared/appointments/appointmentQuestions';
 import type { ClinicAppointment } from '@/src/shared/appointments/appointmentRecord';
 import { getDefaultAppointmentTitle } from '@/src/shared/appointments/appointmentText';
 import { useDeleteAppointment, useSaveAppointment } from '@/src/shared/appointments/useAppointmentRecords';
 import type { IsoDate } from '@/src/shared/dates/calendarDate';
 import { getAppointmentDateRange } from '@/src/shared/pregnancy/gestation';
 import { usePregnancy } from '@/src/shared/pregnancy/usePregnancy';
+import { useReminderOffer } from '@/src/shared/reminders/useReminderOffer';
+import { LocationField } from './LocationField';
+import { QuestionsField } from './QuestionsField';
 
 interface AppointmentFormProps {
   /** The appointment to edit, read once at mount. Undefined adds one on `defaultDate`. */
@@ -35,11 +39,18 @@ export function AppointmentForm({ initialAppointment, defaultDate }: Appointment
   const { form, footerProps, deleteButtonProps } = useRecordEditor({
     storedRow,
     schema: createAppointmentSchema(dueDate, storedRow?.date),
-    defaultValues: storedRow ?? { date: defaultDate, time: null, title: '', note: '' },
+    defaultValues: buildAppointmentInput(storedRow, defaultDate),
     mode: 'onChange',
-    buildFields: (values, id) => ({ askedQuestions: null, location: null, ...values, id, pregnancyId }),
+    buildFields: ({ questions, location, ...values }, id) => ({
+      ...values,
+      ...buildQuestionFields(questions, storedRow),
+      location: location || null,
+      id,
+      pregnancyId,
+    }),
     saveMutation: useSaveAppointment(),
     deleteMutation: useDeleteAppointment(),
+    onSaved: useReminderOffer(),
   });
   const { control } = form;
   const date = useController({ control, name: 'date' });
@@ -67,15 +78,9 @@ export function AppointmentForm({ initialAppointment, defaultDate }: Appointment
             placeholder={getDefaultAppointmentTitle()}
             characterLimit={MAX_APPOINTMENT_TITLE_LENGTH}
           />
-          <FormTextField
-            control={control}
-            name="note"
-            label={t`Questions and notes`}
-            placeholder={t`What would you like to ask?`}
-            multiline
-            characterLimit={MAX_APPOINTMENT_NOTE_LENGTH}
-          />
+          <LocationField control={control} />
         </Card>
+        <QuestionsField control={control} />
         {deleteButtonProps && (
           <Button label={t`Delete appointment`} variant="dangerText" {...deleteButtonProps} />
         )}

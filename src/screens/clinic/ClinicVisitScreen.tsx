@@ -2,22 +2,25 @@ import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { StatisticCard } from '@/src/components/cards/StatisticCard';
+import { CallButton } from '@/src/components/care/CallButton';
 import { ScreenHeader } from '@/src/components/headers/ScreenHeader';
 import { ScrollContent } from '@/src/components/layout/ScrollContent';
 import { useActiveBabies } from '@/src/shared/babies/useBabies';
 import { countDaysBetween } from '@/src/shared/dates/calendarDate';
 import { formatFullDate, formatMonthDay } from '@/src/shared/dates/dateText';
 import { useToday } from '@/src/shared/dates/useToday';
+import type { RootScreenProps } from '@/src/shared/navigation/routeParams';
 import { formatCountdown } from '@/src/shared/pregnancy/gestationLabels';
 import { usePregnancy, usePregnancyPolicy } from '@/src/shared/pregnancy/usePregnancy';
 import { SPACING } from '@/src/shared/theme/metrics';
+import { ClinicRecordsCard } from './ClinicRecordsCard';
 import { ClinicWeekCard } from './ClinicWeekCard';
 import { LatestWeightCard } from './LatestWeightCard';
 import { QuestionsCard } from './QuestionsCard';
 import { ReturnDatesCard } from './ReturnDatesCard';
 
 /** Others read this screen, so it shows nothing from the diary. */
-export function ClinicVisitScreen(): ReactElement {
+export function ClinicVisitScreen({ navigation }: RootScreenProps<'ClinicVisit'>): ReactElement {
   const { dueDate, lmpDate, basis } = usePregnancy();
   const { areBabyWeightsVisible, isCountdownVisible, isDueDateVisible } = usePregnancyPolicy();
   const babies = useActiveBabies();
@@ -27,7 +30,7 @@ export function ClinicVisitScreen(): ReactElement {
     : [];
   return (
     <>
-      <ScreenHeader title={t`Clinic visit`} exit="close" />
+      <ScreenHeader title={t`Clinic visit`} exit="close" actions={<CallButton />} />
       <ScrollContent>
         <ClinicWeekCard />
         <View style={styles.statistics}>
@@ -40,6 +43,7 @@ export function ClinicVisitScreen(): ReactElement {
                   ? formatCountdown(countDaysBetween(today, dueDate))
                   : formatFullDate(dueDate)
               }
+              onPress={() => navigation.navigate('DueDate', { isFromScan: isCountdownVisible })}
             />
           )}
           {lmpDate && (
@@ -57,6 +61,7 @@ export function ClinicVisitScreen(): ReactElement {
           {babyCards.length === 1 && babyCards}
         </View>
         {babyCards.length > 1 && <View style={styles.statistics}>{babyCards}</View>}
+        <ClinicRecordsCard />
         <QuestionsCard />
         <ReturnDatesCard />
       </ScrollContent>

@@ -37,11 +37,11 @@ export function LatestWeightCard({ babyNumber }: LatestWeightCardProps): ReactEl
     if (!first || !latest) return t`No weight yet`;
     const date = formatMonthDay(latest.date);
     if (latest.isBirthWeight) return joinDetails(t`At birth`, date);
-    const hasChange = subject === 'mother' && first !== latest;
-    return joinDetails(
-      hasChange ? formatWeightChange(first, latest, weightUnit) : formatWeightWeek(pregnancy, latest),
-      date,
-    );
+    const weekAndDate = joinDetails(formatWeightWeek(pregnancy, latest), date);
+    if (subject === 'baby' || first === latest) return weekAndDate;
+    const change = formatWeightChange(first, latest, weightUnit);
+    const firstDate = formatMonthDay(first.date);
+    return [weekAndDate, t`${change} since ${firstDate}`].join('\n');
   }
 
   return (

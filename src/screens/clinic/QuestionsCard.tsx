@@ -1,7 +1,6 @@
 import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { AppointmentRow } from '@/src/components/appointments/AppointmentRow';
+import { StyleSheet } from 'react-native';
 import { Card } from '@/src/components/cards/Card';
 import { DividedList } from '@/src/components/layout/DividedList';
 import { ListRow } from '@/src/components/lists/ListRow';
@@ -10,8 +9,9 @@ import { useAppointmentRecords } from '@/src/shared/appointments/useAppointmentR
 import { useToday } from '@/src/shared/dates/useToday';
 import { useRootNavigation } from '@/src/shared/navigation/useRootNavigation';
 import { SPACING } from '@/src/shared/theme/metrics';
+import { QuestionChecklist } from './QuestionChecklist';
 
-/** The notes of today's appointments, or else of those on the next date that has any. */
+/** The questions of today's appointments, including finished ones, or else of those on the next date that has any. */
 export function QuestionsCard(): ReactElement {
   const navigation = useRootNavigation();
   const today = useToday();
@@ -23,13 +23,8 @@ export function QuestionsCard(): ReactElement {
       <DividedList>
         {appointments
           .filter(({ date }) => date === nextDate)
-          .map((appointment) => (
-            <View key={appointment.id}>
-              <AppointmentRow appointment={appointment} />
-              <AppText color={appointment.note ? 'textPrimary' : 'textSecondary'} style={styles.note}>
-                {appointment.note || t`No questions yet. Open the appointment to add some.`}
-              </AppText>
-            </View>
+          .map((appointment, index) => (
+            <QuestionChecklist key={appointment.id} appointment={appointment} hasOffer={index === 0} />
           ))}
         {nextDate === undefined && (
           <ListRow
@@ -53,5 +48,4 @@ export function QuestionsCard(): ReactElement {
 
 const styles = StyleSheet.create({
   card: { gap: 0, paddingBottom: SPACING.xs },
-  note: { paddingBottom: SPACING.lg },
 });

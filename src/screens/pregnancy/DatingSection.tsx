@@ -10,7 +10,7 @@ import { Badge } from '@/src/components/text/Badge';
 import type { IsoDate } from '@/src/shared/dates/calendarDate';
 import { formatFullDate } from '@/src/shared/dates/dateText';
 import { useAnnouncement } from '@/src/shared/hooks/useAnnouncement';
-import { getDateKey, type DatingMethod } from '@/src/shared/pregnancy/dating';
+import { getDateKey, MAX_SCAN_WEEK, MIN_SCAN_WEEK, type DatingMethod } from '@/src/shared/pregnancy/dating';
 import type { DatingForm } from '@/src/shared/pregnancy/useDatingForm';
 import { DatingMethodField } from './DatingMethodField';
 
@@ -61,8 +61,8 @@ export function DatingSection({ form, formatPreview }: DatingSectionProps): Reac
             <StepperField
               label={t`Weeks at the scan`}
               unit="weeks"
-              min={4}
-              max={41}
+              min={MIN_SCAN_WEEK}
+              max={MAX_SCAN_WEEK}
               value={input.scanWeek}
               onChange={(scanWeek) => updateInput({ scanWeek })}
             />

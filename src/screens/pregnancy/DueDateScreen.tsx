@@ -1,5 +1,5 @@
 import { t } from '@lingui/core/macro';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Button } from '@/src/components/buttons/Button';
 import { Card } from '@/src/components/cards/Card';
 import { DateField } from '@/src/components/fields/DateField';
@@ -10,7 +10,14 @@ import { Footnote } from '@/src/components/text/Footnote';
 import type { IsoDate } from '@/src/shared/dates/calendarDate';
 import { useToday } from '@/src/shared/dates/useToday';
 import { useDiscardGuard } from '@/src/shared/hooks/useDiscardGuard';
-import { getDateKey, hasDatingChanges, type Dating } from '@/src/shared/pregnancy/dating';
+import type { RootScreenProps } from '@/src/shared/navigation/routeParams';
+import {
+  buildScanInput,
+  getDateKey,
+  hasDatingChanges,
+  restoreDatingInput,
+  type Dating,
+} from '@/src/shared/pregnancy/dating';
 import { getLastPeriodRange } from '@/src/shared/pregnancy/dueDateRanges';
 import { getDateOfGestDay } from '@/src/shared/pregnancy/gestation';
 import { formatWeekLabel } from '@/src/shared/pregnancy/gestationLabels';
@@ -32,14 +39,19 @@ function askIfNewPregnancy(): Promise<'new' | 'same' | null> {
   });
 }
 
-export function DueDateScreen(): ReactElement {
+export function DueDateScreen({ route }: RootScreenProps<'DueDate'>): ReactElement {
   const pregnancy = usePregnancy();
   const today = useToday();
-  const form = useDatingForm(pregnancy);
+  const [initialInput] = useState(() =>
+    route.params?.isFromScan ? buildScanInput(pregnancy, today) : restoreDatingInput(pregnancy),
+  );
+  const form = useDatingForm(pregnancy, initialInput);
   const updateMutation = useUpdatePregnancy();
   const createMutation = useCreatePregnancy();
   const { input, updateInput } = form;
-  const hasChanges = hasDatingChanges(input, pregnancy);
+  // The suggested scan is no change until the user edits it.
+  const hasChanges =
+    JSON.stringify(input) !== JSON.stringify(initialInput) && hasDatingChanges(input, pregnancy);
   const closeScreen = useDiscardGuard(hasChanges);
   const isFromLastPeriod = getDateKey(input.method) === 'lmp';
 

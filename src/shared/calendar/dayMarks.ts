@@ -1,34 +1,42 @@
-import type { ClinicAppointment } from '@/src/shared/appointments/appointmentRecord';
 import type { IsoDate } from '@/src/shared/dates/calendarDate';
+import type { KeyDate } from '@/src/shared/keyDates/keyDates';
 
-/** What a Calendar row shows of its day's records. */
+/** What a Calendar row shows beside its date. */
 export interface DayMarks {
-  appointment?: ClinicAppointment;
+  keyDates: KeyDate[];
   hasEntry?: boolean;
   thumbnailFileName?: string | null;
   hasWeight?: boolean;
+  hasBloodPressure?: boolean;
 }
 
 interface MarkedRecords {
+  keyDates: readonly KeyDate[];
   entries: readonly { date: IsoDate; thumbnailFileName: string | null }[];
   weights: readonly { date: IsoDate }[];
-  appointments: readonly ClinicAppointment[];
+  bloodPressures: readonly { date: IsoDate }[];
 }
 
-/** Of several records on one date, the first appointment and the first thumbnail are shown. */
-export function buildDayMarks({ entries, weights, appointments }: MarkedRecords): Map<IsoDate, DayMarks> {
+/** Of several entries on one date, the first thumbnail is shown. */
+export function buildDayMarks({
+  keyDates,
+  entries,
+  weights,
+  bloodPressures,
+}: MarkedRecords): Map<IsoDate, DayMarks> {
   const marksByDate = new Map<IsoDate, DayMarks>();
   function getMarks(date: IsoDate): DayMarks {
-    const marks = marksByDate.get(date) ?? {};
+    const marks = marksByDate.get(date) ?? { keyDates: [] };
     marksByDate.set(date, marks);
     return marks;
   }
+  for (const keyDate of keyDates) getMarks(keyDate.date).keyDates.push(keyDate);
   for (const entry of entries) {
     const marks = getMarks(entry.date);
     marks.hasEntry = true;
     marks.thumbnailFileName ??= entry.thumbnailFileName;
   }
   for (const weight of weights) getMarks(weight.date).hasWeight = true;
-  for (const appointment of appointments) getMarks(appointment.date).appointment ??= appointment;
+  for (const reading of bloodPressures) getMarks(reading.date).hasBloodPressure = true;
   return marksByDate;
 }

@@ -1,14 +1,20 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useRef } from 'react';
 import { useStorageMutation } from '@/src/shared/database/useStorage';
-import type { IsoDate } from '@/src/shared/dates/calendarDate';
+import { isDateInRange, type IsoDate } from '@/src/shared/dates/calendarDate';
 import { useToday } from '@/src/shared/dates/useToday';
+import { getCalendarRange } from '@/src/shared/pregnancy/gestation';
+import { usePregnancy } from '@/src/shared/pregnancy/usePregnancy';
+import type { Settings } from '@/src/shared/settings/settings';
 import { upsertSettings } from '@/src/shared/settings/settingsRepository';
 import { useSettings } from '@/src/shared/settings/useSettings';
 
 const SAVE_DELAY_MS = 400;
 
+/** `calendarScrolledOn` is the date on which the anchor was stored. */
+type AnchorSettings = Pick<Settings, 'calendarScrollAnchor'> & { calendarScrolledOn?: IsoDate };
+
 interface ScrollAnchor {
-  /** The stored anchor at mount, or today. */
+  /** The anchor if it was stored today and lies in this pregnancy, or else today. Read it at mount only. */
   openingDate: IsoDate;
   /** Stores `date` once scrolling has paused. */
   saveAnchor: (date: IsoDate) => void;
@@ -16,20 +22,22 @@ interface ScrollAnchor {
 
 export function useScrollAnchor(): ScrollAnchor {
   const today = useToday();
-  const { calendarScrollAnchor } = useSettings();
-  // The anchor is read only at mount, so saving it invalidates nothing and re-renders no screen.
-  const { mutate: saveSettings } = useStorageMutation([], upsertSettings);
-  const [openingDate] = useState(calendarScrollAnchor ?? today);
+  const range = getCalendarRange(usePregnancy().dueDate);
+  const { calendarScrollAnchor: anchor, calendarScrolledOn }: AnchorSettings = useSettings();
+  // Saving the anchor invalidates nothing, so that scrolling re-renders no screen.
+  const { mutate: saveSettings } = useStorageMutation<AnchorSettings>([], upsertSettings);
   const timeout = useRef<ReturnType<typeof setTimeout>>(undefined);
 
   useEffect(() => () => clearTimeout(timeout.current), []);
 
   function saveAnchor(date: IsoDate): void {
     clearTimeout(timeout.current);
-    // Resting on today stores no anchor, so that the Calendar opens at tomorrow's row tomorrow.
-    const anchor = date === today ? null : date;
-    timeout.current = setTimeout(() => saveSettings({ calendarScrollAnchor: anchor }), SAVE_DELAY_MS);
+    timeout.current = setTimeout(
+      () => saveSettings({ calendarScrollAnchor: date, calendarScrolledOn: today }),
+      SAVE_DELAY_MS,
+    );
   }
 
-  return { openingDate, saveAnchor };
+  const isAnchorCurrent = anchor !== null && calendarScrolledOn === today && isDateInRange(anchor, range);
+  return { openingDate: isAnchorCurrent ? anchor : today, saveAnchor };
 }

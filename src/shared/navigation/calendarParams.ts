@@ -1,14 +1,17 @@
 import type { IsoDate } from '@/src/shared/dates/calendarDate';
 
-/** Each new `todayRequestId` makes the Calendar jump to today. */
-export type CalendarTabParams = { todayRequestId: string } | undefined;
+/** Each new request id makes the Calendar jump once: to today, or to `date`. */
+export type CalendarTabParams =
+  { todayRequestId?: string; dateRequest?: { id: string; date: IsoDate } } | undefined;
 
 export type CalendarParams = {
   Day: { date: IsoDate };
   CountingGuide: undefined;
   KeyDates: undefined;
+  SavedDateEditor: { savedDateId?: string; date?: IsoDate };
   ClinicVisit: undefined;
   Appointments: undefined;
   AppointmentEditor: { appointmentId?: string; date?: IsoDate };
-  DueDate: undefined;
+  /** `isFromScan` starts the form with a scan dated today. */
+  DueDate: { isFromScan: boolean } | undefined;
 };

@@ -8,11 +8,14 @@ import {
   type DateRange,
   type IsoDate,
 } from '@/src/shared/dates/calendarDate';
-import { DAYS_PER_WEEK, DUE_GEST_DAY } from './gestation';
+import { DAYS_PER_WEEK, DUE_GEST_DAY, getGestationalAge } from './gestation';
 import type { Pregnancy } from './pregnancyRecord';
 
 const DAYS_FROM_CONCEPTION_TO_DUE = 266;
 const STANDARD_CYCLE_DAYS = 28;
+
+export const MIN_SCAN_WEEK = 4;
+export const MAX_SCAN_WEEK = 41;
 
 export type DatingMethod = NonNullable<Pregnancy['datingMethod']>;
 
@@ -150,6 +153,20 @@ export function restoreDatingInput(stored: Dating): DatingInput {
   return date && buildDating(input, date).dueDate === stored.dueDate
     ? input
     : { ...input, method: 'dueDate' };
+}
+
+/** Returns a scan dated `today` that gives the stored due date, or the stored input in a week that no scan can have. */
+export function buildScanInput(stored: Dating, today: IsoDate): DatingInput {
+  const input = restoreDatingInput(stored);
+  const { week, dayOfWeek } = getGestationalAge(stored.dueDate, today);
+  if (week < MIN_SCAN_WEEK || week > MAX_SCAN_WEEK) return input;
+  return {
+    ...input,
+    method: 'scan',
+    dates: { ...input.dates, scan: today },
+    scanWeek: week,
+    scanDayOfWeek: dayOfWeek,
+  };
 }
 
 /** Returns whether `input` holds anything that `stored` lacks. Selecting a method alone changes nothing. */

@@ -6,7 +6,8 @@ it.each([
   ['2025-01-02', 'before pregnancy'],
   ['2025-01-03', '0w0d · month 1'],
   ['2025-10-09', '39w6d · month 10'],
-  ['2025-10-10', '40w0d · month 10 / past due'],
+  ['2025-10-10', '40w0d · month 10'],
+  ['2025-10-11', '40w1d · month 10 / past due'],
 ])('labels %s as "%s"', (date, expected) => {
   expect(formatWeekAndMonth(buildPregnancy(), date)).toBe(expected);
 });

@@ -32,12 +32,18 @@ export function formatMonthLabel(timeline: PregnancyTimeline, date: IsoDate): st
   const period = getPregnancyPeriod(timeline, date);
   if (period.type !== 'month') return null;
   const { month } = period;
-  return date >= timeline.dueDate ? t`month ${month} / past due` : t`month ${month}`;
+  const isPastDue = date >= timeline.dueDate && getPregnancyPolicy(timeline).isDueDateVisible;
+  return isPastDue ? t`month ${month} / past due` : t`month ${month}`;
 }
 
-/** "24w5d · month 7" */
+/** "24w5d · month 7". The due date itself is not past due here, since a sentence beside it can name it. */
 export function formatWeekAndMonth(timeline: PregnancyTimeline, date: IsoDate): string {
-  return joinDetails(formatWeekLabel(timeline, date), formatMonthLabel(timeline, date));
+  const period = getPregnancyPeriod(timeline, date);
+  const monthLabel =
+    period.type === 'month' && date === timeline.dueDate
+      ? t`month ${{ month: period.month }}`
+      : formatMonthLabel(timeline, date);
+  return joinDetails(formatWeekLabel(timeline, date), monthLabel);
 }
 
 /** "24 weeks 5 days" */
@@ -78,12 +84,16 @@ export function formatMonthWeekRange(month: number): string {
   return t`Weeks ${firstWeek}–${lastWeek}`;
 }
 
+export function formatTrimester(trimester: keyof typeof TRIMESTER_LABELS): string {
+  return t(TRIMESTER_LABELS[trimester]);
+}
+
 /** "Month 7 · 2nd trimester", or "Month 10 / past due" once the due date has passed. */
 export function formatMonthAndTrimester(timeline: PregnancyTimeline, date: IsoDate): string {
   const { week, month, daysToDue } = getGestationalAge(timeline.dueDate, date);
   return daysToDue < 0
     ? t`Month ${month} / past due`
-    : joinDetails(formatMonthTitle(month), t(TRIMESTER_LABELS[getTrimester(week)]));
+    : joinDetails(formatMonthTitle(month), formatTrimester(getTrimester(week)));
 }
 
 /** "107 days to go", "Due today" or "3 days past due" */

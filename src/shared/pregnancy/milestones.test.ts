@@ -1,6 +1,11 @@
+import { addCalendarDays } from '@/src/shared/dates/calendarDate';
 import { buildPregnancy } from '@/tests/support/builders';
-import { getMilestonesIncluding, getMilestoneStartingOn } from './milestones';
+import { getMilestonesIncluding } from './milestones';
 import { formatMilestoneTitle } from './milestoneText';
+
+function listTitles(pregnancy, date) {
+  return getMilestonesIncluding(pregnancy, date).map(formatMilestoneTitle);
+}
 
 it.each([
   ['2025-01-17', 'Conception, about'],
@@ -15,13 +20,12 @@ it.each([
   ['2025-10-17', 'Late term'],
   ['2025-10-24', 'Post term'],
 ])('starts a milestone on %s: %s', (date, expected) => {
-  expect(formatMilestoneTitle(getMilestoneStartingOn(buildPregnancy(), date))).toBe(expected);
+  expect(listTitles(buildPregnancy(), date)).toContain(expected);
+  expect(listTitles(buildPregnancy(), addCalendarDays(date, -1))).not.toContain(expected);
 });
 
 it('moves with the due date', () => {
-  expect(
-    formatMilestoneTitle(getMilestoneStartingOn(buildPregnancy({ dueDate: '2025-10-15' }), '2025-07-23')),
-  ).toBe('3rd trimester');
+  expect(listTitles(buildPregnancy({ dueDate: '2025-10-15' }), '2025-07-23')).toContain('3rd trimester');
 });
 
 it('includes 13w6d in the nuchal scan window', () => {

@@ -35,7 +35,7 @@ function createTestWindow(name: TestName, firstWeek: number, lastWeek: number): 
 }
 
 /** docs/sources.md names the source of each figure. */
-const MILESTONES = [
+export const MILESTONES: readonly Milestone[] = [
   createMilestone('conception', 2),
   createTestWindow('nuchalScan', 11, 13),
   createMilestone('secondTrimester', SECOND_TRIMESTER_WEEK),
@@ -49,17 +49,27 @@ const MILESTONES = [
   createMilestone('postTerm', 42),
 ];
 
-/** Returns the milestones and test windows that include `date`: none after a birth, and none at all after a loss. */
-export function getMilestonesIncluding(timeline: PregnancyTimeline, date: IsoDate): Milestone[] {
+export function isTestWindow({ firstGestDay, lastGestDay }: Milestone): boolean {
+  return lastGestDay > firstGestDay;
+}
+
+/** None are shown after a birth, and none at all after a loss. */
+export function areMilestonesVisibleOn(timeline: PregnancyTimeline, date: IsoDate): boolean {
   const isAfterEnd = timeline.endDate !== null && date > timeline.endDate;
-  if (isAfterEnd || !getPregnancyPolicy(timeline).areReferencesVisible) return [];
+  return !isAfterEnd && getPregnancyPolicy(timeline).areReferencesVisible;
+}
+
+/** Returns the visible milestones and test windows that include `date`. */
+export function getMilestonesIncluding(timeline: PregnancyTimeline, date: IsoDate): Milestone[] {
+  if (!areMilestonesVisibleOn(timeline, date)) return [];
   const { gestDay } = getGestationalAge(timeline.dueDate, date);
   return MILESTONES.filter(
     ({ firstGestDay, lastGestDay }) => gestDay >= firstGestDay && gestDay <= lastGestDay,
   );
 }
 
-export function getMilestoneStartingOn(timeline: PregnancyTimeline, date: IsoDate): Milestone | undefined {
+/** Returns whether a test window includes both `date` and the day before it. */
+export function isTestWindowContinuing(timeline: PregnancyTimeline, date: IsoDate): boolean {
   const { gestDay } = getGestationalAge(timeline.dueDate, date);
-  return getMilestonesIncluding(timeline, date).find(({ firstGestDay }) => firstGestDay === gestDay);
+  return getMilestonesIncluding(timeline, date).some(({ firstGestDay }) => firstGestDay < gestDay);
 }

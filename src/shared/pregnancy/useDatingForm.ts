@@ -5,7 +5,6 @@ import {
   DEFAULT_DATING_INPUT,
   getMethodDateRanges,
   resolveDating,
-  restoreDatingInput,
   type Dating,
   type DatingInput,
 } from './dating';
@@ -28,10 +27,10 @@ export interface DatingForm {
 }
 
 /** The form for the due date of `pregnancy`, or of a new one if it is null. */
-export function useDatingForm(pregnancy: Pregnancy | null): DatingForm {
+export function useDatingForm(pregnancy: Pregnancy | null, initialInput = DEFAULT_DATING_INPUT): DatingForm {
   const today = useToday();
   const dueDateRanges = getDueDateRanges(usePregnancies().data ?? [], pregnancy?.id ?? null, today);
-  const [input, setInput] = useState(pregnancy ? restoreDatingInput(pregnancy) : DEFAULT_DATING_INPUT);
+  const [input, setInput] = useState(initialInput);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const { dating, error } = resolveDating(input, dueDateRanges, today);
   const isErrorVisible = error !== null && (isSubmitted || error.code !== 'missingDate');
