@@ -1,4 +1,5 @@
 import { expect, test } from '@playwright/test';
+import { createTabStep, runSteps } from './states/steps';
 import { openPreview, openTab, pickValue, pressButton, pressControl } from './support/preview';
 import { restartPreview, runSql } from './support/storedRecords';
 
@@ -86,23 +87,14 @@ test('stops a held stepper on release', async ({ page }) => {
   await expect(question).toHaveText(expectedText);
 });
 
-for (const fontScale of [1, 2]) {
-  test(`fits every mark in one row at 320 points and text scale ${fontScale}`, async ({ page }) => {
-    await page.setViewportSize({ width: 320, height: 640 });
-    await openPreview(page, { scenario: 'sample', today: '2025-06-20', fontScale });
-    await runSql(page, "UPDATE clinic_appointment SET date = '2025-06-20' WHERE title = 'Midwife'");
-    await runSql(page, "UPDATE weight_record SET date = '2025-06-20' WHERE date = '2025-06-23'");
-    await restartPreview(page);
-    await openTab(page, 'Calendar');
-    const row = getRow(page, /Today, Midwife, 10:30.AM, Glucose test window, diary entry, weight$/);
-
-    const { rowBox, markBoxes } = await row.evaluate((element) => ({
-      rowBox: element.getBoundingClientRect().toJSON(),
-      markBoxes: [...element.querySelectorAll('[dir], img')].map((mark) =>
-        mark.getBoundingClientRect().toJSON(),
-      ),
+/** Returns the texts, icons and photos of `row` that leave it, overlap another or are truncated. */
+function listClippedMarks(row) {
+  return row.evaluate((element) => {
+    const rowBox = element.getBoundingClientRect();
+    const marks = [...element.querySelectorAll('[dir], img')].map((mark) => ({
+      mark,
+      box: mark.getBoundingClientRect(),
     }));
-
     const isInside = (box) =>
       box.left >= rowBox.left &&
       box.right <= rowBox.right &&
@@ -114,9 +106,89 @@ for (const fontScale of [1, 2]) {
       second.left < first.right - 1 &&
       first.top < second.bottom - 1 &&
       second.top < first.bottom - 1;
-    expect(markBoxes).toHaveLength(9);
-    expect(
-      markBoxes.filter((box) => !isInside(box) || markBoxes.some((other) => isOverlapping(box, other))),
-    ).toEqual([]);
+    return marks
+      .filter(
+        ({ mark, box }) =>
+          !isInside(box) ||
+          mark.scrollWidth > mark.clientWidth + 1 ||
+          marks.some((other) => isOverlapping(box, other.box)),
+      )
+      .map(({ mark }) => mark.textContent);
   });
 }
+
+for (const fontScale of [1, 2]) {
+  for (const today of ['2025-06-20', '2025-10-17']) {
+    test(`fits every mark of ${today} at 320 points and text scale ${fontScale}`, async ({ page }) => {
+      await page.setViewportSize({ width: 320, height: 640 });
+      await openPreview(page, { scenario: 'sample', today, fontScale });
+      await runSql(page, "UPDATE clinic_appointment SET date = ? WHERE title = 'Midwife'", [today]);
+      await runSql(page, "UPDATE weight_record SET date = ? WHERE date = '2025-06-23'", [today]);
+      await runSql(page, "UPDATE diary_entry SET date = ? WHERE date = '2025-06-20'", [today]);
+      await restartPreview(page);
+
+      await openTab(page, 'Calendar');
+
+      const row = getRow(
+        page,
+        /Today, Midwife, 10:30.AM, (Glucose test window|Late term), diary entry, weight/,
+      );
+      expect(await listClippedMarks(row)).toEqual([]);
+    });
+  }
+}
+
+/** Returns the visible words that are split across two lines. */
+function listBrokenWords(page) {
+  return page.evaluate(() => {
+    const brokenWords = [];
+    const walker = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
+    while (walker.nextNode()) {
+      for (const { 0: word, index } of walker.currentNode.data.matchAll(/\p{L}+/gu)) {
+        const range = new Range();
+        range.setStart(walker.currentNode, index);
+        range.setEnd(walker.currentNode, index + word.length);
+        if (range.getClientRects().length > 1) brokenWords.push(word);
+      }
+    }
+    return brokenWords;
+  });
+}
+
+for (const [name, steps] of Object.entries({
+  Today: [],
+  'Clinic visit': ['Clinic visit'],
+  'the Calendar': [createTabStep('Calendar'), 'Go to today'],
+  'Key dates': [createTabStep('Calendar'), 'Key dates'],
+})) {
+  test(`breaks no word in ${name} before pregnancy at 360 points and text scale 1.2`, async ({ page }) => {
+    await page.setViewportSize({ width: 360, height: 740 });
+    await openPreview(page, { scenario: 'empty', today: '2024-12-28', fontScale: 1.2 });
+
+    await runSteps(page, steps);
+
+    await page
+      .getByText(/before pregnancy/i)
+      .last()
+      .waitFor();
+    expect(await listBrokenWords(page)).toEqual([]);
+  });
+}
+
+test('opens Key dates at the current trimester', async ({ page }) => {
+  await openCalendar(page, { today: '2025-07-20' });
+
+  await pressButton(page, 'Key dates');
+
+  await expect(page.getByRole('heading', { name: '1st trimester' })).not.toBeInViewport();
+  await expect(page.getByRole('button', { name: /^Today, Sun, Jul 20/ })).toBeInViewport();
+});
+
+test('centers the row of a key date', async ({ page }) => {
+  await openCalendar(page);
+  await pressButton(page, 'Key dates');
+
+  await pressButton(page, /^Halfway/);
+
+  await expectCentered(page, /^Fri, May 23/);
+});

@@ -8,8 +8,8 @@ import { buildRecordLists, EMPTY_RECORD_SET, type RecordLists } from '@/src/shar
 import type { FileSystem } from '@/src/shared/services/FileSystem';
 import type { SqlValue } from '@/src/shared/services/Sqlite';
 import type { WeightRecord } from '@/src/shared/weights/weightRecord';
-import { buildSampleBloodPressures } from './sampleBloodPressures';
 import { buildSampleAppointments, buildSampleSavedDates } from './sampleAppointments';
+import { buildSampleBloodPressures } from './sampleBloodPressures';
 import { buildSampleTimestamps, SAMPLE_DUE_DATE } from './sampleDates';
 import { createSampleDiary, createSampleEntry } from './sampleDiary';
 import { buildSampleWeights } from './sampleWeights';

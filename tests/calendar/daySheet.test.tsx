@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { buildBloodPressure } from '@/tests/support/buildBloodPressure';
 import { buildAppointment, buildDiaryEntry, buildWeightRecord } from '@/tests/support/builders';
 import { buildRecordSet } from '@/tests/support/buildRecordSet';
 import { buildSavedDate, renderCalendar } from '@/tests/support/calendar';
@@ -13,7 +14,7 @@ const records = buildRecordSet({
   ],
   appointments: [buildAppointment({ date, title: 'Growth scan', location: 'Room 2' })],
   savedDates: [buildSavedDate({ date })],
-  bloodPressures: [{ ...buildSavedDate({ date }), time: '08:05', systolic: 124, diastolic: 78, note: '' }],
+  bloodPressures: [buildBloodPressure({ date })],
 });
 
 async function openDay(rowName) {

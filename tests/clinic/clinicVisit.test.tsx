@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { buildBloodPressure } from '@/tests/support/buildBloodPressure';
 import {
   buildAppointment,
   buildDiaryEntry,
@@ -53,6 +54,14 @@ it('shows the questions of today’s appointment and not of a later one', async 
   expect(screen.queryByText('Flying?')).toBeNull();
 });
 
+it('shows the latest blood pressure', async () => {
+  await openClinicVisit({
+    bloodPressures: [buildBloodPressure({ date: '2025-06-01', systolic: 110 }), buildBloodPressure()],
+  });
+
+  expect(await screen.findByRole('button', { name: /^Blood pressure, 124 over 78/ })).toBeOnTheScreen();
+});
+
 it('shows nothing from the diary', async () => {
   await openClinicVisit({ entries: [buildDiaryEntry({ title: 'Private', body: 'Private' })] });
 
@@ -82,6 +91,18 @@ describe('a booked return', () => {
     expect(
       await screen.findByRole('button', { name: '2 weeks, Booked: Thu, Jul 10 · Clinic visit' }),
     ).toBeOnTheScreen();
+  });
+
+  it('shows beside another appointment of that week', async () => {
+    await openClinicVisit({
+      appointments: [
+        buildAppointment({ date: '2025-07-08', title: 'Scan' }),
+        buildAppointment({ date: '2025-07-10' }),
+      ],
+    });
+
+    expect(await screen.findByText('Booked: Tue, Jul 8 · Scan')).toBeOnTheScreen();
+    expect(screen.getByText('Booked: Thu, Jul 10 · Midwife')).toBeOnTheScreen();
   });
 
   it.each([

@@ -62,8 +62,11 @@ export const CalendarRow = memo(function CalendarRow({
   const testWindow = getMilestonesIncluding(pregnancy, date).find(isTestWindow);
   // The window's first day has its key date. Each later week repeats the name, which explains the bar.
   const windowLabel = testWindow && gestDay > testWindow.firstGestDay && formatMilestoneTitle(testWindow);
+  const hasRoomForWindow = isWeekStart && dateTags.length < 2;
   const tags =
-    windowLabel && isWeekStart ? [...dateTags, { ...TAG_STYLES.milestone, label: windowLabel }] : dateTags;
+    windowLabel && hasRoomForWindow
+      ? [...dateTags, { ...TAG_STYLES.milestone, label: windowLabel }]
+      : dateTags;
 
   const accessibilityLabel = joinLabels(
     formatShortDate(date),

@@ -4,9 +4,7 @@ import { PhotoThumbnail } from '@/src/components/diary/PhotoThumbnail';
 import { DividedList } from '@/src/components/layout/DividedList';
 import { ListRow } from '@/src/components/lists/ListRow';
 import { useBabyLabel } from '@/src/shared/babies/useBabies';
-import { getPressureLevel } from '@/src/shared/bloodPressure/bloodPressureLevel';
 import { formatPressure, formatPressureAdvice } from '@/src/shared/bloodPressure/bloodPressureText';
-import type { BloodPressure } from '@/src/shared/bloodPressure/bloodPressureRecord';
 import { useBloodPressures } from '@/src/shared/bloodPressure/useBloodPressures';
 import { formatRowCount } from '@/src/shared/database/RecordType';
 import type { IsoDate } from '@/src/shared/dates/calendarDate';
@@ -36,7 +34,7 @@ export function DayRecordList({ date }: DayRecordListProps): ReactElement {
   const pregnancy = usePregnancy();
   const { weightUnit } = useSettings();
   const getBabyLabel = useBabyLabel();
-  const { uses24HourClock } = useLocalClock();
+  const { today, uses24HourClock } = useLocalClock();
   const entries = useDiarySummaries();
   const motherWeights = useWeights('mother');
   const babyWeights = useWeights('baby');
@@ -48,15 +46,6 @@ export function DayRecordList({ date }: DayRecordListProps): ReactElement {
 
   function filterByDate<Item extends { date: IsoDate }>(items: Item[] | undefined): Item[] {
     return items?.filter((item) => item.date === date) ?? [];
-  }
-
-  function formatReadingDetail(reading: BloodPressure): string {
-    const level = getPressureLevel(reading);
-    return joinDetails(
-      t`Blood pressure`,
-      formatTime(reading.time, uses24HourClock),
-      level && formatPressureAdvice(level),
-    );
   }
 
   return (
@@ -87,8 +76,8 @@ export function DayRecordList({ date }: DayRecordListProps): ReactElement {
         <ListRow
           key={reading.id}
           icon="heart-pulse"
-          title={formatPressure(reading)}
-          subtitle={formatReadingDetail(reading)}
+          title={joinDetails(formatPressure(reading), formatPressureAdvice(reading, today))}
+          subtitle={joinDetails(t`Blood pressure`, formatTime(reading.time, uses24HourClock))}
           onPress={() => navigation.replace('BloodPressureEditor', { readingId: reading.id })}
         />
       ))}

@@ -14,7 +14,7 @@ import { capitalizeText, joinDetails } from '@/src/shared/i18n/textFormat';
 import { getCalendarRange } from '@/src/shared/pregnancy/gestation';
 import { formatWeekAndMonth } from '@/src/shared/pregnancy/gestationLabels';
 import { usePregnancy } from '@/src/shared/pregnancy/usePregnancy';
-import { MIN_TOUCH_SIZE, RADIUS } from '@/src/shared/theme/metrics';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/src/shared/theme/metrics';
 import { useTheme } from '@/src/shared/theme/useTheme';
 import { SaveDateButton } from './SaveDateButton';
 
@@ -67,7 +67,7 @@ export function JumpResult({ jump, onClose }: JumpResultProps): ReactElement {
         </AppText>
       )}
       <Row style={styles.footer}>
-        <AppText variant="label" maxScale={MAX_SCALE}>
+        <AppText variant="label" maxScale={MAX_SCALE} style={styles.week}>
           {weekAndMonth}
         </AppText>
         <SaveDateButton date={date} />
@@ -82,7 +82,8 @@ export function JumpResult({ jump, onClose }: JumpResultProps): ReactElement {
 const styles = StyleSheet.create({
   panel: { paddingHorizontal: 14, paddingTop: 10, borderRadius: RADIUS.card },
   answer: { paddingRight: 28 },
-  footer: { justifyContent: 'space-between', rowGap: 0 },
+  footer: { flexWrap: 'nowrap' },
+  week: { flex: 1, paddingVertical: SPACING.xs },
   close: {
     position: 'absolute',
     top: 0,

@@ -23,7 +23,7 @@ export function SaveDateButton({ date }: SaveDateButtonProps): ReactElement {
       style={styles.button}
     >
       <Icon name={savedDate ? 'bookmark-check' : 'bookmark-plus-outline'} size={20} />
-      <AppText variant="captionLabel" color="accent" maxScale={1.3}>
+      <AppText variant="captionLabel" color="accent" maxScale={1.15}>
         {savedDate ? t`Saved` : t`Save this date`}
       </AppText>
     </PressableView>

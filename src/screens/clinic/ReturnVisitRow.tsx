@@ -37,7 +37,7 @@ export function ReturnVisitRow({
   const weekLabel = isCountdownVisible ? formatWeekLabel(pregnancy, date) : '';
   const dateText = formatShortDate(date);
   const isBookable = isDateInRange(date, getAppointmentDateRange(pregnancy.dueDate));
-  const bookedAppointment = appointments.find((appointment) => appointment.date === date) ?? appointments[0];
+  const [firstAppointment] = appointments;
 
   function formatBooking(appointment: ClinicAppointment): string {
     const details = joinDetails(
@@ -48,24 +48,27 @@ export function ReturnVisitRow({
   }
 
   async function openEditor(): Promise<void> {
-    if (!bookedAppointment) return navigation.navigate('AppointmentEditor', { date });
+    if (!firstAppointment) return navigation.navigate('AppointmentEditor', { date });
     const choice = await showDialog({
-      title: t`You already have an appointment then`,
-      message: formatBooking(bookedAppointment),
+      title: t`You have booked that week`,
+      message: appointments.map(formatBooking).join('\n'),
       actions: [
-        { label: t`Open it`, value: 'open' },
+        appointments.length === 1
+          ? { label: t`Open it`, value: 'open' }
+          : { label: t`All appointments`, value: 'list' },
         { label: t`Add another`, value: 'add', variant: 'secondary' },
       ],
     });
-    if (choice === 'open') navigation.navigate('AppointmentEditor', { appointmentId: bookedAppointment.id });
+    if (choice === 'open') navigation.navigate('AppointmentEditor', { appointmentId: firstAppointment.id });
+    if (choice === 'list') navigation.navigate('Appointments');
     if (choice === 'add') navigation.navigate('AppointmentEditor', { date });
   }
 
   return (
     <PressableView
       aria-label={
-        bookedAppointment
-          ? joinLabels(interval, formatBooking(bookedAppointment))
+        firstAppointment
+          ? joinLabels(interval, ...appointments.map(formatBooking))
           : t`Add an appointment in ${interval}, ${dateText} ${weekLabel}`
       }
       disabled={!isBookable}
@@ -79,7 +82,7 @@ export function ReturnVisitRow({
             <AppText variant="label" maxScale={1.4}>
               {weekLabel}
             </AppText>
-            {bookedAppointment ? (
+            {firstAppointment ? (
               <Icon name="calendar-check" color="success" />
             ) : (
               <Icon name="calendar-plus" />
@@ -87,13 +90,13 @@ export function ReturnVisitRow({
           </View>
         }
       />
-      {bookedAppointment && (
-        <View style={[styles.booking, { backgroundColor: colors.successTint }]}>
+      {appointments.map((appointment) => (
+        <View key={appointment.id} style={[styles.booking, { backgroundColor: colors.successTint }]}>
           <AppText variant="captionLabel" color="success">
-            {formatBooking(bookedAppointment)}
+            {formatBooking(appointment)}
           </AppText>
         </View>
-      )}
+      ))}
     </PressableView>
   );
 }
@@ -101,7 +104,7 @@ export function ReturnVisitRow({
 const styles = StyleSheet.create({
   trailing: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   booking: {
-    marginBottom: SPACING.md,
+    marginBottom: SPACING.sm,
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,
     borderRadius: RADIUS.thumbnail,
