@@ -9,6 +9,7 @@ import {
   buildWeightRecord,
 } from './builders';
 import { buildRecordSet } from './buildRecordSet';
+import { buildToolRecords } from './buildToolRecords';
 
 const updatedAt = fc.constantFrom('2025-06-01T08:00:00.000Z', '2025-06-02T08:00:00.000Z');
 const createOptional = (value) => fc.constantFrom(null, value);
@@ -56,9 +57,13 @@ export function createPregnancyRecordsArbitrary(name, dueDate) {
         { ...titled, time: createOptional('10:30') },
         buildAppointment,
       ),
+      toolRecords: fc.oneof(
+        fc.constant({}),
+        updatedAt.map((timestamp) => buildToolRecords(name, timestamp)),
+      ),
       kinds: fc.subarray(['ultrasound', 'belly', 'other']),
     })
-    .map(({ kinds, ...records }) => {
+    .map(({ kinds, toolRecords, ...records }) => {
       const photos = records.entries.flatMap(({ id: entryId }) =>
         kinds.map((kind, order) =>
           buildDiaryPhoto({
@@ -70,6 +75,6 @@ export function createPregnancyRecordsArbitrary(name, dueDate) {
           }),
         ),
       );
-      return buildRecordSet({ ...records, photos });
+      return buildRecordSet({ ...records, ...toolRecords, photos });
     });
 }
