@@ -3,7 +3,7 @@ const SCRIPT_PATTERN = '\\.[jt]sx?$';
 const SHARED_OPTIONS = {
   testEnvironment: '<rootDir>/tests/support/TimeZoneEnvironment.js',
   transformIgnorePatterns: [
-    '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|uuid|@formatjs|fluentui-emoji))',
+    '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|uuid|@formatjs))',
   ],
 };
 

@@ -53,7 +53,6 @@ test('every item has a copyright notice', () => {
 
 for (const [name, spdxId, holder] of [
   ['Material Design Icons', 'Apache-2.0', 'Pictogrammers'],
-  ['Fluent Emoji', 'MIT', 'Microsoft'],
   ['@expo-google-fonts/figtree', 'OFL-1.1', 'The Figtree Project Authors'],
   ['@expo-google-fonts/fraunces', 'OFL-1.1', 'The Fraunces Project Authors'],
 ]) {

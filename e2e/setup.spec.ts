@@ -9,7 +9,7 @@ test('a due date leads to Today with month 5, 16w6d and 162 days to go', async (
   await pressButton(page, 'Save');
 
   await expect(page.getByRole('heading', { name: '16 weeks 6 days' })).toBeVisible();
-  await expect(page.getByText('Month 5 · 2nd trimester')).toBeVisible();
+  await expect(page.getByText('Month 5 of 10')).toBeVisible();
   await expect(page.getByText('162 days to go')).toBeVisible();
 });
 

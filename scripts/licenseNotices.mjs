@@ -20,8 +20,7 @@ export const MISSING_PACKAGE_NOTICES = {
   pako: { license: 'Zlib', copyright: 'Copyright (C) 1995-2013 Jean-loup Gailly and Mark Adler' },
 };
 
-/** `@expo/vector-icons` and `fluentui-emoji` bundle these, and their license files name only the packagers. */
+/** `@expo/vector-icons` bundles these, and its license file names only the packager. */
 export const ARTWORK_NOTICES = [
-  { name: 'Fluent Emoji', license: 'MIT', copyright: 'Copyright (c) Microsoft Corporation.' },
   { name: 'Material Design Icons', license: 'Apache-2.0', copyright: 'Copyright (c) Pictogrammers' },
 ];

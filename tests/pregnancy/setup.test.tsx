@@ -35,7 +35,7 @@ it('a due date leads to Today with month 5, 16w6d and 162 days to go', async () 
   await pressButton('Save');
 
   expect(await screen.findByRole('heading', { name: '16 weeks 6 days' })).toBeOnTheScreen();
-  expect(screen.getByText('Month 5 · 2nd trimester')).toBeOnTheScreen();
+  expect(screen.getByText('Month 5 of 10')).toBeOnTheScreen();
   expect(screen.getByText('162 days to go')).toBeOnTheScreen();
 });
 

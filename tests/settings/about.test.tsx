@@ -1,4 +1,6 @@
+import { t } from '@lingui/core/macro';
 import { screen } from '@testing-library/react-native';
+import { listCitations, WEEK_TEXTS } from '@/src/shared/weekGuide/weekTexts';
 import { pressButton, renderApp } from '@/tests/support/renderApp';
 
 beforeEach(async () => {
@@ -21,6 +23,23 @@ it('names the source of the growth band', async () => {
   await pressButton('Sources');
 
   expect(screen.getByText(/Kiserud/)).toBeOnTheScreen();
+});
+
+it('names the source of every passage of the week guide', async () => {
+  const citations = new Set(WEEK_TEXTS.flatMap(listCitations));
+
+  await pressButton('Sources');
+
+  expect(citations.size).toBe(12);
+  expect([...citations].filter(({ detail }) => screen.queryAllByText(t(detail)).length === 0)).toEqual([]);
+});
+
+it('names sources for the warning signs and every tool', async () => {
+  await pressButton('Sources');
+
+  for (const name of ['Warning signs', 'Movements', 'Contractions', 'Blood pressure', 'Planning']) {
+    expect(screen.getByRole('heading', { name })).toBeOnTheScreen();
+  }
 });
 
 it('shows the full text of a license', async () => {

@@ -18,6 +18,7 @@ export function BirthPortrait({ fileName, size }: BirthPortraitProps): ReactElem
     height: size,
     backgroundColor: colors.background,
     borderColor: colors.moonlight,
+    boxShadow: `0 0 ${size / 5}px ${colors.panelGlow}`,
   };
 
   return (

@@ -21,7 +21,7 @@ export function LicensesScreen(): ReactElement {
           <AppText
             color="textSecondary"
             style={styles.introduction}
-          >{t`Tenmoon is built with this open-source software. Its pictures for size are Microsoft’s Fluent Emoji, its icons are Material Design Icons (Apache 2.0), and its fonts are Fraunces and Figtree.`}</AppText>
+          >{t`Tenmoon is built with this open-source software. Its icons are Material Design Icons (Apache 2.0), and its fonts are Fraunces and Figtree.`}</AppText>
         }
         contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
       />

@@ -16,13 +16,14 @@ import type { RootScreenProps } from '@/src/shared/navigation/routeParams';
 import { usePregnancy, usePregnancyPolicy } from '@/src/shared/pregnancy/usePregnancy';
 import { useServices } from '@/src/shared/services/useServices';
 import { useSettings } from '@/src/shared/settings/useSettings';
+import { DrawingSettingRow } from './DrawingSettingRow';
 import { OutcomeSection } from './OutcomeSection';
 import { RecordsSection } from './RecordsSection';
 
 export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>): ReactElement {
   const { appVersion } = useServices().appInfo;
-  const { dueDate } = usePregnancy();
-  const { isBabyVisible, isDueDateVisible } = usePregnancyPolicy();
+  const { dueDate, isEarlier } = usePregnancy();
+  const { isBabyVisible, isCountdownVisible, isDueDateVisible } = usePregnancyPolicy();
   const babies = useActiveBabies();
   const { weightUnit } = useSettings();
   return (
@@ -52,6 +53,21 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>): Rea
             subtitle={formatWeightUnit(weightUnit)}
             onPress={() => navigation.navigate('Units')}
           />
+        </RowCard>
+        <RowCard>
+          <ListRow
+            icon="phone-outline"
+            title={t`Your clinic`}
+            onPress={() => navigation.navigate('ClinicContact')}
+          />
+          {!isEarlier && (
+            <ListRow
+              icon="bell-outline"
+              title={t`Reminders`}
+              onPress={() => navigation.navigate('Reminders')}
+            />
+          )}
+          {isCountdownVisible && <DrawingSettingRow />}
         </RowCard>
         <RecordsSection />
         <OutcomeSection />

@@ -20,14 +20,14 @@ export function GestationProgressBar({ gestDay }: GestationProgressBarProps): Re
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={Math.floor(percentage)}
-      style={[styles.track, { backgroundColor: colors.surfaceTint }]}
+      style={[styles.track, { backgroundColor: colors.panelTrack }]}
     >
-      <View style={[styles.fill, { width: `${percentage}%`, backgroundColor: colors.accent }]} />
+      <View style={[styles.fill, { width: `${percentage}%`, backgroundColor: colors.panelProgress }]} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  track: { height: 12, borderRadius: RADIUS.round, overflow: 'hidden' },
+  track: { height: 6, borderRadius: RADIUS.round, overflow: 'hidden' },
   fill: { height: '100%', borderRadius: RADIUS.round },
 });

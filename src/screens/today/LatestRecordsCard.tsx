@@ -6,13 +6,12 @@ import { Card } from '@/src/components/cards/Card';
 import { PhotoThumbnail } from '@/src/components/diary/PhotoThumbnail';
 import { AppText } from '@/src/components/text/AppText';
 import { useBabyLabel } from '@/src/shared/babies/useBabies';
+import { formatMonthDay } from '@/src/shared/dates/dateText';
 import { useToday } from '@/src/shared/dates/useToday';
 import { formatDiaryTitle } from '@/src/shared/diary/diaryLabels';
 import { useLatestDiarySummary } from '@/src/shared/diary/useDiary';
 import { joinDetails, joinLabels } from '@/src/shared/i18n/textFormat';
 import { useRootNavigation } from '@/src/shared/navigation/useRootNavigation';
-import { formatWeekLabel } from '@/src/shared/pregnancy/gestationLabels';
-import { usePregnancy } from '@/src/shared/pregnancy/usePregnancy';
 import { useSettings } from '@/src/shared/settings/useSettings';
 import { MIN_TOUCH_SIZE, SPACING } from '@/src/shared/theme/metrics';
 import { useTheme } from '@/src/shared/theme/useTheme';
@@ -22,9 +21,8 @@ import { formatWeight } from '@/src/shared/weights/weightText';
 
 function LatestEntry(): ReactElement {
   const navigation = useRootNavigation();
-  const pregnancy = usePregnancy();
   const { data: entry, isPending } = useLatestDiarySummary();
-  const caption = entry ? joinDetails(t`Latest entry`, formatWeekLabel(pregnancy, entry.date)) : t`Diary`;
+  const caption = entry ? joinDetails(t`Latest entry`, formatMonthDay(entry.date)) : t`Diary`;
   const title = entry ? formatDiaryTitle(entry) : t`Write your first entry`;
   return (
     <PressableView
@@ -60,6 +58,7 @@ function LatestWeight(): ReactElement {
   const weight = motherQuery.data ?? babyWeights?.findLast(({ date }) => date <= today);
   const caption = weight?.babyNumber ? getBabyLabel(weight.babyNumber) : t`Weight`;
   const value = weight ? formatWeight(weight, weightUnit) : t`Add`;
+  const date = weight && formatMonthDay(weight.date);
 
   function openWeights(): void {
     if (!weight) return navigation.navigate('WeightEditor', { subject: 'mother' });
@@ -68,9 +67,9 @@ function LatestWeight(): ReactElement {
   }
 
   return (
-    <PressableView aria-label={joinLabels(caption, value)} onPress={openWeights} style={styles.weight}>
+    <PressableView aria-label={joinLabels(caption, value, date)} onPress={openWeights} style={styles.weight}>
       <AppText variant="caption" color="textSecondary">
-        {caption}
+        {weight?.subject === 'mother' ? date : joinDetails(caption, date)}
       </AppText>
       <AppText variant="heading" color={weight ? 'textPrimary' : 'accent'}>
         {(weight || babyWeights) && value}
@@ -87,7 +86,9 @@ export function LatestRecordsCard(): ReactElement {
         <LatestEntry />
       </View>
       <View style={[styles.divider, { backgroundColor: colors.surfaceTint }]} />
-      <LatestWeight />
+      <View style={!isNarrow && styles.weightColumn}>
+        <LatestWeight />
+      </View>
     </Card>
   );
 }
@@ -98,8 +99,10 @@ const styles = StyleSheet.create({
   entry: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   entryText: { flex: 1 },
   divider: { minWidth: 1, minHeight: 1 },
+  weightColumn: { maxWidth: '40%' },
   weight: {
     minWidth: 64,
+    flexGrow: 1,
     minHeight: MIN_TOUCH_SIZE,
     justifyContent: 'center',
     paddingHorizontal: SPACING.xs,

@@ -1,31 +1,75 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Moon } from '@/src/components/pregnancy/Moon';
-import { MONTH_NUMBERS } from '@/src/shared/pregnancy/gestation';
-import { RADIUS } from '@/src/shared/theme/metrics';
+import Svg, { Circle, G, Path } from 'react-native-svg';
+import { MONTH_COUNT, MONTH_NUMBERS } from '@/src/shared/pregnancy/gestation';
+import { buildMoonPath } from '@/src/shared/pregnancy/moonPath';
 import { useTheme } from '@/src/shared/theme/useTheme';
+
+/** In a view box of 200, where a moon has radius 10 before scaling. */
+const ORBIT_RADIUS = 87;
+const SCALES = { otherMonth: 0.62, currentMonth: 0.9, center: 5.2 };
+
+/** The share of the indicator's width that its content can fill. */
+export const CENTER_FRACTION = 0.72;
+
+function formatMoonTransform(month: number, scale: number): string {
+  const angle = (2 * Math.PI * month) / MONTH_COUNT;
+  const [x, y] = [ORBIT_RADIUS * Math.sin(angle), -ORBIT_RADIUS * Math.cos(angle)];
+  return `translate(${x.toFixed(2)} ${y.toFixed(2)}) scale(${scale})`;
+}
+
+interface PanelMoonProps {
+  /** Below 1 it is unlit. */
+  month: number;
+  transform: string;
+  hasRing?: boolean;
+}
+
+function PanelMoon({ month, transform, hasRing = false }: PanelMoonProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <G transform={transform}>
+      {hasRing && <Circle r={13} fill="none" stroke={colors.panelProgress} strokeWidth={1.7} />}
+      <Circle r={10} fill={colors.panelTrack} />
+      {month > 0 && <Path d={buildMoonPath(month)} fill={colors.moonlight} />}
+    </G>
+  );
+}
 
 interface MonthProgressIndicatorProps {
   currentMonth: number;
+  size: number;
+  /** Without it, the center shows the moon of `currentMonth`. */
+  children?: ReactNode;
 }
 
-/** Ten moons, lit up to `currentMonth`, which has a ring. */
-export function MonthProgressIndicator({ currentMonth }: MonthProgressIndicatorProps): ReactElement {
-  const { colors } = useTheme();
+/** Ten moons in a circle, lit clockwise up to `currentMonth`, which has a ring. */
+export function MonthProgressIndicator({
+  currentMonth,
+  size,
+  children,
+}: MonthProgressIndicatorProps): ReactElement {
   return (
-    <View aria-hidden style={styles.row}>
-      {MONTH_NUMBERS.map((month) => (
-        <View key={month} style={styles.cell}>
-          {month === currentMonth && <View style={[styles.ring, { borderColor: colors.accent }]} />}
-          <Moon month={month <= currentMonth ? month : 0} size={20} />
-        </View>
-      ))}
+    <View aria-hidden style={[styles.indicator, { width: size, height: size }]}>
+      {children}
+      <Svg width={size} height={size} viewBox="-100 -100 200 200" style={StyleSheet.absoluteFill}>
+        {!children && <PanelMoon month={currentMonth} transform={`scale(${SCALES.center})`} />}
+        {MONTH_NUMBERS.map((month) => (
+          <PanelMoon
+            key={month}
+            month={month <= currentMonth ? month : 0}
+            transform={formatMoonTransform(
+              month,
+              month === currentMonth ? SCALES.currentMonth : SCALES.otherMonth,
+            )}
+            hasRing={month === currentMonth}
+          />
+        ))}
+      </Svg>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row' },
-  cell: { flex: 1, height: 30, alignItems: 'center', justifyContent: 'center' },
-  ring: { position: 'absolute', width: 29, height: 29, borderRadius: RADIUS.round, borderWidth: 2 },
+  indicator: { alignItems: 'center', justifyContent: 'center' },
 });

@@ -1,37 +1,41 @@
 import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
-import { v4 as createUuid } from 'uuid';
+import { BloodPressureRow } from '@/src/components/bloodPressure/BloodPressureRow';
 import { IconButton } from '@/src/components/buttons/IconButton';
 import { RowCard } from '@/src/components/cards/RowCard';
 import { FoundPhotosCard } from '@/src/components/diary/FoundPhotosCard';
 import { ScreenHeader } from '@/src/components/headers/ScreenHeader';
+import { HospitalBagRow } from '@/src/components/hospitalBag/HospitalBagRow';
 import { ScrollContent } from '@/src/components/layout/ScrollContent';
 import { ListRow } from '@/src/components/lists/ListRow';
 import { NewPregnancyRow } from '@/src/components/pregnancy/NewPregnancyRow';
+import { useLatestBloodPressure } from '@/src/shared/bloodPressure/useBloodPressures';
 import { formatLongDate } from '@/src/shared/dates/dateText';
 import { useToday } from '@/src/shared/dates/useToday';
 import { useRootNavigation } from '@/src/shared/navigation/useRootNavigation';
-import { EARLY_TERM_WEEK, getGestationalAge } from '@/src/shared/pregnancy/gestation';
+import { getGestationalAge } from '@/src/shared/pregnancy/gestation';
 import { getNewPregnancyOffer } from '@/src/shared/pregnancy/newPregnancyOffer';
 import { usePregnancy, usePregnancyPolicy } from '@/src/shared/pregnancy/usePregnancy';
+import { isGuideWeek } from '@/src/shared/weekGuide/weekTexts';
 import { BackupReminderCard } from './BackupReminderCard';
-import { CountdownCard } from './CountdownCard';
+import { CountdownPanel } from './CountdownPanel';
 import { LatestRecordsCard } from './LatestRecordsCard';
-import { NextAppointmentCard } from './NextAppointmentCard';
+import { NextAppointmentRow } from './NextAppointmentRow';
+import { QuickActions } from './QuickActions';
 import { QuietCard } from './QuietCard';
+import { useTodayPlan } from './useTodayPlan';
+import { WeekRow } from './WeekRow';
 import { WelcomeSection } from './WelcomeSection';
 
 export function TodayScreen(): ReactElement {
   const navigation = useRootNavigation();
   const pregnancy = usePregnancy();
-  const { dueDate, endDate } = pregnancy;
+  const { dueDate, endDate, isEarlier } = pregnancy;
   const { state, isBabyVisible, isBirthVisible, isCountdownVisible } = usePregnancyPolicy();
   const today = useToday();
-  const isBirthOffered = isCountdownVisible && getGestationalAge(dueDate, today).week >= EARLY_TERM_WEEK;
-
-  function openCalendarAtToday(): void {
-    navigation.navigate('Tabs', { screen: 'Calendar', params: { todayRequestId: createUuid() } });
-  }
+  const { week } = getGestationalAge(dueDate, today);
+  const { quickActionIds, isHospitalBagOffered, isBirthOffered } = useTodayPlan();
+  const { data: bloodPressure } = useLatestBloodPressure();
 
   return (
     <>
@@ -59,27 +63,41 @@ export function TodayScreen(): ReactElement {
           subtitle={t`Choose how to keep them`}
           onPress={() => navigation.navigate('FoundPhotos')}
         />
-        {isCountdownVisible && <CountdownCard onOpenCalendar={openCalendarAtToday} />}
+        {isCountdownVisible && <CountdownPanel />}
         {isBirthVisible && endDate && <WelcomeSection birthDate={endDate} />}
         {!isCountdownVisible && !isBirthVisible && <QuietCard />}
+        <QuickActions actionIds={quickActionIds} />
         {getNewPregnancyOffer(pregnancy, today).isOnToday && (
           <RowCard>
             <NewPregnancyRow />
           </RowCard>
         )}
-        <BackupReminderCard />
-        {isBirthOffered && (
+        {!isEarlier && (
           <RowCard>
-            <ListRow
-              icon="baby-face-outline"
-              title={t`Baby has arrived`}
-              subtitle={t`When the day comes, record it here`}
-              onPress={() => navigation.navigate('Birth')}
-            />
+            {isCountdownVisible && isGuideWeek(week) && <WeekRow week={week} />}
+            <NextAppointmentRow />
+          </RowCard>
+        )}
+        {isHospitalBagOffered && (
+          <RowCard>
+            <HospitalBagRow />
+            {isBirthOffered && (
+              <ListRow
+                icon="baby-face-outline"
+                title={t`Baby has arrived`}
+                subtitle={t`When the day comes, record it here`}
+                onPress={() => navigation.navigate('Birth')}
+              />
+            )}
           </RowCard>
         )}
         {isBabyVisible && <LatestRecordsCard />}
-        {!pregnancy.isEarlier && <NextAppointmentCard />}
+        {bloodPressure && (
+          <RowCard>
+            <BloodPressureRow reading={bloodPressure} />
+          </RowCard>
+        )}
+        <BackupReminderCard />
       </ScrollContent>
     </>
   );

@@ -11,6 +11,7 @@ import { useDiaryEntry } from '@/src/shared/diary/useDiary';
 import { useRootNavigation } from '@/src/shared/navigation/useRootNavigation';
 import { getBirthEntryId } from '@/src/shared/outcome/useOutcome';
 import { usePregnancy } from '@/src/shared/pregnancy/usePregnancy';
+import { SPACING } from '@/src/shared/theme/metrics';
 
 interface WelcomeSectionProps {
   birthDate: IsoDate;
@@ -30,6 +31,13 @@ export function WelcomeSection({ birthDate }: WelcomeSectionProps): ReactElement
           label={t`Make the book`}
           icon="book-open-page-variant-outline"
           onPress={() => navigation.navigate('Book')}
+          style={styles.button}
+        />
+        <Button
+          label={t`Share the news`}
+          icon="export-variant"
+          variant="secondary"
+          onPress={() => navigation.navigate('ShareBirth')}
           style={styles.button}
         />
       </Row>
@@ -60,5 +68,5 @@ export function WelcomeSection({ birthDate }: WelcomeSectionProps): ReactElement
 }
 
 const styles = StyleSheet.create({
-  button: { flexGrow: 1 },
+  button: { flexGrow: 1, paddingHorizontal: SPACING.md },
 });

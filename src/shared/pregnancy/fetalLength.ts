@@ -1,8 +1,6 @@
 const FIRST_WEEK = 4;
 const FIRST_CROWN_HEEL_WEEK = 20;
 
-export const LAST_FETAL_LENGTH_WEEK = 40;
-
 /** Weeks 4–40, from the NHS week-by-week guide. */
 const LENGTHS_CM = [
   0.2, 0.2, 0.6, 1, 1.6, 2.2, 3, 4.1, 5.4, 7.4, 8.5, 10.1, 11.6, 12, 14.2, 15.3, 25.6, 26.7, 27.8, 28.9, 30,

@@ -1,4 +1,0 @@
-declare module '*.svg' {
-  const assetId: number;
-  export default assetId;
-}

@@ -1,0 +1,83 @@
+import { t } from '@lingui/core/macro';
+import { CommonActions } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { PressableView } from '@/src/components/buttons/PressableView';
+import { AppText } from '@/src/components/text/AppText';
+import { Icon, type IconName } from '@/src/components/text/Icon';
+import { useRootNavigation } from '@/src/shared/navigation/useRootNavigation';
+import { RADIUS, SPACING } from '@/src/shared/theme/metrics';
+import { useTheme } from '@/src/shared/theme/useTheme';
+import { ACTIONS } from './actions';
+import type { ActionId } from './todayPlan';
+
+interface QuickActionButtonProps {
+  icon: IconName;
+  label: string;
+  onPress: () => void;
+}
+
+function QuickActionButton({ icon, label, onPress }: QuickActionButtonProps): ReactElement {
+  const { colors, isLargeText } = useTheme();
+  return (
+    <PressableView
+      aria-label={label}
+      onPress={onPress}
+      style={[styles.button, isLargeText && styles.wideButton]}
+    >
+      <View
+        style={[styles.circle, { backgroundColor: colors.surface, boxShadow: `0 2px 8px ${colors.shadow}` }]}
+      >
+        <Icon name={icon} />
+      </View>
+      <AppText variant="smallLabel" align="center" maxScale={1.7}>
+        {label}
+      </AppText>
+    </PressableView>
+  );
+}
+
+interface QuickActionsProps {
+  actionIds: ActionId[];
+}
+
+/** The actions, then More: in one row, or in two when text is large. */
+export function QuickActions({ actionIds }: QuickActionsProps): ReactElement {
+  const navigation = useRootNavigation();
+  const { isLargeText } = useTheme();
+  return (
+    <View style={[styles.row, isLargeText && styles.wrappingRow]}>
+      {actionIds.map((actionId) => {
+        const { icon, label, destination } = ACTIONS[actionId];
+        return (
+          <QuickActionButton
+            key={actionId}
+            icon={icon}
+            label={t(label)}
+            onPress={() => navigation.dispatch(CommonActions.navigate(destination.name, destination.params))}
+          />
+        );
+      })}
+      <QuickActionButton
+        icon="dots-horizontal"
+        label={t`More`}
+        onPress={() => navigation.navigate('MoreActions')}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', justifyContent: 'space-around', marginHorizontal: -SPACING.xs },
+  wrappingRow: { flexWrap: 'wrap', rowGap: SPACING.md },
+  // A label that is longer than this widens its button, and does not break mid-word.
+  button: { minWidth: '22%', flexShrink: 1, alignItems: 'center', gap: 6 },
+  wideButton: { width: '50%' },
+  circle: {
+    width: 52,
+    height: 52,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.round,
+  },
+});
