@@ -28,6 +28,7 @@ test('the clinician’s PDF holds the dates, the weights and the blood pressure'
 
 for (const [script, question] of [
   ['English', 'Is it safe for me to fly in August if the flight is longer than six hours? '],
+  ['short words', 'Why? '],
   ['capitals', 'WHEN WILL WE KNOW MORE? '],
   ['Japanese', '八月に飛行機に乗っても大丈夫ですか？👶'],
 ]) {

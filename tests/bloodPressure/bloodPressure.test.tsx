@@ -115,13 +115,23 @@ describe('advice', () => {
     expect(await screen.findByText(/^162\/88 is very high\. Call now/)).toBeOnTheScreen();
   });
 
+  it('stays after a lower repeat on the same day', async () => {
+    const severeReading = buildBloodPressure({ date: '2025-06-25', systolic: 162, diastolic: 88 });
+
+    await openReadings({
+      bloodPressures: [severeReading, buildBloodPressure({ date: '2025-06-25', time: '08:20' })],
+    });
+
+    expect(await screen.findByText(/^162\/88 is very high\. Call now/)).toBeOnTheScreen();
+  });
+
   it('never reassures below the thresholds', async () => {
     await openReadings({ bloodPressures: [buildBloodPressure()] });
 
     await findGraph();
 
     expect(screen.queryByText(/normal|fine|healthy|good|\bok/i)).toBeNull();
-    expect(screen.getByText(/At any reading, call now/)).toBeOnTheScreen();
+    expect(screen.getByText('Call now, at any reading')).toBeOnTheScreen();
   });
 
   it('comes with a Call button in the list and in the form', async () => {

@@ -8,7 +8,9 @@ import { ActionFooter } from '@/src/components/layout/ActionFooter';
 import { IconMedallion } from '@/src/components/status/IconMedallion';
 import { QueryFallback } from '@/src/components/status/QueryFallback';
 import { StatusView } from '@/src/components/status/StatusView';
-import { useBloodPressures, useLatestBloodPressure } from '@/src/shared/bloodPressure/useBloodPressures';
+import { findAdvisedReading } from '@/src/shared/bloodPressure/bloodPressureLevel';
+import { useBloodPressures } from '@/src/shared/bloodPressure/useBloodPressures';
+import { useToday } from '@/src/shared/dates/useToday';
 import { useRootNavigation } from '@/src/shared/navigation/useRootNavigation';
 import { PressureChartCard } from './PressureChartCard';
 import { PressureGuide } from './PressureGuide';
@@ -19,7 +21,9 @@ export function BloodPressureScreen(): ReactElement {
   const navigation = useRootNavigation();
   const readingsQuery = useBloodPressures();
   const readings = readingsQuery.data;
-  const latest = useLatestBloodPressure().data ?? null;
+  const today = useToday();
+  const latest = readings?.findLast(({ date }) => date <= today);
+  const advisedReading = readings && findAdvisedReading(readings, today);
 
   return (
     <>
@@ -36,14 +40,22 @@ export function BloodPressureScreen(): ReactElement {
       )}
       {readings && readings.length > 0 && (
         // A new latest reading scrolls back to the top, where its advice is.
-        <ChartRecordList key={latest?.id} records={readings} renderRow={(reading) => <ReadingRow reading={reading} />}>
-          {latest && <PressureNotice values={latest} />}
+        <ChartRecordList
+          key={latest?.id}
+          records={readings}
+          renderRow={(reading) => <ReadingRow reading={reading} />}
+        >
+          {advisedReading && <PressureNotice values={advisedReading} />}
           <PressureChartCard readings={readings} latest={latest} />
           <PressureGuide />
         </ChartRecordList>
       )}
       <ActionFooter>
-        <Button label={t`Add reading`} icon="plus" onPress={() => navigation.navigate('BloodPressureEditor')} />
+        <Button
+          label={t`Add reading`}
+          icon="plus"
+          onPress={() => navigation.navigate('BloodPressureEditor')}
+        />
       </ActionFooter>
     </>
   );

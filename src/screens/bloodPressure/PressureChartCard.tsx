@@ -29,7 +29,7 @@ import { ThresholdLines } from './ThresholdLines';
 interface PressureChartCardProps {
   /** Earliest first. */
   readings: BloodPressure[];
-  latest: BloodPressure | null;
+  latest: BloodPressure | undefined;
 }
 
 function formatChartSummary(readings: BloodPressure[], highest: BloodPressure): string {
@@ -50,7 +50,11 @@ export function PressureChartCard({ readings, latest }: PressureChartCardProps):
         <View
           accessible
           role="group"
-          aria-label={joinLabels(t`Latest reading`, formatSpokenPressure(latest), formatReadingTime(latest, clock))}
+          aria-label={joinLabels(
+            t`Latest reading`,
+            formatSpokenPressure(latest),
+            formatReadingTime(latest, clock),
+          )}
         >
           <Row style={styles.headline}>
             <AppText variant="display" maxScale={1}>

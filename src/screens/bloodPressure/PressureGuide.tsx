@@ -1,22 +1,39 @@
 import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '@/src/components/cards/Card';
 import { AppText } from '@/src/components/text/AppText';
-import { PRESSURE_THRESHOLDS } from '@/src/shared/bloodPressure/bloodPressureLevel';
-import { formatPressure } from '@/src/shared/bloodPressure/bloodPressureText';
+import { PRESSURE_THRESHOLDS, type PressureValues } from '@/src/shared/bloodPressure/bloodPressureLevel';
 import { SPACING } from '@/src/shared/theme/metrics';
+
+function formatThreshold({ systolic, diastolic }: PressureValues): string {
+  return t`Top number ${systolic} or more, or bottom ${diastolic} or more`;
+}
 
 /** The thresholds, and the signs that mean calling at any reading. */
 export function PressureGuide(): ReactElement {
-  const high = formatPressure(PRESSURE_THRESHOLDS.high);
-  const severe = formatPressure(PRESSURE_THRESHOLDS.severe);
+  const rules = [
+    { action: t`Contact your midwife or doctor`, condition: formatThreshold(PRESSURE_THRESHOLDS.high) },
+    { action: t`Call now`, condition: formatThreshold(PRESSURE_THRESHOLDS.severe) },
+    {
+      action: t`Call now, at any reading`,
+      condition: t`A bad headache, changes in your vision, pain in your upper belly, or a swollen face or hands`,
+    },
+  ];
   return (
-    <AppText variant="caption" color="textSecondary" style={styles.guide}>
-      {t`If either number reaches ${high}, contact your midwife or doctor. If either reaches ${severe}, call now. At any reading, call now for a bad headache, changes in your vision, pain in your upper belly, or a swollen face or hands.`}
-    </AppText>
+    <Card style={styles.card}>
+      {rules.map(({ action, condition }) => (
+        <View key={action} accessible>
+          <AppText variant="captionLabel">{action}</AppText>
+          <AppText variant="caption" color="textSecondary">
+            {condition}
+          </AppText>
+        </View>
+      ))}
+    </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  guide: { paddingHorizontal: SPACING.xs },
+  card: { gap: SPACING.sm, paddingVertical: SPACING.md },
 });

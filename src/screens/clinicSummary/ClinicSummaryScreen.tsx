@@ -7,7 +7,11 @@ import { ActionFooter } from '@/src/components/layout/ActionFooter';
 import { ScrollContent } from '@/src/components/layout/ScrollContent';
 import { QueryFallback } from '@/src/components/status/QueryFallback';
 import { Footnote } from '@/src/components/text/Footnote';
-import { SECTION_NAMES, type ClinicSummary, type SectionName } from '@/src/shared/clinicSummary/ClinicSummary';
+import {
+  SECTION_NAMES,
+  type ClinicSummary,
+  type SectionName,
+} from '@/src/shared/clinicSummary/ClinicSummary';
 import { useClinicSummary, useShareSummary } from '@/src/shared/clinicSummary/useClinicSummary';
 import { formatFailure } from '@/src/shared/errors/formatFailure';
 import { SummaryFactsPanel } from './SummaryFactsPanel';
@@ -30,7 +34,9 @@ function SummaryPreview({ summary }: SummaryPreviewProps): ReactElement {
   return (
     <>
       <ScrollContent>
-        <Footnote text={t`One page, with what you see here. Nothing from your diary is on it.`} />
+        <Footnote
+          text={t`One page, with what you see here and nothing from your diary. Uncheck a section to leave it out.`}
+        />
         <SummaryFactsPanel summary={summary} />
         {SECTION_NAMES.map((name) => {
           const section = summary[name];
@@ -46,12 +52,19 @@ function SummaryPreview({ summary }: SummaryPreviewProps): ReactElement {
           );
         })}
         {!hasSections && (
-          <Footnote text={t`Add a weight, a blood pressure reading or a question for your next appointment, and it will be on the page too.`} />
+          <Footnote
+            text={t`Add a weight, a blood pressure reading or a question for your next appointment, and it will be on the page too.`}
+          />
         )}
       </ScrollContent>
       <ActionFooter>
         <FieldError message={error && formatFailure(t`The summary couldn’t be shared.`, error)} />
-        <Button label={t`Share PDF`} icon="share-variant" isBusy={isPending} onPress={() => shareSummary(sharedSummary)} />
+        <Button
+          label={t`Share PDF`}
+          icon="share-variant"
+          isBusy={isPending}
+          onPress={() => shareSummary(sharedSummary)}
+        />
       </ActionFooter>
     </>
   );

@@ -6,7 +6,7 @@ import {
   type ChartPoint,
   type LineStyle,
 } from '@/src/shared/charts/chartData';
-import { buildValueAxis, buildWeekAxis } from '@/src/shared/charts/chartScales';
+import { buildValueAxis, buildWeekAxis, getExtent } from '@/src/shared/charts/chartScales';
 import type { IsoDate } from '@/src/shared/dates/calendarDate';
 import { getFractionalWeek, getTodayWeek } from '@/src/shared/pregnancy/chartWeeks';
 import type { PregnancyTimeline } from '@/src/shared/pregnancy/pregnancyPeriod';
@@ -16,6 +16,8 @@ import type { BloodPressure } from './bloodPressureRecord';
 const MILLISECONDS_PER_WEEK = 604_800_000;
 /** Readings are often daily, and need more room than weights. */
 const MIN_WEEK_SPAN = 4;
+/** In mmHg. It keeps the points and the threshold lines off the plot's edges. */
+const VALUE_MARGIN = 4;
 
 export const PRESSURE_UNIT = 'mmHg';
 export const PRESSURE_NAMES = ['systolic', 'diastolic'] as const;
@@ -51,7 +53,10 @@ export function buildPressureChartData(
   }));
   const points = lines.flatMap((line) => line.points);
   const weeks = points.map(({ week }) => week);
-  const values = [...points.map(({ value }) => value), ...Object.values(PRESSURE_THRESHOLDS.high)];
+  const { min, max } = getExtent([
+    ...points.map(({ value }) => value),
+    ...Object.values(PRESSURE_THRESHOLDS.high),
+  ]);
   const todayWeek = getTodayWeek(timeline, today);
   return {
     lines,
@@ -59,7 +64,7 @@ export function buildPressureChartData(
       unit: PRESSURE_UNIT,
       todayWeek,
       weekAxis: buildWeekAxis(todayWeek === null ? weeks : [...weeks, todayWeek], MIN_WEEK_SPAN),
-      valueAxis: buildValueAxis(values, 1),
+      valueAxis: buildValueAxis([min - VALUE_MARGIN, max + VALUE_MARGIN], 1),
     },
   };
 }

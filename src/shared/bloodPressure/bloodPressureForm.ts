@@ -50,9 +50,9 @@ function formatPressureError(error: PressureError): string {
   const { min, max } = PRESSURE_RANGES[error.code === 'systolicOutOfRange' ? 'systolic' : 'diastolic'];
   switch (error.code) {
     case 'systolicOutOfRange':
-      return t`Enter a whole top number between ${min} and ${max}, in mmHg. If your monitor shows one outside that, call now.`;
+      return t`Enter a whole top number between ${min} and ${max}, in mmHg. If your monitor shows a higher one, call now.`;
     case 'diastolicOutOfRange':
-      return t`Enter a whole bottom number between ${min} and ${max}, in mmHg. If your monitor shows one outside that, call now.`;
+      return t`Enter a whole bottom number between ${min} and ${max}, in mmHg. If your monitor shows a higher one, call now.`;
     case 'equal':
       return t`The two numbers can’t be the same. The top one is the higher one.`;
     case 'swapped': {

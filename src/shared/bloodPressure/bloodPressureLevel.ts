@@ -1,3 +1,4 @@
+import { countDaysBetween, type IsoDate } from '@/src/shared/dates/calendarDate';
 import type { BloodPressure } from './bloodPressureRecord';
 
 export type PressureValues = Pick<BloodPressure, 'systolic' | 'diastolic'>;
@@ -23,4 +24,17 @@ export function findHighestReading(readings: readonly BloodPressure[]): BloodPre
   const getExcess = ({ systolic, diastolic }: PressureValues): number =>
     Math.max(systolic - severe.systolic, diastolic - severe.diastolic);
   return [...readings].sort((first, second) => getExcess(first) - getExcess(second)).at(-1);
+}
+
+/** Returns whether `date` is within a day of `today`. */
+export function isRecentDate(date: IsoDate, today: IsoDate): boolean {
+  return Math.abs(countDaysBetween(date, today)) <= 1;
+}
+
+/** Returns the highest recent reading, so that a lower repeat does not withdraw its advice, or else the last one. */
+export function findAdvisedReading(
+  readings: readonly BloodPressure[],
+  today: IsoDate,
+): BloodPressure | undefined {
+  return findHighestReading(readings.filter(({ date }) => isRecentDate(date, today))) ?? readings.at(-1);
 }

@@ -1,10 +1,15 @@
 import { t } from '@lingui/core/macro';
-import { countDaysBetween, type IsoDate } from '@/src/shared/dates/calendarDate';
+import type { IsoDate } from '@/src/shared/dates/calendarDate';
 import { formatRelativeDate, formatShortDate, formatTime } from '@/src/shared/dates/dateText';
 import type { LocalClock } from '@/src/shared/dates/timeZone';
 import { formatInteger } from '@/src/shared/i18n/numbers';
 import { capitalizeText } from '@/src/shared/i18n/textFormat';
-import { getPressureLevel, type PressureLevel, type PressureValues } from './bloodPressureLevel';
+import {
+  getPressureLevel,
+  isRecentDate,
+  type PressureLevel,
+  type PressureValues,
+} from './bloodPressureLevel';
 import type { BloodPressure } from './bloodPressureRecord';
 
 /** "124/78" */
@@ -15,10 +20,6 @@ export function formatPressure({ systolic, diastolic }: PressureValues): string 
 /** "124 over 78". A screen reader may read "124/78" as a fraction or a date. */
 export function formatSpokenPressure({ systolic, diastolic }: PressureValues): string {
   return t`${systolic} over ${diastolic}`;
-}
-
-function isRecentDate(date: IsoDate, today: IsoDate): boolean {
-  return Math.abs(countDaysBetween(date, today)) <= 1;
 }
 
 /** "Today, 8:05 AM", "Yesterday, 8:05 AM" or "Mon, Jun 23, 8:05 AM" */
@@ -46,9 +47,14 @@ export function formatPressureAdvice(reading: BloodPressure, today: IsoDate): st
 }
 
 /** Returns null unless the reading is of today or yesterday and has a level. */
-export function formatSavedAdvice(reading: PressureValues & Pick<BloodPressure, 'date'>, today: IsoDate): string | null {
+export function formatSavedAdvice(
+  reading: PressureValues & Pick<BloodPressure, 'date'>,
+  today: IsoDate,
+): string | null {
   const level = getPressureLevel(reading);
   if (!level || !isRecentDate(reading.date, today)) return null;
   const pressure = formatPressure(reading);
-  return level === 'severe' ? t`${pressure} saved. Call now.` : t`${pressure} saved. Contact your midwife or doctor.`;
+  return level === 'severe'
+    ? t`${pressure} saved. Call now.`
+    : t`${pressure} saved. Contact your midwife or doctor.`;
 }

@@ -19,7 +19,7 @@ const { textPrimary, textSecondary, accent, progressTrack, surfaceTint } = LIGHT
 const STYLESHEET = `@page { margin: ${MARGIN}pt; }
 * { box-sizing: border-box; margin: 0; padding: 0; }
 body { color: ${textPrimary}; font: 9.5pt/14pt Helvetica, Roboto, Arial, sans-serif; -webkit-text-size-adjust: none; }
-main { max-height: 670pt; overflow: hidden; }
+main { max-height: 672pt; overflow: hidden; }
 h1, h2 { font-family: Georgia, serif; }
 header, .heading { display: flex; align-items: baseline; justify-content: space-between; gap: 12pt; white-space: nowrap; }
 header { height: 30pt; }

@@ -9,7 +9,7 @@ import { estimateTextWidth, truncateText } from './textWidth';
 
 /** The narrowest line of any platform's page, less the room that wrapping at a word leaves empty. */
 const LINE_WIDTH_EM = 46;
-const MAX_LINES_PER_QUESTION = 4;
+const MAX_LINES_PER_QUESTION = 6;
 
 /**
  * Returns the unasked questions of today's appointments, or else of those on the next date that has any, as far as they

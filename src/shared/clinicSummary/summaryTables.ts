@@ -12,8 +12,8 @@ import { formatMotherWeekLabel } from '@/src/shared/pregnancy/motherWeekLabel';
 import type { PregnancyStatus } from '@/src/shared/pregnancy/pregnancyPolicy';
 import type { Pregnancy } from '@/src/shared/pregnancy/pregnancyRecord';
 import type { WeightUnit } from '@/src/shared/settings/settings';
-import type { ShownWeight } from '@/src/shared/weights/shownWeights';
-import { formatWeight, formatWeightChange, formatWeightOwner } from '@/src/shared/weights/weightText';
+import { isEstimatedWeight, type ShownWeight } from '@/src/shared/weights/shownWeights';
+import { formatWeight, formatWeightChange } from '@/src/shared/weights/weightText';
 import type { SummaryRow, SummaryTable } from './ClinicSummary';
 import { truncateText } from './textWidth';
 
@@ -55,7 +55,11 @@ export function buildPressureTable(
   const [pressure, date] = [formatPressure(highest), formatMonthDay(highest.date)];
   return {
     title: t`Blood pressure`,
-    caption: joinDetails(t`In mmHg`, t`Highest ${pressure} on ${date}`, formatRowShare(rows.length, readings.length)),
+    caption: joinDetails(
+      t`In mmHg`,
+      t`Highest ${pressure} on ${date}`,
+      formatRowShare(rows.length, readings.length),
+    ),
     rows: rows.reverse(),
   };
 }
@@ -64,7 +68,9 @@ export function buildPressureTable(
 function selectWeeklyWeights(weights: readonly ShownWeight[]): ShownWeight[] {
   return weights.reduceRight<ShownWeight[]>((selected, weight) => {
     const later = selected[0];
-    return !later || countDaysBetween(weight.date, later.date) >= DAYS_PER_WEEK ? [weight, ...selected] : selected;
+    return !later || countDaysBetween(weight.date, later.date) >= DAYS_PER_WEEK
+      ? [weight, ...selected]
+      : selected;
   }, []);
 }
 
@@ -113,7 +119,12 @@ export function buildBabyWeightTable(
       date: formatMonthDay(weight.date),
       week: formatWeekLabel(pregnancy, weight.date),
       value: formatWeight(weight, weightUnit),
-      detail: joinDetails(formatMetricWeight(weight, weightUnit), formatWeightOwner(pregnancy, weight, name)),
+      detail: joinDetails(
+        hasTwins(pregnancy) && name,
+        formatMetricWeight(weight, weightUnit),
+        weight.isBirthWeight && t`Birth weight`,
+        isEstimatedWeight(pregnancy, weight) && t`Estimate`,
+      ),
     };
   });
   return {

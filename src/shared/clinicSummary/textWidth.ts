@@ -1,8 +1,8 @@
 const NARROW_CHARACTER = /[ a-ln-vx-z\d.,:;'’?!()/-]/;
-const WIDE_WIDTH_EM = 1.3;
-const NARROW_WIDTH_EM = 0.58;
+const WIDE_WIDTH_EM = 1.05;
+const NARROW_WIDTH_EM = 0.52;
 
-/** An upper estimate for a sans-serif font. Every character that is not known to be narrow counts as an emoji. */
+/** A high estimate for a sans-serif font. Every character that is not known to be narrow counts as an ideograph. */
 function getCharacterWidth(character: string): number {
   return NARROW_CHARACTER.test(character) ? NARROW_WIDTH_EM : WIDE_WIDTH_EM;
 }
@@ -17,6 +17,8 @@ export function truncateText(text: string, maxWidthEm: number): string {
   const line = text.replace(/\s+/g, ' ').trim();
   if (estimateTextWidth(line) <= maxWidthEm) return line;
   let width = WIDE_WIDTH_EM;
-  const characters = Array.from(line).filter((character) => (width += getCharacterWidth(character)) <= maxWidthEm);
+  const characters = Array.from(line).filter(
+    (character) => (width += getCharacterWidth(character)) <= maxWidthEm,
+  );
   return `${characters.join('').trimEnd()}…`;
 }

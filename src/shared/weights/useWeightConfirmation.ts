@@ -36,7 +36,7 @@ export function useWeightConfirmation(weightUnit: WeightUnit): (entry: WeightEnt
         formatAnomaly(entry, anomaly, weightUnit),
         t`Check the number, the unit and the date.`,
       ]),
-      actions: [{ label: t`Yes, save it`, value: 'save' }],
+      actions: [{ label: t`Yes, save it`, value: 'save', variant: 'secondary' }],
       cancelLabel: t`Change it`,
     });
     return choice === 'save';
