@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { PressableView } from '@/src/components/buttons/PressableView';
 import { Card } from '@/src/components/cards/Card';
 import { PhotoThumbnail } from '@/src/components/diary/PhotoThumbnail';
@@ -14,33 +14,9 @@ import { joinLabels } from '@/src/shared/i18n/textFormat';
 import { useRootNavigation } from '@/src/shared/navigation/useRootNavigation';
 import { formatWeekLabel } from '@/src/shared/pregnancy/gestationLabels';
 import { usePregnancy } from '@/src/shared/pregnancy/usePregnancy';
-import { splitAtMatches } from '@/src/shared/search/matchText';
 import { SPACING } from '@/src/shared/theme/metrics';
 import { useTheme } from '@/src/shared/theme/useTheme';
-
-interface HighlightedTextProps {
-  text: string;
-  terms: string[];
-}
-
-/** A match keeps its font, because a change of font would break the joins of Arabic and Indic letters. */
-function HighlightedText({ text, terms }: HighlightedTextProps): ReactElement {
-  const { colors } = useTheme();
-  const matchStyle = { color: colors.panelStart, backgroundColor: colors.panelProgress };
-  return (
-    <>
-      {splitAtMatches(text, terms).map((segment, index) =>
-        segment.isMatch ? (
-          <Text key={index} testID="search-match" style={matchStyle}>
-            {segment.text}
-          </Text>
-        ) : (
-          segment.text
-        ),
-      )}
-    </>
-  );
-}
+import { HighlightedText } from './HighlightedText';
 
 interface DiarySearchRowProps {
   summary: DiarySummary;
@@ -70,15 +46,15 @@ export function DiarySearchRow({ summary, searchIndex, terms }: DiarySearchRowPr
               {formatShortDate(date)}
             </AppText>
           </Row>
-          {title !== '' && (
-            <AppText variant="heading">
-              <HighlightedText text={title} terms={terms} />
-            </AppText>
-          )}
+          {title !== '' && <HighlightedText text={title} terms={terms} variant="heading" />}
           {excerpt !== '' && (
-            <AppText variant={title ? 'caption' : 'body'} color="textSecondary" numberOfLines={3}>
-              <HighlightedText text={excerpt} terms={terms} />
-            </AppText>
+            <HighlightedText
+              text={excerpt}
+              terms={terms}
+              variant={title ? 'caption' : 'body'}
+              color="textSecondary"
+              numberOfLines={3}
+            />
           )}
         </View>
         {thumbnailFileName !== null && !isLargeText && (

@@ -2,9 +2,9 @@
 const OPTIONAL_MARK_RANGES = [
   /[\u0300-\u036f\u0483-\u0489\u1ab0-\u1aff\u1dc0-\u1dff]/, // Latin, Greek and Cyrillic accents
   /[\u0591-\u05bd\u05bf\u05c1\u05c2\u05c4\u05c5\u05c7]/, // Hebrew points
-  /[\u0610-\u061a\u064b-\u065f\u0670\u06d6-\u06ed\u0640]/, // Arabic vowel marks and the tatweel
-  /[\u0730-\u074a\u07eb-\u07f3]/, // Syriac and N'Ko marks
-  /[\u093c\u09bc\u0a3c\u0abc\u0b3c\u0cbc]/, // The nukta of Indic scripts
+  /[\u0610-\u061a\u064b-\u065f\u0670\u06d6-\u06ed\u08ca-\u08ff\u0640]/, // Arabic vowel marks and the tatweel
+  /[\u0711\u0730-\u074a\u07eb-\u07f3\u135d-\u135f]/, // Syriac, N'Ko and Ethiopic marks
+  /[\u093c\u09bc\u0a3c\u0abc\u0b3c\u0c3c\u0cbc]/, // The nukta of Indic scripts
   /[\u00ad\u061c\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufe00-\ufe0f\ufeff]/, // Invisible format characters
 ];
 const OPTIONAL_MARK_PATTERN = new RegExp(OPTIONAL_MARK_RANGES.map(({ source }) => source).join('|'), 'g');

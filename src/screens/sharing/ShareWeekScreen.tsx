@@ -1,0 +1,93 @@
+import { plural, t } from '@lingui/core/macro';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { CheckRow } from '@/src/components/fields/CheckRow';
+import { BabyDrawing } from '@/src/components/pregnancy/BabyDrawing';
+import { AppText } from '@/src/components/text/AppText';
+import { CENTER_FRACTION, MonthProgressIndicator } from '@/src/screens/today/MonthProgressIndicator';
+import { formatBabyNames } from '@/src/shared/babies/babyText';
+import { useActiveBabies } from '@/src/shared/babies/useBabies';
+import { formatMediumDate, formatWeekCount } from '@/src/shared/dates/dateText';
+import { useToday } from '@/src/shared/dates/useToday';
+import { joinDetails, joinLabels } from '@/src/shared/i18n/textFormat';
+import type { RootScreenProps } from '@/src/shared/navigation/routeParams';
+import { DAYS_PER_WEEK, getDateOfGestDay, getGestationalAge } from '@/src/shared/pregnancy/gestation';
+import { usePregnancy, usePregnancyPolicy } from '@/src/shared/pregnancy/usePregnancy';
+import { useSettings } from '@/src/shared/settings/useSettings';
+import { SPACING } from '@/src/shared/theme/metrics';
+import { getSizeText } from '@/src/shared/weekGuide/sizeText';
+import { NoPictureView } from './NoPictureView';
+import { SharePictureView } from './SharePictureView';
+
+const MOON_RING_SIZE = 264;
+
+export function ShareWeekScreen({ route }: RootScreenProps<'ShareWeek'>): ReactElement {
+  const { dueDate } = usePregnancy();
+  const { isCountdownVisible } = usePregnancyPolicy();
+  const { babyDrawingVisible, weightUnit } = useSettings();
+  const babies = useActiveBabies();
+  const today = useToday();
+  const [isNameShown, setNameShown] = useState(false);
+  const [isDueDateShown, setDueDateShown] = useState(false);
+  const week = route.params?.week ?? getGestationalAge(dueDate, today).week;
+  if (!isCountdownVisible || week < 0) return <NoPictureView />;
+
+  const { month } = getGestationalAge(dueDate, getDateOfGestDay(dueDate, week * DAYS_PER_WEEK));
+  const hasTwins = babies.length > 1;
+  const names = formatBabyNames(babies);
+  const date = formatMediumDate(dueDate);
+  const objectName = getSizeText(week, weightUnit)?.objectName;
+  const sizeLine =
+    objectName && (hasTwins ? t`Each about as long as ${objectName}` : t`About as long as ${objectName}`);
+  const detailLine = joinDetails(isNameShown && names, isDueDateShown && t`Due ${date}`);
+
+  return (
+    <SharePictureView
+      title={t`Share week ${week}`}
+      fileName={`week-${week}.jpg`}
+      description={joinLabels(formatWeekCount(week), sizeLine, detailLine)}
+      picture={
+        <View style={styles.picture}>
+          <MonthProgressIndicator currentMonth={month} size={MOON_RING_SIZE}>
+            {babyDrawingVisible && (
+              <BabyDrawing week={week} hasTwins={hasTwins} size={MOON_RING_SIZE * CENTER_FRACTION} />
+            )}
+          </MonthProgressIndicator>
+          <AppText variant="display" color="onPanel">
+            {formatWeekCount(week)}
+          </AppText>
+          {sizeLine && (
+            <AppText color="onPanelSecondary" align="center">
+              {sizeLine}
+            </AppText>
+          )}
+          {detailLine !== '' && (
+            <AppText
+              variant="label"
+              color="moonlight"
+              align="center"
+              numberOfLines={2}
+              style={styles.details}
+            >
+              {detailLine}
+            </AppText>
+          )}
+        </View>
+      }
+    >
+      {names !== '' && (
+        <CheckRow
+          title={plural(babies.length, { one: 'Show the name', other: 'Show the names' })}
+          isChecked={isNameShown}
+          onChange={setNameShown}
+        />
+      )}
+      <CheckRow title={t`Show the due date`} isChecked={isDueDateShown} onChange={setDueDateShown} />
+    </SharePictureView>
+  );
+}
+
+const styles = StyleSheet.create({
+  picture: { alignItems: 'center' },
+  details: { marginTop: SPACING.xs },
+});
