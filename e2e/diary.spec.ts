@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 import { createJpegFile, fillField, openEntry, openNewEntry, pickFiles } from './support/diary';
-import { openPreview, pressButton } from './support/preview';
+import { openPreview, openTab, pressButton, pressControl } from './support/preview';
 import { restartPreview, runSql } from './support/storedRecords';
 
 const ROTATE_CLOCKWISE_ORIENTATION = 6;
@@ -152,5 +152,35 @@ test.describe('the entry view', () => {
     await page.touchscreen.tap(195, 260);
 
     await expect(page.getByRole('heading', { name: '24w3d' })).toBeVisible();
+  });
+});
+
+test('imports real JPEGs under the days in their EXIF', async ({ page }) => {
+  await openPreview(page, { scenario: 'empty' });
+  await openTab(page, 'Diary');
+  await pressButton(page, 'Add photos by date');
+  await pickFiles(page, 'Choose photos', [
+    await createJpegFile(page, { width: 640, height: 480, takenDate: '2025-05-10' }),
+    await createJpegFile(page, { width: 480, height: 640, takenDate: '2025-03-04' }),
+  ]);
+
+  await pressButton(page, 'Add to 2 days');
+  await pressButton(page, 'See your diary');
+
+  await expect(page.getByRole('button', { name: /, 1 photo$/ })).toHaveText([/Sat, May 10/, /Tue, Mar 4/]);
+});
+
+test('scrolls a gallery to the photo that was just saved', async ({ page }) => {
+  await openPreview(page, { scenario: 'large' });
+  await openTab(page, 'Diary');
+  await pressControl(page, 'radio', 'Ultrasounds');
+  await pressButton(page, 'Add');
+  await pickFiles(page, 'Camera', await createJpegFile(page, { width: 640, height: 480 }));
+  await page.getByText('1 of 6').waitFor();
+
+  await pressButton(page, 'Save');
+
+  await expect(page.getByRole('button', { name: /^Ultrasound, 24 weeks 5 days/ })).toBeInViewport({
+    ratio: 0.9,
   });
 });

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor, within } from '@testing-library/react-native';
 import {
   buildDiary,
   buildImage,
@@ -29,10 +29,10 @@ describe('an entry with an ultrasound and a belly photo', () => {
     await saveEntry();
   });
 
-  it('is listed with a thumbnail', async () => {
+  it('is listed with both photos', async () => {
     const item = await screen.findByRole('button', { name: /^Ultrasound and belly, 24 weeks 5 days/ });
 
-    expect(item).toContainElement(screen.getByTestId('stored-photo'));
+    expect(within(item).getAllByTestId('stored-photo')).toHaveLength(2);
   });
 
   it('stores both with a long edge of 1,600 px', async () => {

@@ -34,6 +34,16 @@ describe('a library photo’s own date', () => {
     expect((await readStoredRecords(services)).entries).toMatchObject([{ date: '2025-05-10' }]);
   });
 
+  it('leads to the moved entry after Save', async () => {
+    await pickImages(services, 'Library', buildImage({ takenDate: '2025-05-10' }));
+    await pressButton('Move entry to May 10');
+    await saveEntry();
+
+    await pressButton('Open');
+
+    expect(await screen.findByRole('heading', { name: 'Sat, May 10, 2025' })).toBeOnTheScreen();
+  });
+
   it('changes nothing when ignored', async () => {
     await pickImages(services, 'Library', buildImage({ takenDate: '2025-05-10' }));
 

@@ -7,6 +7,8 @@ import { ScreenHeader } from '@/src/components/headers/ScreenHeader';
 import { ScrollContent } from '@/src/components/layout/ScrollContent';
 import { RecordDateField } from '@/src/components/pregnancy/RecordDateField';
 import { useStorageMutation } from '@/src/shared/database/useStorage';
+import type { IsoDate } from '@/src/shared/dates/calendarDate';
+import { formatShortDate } from '@/src/shared/dates/dateText';
 import { confirmSaveWithoutPhotos } from '@/src/shared/diary/confirmSaveWithoutPhotos';
 import type { DiaryEdit } from '@/src/shared/diary/loadDiaryEdit';
 import { DIARY_KEY, useDiaryEdit } from '@/src/shared/diary/useDiary';
@@ -54,10 +56,21 @@ function DiaryEditor({
     navigation.pop(index - routes.findLastIndex(({ name }) => !DIARY_ROUTE_NAMES.includes(name)));
   }, [isFinished, navigation]);
 
+  /** An entry whose date has changed is usually outside the part of the list that is in view. */
+  function announceMove(date: IsoDate): void {
+    if (date === edit.baseValues.date) return;
+    const dateText = formatShortDate(date);
+    showToast(t`Saved under ${dateText}.`, {
+      isForNextScreen: true,
+      action: { label: t`Open`, onPress: () => navigation.navigate('DiaryEntry', { entryId: edit.entryId }) },
+    });
+  }
+
   async function submitForm(): Promise<void> {
     const failedCount = hasFailedPhotos ? await photoImport.retryFailedPhotos() : 0;
     await form.handleSubmit(async (values) => {
-      if (failedCount === 0 || (await confirmSaveWithoutPhotos(failedCount))) saveMutation.mutate(values);
+      if (failedCount > 0 && !(await confirmSaveWithoutPhotos(failedCount))) return;
+      saveMutation.mutate(values, { onSuccess: () => announceMove(values.date) });
     })();
   }
 

@@ -53,12 +53,13 @@ function ImportSteps({ candidates, skippedCount, defaultKind, onPickAgain }: Imp
 
 /** Picks photos from the library, and stores each in an entry of the day on which it was taken. */
 export function ImportByDateScreen({ route }: RootScreenProps<'ImportByDate'>): ReactElement {
-  const { data: pickedPhotos, error, isPending, mutate } = usePickedPhotos();
+  const { data: pickedPhotos, error, isPending, submittedAt, mutate } = usePickedPhotos();
   const pickPhotos = (): void => mutate();
 
   if (pickedPhotos)
     return (
       <ImportSteps
+        key={submittedAt}
         {...pickedPhotos}
         defaultKind={route.params?.photoKind ?? 'other'}
         onPickAgain={pickPhotos}
