@@ -46,6 +46,7 @@ export async function createDatedFiles(page, takenDates) {
     (count) =>
       [...window.fakeServices.fileSystem.files]
         .filter(([uri]) => uri.includes('/photos/'))
+        .filter((_file, index, files) => index % Math.floor(files.length / count) === 0)
         .slice(0, count)
         .map(([, bytes]) => bytes.toBase64()),
     takenDates.length,

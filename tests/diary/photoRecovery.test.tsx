@@ -102,7 +102,7 @@ it('returns the photo to the earlier pregnancy that was open', async () => {
     records: { ...diary, pregnancies: [earlierPregnancy, buildPregnancy()] },
   });
   openPregnancy('earlier');
-  await screen.findByText(/2023/);
+  await screen.findByText('Earlier pregnancy');
   await openTab('Diary');
   await openEditor('Back then');
 

@@ -19,17 +19,17 @@ const EMPTY_STATES = {
   ongoing: {
     backIcon: 'human-pregnant',
     frontIcon: 'heart',
-    message: msg`Keep a scan, a belly photo or a few words. They become your own e-book.`,
+    message: msg`Keep a scan, a belly photo or a few words. They become your own book.`,
   },
   birth: {
     backIcon: 'baby-face-outline',
     frontIcon: 'heart',
-    message: msg`Keep a photo or a few words. They become your own e-book.`,
+    message: msg`Keep a photo or a few words. They become your own book.`,
   },
   unfinished: {
     backIcon: 'feather',
     frontIcon: 'heart',
-    message: msg`Keep a photo or a few words. They become your own e-book.`,
+    message: msg`Keep a photo or a few words. They become your own book.`,
   },
   loss: {
     backIcon: 'feather',
@@ -54,12 +54,14 @@ export function DiaryEntriesSection(): ReactElement {
     const { message, ...icons } = EMPTY_STATES[state];
     return (
       <StatusView illustration={<PhotoPrints {...icons} />} title={t`No entries yet`} message={t(message)}>
-        <Button
-          label={t`Add photos by date`}
-          icon="image-plus-outline"
-          variant="secondary"
-          onPress={openImport}
-        />
+        {arePhotosVisible && (
+          <Button
+            label={t`Add photos by date`}
+            icon="image-plus-outline"
+            variant="secondary"
+            onPress={openImport}
+          />
+        )}
       </StatusView>
     );
   }
@@ -75,14 +77,16 @@ export function DiaryEntriesSection(): ReactElement {
         ) : null
       }
       footer={
-        <RowCard>
-          <ListRow
-            icon="image-plus-outline"
-            title={t`Fill in earlier weeks`}
-            subtitle={t`Photos from your library, each on its own day`}
-            onPress={openImport}
-          />
-        </RowCard>
+        arePhotosVisible ? (
+          <RowCard>
+            <ListRow
+              icon="image-plus-outline"
+              title={t`Fill in earlier weeks`}
+              subtitle={t`Add photos by the day you took them`}
+              onPress={openImport}
+            />
+          </RowCard>
+        ) : null
       }
     />
   );

@@ -33,7 +33,7 @@ function renderItem({ item }: ListRenderItemInfo<ListItem>): ReactElement {
 interface DiaryEntryListProps {
   summaries: DiarySummary[];
   header: ReactElement | null;
-  footer: ReactElement;
+  footer: ReactElement | null;
 }
 
 /** Entries under the headings of their pregnancy months. */

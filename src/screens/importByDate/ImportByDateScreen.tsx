@@ -70,11 +70,11 @@ export function ImportByDateScreen({ route }: RootScreenProps<'ImportByDate'>): 
       <ScreenHeader title={t`Add photos by date`} exit="close" />
       <StatusView
         illustration={<PhotoPrints backIcon="calendar-blank-outline" frontIcon="image-multiple-outline" />}
-        title={isPending ? t`Fetching your photos` : t`Each photo on its own day`}
+        title={isPending ? t`Fetching your photos` : t`Fill in your diary`}
         message={
           isPending
             ? t`Photos that are in the cloud can take a while.`
-            : t`Choose up to ${MAX_SELECTION_COUNT} photos. Tenmoon sorts them by the day you took them, and keeps no location.`
+            : t`Choose up to ${MAX_SELECTION_COUNT} photos. Each goes to the day you took it, without its location.`
         }
       />
       <ActionFooter>

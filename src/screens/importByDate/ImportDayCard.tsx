@@ -75,7 +75,7 @@ export function ImportDayCard({ day, onIncludedChange, onKindChange }: ImportDay
       </View>
       {uris.length > MAX_PHOTOS_PER_ENTRY && (
         <AppText variant="caption" color="textSecondary" style={styles.note}>
-          {t`An entry holds ${MAX_PHOTOS_PER_ENTRY} photos, so this day gets more than one.`}
+          {t`Every ${MAX_PHOTOS_PER_ENTRY} photos become one entry.`}
         </AppText>
       )}
     </Card>

@@ -21,3 +21,7 @@ it('splits where the direction changes', () => {
 it('keeps paragraphs without letters with their neighbor', () => {
   expect(splitByDirection('👶\nשלום\n\n12:30')).toEqual([{ text: '👶\nשלום\n\n12:30', direction: 'rtl' }]);
 });
+
+it('starts a block with the blank line before it', () => {
+  expect(splitByDirection('One\n\nطفل').map(({ text }) => text)).toEqual(['One', '\nطفل']);
+});

@@ -8,6 +8,9 @@ export interface DirectionalBlock {
 
 const LETTER = /\p{L}/u;
 
+/** Blank lines stay before the next paragraph, since platforms differ on whether a trailing one is drawn. */
+const PARAGRAPH_BREAK = /(?<=[^\n])\n/;
+
 /** The blocks that Unicode reserves for right-to-left scripts. */
 const RIGHT_TO_LEFT = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc\u{10800}-\u{10fff}\u{1e800}-\u{1efff}]/u;
 
@@ -21,7 +24,7 @@ export function getTextDirection(text: string): TextDirection | null {
 /** Splits `text` at each line break where the direction changes. A paragraph without letters joins its neighbor. */
 export function splitByDirection(text: string): DirectionalBlock[] {
   const blocks: DirectionalBlock[] = [];
-  for (const paragraph of text.split('\n')) {
+  for (const paragraph of text.split(PARAGRAPH_BREAK)) {
     const lastBlock = blocks.at(-1);
     const direction = getTextDirection(paragraph) ?? lastBlock?.direction ?? getTextDirection(text) ?? 'ltr';
     if (lastBlock?.direction === direction) lastBlock.text += `\n${paragraph}`;
