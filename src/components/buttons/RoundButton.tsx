@@ -8,7 +8,7 @@ import { RADIUS, SPACING } from '@/src/shared/theme/metrics';
 import { useTheme } from '@/src/shared/theme/useTheme';
 import { PressableView } from './PressableView';
 const MAX_DIAMETER = 220;
-const SCREEN_HEIGHT_FRACTION = 0.26;
+const SCREEN_HEIGHT_FRACTION = 0.23;
 
 interface RoundButtonProps {
   /** The accessible name. */

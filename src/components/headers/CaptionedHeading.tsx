@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Row } from '@/src/components/layout/Row';
 import { AppText } from '@/src/components/text/AppText';
@@ -7,22 +7,26 @@ import { SPACING } from '@/src/shared/theme/metrics';
 interface CaptionedHeadingProps {
   title: string;
   caption: string;
+  /** A compact button after the caption. */
+  action?: ReactNode;
 }
 
 /** A section's heading, with a quiet caption at the other end of its line. */
-export function CaptionedHeading({ title, caption }: CaptionedHeadingProps): ReactElement {
+export function CaptionedHeading({ title, caption, action }: CaptionedHeadingProps): ReactElement {
   return (
     <Row style={styles.row}>
-      <AppText role="heading" variant="heading">
+      <AppText role="heading" variant="heading" style={styles.title}>
         {title}
       </AppText>
       <AppText variant="caption" color="textSecondary">
         {caption}
       </AppText>
+      {action}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { justifyContent: 'space-between', paddingHorizontal: SPACING.xs },
+  row: { paddingHorizontal: SPACING.xs },
+  title: { flexGrow: 1 },
 });

@@ -48,18 +48,35 @@ export function LastHourSection({ contractions }: LastHourSectionProps): ReactEl
   );
   const { week } = getGestationalAge(pregnancy.dueDate, today);
   const advice = getContractionAdvice(lastHour, week, Boolean(waterBreak));
+  const isUrgent = advice !== 'term' && advice !== 'preterm';
   const latestFirst = contractions.slice(-SHOWN_ROW_COUNT - 1).reverse();
 
   return (
     <>
       <CallNotice
-        message={formatContractionAdvice(advice, week)}
-        isUrgent={advice !== 'term' && advice !== 'preterm'}
+        message={
+          isRunningLong && !isUrgent
+            ? t`If this contraction has lasted over two minutes, call now.`
+            : formatContractionAdvice(advice, week)
+        }
+        isUrgent={isUrgent || isRunningLong}
       />
-      {isRunningLong && (
-        <CallNotice message={t`If this contraction has lasted over two minutes, call now.`} isUrgent />
-      )}
-      <CaptionedHeading title={t`The last hour`} caption={formatWeekLabel(pregnancy, today)} />
+      <CaptionedHeading
+        title={t`The last hour`}
+        caption={formatWeekLabel(pregnancy, today)}
+        action={
+          contractions.length > SHOWN_ROW_COUNT && (
+            <Button
+              label={t`All`}
+              accessibilityLabel={t`All contractions`}
+              variant="text"
+              isCompact
+              onPress={() => navigation.navigate('ContractionHistory')}
+              style={styles.allButton}
+            />
+          )
+        }
+      />
       <Card style={styles.card}>
         <SummaryFigures summary={summarizeContractions(lastHour)} />
         <HourChart contractions={lastHour} endMs={minuteStartMs + MINUTE_MS} />
@@ -71,13 +88,6 @@ export function LastHourSection({ contractions }: LastHourSectionProps): ReactEl
               previous={latestFirst[index + 1]}
             />
           ))}
-          {contractions.length > SHOWN_ROW_COUNT && (
-            <Button
-              label={t`All contractions`}
-              variant="text"
-              onPress={() => navigation.navigate('ContractionHistory')}
-            />
-          )}
         </DividedList>
       </Card>
     </>
@@ -85,5 +95,6 @@ export function LastHourSection({ contractions }: LastHourSectionProps): ReactEl
 }
 
 const styles = StyleSheet.create({
+  allButton: { marginVertical: -SPACING.sm, marginRight: -SPACING.md },
   card: { gap: SPACING.sm, paddingBottom: SPACING.xxs },
 });

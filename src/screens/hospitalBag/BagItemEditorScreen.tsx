@@ -5,6 +5,7 @@ import { z } from 'zod';
 import { Button } from '@/src/components/buttons/Button';
 import { Chip } from '@/src/components/buttons/Chip';
 import { Card } from '@/src/components/cards/Card';
+import { CallButton } from '@/src/components/care/CallButton';
 import { SaveFooter } from '@/src/components/fields/SaveFooter';
 import { FormTextField } from '@/src/components/forms/FormTextField';
 import { useRecordEditor } from '@/src/components/forms/useRecordEditor';
@@ -29,7 +30,7 @@ export function BagItemEditorScreen({ route }: RootScreenProps<'BagItemEditor'>)
   const { itemId } = route.params;
   return (
     <>
-      <ScreenHeader title={itemId ? t`Item` : t`New item`} exit="close" />
+      <ScreenHeader title={itemId ? t`Item` : t`New item`} exit="close" actions={<CallButton />} />
       {items ? (
         <BagItemForm initialItem={items.find(({ id }) => id === itemId)} />
       ) : (

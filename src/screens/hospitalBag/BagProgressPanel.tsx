@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { NightPanel } from '@/src/components/cards/NightPanel';
 import { AppText } from '@/src/components/text/AppText';
+import { hasTwins } from '@/src/shared/babies/babyRecord';
 import { formatShortDate } from '@/src/shared/dates/dateText';
 import { useToday } from '@/src/shared/dates/useToday';
 import { countPackedItems, formatBagProgress, type BagItemFields } from '@/src/shared/hospitalBag/bagList';
@@ -17,10 +18,10 @@ interface BagProgressPanelProps {
 
 export function BagProgressPanel({ items }: BagProgressPanelProps): ReactElement {
   const { colors } = useTheme();
-  const { dueDate } = usePregnancy();
+  const pregnancy = usePregnancy();
   const { isCountdownVisible } = usePregnancyPolicy();
   const today = useToday();
-  const targetDate = getDateOfGestDay(dueDate, EARLY_TERM_WEEK * DAYS_PER_WEEK);
+  const targetDate = getDateOfGestDay(pregnancy.dueDate, EARLY_TERM_WEEK * DAYS_PER_WEEK);
   const dateText = formatShortDate(targetDate);
   const packedPercent = (100 * countPackedItems(items)) / Math.max(items.length, 1);
   return (
@@ -31,7 +32,8 @@ export function BagProgressPanel({ items }: BagProgressPanelProps): ReactElement
       <View style={[styles.track, { backgroundColor: colors.panelTrack }]}>
         <View style={[styles.track, { width: `${packedPercent}%`, backgroundColor: colors.panelProgress }]} />
       </View>
-      {isCountdownVisible && today < targetDate && (
+      {/* The source's date is for one baby. */}
+      {isCountdownVisible && !hasTwins(pregnancy) && today < targetDate && (
         <AppText variant="caption" color="onPanelSecondary">
           {t`Have it ready by 37 weeks: ${dateText}`}
         </AppText>

@@ -1,6 +1,7 @@
 import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/src/components/buttons/Button';
 import { FLOATING_ACTIONS_CLEARANCE, FloatingActions } from '@/src/components/buttons/FloatingActions';
 import { CallButton } from '@/src/components/care/CallButton';
@@ -17,13 +18,14 @@ import { BagSection } from './BagSection';
 
 export function HospitalBagScreen({ navigation }: RootScreenProps<'HospitalBag'>): ReactElement {
   const { query, items, saveRow, saveError } = useHospitalBag();
+  const insets = useSafeAreaInsets();
   return (
     <>
       <ScreenHeader title={t`Hospital bag`} exit="back" actions={<CallButton />}>
         <SaveError error={saveError} />
       </ScreenHeader>
       {items ? (
-        <View style={styles.body}>
+        <View style={[styles.body, { marginBottom: insets.bottom }]}>
           <ScrollContent style={styles.content}>
             <BagProgressPanel items={items} />
             {BAG_CATEGORIES.map((category) => (

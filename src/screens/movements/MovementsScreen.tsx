@@ -38,10 +38,10 @@ function MovementCounterView(): ReactElement {
       {finishedSessions ? (
         <>
           <ScrollContent>
-            <MovementNotice />
             {latestSession && status !== 'none' && status !== 'running' && (
               <SessionAdvice session={latestSession} status={status} />
             )}
+            <MovementNotice />
             {finishedSessions.length > 0 ? <SessionChart sessions={finishedSessions} /> : <CountingHelp />}
           </ScrollContent>
           <SessionControls session={latestSession} isRunning={status === 'running'} onSave={saveRow} />

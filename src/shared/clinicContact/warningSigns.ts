@@ -66,7 +66,7 @@ const GENERAL_SIGNS: WarningSignGroup = {
 
 const AFTER_PREGNANCY_SIGNS: WarningSignGroup = {
   heading: msg`For a year after pregnancy`,
-  signs: [msg`Heavy bleeding`, msg`A discharge that smells bad`],
+  signs: [msg`A discharge that smells bad`, msg`Heavy bleeding, which is an emergency`],
 };
 
 interface WarningSignOptions extends Pick<PregnancyPolicy, 'isCountdownVisible' | 'isBabyVisible'> {
