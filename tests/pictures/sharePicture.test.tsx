@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { encodeFakeImage } from '@/dev/fakes/fakePhotoServices';
 import { buildBaby, buildPregnancy } from '@/tests/support/builders';
 import { buildRecordSet } from '@/tests/support/buildRecordSet';
@@ -56,13 +56,15 @@ describe('the week’s card', () => {
     expect(screen.getByRole('img', { name: /, Pip · Due Oct 10, 2025$/ })).toBeOnTheScreen();
   });
 
-  it.each([true, false])('follows babyDrawingVisible: %s', async (babyDrawingVisible) => {
+  it.each([
+    [true, 1],
+    [false, 0],
+  ])('with babyDrawingVisible %s holds %i drawings', async (babyDrawingVisible, expectedCount) => {
     await openWeekCard({ settings: { babyDrawingVisible } });
 
-    const drawings = screen.queryAllByTestId('baby-drawing', { includeHiddenElements: true });
-    const card = screen.getByRole('img', { name: /^24 weeks, About/ });
-    expect(drawings.some((drawing) => card.findAll((node) => node === drawing).length > 0)).toBe(
-      babyDrawingVisible,
+    const card = within(screen.getByRole('img', { name: /^24 weeks, About/ }));
+    expect(card.queryAllByTestId('baby-drawing', { includeHiddenElements: true })).toHaveLength(
+      expectedCount,
     );
   });
 

@@ -8,14 +8,13 @@ import { ActionFooter } from '@/src/components/layout/ActionFooter';
 import { Row } from '@/src/components/layout/Row';
 import type { BellyDraft } from '@/src/shared/belly/useBellyDraft';
 import { MAX_PHOTOS_PER_ENTRY } from '@/src/shared/diary/diaryRecords';
-import { formatImportFailure } from '@/src/shared/diary/photoImportText';
 
 interface BellyDraftFooterProps {
   draft: BellyDraft;
 }
 
 export function BellyDraftFooter({ draft }: BellyDraftFooterProps): ReactElement {
-  const { newPhotos, isBusy, importError, addPhoto } = draft;
+  const { newPhotos, isBusy, hasFailedPhoto, addPhoto } = draft;
   const hasPhoto = newPhotos.length > 0;
   const secondaryProps = {
     variant: 'secondary',
@@ -26,12 +25,16 @@ export function BellyDraftFooter({ draft }: BellyDraftFooterProps): ReactElement
 
   return (
     <ActionFooter>
-      <FieldError message={importError ? formatImportFailure(1, importError) : null} />
+      <FieldError
+        message={
+          hasFailedPhoto ? t`Your new photo isn’t stored yet. Leave this screen open and try again.` : null
+        }
+      />
       <SaveError error={draft.saveError} />
       <Row>
-        {importError ? (
+        {hasFailedPhoto && (
           <Button label={t`Try again`} icon="refresh" {...secondaryProps} onPress={draft.retryImport} />
-        ) : null}
+        )}
         {hasPhoto && (
           <Button
             label={t`Retake`}

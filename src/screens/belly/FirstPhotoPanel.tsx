@@ -1,6 +1,6 @@
 import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { NightPanel } from '@/src/components/cards/NightPanel';
 import { AppText } from '@/src/components/text/AppText';
@@ -23,27 +23,23 @@ export function FirstPhotoPanel(): ReactElement {
   const height = useWindowDimensions().height * HEIGHT_FRACTION;
   return (
     <NightPanel style={styles.panel}>
-      <Svg aria-hidden width="100%" height={height} viewBox="0 0 180 240">
-        <Path
-          d={VIEWFINDER_PATH}
-          fill="none"
-          stroke={colors.moonlight}
-          strokeWidth={2}
-          strokeLinecap="round"
-        />
-        <Path d={NECK_PATH} fill={colors.onPanelSecondary} />
-        <Circle cx={66} cy={27} r={8} fill={colors.decorative} />
-        <Circle cx={83} cy={35} r={17} fill={colors.decorative} />
-        <Circle cx={88} cy={41} r={13} fill={colors.onPanelSecondary} />
-        <Path d={BODY_PATH} fill={colors.moonlight} />
-        <Path
-          d={ARM_PATH}
-          fill="none"
-          stroke={colors.onPanelSecondary}
-          strokeWidth={11}
-          strokeLinecap="round"
-        />
-      </Svg>
+      <View>
+        <Svg aria-hidden width="100%" height={height} viewBox="0 0 180 240">
+          <Path
+            d={VIEWFINDER_PATH}
+            fill="none"
+            stroke={colors.moonlight}
+            strokeWidth={2}
+            strokeLinecap="round"
+          />
+          <Path d={NECK_PATH} fill={colors.moonlight} />
+          <Circle cx={66} cy={27} r={8} fill={colors.outline} />
+          <Circle cx={83} cy={35} r={17} fill={colors.outline} />
+          <Circle cx={88} cy={41} r={13} fill={colors.moonlight} />
+          <Path d={BODY_PATH} fill={colors.decorative} />
+          <Path d={ARM_PATH} fill="none" stroke={colors.moonlight} strokeWidth={11} strokeLinecap="round" />
+        </Svg>
+      </View>
       <AppText variant="heading" color="onPanel" align="center">{t`Your first belly photo`}</AppText>
     </NightPanel>
   );

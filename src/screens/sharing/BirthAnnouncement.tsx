@@ -2,6 +2,7 @@ import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/src/components/text/AppText';
+import { Icon } from '@/src/components/text/Icon';
 import { MonthProgressIndicator } from '@/src/screens/today/MonthProgressIndicator';
 import { MONTH_COUNT } from '@/src/shared/pregnancy/gestation';
 import { RADIUS, SPACING } from '@/src/shared/theme/metrics';
@@ -20,7 +21,7 @@ function getHeadingVariant({ length }: string): 'display' | 'title' | 'heading' 
 }
 
 interface BirthAnnouncementProps {
-  /** Without it, the picture shows ten lit moons. */
+  /** Without it, the picture shows a heart among the ten moons. */
   photoFileName?: string;
   heading: string;
   dateLine: string;
@@ -38,7 +39,9 @@ export function BirthAnnouncement({
   return (
     <View style={styles.announcement}>
       {photoFileName === undefined ? (
-        <MonthProgressIndicator currentMonth={MONTH_COUNT} size={MOON_RING_SIZE} />
+        <MonthProgressIndicator currentMonth={MONTH_COUNT} size={MOON_RING_SIZE}>
+          <Icon name="heart" size={MOON_RING_SIZE / 2} color="moonlight" />
+        </MonthProgressIndicator>
       ) : (
         <View style={[styles.arch, { borderColor: colors.moonlight }]}>
           <View style={styles.photo}>
@@ -56,11 +59,9 @@ export function BirthAnnouncement({
       {figureLines.map((line, index) => (
         <AppText
           key={index}
-          variant="label"
+          variant={figureLines.length > 1 ? 'captionLabel' : 'label'}
           color="moonlight"
           align="center"
-          numberOfLines={1}
-          ellipsizeMode="middle"
         >
           {line}
         </AppText>

@@ -26,13 +26,12 @@ const STAR_PATH = 'M0 -5Q0.7 -0.7 5 0Q0.7 0.7 0 5Q-0.7 0.7 -5 0Q-0.7 -0.7 0 -5Z'
 const STARS = [
   { x: 32, y: 34, scale: 1.3 },
   { x: 66, y: 18, scale: 0.6 },
-  { x: 18, y: 66, scale: 0.6 },
   { x: 304, y: 20, scale: 0.7 },
   { x: 334, y: 48, scale: 1.1 },
-  { x: 24, y: 408, scale: 0.7 },
-  { x: 54, y: 430, scale: 1 },
-  { x: 330, y: 420, scale: 1.3 },
-  { x: 296, y: 434, scale: 0.6 },
+  { x: 26, y: 426, scale: 0.7 },
+  { x: 56, y: 434, scale: 1 },
+  { x: 328, y: 428, scale: 1.2 },
+  { x: 296, y: 438, scale: 0.6 },
 ];
 
 interface PictureCanvasProps {
@@ -90,7 +89,7 @@ const styles = StyleSheet.create({
   sky: {
     width: WIDTH,
     height: HEIGHT,
-    gap: SPACING.sm,
+    gap: SPACING.md,
     padding: SPACING.lg,
     paddingBottom: SPACING.md,
     borderRadius: 0,

@@ -48,7 +48,7 @@ export function SharePictureView({
           </PictureCanvas>
         </SetPhotoStatusesContext>
         {children && <RowCard>{children}</RowCard>}
-        <Footnote text={t`Only what you see is shared, with no location or other hidden details.`} />
+        <Footnote text={t`No location or hidden details go with it.`} />
       </ScrollContent>
       <ActionFooter>
         <FieldError

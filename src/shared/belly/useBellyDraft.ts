@@ -20,8 +20,8 @@ export interface BellyDraft {
   /** The one that Save keeps. It is the newest until the user selects another. */
   selectedPhoto: BellyPhoto | undefined;
   isBusy: boolean;
-  /** Why a camera photo is not stored yet. */
-  importError: unknown;
+  /** A camera photo could not be stored, and waits for `retryImport`. */
+  hasFailedPhoto: boolean;
   saveError: Error | null;
   addPhoto: (source: PhotoSource) => void;
   selectPhoto: (photoId: string) => void;
@@ -73,7 +73,7 @@ export function useBellyDraft(edit: DiaryEdit, onSaved: (photo: BellyPhoto) => v
     newPhotos,
     selectedPhoto,
     isBusy: progress !== null || saveMutation.isPending,
-    importError: failedPhotos[0]?.error,
+    hasFailedPhoto: failedPhotos.length > 0,
     saveError: saveMutation.error,
     addPhoto(source) {
       // The screen can have been open since an earlier day.
