@@ -1,4 +1,5 @@
 import { pickFiles } from '../support/diary';
+import { pressControl } from '../support/preview';
 import {
   createFailureStep,
   createFillStep,
@@ -9,7 +10,6 @@ import {
   EMPTY,
   SAMPLE,
 } from './steps';
-import { pressControl } from '../support/preview';
 
 const BORN = { scenario: 'born' };
 const SECOND = { scenario: 'second' };
@@ -63,6 +63,12 @@ export const PICTURE_STATES = [
     openWeekCard,
     createCheckStep('Show the names'),
     createCheckStep('Show the due date'),
+  ),
+  defineState(
+    'share-week-no-drawing',
+    SAMPLE,
+    createSqlStep("INSERT INTO settings VALUES ('babyDrawingVisible', 'false')"),
+    openWeekCard,
   ),
   defineState('share-week-error', SAMPLE, openWeekCard, createFailureStep(/^writeFile/), 'Share picture'),
   defineState('share-birth', BORN, 'Share the news'),

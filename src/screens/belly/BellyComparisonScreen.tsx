@@ -4,8 +4,10 @@ import { IconButton } from '@/src/components/buttons/IconButton';
 import { Card } from '@/src/components/cards/Card';
 import { ScreenHeader } from '@/src/components/headers/ScreenHeader';
 import { ScrollContent } from '@/src/components/layout/ScrollContent';
+import { IconMedallion } from '@/src/components/status/IconMedallion';
+import { QueryFallback } from '@/src/components/status/QueryFallback';
+import { StatusView } from '@/src/components/status/StatusView';
 import { Footnote } from '@/src/components/text/Footnote';
-import { DiaryFallback } from '@/src/screens/diary/DiaryFallback';
 import { findSameWeekPhoto, getPhotoAge, isTakenInPregnancy } from '@/src/shared/belly/bellyPhotos';
 import { useBellyPhotos } from '@/src/shared/belly/useBellyPhotos';
 import { useRootNavigation } from '@/src/shared/navigation/useRootNavigation';
@@ -33,7 +35,22 @@ export function BellyComparisonScreen(): ReactElement {
   const rightPhoto = photos.find(({ id }) => id === selection.rightPhotoId) ?? photos.at(-1);
   const defaultLeftPhoto = series && rightPhoto ? findSameWeekPhoto(leftPhotos, rightPhoto) : photos[0];
   const leftPhoto = leftPhotos.find(({ id }) => id === selection.leftPhotoId) ?? defaultLeftPhoto;
-  if (!leftPhoto || !rightPhoto) return <DiaryFallback title={t`Side by side`} query={photosQuery} />;
+  if (!leftPhoto || !rightPhoto) {
+    return (
+      <>
+        <ScreenHeader title={t`Side by side`} exit="back" />
+        {photosQuery.data ? (
+          <StatusView
+            illustration={<IconMedallion icon="compare" />}
+            title={t`No photos here`}
+            message={t`Add belly photos to your diary to see two of them side by side.`}
+          />
+        ) : (
+          <QueryFallback query={photosQuery} />
+        )}
+      </>
+    );
+  }
 
   const { week } = getPhotoAge(rightPhoto);
   const isWeekMissing =

@@ -1,15 +1,13 @@
 import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { BirthPortrait } from '@/src/components/pregnancy/BirthPortrait';
 import { AppText } from '@/src/components/text/AppText';
-import { Icon } from '@/src/components/text/Icon';
-import { MonthProgressIndicator } from '@/src/screens/today/MonthProgressIndicator';
-import { MONTH_COUNT } from '@/src/shared/pregnancy/gestation';
 import { RADIUS, SPACING } from '@/src/shared/theme/metrics';
 import { useTheme } from '@/src/shared/theme/useTheme';
 import { PicturePhoto } from './PicturePhoto';
 
-const MOON_RING_SIZE = 200;
+const EMBLEM_SIZE = 176;
 
 /** A longer heading takes the smaller type. */
 const MAX_DISPLAY_HEADING_LENGTH = 10;
@@ -21,7 +19,7 @@ function getHeadingVariant({ length }: string): 'display' | 'title' | 'heading' 
 }
 
 interface BirthAnnouncementProps {
-  /** Without it, the picture shows a heart among the ten moons. */
+  /** Without it, the picture shows the emblem. */
   photoFileName?: string;
   heading: string;
   dateLine: string;
@@ -39,9 +37,7 @@ export function BirthAnnouncement({
   return (
     <View style={styles.announcement}>
       {photoFileName === undefined ? (
-        <MonthProgressIndicator currentMonth={MONTH_COUNT} size={MOON_RING_SIZE}>
-          <Icon name="heart" size={MOON_RING_SIZE / 2} color="moonlight" />
-        </MonthProgressIndicator>
+        <BirthPortrait fileName={null} size={EMBLEM_SIZE} />
       ) : (
         <View style={[styles.arch, { borderColor: colors.moonlight }]}>
           <View style={styles.photo}>

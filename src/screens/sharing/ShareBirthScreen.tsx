@@ -2,7 +2,6 @@ import { t } from '@lingui/core/macro';
 import { useState, type ReactElement } from 'react';
 import { CheckRow } from '@/src/components/fields/CheckRow';
 import { ListRow } from '@/src/components/lists/ListRow';
-import { DiaryFallback } from '@/src/screens/diary/DiaryFallback';
 import { useActiveBabies } from '@/src/shared/babies/useBabies';
 import { useLocalClock } from '@/src/shared/dates/useToday';
 import { useDiaryEntry } from '@/src/shared/diary/useDiary';
@@ -26,9 +25,8 @@ export function ShareBirthScreen(): ReactElement {
   const entryQuery = useDiaryEntry(getBirthEntryId(id));
   const [isPhotoShown, setPhotoShown] = useState(true);
   const [areFiguresShown, setFiguresShown] = useState(true);
-  const title = t`Share the news`;
   if (!isBirthVisible || endDate === null) return <NoPictureView />;
-  if (entryQuery.data === undefined) return <DiaryFallback title={title} query={entryQuery} />;
+  if (entryQuery.data === undefined) return <NoPictureView query={entryQuery} />;
 
   const photo = entryQuery.data?.photos[0];
   const { heading, dateLine, figureLines } = buildAnnouncementText(babies, endDate, {
@@ -39,7 +37,7 @@ export function ShareBirthScreen(): ReactElement {
 
   return (
     <SharePictureView
-      title={title}
+      title={t`Share the news`}
       fileName="welcome.jpg"
       description={joinLabels(t`Welcome`, heading, dateLine, ...shownFigureLines)}
       picture={

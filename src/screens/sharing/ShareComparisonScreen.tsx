@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { BellyPair } from '@/src/components/belly/BellyPair';
 import { AppText } from '@/src/components/text/AppText';
-import { DiaryFallback } from '@/src/screens/diary/DiaryFallback';
 import { formatPairTitle, formatSpokenPair } from '@/src/shared/belly/bellyText';
 import { useBellyPhotos } from '@/src/shared/belly/useBellyPhotos';
 import type { RootScreenProps } from '@/src/shared/navigation/routeParams';
@@ -20,13 +19,11 @@ export function ShareComparisonScreen({ route }: RootScreenProps<'ShareCompariso
   const allPhotos = [...photos, ...earlierSeries.flatMap((series) => series.photos)];
   const leftPhoto = allPhotos.find(({ id }) => id === route.params.leftPhotoId);
   const rightPhoto = allPhotos.find(({ id }) => id === route.params.rightPhotoId);
-  const title = t`Share side by side`;
 
-  if (!arePhotosVisible) return <NoPictureView />;
-  if (!leftPhoto || !rightPhoto) return <DiaryFallback title={title} query={photosQuery} />;
+  if (!arePhotosVisible || !leftPhoto || !rightPhoto) return <NoPictureView query={photosQuery} />;
   return (
     <SharePictureView
-      title={title}
+      title={t`Share side by side`}
       fileName="side-by-side.jpg"
       description={formatSpokenPair(leftPhoto, rightPhoto)}
       picture={

@@ -1,10 +1,6 @@
 import { plural, t } from '@lingui/core/macro';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { CheckRow } from '@/src/components/fields/CheckRow';
-import { BabyDrawing } from '@/src/components/pregnancy/BabyDrawing';
-import { AppText } from '@/src/components/text/AppText';
-import { CENTER_FRACTION, MonthProgressIndicator } from '@/src/screens/today/MonthProgressIndicator';
 import { formatBabyNames } from '@/src/shared/babies/babyText';
 import { useActiveBabies } from '@/src/shared/babies/useBabies';
 import { formatMediumDate, formatWeekCount } from '@/src/shared/dates/dateText';
@@ -14,17 +10,15 @@ import type { RootScreenProps } from '@/src/shared/navigation/routeParams';
 import { DAYS_PER_WEEK, getDateOfGestDay, getGestationalAge } from '@/src/shared/pregnancy/gestation';
 import { usePregnancy, usePregnancyPolicy } from '@/src/shared/pregnancy/usePregnancy';
 import { useSettings } from '@/src/shared/settings/useSettings';
-import { SPACING } from '@/src/shared/theme/metrics';
 import { getSizeText } from '@/src/shared/weekGuide/sizeText';
 import { NoPictureView } from './NoPictureView';
 import { SharePictureView } from './SharePictureView';
-
-const MOON_RING_SIZE = 264;
+import { WeekCard } from './WeekCard';
 
 export function ShareWeekScreen({ route }: RootScreenProps<'ShareWeek'>): ReactElement {
   const { dueDate } = usePregnancy();
   const { isCountdownVisible } = usePregnancyPolicy();
-  const { babyDrawingVisible, weightUnit } = useSettings();
+  const { weightUnit } = useSettings();
   const babies = useActiveBabies();
   const today = useToday();
   const [isNameShown, setNameShown] = useState(false);
@@ -47,32 +41,7 @@ export function ShareWeekScreen({ route }: RootScreenProps<'ShareWeek'>): ReactE
       fileName={`week-${week}.jpg`}
       description={joinLabels(formatWeekCount(week), sizeLine, detailLine)}
       picture={
-        <View style={styles.picture}>
-          <MonthProgressIndicator currentMonth={month} size={MOON_RING_SIZE}>
-            {babyDrawingVisible && (
-              <BabyDrawing week={week} hasTwins={hasTwins} size={MOON_RING_SIZE * CENTER_FRACTION} />
-            )}
-          </MonthProgressIndicator>
-          <AppText variant="display" color="onPanel">
-            {formatWeekCount(week)}
-          </AppText>
-          {sizeLine && (
-            <AppText color="onPanelSecondary" align="center">
-              {sizeLine}
-            </AppText>
-          )}
-          {detailLine !== '' && (
-            <AppText
-              variant="label"
-              color="moonlight"
-              align="center"
-              numberOfLines={2}
-              style={styles.details}
-            >
-              {detailLine}
-            </AppText>
-          )}
-        </View>
+        <WeekCard week={week} month={month} hasTwins={hasTwins} sizeLine={sizeLine} detailLine={detailLine} />
       }
     >
       {names !== '' && (
@@ -86,8 +55,3 @@ export function ShareWeekScreen({ route }: RootScreenProps<'ShareWeek'>): ReactE
     </SharePictureView>
   );
 }
-
-const styles = StyleSheet.create({
-  picture: { alignItems: 'center' },
-  details: { marginTop: SPACING.xs },
-});
