@@ -144,6 +144,7 @@ function listBrokenWords(page) {
     const brokenWords = [];
     const walker = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
     while (walker.nextNode()) {
+      if (walker.currentNode.parentElement.closest('[aria-hidden="true"]')) continue;
       for (const { 0: word, index } of walker.currentNode.data.matchAll(/\p{L}+/gu)) {
         const range = new Range();
         range.setStart(walker.currentNode, index);

@@ -86,11 +86,12 @@ export const CalendarRow = memo(function CalendarRow({
   }
 
   const dateText = (
-    <View style={[styles.date, { minWidth: 94 * fontScale }]}>
+    <View style={[styles.date, !isLargeText && { minWidth: 94 * fontScale }]}>
       <AppText
         variant={isWeekend ? 'captionLabel' : 'caption'}
         color={isWeekend ? 'accent' : 'textSecondary'}
-        style={{ minWidth: 30 * fontScale }}
+        maxScale={MAX_DETAIL_SCALE}
+        style={{ minWidth: 30 * Math.min(fontScale, MAX_DETAIL_SCALE) }}
       >
         {formatWeekday(date)}
       </AppText>

@@ -4,7 +4,7 @@ import type { Theme } from '@/src/shared/theme/useTheme';
 
 const MIN_ROW_HEIGHT = 58;
 
-/** The most that a row's second line grows, so that its marks and its month fit side by side. */
+/** The most that a row's weekday, marks and month grow, so that each line fits 320 points. */
 export const MAX_DETAIL_SCALE = 1.4;
 
 /** Returns the height of every Calendar row and header. A row with large text has a second line of marks. */

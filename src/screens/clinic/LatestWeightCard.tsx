@@ -40,7 +40,8 @@ export function LatestWeightCard({ babyNumber }: LatestWeightCardProps): ReactEl
     const weekAndDate = joinDetails(formatWeightWeek(pregnancy, latest), date);
     if (subject === 'baby' || first === latest) return weekAndDate;
     const change = formatWeightChange(first, latest, weightUnit);
-    const firstDate = formatMonthDay(first.date);
+    // A no-break space keeps the date on one line of the narrow card.
+    const firstDate = formatMonthDay(first.date).replace(/ /g, '\u00A0');
     return [weekAndDate, t`${change} since ${firstDate}`].join('\n');
   }
 

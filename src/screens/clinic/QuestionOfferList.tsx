@@ -66,5 +66,5 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.thumbnail,
   },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, minHeight: MIN_TOUCH_SIZE },
-  text: { flex: 1, paddingVertical: SPACING.xs },
+  text: { flex: 1, paddingVertical: SPACING.sm },
 });

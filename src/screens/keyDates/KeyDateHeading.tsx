@@ -68,6 +68,7 @@ const styles = StyleSheet.create({
     columnGap: SPACING.sm,
     minHeight: MIN_TOUCH_SIZE + SPACING.md,
     paddingTop: SPACING.md,
+    paddingBottom: SPACING.xs,
     paddingHorizontal: SPACING.xs,
   },
   dates: { justifyContent: 'center', minHeight: MIN_TOUCH_SIZE },
