@@ -62,6 +62,7 @@ export function createFakeTransferServices(fileSystem: FileSystem): FakeTransfer
     directoryPicker: { pickDirectory: async () => ({ copyFile }) },
     shareSheet: { shareFile },
     printer: { printToPdf },
+    fontFiles: { readHeadingFont: async () => new TextEncoder().encode('font') },
     imageCache: { clearCache: async () => undefined },
   };
 }

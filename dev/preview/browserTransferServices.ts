@@ -1,6 +1,8 @@
+import { Asset } from 'expo-asset';
 import type { FakeServices } from '@/dev/fakes/createFakeServices';
 import { getPickedDocumentDirectoryUri } from '@/src/shared/backup/temporaryFiles';
 import type { TransferServices } from '@/src/shared/services/transferServices';
+import { FONT_ASSETS } from '@/src/shared/theme/typography';
 import { chooseFiles, downloadFile } from './browserFiles';
 
 export function createBrowserTransferServices({ fileSystem }: FakeServices): Partial<TransferServices> {
@@ -16,6 +18,12 @@ export function createBrowserTransferServices({ fileSystem }: FakeServices): Par
           return fileSystem.getFileSize(sourceUri);
         },
       }),
+    },
+    fontFiles: {
+      async readHeadingFont() {
+        const response = await fetch(Asset.fromModule(FONT_ASSETS.Fraunces_600SemiBold).uri);
+        return new Uint8Array(await response.arrayBuffer());
+      },
     },
     shareSheet: { shareFile: (uri) => downloadFile(fileSystem, uri) },
   };

@@ -1,6 +1,7 @@
 import fs from 'node:fs';
 import JSZip from 'jszip';
 import { buildUpload, chooseFile } from '../support/backupFlows';
+import { BOOK_STATES } from './bookStates';
 import {
   createFailureStep,
   createFileStep,
@@ -8,7 +9,6 @@ import {
   createHeadingStep,
   createScrollStep,
   defineState,
-  EMPTY,
   SAMPLE,
 } from './steps';
 
@@ -24,13 +24,6 @@ function stallPhotoReads(page) {
   });
 }
 
-function deletePhotoFile(page) {
-  return page.evaluate(() => {
-    const { files } = window.fakeServices.fileSystem;
-    files.delete([...files.keys()].find((uri) => uri.includes('/photos/')));
-  });
-}
-
 async function chooseNewerBackup(page) {
   const zip = new JSZip().file('manifest.json', '{"format":"pregcal-backup","version":99}');
   await chooseFile(page, buildUpload(await zip.generateAsync({ type: 'nodebuffer' })));
@@ -42,7 +35,6 @@ async function chooseDamagedBackup(page) {
   await chooseFile(page, buildUpload(bytes));
 }
 
-const openEpub = ['Settings', /^Export diary as EPUB/];
 const openBackup = ['Settings', /^Full backup/];
 const openRestore = ['Settings', /^Restore from a file/];
 const chooseBackup = [createFileStep(BACKUP_PATH), createHeadingStep('Restore this backup?')];
@@ -50,24 +42,7 @@ const chooseTruncatedBackup = createFileStep(buildUpload(fs.readFileSync(BACKUP_
 const waitForRejection = createHeadingStep('This file is not a backup from the app');
 
 export const BACKUP_STATES = [
-  defineState('export-epub', SAMPLE, openEpub, createHeadingStep('Your diary as a book')),
-  defineState('export-epub-empty', EMPTY, openEpub, createHeadingStep('Nothing to export yet')),
-  defineState(
-    'export-epub-ready',
-    SAMPLE,
-    openEpub,
-    deletePhotoFile,
-    'Make and share the book',
-    createHeadingStep('Your book is ready'),
-  ),
-  defineState(
-    'export-epub-failed',
-    SAMPLE,
-    openEpub,
-    createFailureStep(/^appendBytes/),
-    'Make and share the book',
-    createHeadingStep('Not enough space'),
-  ),
+  ...BOOK_STATES,
   defineState('backup', SAMPLE, openBackup, createHeadingStep('All in one file')),
   defineState(
     'backup-progress',

@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import { test } from '@playwright/test';
 import { pressButton } from './preview';
 
@@ -12,16 +13,36 @@ export function waitForHeading(page, name) {
 
 /** Presses the button `name` and returns the path of the file that the browser downloads. */
 async function downloadFile(page, name) {
-  const [download] = await Promise.all([page.waitForEvent('download'), pressButton(page, name)]);
+  const [download] = await Promise.all([
+    page.waitForEvent('download', { timeout: 90_000 }),
+    pressButton(page, name),
+  ]);
   const path = test.info().outputPath(download.suggestedFilename());
   await download.saveAs(path);
   return path;
 }
 
-export async function downloadEpub(page) {
-  await pressButton(page, /^Export diary as EPUB/);
-  const path = await downloadFile(page, 'Make and share the book');
+/** Makes the book from Settings, and returns there. */
+async function downloadBook(page, buttonName) {
+  await pressButton(page, /^Your book/);
+  const path = await downloadFile(page, buttonName);
   await pressButton(page, 'Done');
+  await pressButton(page, 'Back');
+  return path;
+}
+
+export function downloadEpub(page) {
+  return downloadBook(page, 'E-book (EPUB)');
+}
+
+/** Prints the HTML that a phone's printer would get, and returns the path of the PDF. */
+export async function downloadPdf(page) {
+  const htmlPath = await downloadBook(page, 'PDF to print');
+  const path = htmlPath.replace(/\.html$/, '');
+  const printPage = await page.context().newPage();
+  await printPage.setContent(readFileSync(htmlPath, 'utf8'));
+  await printPage.pdf({ path, preferCSSPageSize: true });
+  await printPage.close();
   return path;
 }
 
@@ -40,4 +61,12 @@ export async function chooseFile(page, file) {
 
 export function buildUpload(buffer) {
   return { name: 'x.pregbackup', mimeType: 'application/octet-stream', buffer };
+}
+
+export async function restoreFromSetup(page, file) {
+  await pressButton(page, 'Restore from a backup');
+  await chooseFile(page, file);
+  await pressButton(page, 'Restore');
+  await pressButton(page, 'Done');
+  await waitForHeading(page, 'Today');
 }

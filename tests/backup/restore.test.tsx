@@ -44,9 +44,10 @@ it('three entries return from an EPUB with their photos', async () => {
   records.entries.push(buildDiaryEntry());
   const services = await renderApp({ records });
   const { entries, photos } = await readStorageState(services);
-  await openSettingsRow(/^Export diary as EPUB/);
-  await pressButton('Make and share the book');
+  await openSettingsRow(/^Your book/);
+  await pressButton('E-book (EPUB)');
   await pressButton('Done');
+  await pressButton('Back');
   await confirmDeleteAll();
 
   await restoreFromSetup(services, [...services.sharedFiles.values()][0]);
@@ -135,6 +136,26 @@ describe('the preview', () => {
     expect(
       await screen.findByText(/^Replaces only the diary.*Deletes 2 entries and 3 photos/),
     ).toBeOnTheScreen();
+  });
+
+  it('says that an EPUB keeps the entries that are left out of the book', async () => {
+    const records = buildFullRecordSet();
+    records.entries[0].isExcludedFromBook = 1;
+
+    await chooseFileFromSettings(await createArchiveBytes(records, 'epub'), records);
+
+    expect(
+      await screen.findByText(
+        /Nothing on this phone is lost. Entries that you left out of the book stay too.$/,
+      ),
+    ).toBeOnTheScreen();
+  });
+
+  it('counts entries and photos in tiles, and other records in one line', async () => {
+    await chooseFileFromSettings(await createArchiveBytes(buildFullRecordSet()));
+
+    expect(await screen.findByText('With 1 weight and 1 appointment.')).toBeOnTheScreen();
+    expect(screen.getByRole('group', { name: '3 photos' })).toBeOnTheScreen();
   });
 
   it('leaves no temporary file after Cancel', async () => {

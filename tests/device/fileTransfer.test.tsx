@@ -6,6 +6,7 @@ import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import JSZip from 'jszip';
 import { Platform } from 'react-native';
+import { createFakeViewCapture } from '@/dev/fakes/fakeViewCapture';
 import { createDeviceFileSystem } from '@/src/device/deviceFileSystem';
 import { deviceTransferServices } from '@/src/device/deviceTransferServices';
 import { findHeading, openSettingsRow } from '@/tests/support/backupFlows';
@@ -42,22 +43,20 @@ beforeEach(async () => {
   resetMockFileSystem();
   shareAsync.mockReset().mockResolvedValue();
   const records = buildRecordSet({ entries: [buildDiaryEntry({ title: 'First kicks' })] });
+  const fakeServices = await createSeededServices({ records });
+  const fileSystem = createDeviceFileSystem();
   services = {
-    ...(await createSeededServices({ records })),
+    ...fakeServices,
     ...deviceTransferServices,
-    fileSystem: createDeviceFileSystem(),
+    fileSystem,
+    fontFiles: fakeServices.fontFiles,
+    viewCapture: createFakeViewCapture(fileSystem),
   };
   await launchApp(services);
 });
 
 it.each([
-  [
-    'book',
-    /^Export diary as EPUB/,
-    'Make and share the book',
-    'application/epub+zip',
-    'org.idpf.epub-container',
-  ],
+  ['book', /^Your book/, 'E-book (EPUB)', 'application/epub+zip', 'org.idpf.epub-container'],
   ['backup', /^Full backup/, 'Share', 'application/octet-stream', 'public.data'],
 ])('passes a complete %s and its types to the share sheet', async (_, rowName, buttonName, mimeType, UTI) => {
   await openSettingsRow(rowName);

@@ -115,7 +115,7 @@ describe('an open earlier pregnancy', () => {
 
   it('makes a book of its own diary', async () => {
     await pressButton('Make the book');
-    await pressButton('Make and share the book');
+    await pressButton('E-book (EPUB)');
     await findHeading('Your book is ready');
 
     const archive = await stageBytes(await createBackupContext(), [...services.sharedFiles.values()][0]);

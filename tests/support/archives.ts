@@ -21,6 +21,11 @@ export const PICKED_URI = 'file:///cache/picked';
 export const REPLACE = { mode: 'replace', answers: {} };
 export const MERGE = { mode: 'merge', answers: {} };
 
+export const BOOK_REQUEST = {
+  pregnancyId: PREGNANCY_ID,
+  assets: { coverBytes: new TextEncoder().encode('cover'), fontBytes: new TextEncoder().encode('font') },
+};
+
 export function createTaskControl(overrides = {}) {
   return { signal: new AbortController().signal, onProgress: () => undefined, ...overrides };
 }
@@ -49,12 +54,12 @@ export function buildFullRecordSet(overrides = {}) {
 export async function createBackupContext(records) {
   return {
     ...(await createTestStorage(records)),
-    clock: { getNow: () => new Date(EXPORTED_AT), getTimeZone: () => 'UTC' },
+    clock: { getNow: () => new Date(EXPORTED_AT), getTimeZone: () => 'UTC', uses24HourClock: () => true },
   };
 }
 
 export async function exportBytes(context, type = 'fullBackup', pregnancyId = PREGNANCY_ID) {
-  const file = await exportArchive(context, { type, pregnancyId }, createTaskControl());
+  const file = await exportArchive(context, { ...BOOK_REQUEST, type, pregnancyId }, createTaskControl());
   return context.fileSystem.readFile(file.uri);
 }
 

@@ -1,20 +1,21 @@
 import { t } from '@lingui/core/macro';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card } from '@/src/components/cards/Card';
 import { AppText } from '@/src/components/text/AppText';
 import { Footnote } from '@/src/components/text/Footnote';
 import { formatByteCount } from '@/src/shared/backup/backupText';
-import type { ExportedFile } from '@/src/shared/backup/exportArchive';
+import type { ExportedFile } from '@/src/shared/backup/exportedFile';
 import { formatRowCount } from '@/src/shared/database/RecordType';
 import { PHOTO_TYPE } from '@/src/shared/diary/diaryRecords';
 import { SPACING } from '@/src/shared/theme/metrics';
 
 interface ExportedFileCardProps {
   file: ExportedFile;
+  children?: ReactNode;
 }
 
-export function ExportedFileCard({ file }: ExportedFileCardProps): ReactElement {
+export function ExportedFileCard({ file, children }: ExportedFileCardProps): ReactElement {
   const { fileName, byteCount, missingPhotoCount } = file;
   const missingPhotos = formatRowCount(PHOTO_TYPE, missingPhotoCount);
   return (
@@ -28,6 +29,7 @@ export function ExportedFileCard({ file }: ExportedFileCardProps): ReactElement 
           {t`Left out: ${missingPhotos} that this phone no longer has.`}
         </AppText>
       )}
+      {children}
     </Card>
   );
 }

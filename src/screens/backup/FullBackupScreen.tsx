@@ -15,7 +15,7 @@ import { TaskResultView } from '@/src/components/status/TaskResultView';
 import { Footnote } from '@/src/components/text/Footnote';
 import { formatLastBackup } from '@/src/shared/backup/backupText';
 import { useRecordCounts } from '@/src/shared/backup/useBackupStatus';
-import { useFullBackup } from '@/src/shared/backup/useExport';
+import { useFullBackup } from '@/src/shared/backup/useFullBackup';
 import { useLocalClock } from '@/src/shared/dates/useToday';
 import type { RootScreenProps } from '@/src/shared/navigation/routeParams';
 import { useSettings } from '@/src/shared/settings/useSettings';
@@ -64,7 +64,7 @@ export function FullBackupScreen({ navigation, route }: RootScreenProps<'FullBac
           title={t`All in one file`}
           message={lastBackup}
         >
-          <RecordCountTiles counts={counts.data} type="fullBackup" />
+          <RecordCountTiles counts={counts.data} />
         </IntroCard>
         <Button
           label={t`Save to Files`}

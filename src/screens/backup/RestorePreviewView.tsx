@@ -36,7 +36,7 @@ export function RestorePreviewView({ checked, onRestore, onCancel }: RestorePrev
   return (
     <ScrollContent>
       <IntroCard title={title} message={describeArchive(archive, timeZone)}>
-        <RecordCountTiles counts={countRecords(archive.records)} type={archive.type} />
+        <RecordCountTiles counts={countRecords(archive.records)} />
       </IntroCard>
       {snapshot.records.pregnancies.length === 0 ? (
         <Button label={t`Restore`} onPress={() => onRestore({ mode: 'replace', answers: {} })} />
@@ -56,7 +56,12 @@ function RestoreChoices({
   const [answers, setAnswers] = useState<MergeAnswers>({});
   const previewChanges = (mode: RestoreChoice['mode']): RecordChanges =>
     planRestore(snapshot, archive, { mode, answers }, clock.getNow()).changes;
-  const replacementText = describeReplacement(previewChanges('replace'), archive.type);
+  const hasKeptEntries =
+    archive.type === 'epub' && snapshot.records.entries.some((entry) => entry.isExcludedFromBook);
+  const replacementText = joinSentences([
+    describeReplacement(previewChanges('replace'), archive.type),
+    ...(hasKeptEntries ? [t`Entries that you left out of the book stay too.`] : []),
+  ]);
 
   async function confirmReplacement(): Promise<void> {
     const choice = await showDialog({

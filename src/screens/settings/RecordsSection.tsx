@@ -18,8 +18,8 @@ export function RecordsSection(): ReactElement {
       <RowCard>
         <ListRow
           icon="book-open-page-variant-outline"
-          title={t`Export diary as EPUB`}
-          subtitle={t`An e-book to read anywhere`}
+          title={t`Your book`}
+          subtitle={t`Export the diary as EPUB or PDF`}
           onPress={() => navigation.navigate('Book')}
         />
         <ListRow

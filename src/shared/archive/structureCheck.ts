@@ -50,8 +50,8 @@ export function createXmlCheck(): StructureCheck {
   };
 }
 
-export function assertJsonWithinLimits(text: string): void {
-  const checkChunk = createJsonCheck();
+/** Several texts count together if they share `checkChunk`. */
+export function assertJsonWithinLimits(text: string, checkChunk = createJsonCheck()): void {
   for (let offset = 0; offset < text.length; offset += CHUNK_LENGTH) {
     checkChunk(new TextEncoder().encode(text.slice(offset, offset + CHUNK_LENGTH)));
   }

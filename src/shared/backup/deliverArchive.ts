@@ -1,21 +1,26 @@
 import { CopyFailedError } from '@/src/shared/archive/archiveErrors';
 import { EPUB_MIME_TYPE } from '@/src/shared/book/epubNames';
 import { SystemUiError } from '@/src/shared/errors/SystemUiError';
+import type { AppServices } from '@/src/shared/services/AppServices';
 import type { PickedDirectory, ShareOptions, ShareSheet } from '@/src/shared/services/transferServices';
 import type { TaskControl } from '@/src/shared/tasks/taskControl';
-import type { ArchiveType } from './archiveSchemas';
 import type { BackupContext } from './BackupContext';
-import { deleteExportedFile, exportArchive, type ExportedFile, type ExportRequest } from './exportArchive';
+import { exportArchive } from './exportArchive';
+import { deleteExportedFile, type ExportedFile } from './exportedFile';
 
 /** Android's storage providers would append `.zip` to the name of an `application/zip` file. */
-const SHARE_OPTIONS: Record<ArchiveType, ShareOptions> = {
+const SHARE_OPTIONS = {
   fullBackup: { mimeType: 'application/octet-stream', uti: 'public.data' },
   epub: { mimeType: EPUB_MIME_TYPE, uti: 'org.idpf.epub-container' },
-};
+  pdf: { mimeType: 'application/pdf', uti: 'com.adobe.pdf' },
+} satisfies Record<string, ShareOptions>;
 
+type FileType = keyof typeof SHARE_OPTIONS;
+
+/** A shared file stays in the cache until the next launch, because the receiving app may read it later. */
 export async function shareExportedFile(
   shareSheet: ShareSheet,
-  type: ArchiveType,
+  type: FileType,
   file: ExportedFile,
 ): Promise<void> {
   await shareSheet.shareFile(file.uri, SHARE_OPTIONS[type]).catch((error: unknown) => {
@@ -23,19 +28,16 @@ export async function shareExportedFile(
   });
 }
 
-/** A shared file stays in the cache until the next launch, because the receiving app may read it later. */
-export async function shareArchive(
-  context: BackupContext,
-  shareSheet: ShareSheet,
-  request: ExportRequest,
-  control: TaskControl,
-): Promise<ExportedFile> {
-  const file = await exportArchive(context, request, control);
+/** Shares `file` for the first time, and deletes it if that fails. */
+export async function shareNewFile(
+  { shareSheet, fileSystem }: Pick<AppServices, 'shareSheet' | 'fileSystem'>,
+  type: FileType,
+  file: ExportedFile,
+): Promise<void> {
   try {
-    await shareExportedFile(shareSheet, request.type, file);
-    return file;
+    await shareExportedFile(shareSheet, type, file);
   } catch (error) {
-    await deleteExportedFile(context.fileSystem, file);
+    await deleteExportedFile(fileSystem, file);
     throw error;
   }
 }

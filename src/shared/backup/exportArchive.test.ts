@@ -3,6 +3,7 @@ import { InsufficientSpaceError } from '@/src/shared/errors/failureCause';
 import { mapRecordTypes } from '@/src/shared/records/recordTypes';
 import { TaskCanceledError } from '@/src/shared/tasks/taskControl';
 import {
+  BOOK_REQUEST,
   buildFullRecordSet,
   createArchiveBytes,
   createBackupContext,
@@ -11,7 +12,7 @@ import {
   readEntryText,
   unzipBytes,
 } from '@/tests/support/archives';
-import { buildDiaryEntry, buildDiaryPhoto, PREGNANCY_ID } from '@/tests/support/builders';
+import { buildDiaryEntry, buildDiaryPhoto } from '@/tests/support/builders';
 import { buildRecordSet } from '@/tests/support/buildRecordSet';
 import { exportArchive } from './exportArchive';
 
@@ -69,7 +70,7 @@ it.each([
   const context = await createBackupContext(buildFullRecordSet());
   context.clock.getTimeZone = () => 'Pacific/Honolulu';
 
-  const file = await exportArchive(context, { type, pregnancyId: PREGNANCY_ID }, createTaskControl());
+  const file = await exportArchive(context, { ...BOOK_REQUEST, type }, createTaskControl());
 
   expect(file.fileName).toBe(expectedName);
 });
@@ -116,7 +117,7 @@ it('writes although the reported free space is too little', async () => {
   context.fileSystem.getAvailableByteCount = () => 0;
 
   await expect(
-    exportArchive(context, { type: 'epub', pregnancyId: PREGNANCY_ID }, createTaskControl()),
+    exportArchive(context, { ...BOOK_REQUEST, type: 'epub' }, createTaskControl()),
   ).resolves.toMatchObject({
     missingPhotoCount: 0,
   });
@@ -127,7 +128,7 @@ it('names the missing space after a write fails', async () => {
   context.disk.availableByteCount = 10;
 
   await expect(
-    exportArchive(context, { type: 'epub', pregnancyId: PREGNANCY_ID }, createTaskControl()),
+    exportArchive(context, { ...BOOK_REQUEST, type: 'epub' }, createTaskControl()),
   ).rejects.toThrow(InsufficientSpaceError);
 });
 

@@ -1,68 +1,65 @@
-import { v4 as createUuid } from 'uuid';
 import type { ArchiveLayout } from '@/src/shared/archive/archiveFormat';
 import { assertWithinLimit } from '@/src/shared/archive/limits';
 import { calculateZipByteCount, writeZip, type ZipSource } from '@/src/shared/archive/writeZip';
-import { selectBookRecords } from '@/src/shared/book/BookRecords';
+import type { BookAssets } from '@/src/shared/book/Book';
 import { buildEpub } from '@/src/shared/book/buildEpub';
-import type { IsoDateTime } from '@/src/shared/dates/calendarDate';
 import { getLocalDateTime } from '@/src/shared/dates/timeZone';
-import { listReferencedFileNames, mapPhotoFiles } from '@/src/shared/diary/photoFileReferences';
-import { getPhotoUri, readPhotoSizes } from '@/src/shared/diary/photoFiles';
+import { getPhotoUri } from '@/src/shared/diary/photoFiles';
 import { ExpectedError } from '@/src/shared/errors/failureCause';
-import { runCleanupSteps } from '@/src/shared/errors/runCleanupSteps';
-import { filterByPregnancy } from '@/src/shared/records/recordReferences';
 import { selectRecordSet } from '@/src/shared/records/recordSetRepository';
 import { assertFreeSpace } from '@/src/shared/services/assertFreeSpace';
-import { deletePathIfPresent } from '@/src/shared/services/deletePathIfPresent';
 import type { FileSystem } from '@/src/shared/services/FileSystem';
 import type { TaskControl } from '@/src/shared/tasks/taskControl';
-import type { ArchiveType } from './archiveSchemas';
 import type { BackupContext } from './BackupContext';
+import { dropMissingPhotos, type PhotoFiles } from './dropMissingPhotos';
+import {
+  deleteExportedFile,
+  formatBookFileName,
+  getNewExportDirectoryUri,
+  type ExportedFile,
+} from './exportedFile';
 import { buildFullBackup } from './fullBackup';
-import { getExportDirectoryUri } from './temporaryFiles';
+import { loadBook } from './loadBook';
 
-export type ExportRequest = { type: 'fullBackup' } | { type: 'epub'; pregnancyId: string };
+export type ExportRequest =
+  { type: 'fullBackup' } | { type: 'epub'; pregnancyId: string; assets: BookAssets };
 
-export interface ExportedFile {
-  /** Holds only this file, so a later export cannot overwrite it while another app reads it. */
-  directoryUri: string;
+interface PreparedArchive extends PhotoFiles {
   fileName: string;
-  uri: string;
-  byteCount: number;
-  exportedAt: IsoDateTime;
-  /** Photos left out because their file is missing. */
-  missingPhotoCount: number;
+  layout: ArchiveLayout;
 }
 
-/** A backup's name has the time too, because Save to Files never overwrites a file. */
-function formatFileName(type: ArchiveType, localDateTime: string): string {
-  if (type === 'epub') return `Tenmoon-diary-${localDateTime.slice(0, 10)}.epub`;
-  return `Tenmoon-backup-${localDateTime.replace('T', '-').replaceAll(':', '')}.pregbackup`;
+async function prepareArchive(
+  context: BackupContext,
+  request: ExportRequest,
+  now: Date,
+): Promise<PreparedArchive> {
+  const localDateTime = getLocalDateTime(now, context.clock.getTimeZone());
+  if (request.type === 'epub') {
+    const loadedBook = await loadBook(context, request.pregnancyId);
+    const layout = buildEpub(loadedBook, request.assets, now.toISOString());
+    return { ...loadedBook.photoFiles, layout, fileName: formatBookFileName(localDateTime, '.epub') };
+  }
+  const storedRecords = await context.storage.runOperation(selectRecordSet);
+  const { records, photoFiles } = await dropMissingPhotos(context.fileSystem, storedRecords);
+  // The name has the time too, because Save to Files never overwrites a file.
+  const fileName = `Tenmoon-backup-${localDateTime.replace('T', '-').replaceAll(':', '')}.pregbackup`;
+  return { ...photoFiles, layout: buildFullBackup(records, now.toISOString()), fileName };
 }
 
-function createZipSources(
-  fileSystem: FileSystem,
-  layout: ArchiveLayout,
-  photoSizes: Map<string, number>,
-): ZipSource[] {
-  const textSources = Object.entries(layout.textEntries).map(([name, text]) => {
+function createZipSources(fileSystem: FileSystem, { layout, photoSizes }: PreparedArchive): ZipSource[] {
+  const layoutSources = Object.entries(layout.entries).map(([name, content]) => {
     // Given a string, jszip corrupts a surrogate pair that spans two of its chunks.
-    const bytes = new TextEncoder().encode(text);
+    const bytes = typeof content === 'string' ? new TextEncoder().encode(content) : content;
     assertWithinLimit('maxTextByteCount', bytes.length);
     return { name, byteCount: bytes.length, readBytes: async () => bytes };
   });
-  const photoSources = [...photoSizes]
-    .filter(([, byteCount]) => byteCount > 0)
-    .map(([fileName, byteCount]) => {
-      const uri = getPhotoUri(fileSystem, fileName);
-      assertWithinLimit('maxPhotoByteCount', byteCount);
-      return {
-        name: layout.photoNamePrefix + fileName,
-        byteCount,
-        readBytes: () => fileSystem.readFile(uri),
-      };
-    });
-  return [...textSources, ...photoSources];
+  const photoSources = [...photoSizes].map(([fileName, byteCount]) => {
+    const uri = getPhotoUri(fileSystem, fileName);
+    assertWithinLimit('maxPhotoByteCount', byteCount);
+    return { name: layout.photoNamePrefix + fileName, byteCount, readBytes: () => fileSystem.readFile(uri) };
+  });
+  return [...layoutSources, ...photoSources];
 }
 
 async function writeExportedFile(
@@ -82,48 +79,24 @@ async function writeExportedFile(
   if (byteCount !== file.byteCount) throw new Error(`Wrote ${byteCount} bytes, expected ${file.byteCount}`);
 }
 
-/** Never rejects, because the next launch deletes whatever remains. */
-export async function deleteExportedFile(fileSystem: FileSystem, file: ExportedFile): Promise<void> {
-  await runCleanupSteps([() => deletePathIfPresent(fileSystem, file.directoryUri)]);
-}
-
 /** Writes the phone's records to a new file in the cache directory. A failure or a cancel leaves no file. */
 export async function exportArchive(
-  { storage, fileSystem, clock }: BackupContext,
+  context: BackupContext,
   request: ExportRequest,
   control: TaskControl,
 ): Promise<ExportedFile> {
-  const { type } = request;
-  const allRecords = await storage.runOperation(selectRecordSet);
-  const storedRecords =
-    type === 'epub'
-      ? { ...allRecords, ...filterByPregnancy(allRecords, request.pregnancyId), drafts: [] }
-      : allRecords;
-  const photoSizes = await readPhotoSizes(fileSystem, listReferencedFileNames(storedRecords));
-  const records = mapPhotoFiles(storedRecords, ({ fileName }) =>
-    photoSizes.get(fileName) ? fileName : undefined,
-  );
+  const { fileSystem, clock } = context;
   const now = clock.getNow();
-
-  const layout =
-    type === 'epub'
-      ? buildEpub(selectBookRecords(records, request.pregnancyId), now.toISOString())
-      : buildFullBackup(records, now.toISOString());
-  const sources = createZipSources(fileSystem, layout, photoSizes);
+  const archive = await prepareArchive(context, request, now);
+  const sources = createZipSources(fileSystem, archive);
   const byteCount = calculateZipByteCount(sources);
   assertWithinLimit('maxEntryCount', sources.length);
   assertWithinLimit('maxFileByteCount', byteCount);
 
-  const directoryUri = `${getExportDirectoryUri(fileSystem)}/${createUuid()}`;
-  const fileName = formatFileName(type, getLocalDateTime(now, clock.getTimeZone()));
-  const file: ExportedFile = {
-    directoryUri,
-    fileName,
-    uri: `${directoryUri}/${fileName}`,
-    byteCount,
-    exportedAt: now.toISOString(),
-    missingPhotoCount: [...photoSizes.values()].filter((size) => size === 0).length,
-  };
+  const { fileName, missingPhotoCount } = archive;
+  const directoryUri = getNewExportDirectoryUri(fileSystem);
+  const uri = `${directoryUri}/${fileName}`;
+  const file = { directoryUri, fileName, uri, byteCount, exportedAt: now.toISOString(), missingPhotoCount };
   try {
     await writeExportedFile(fileSystem, file, sources, control);
     return file;

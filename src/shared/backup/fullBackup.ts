@@ -36,7 +36,7 @@ export function buildFullBackup(records: RecordSet, exportedAt: IsoDateTime): Ar
   const dataText = JSON.stringify(data, null, 2);
   assertJsonWithinLimits(dataText);
   return {
-    textEntries: {
+    entries: {
       [MANIFEST_NAME]: JSON.stringify(manifest, null, 2),
       [DATA_NAME]: dataText,
     },

@@ -2,7 +2,7 @@ import { XMLParser } from 'fast-xml-parser';
 import { z } from 'zod';
 import { ArchiveError } from '@/src/shared/archive/archiveErrors';
 import { FORMAT_IDENTIFIER } from '@/src/shared/archive/archiveFormat';
-import { assertJsonWithinLimits, createXmlCheck } from '@/src/shared/archive/structureCheck';
+import { assertJsonWithinLimits, createJsonCheck, createXmlCheck } from '@/src/shared/archive/structureCheck';
 import { CONTAINER_NAME, METADATA_PREFIX, PHOTO_DIRECTORY } from '@/src/shared/book/epubNames';
 import {
   exportedAtSchema,
@@ -43,17 +43,36 @@ function decodeMetaText(text: string): string {
     .replace(/[ \t\r\n]|<!\[CDATA\[|\]\]>/g, '')
     .replaceAll('&quot;', '"')
     .replaceAll('&apos;', "'")
-    .replace(/&#(x?[\da-f]+);/gi, (_reference, code: string) => String.fromCharCode(Number(`0${code}`)));
+    .replace(/&#(x?[\da-f]+);/gi, (_reference, code: string) => String.fromCodePoint(Number(`0${code}`)));
 }
 
-/** Returns each `<meta property>` value by property. The app writes no whitespace in one, so any is removed. */
-function getMetadata(packageDocument: unknown): Map<string, string> {
-  const metadata = new Map<string, string>();
+/** Returns the values of each `<meta property>`. The app writes no whitespace in one, so any is removed. */
+function getMetadata(packageDocument: unknown): Map<string, string[]> {
+  const metadata = new Map<string, string[]>();
   for (const element of packageSchema.safeParse(packageDocument).data?.package.metadata.meta ?? []) {
     const meta = metaSchema.safeParse(element).data;
-    if (meta) metadata.set(meta.property, decodeMetaText(meta['#text']));
+    if (!meta) continue;
+    const values = metadata.get(meta.property) ?? [];
+    values.push(decodeMetaText(meta['#text']));
+    metadata.set(meta.property, values);
   }
   return metadata;
+}
+
+/** Returns the record lists of `metadata`. Version 1 has one `pregnancy`, and all its `entries` in one value. */
+function parseRecordLists(metadata: Map<string, string[]>): Record<string, unknown> {
+  const checkJson = createJsonCheck();
+
+  function parseValues(name: string): unknown[] {
+    return (metadata.get(`${METADATA_PREFIX}:${name}`) ?? []).map((text): unknown => {
+      assertJsonWithinLimits(text, checkJson);
+      return JSON.parse(text);
+    });
+  }
+
+  const listNames = ['pregnancy', 'pregnancies', 'babies', 'entries', 'photos'];
+  const lists = Object.fromEntries(listNames.map((name) => [name, parseValues(name)[0]]));
+  return { ...lists, entries: lists.entries ?? parseValues('entry') };
 }
 
 /** Reads the diary from the metadata of the EPUB whose entry names start with `rootPrefix`. */
@@ -62,28 +81,17 @@ export async function parseEpub(readText: EntryTextReader, rootPrefix: string): 
   const { container } = parseOrReject(CONTAINER_NAME, () => containerSchema.parse(parseXml(containerText)));
   const packageName = rootPrefix + container.rootfiles.rootfile[0]['full-path'];
   const packageText = await readText(packageName, createXmlCheck());
-  const metadata = getMetadata(parseOrReject(packageName, () => parseXml(packageText)));
-  const getValue = (name: string): string => metadata.get(`${METADATA_PREFIX}:${name}`) ?? '';
-
-  function parseJsonValue(name: string): unknown {
-    assertJsonWithinLimits(getValue(name));
-    return JSON.parse(getValue(name));
-  }
+  const metadata = parseOrReject(packageName, () => getMetadata(parseXml(packageText)));
+  const getValue = (name: string): string => metadata.get(`${METADATA_PREFIX}:${name}`)?.[0] ?? '';
 
   if (getValue('format') !== FORMAT_IDENTIFIER) {
     throw new ArchiveError('otherBook', `${METADATA_PREFIX}:format is not ${FORMAT_IDENTIFIER}`);
   }
   const version = parseVersion(Number(getValue('version')));
-  const listNames = ['pregnancy', 'pregnancies', 'babies', 'entries', 'photos'].filter(
-    (name) => getValue(name) !== '',
-  );
   return parseOrReject(packageName, () => ({
     type: 'epub',
     exportedAt: exportedAtSchema.parse(getValue('exportedAt')),
-    records: parseArchiveRecords(
-      version,
-      Object.fromEntries(listNames.map((name) => [name, parseJsonValue(name)])),
-    ),
+    records: parseArchiveRecords(version, parseRecordLists(metadata)),
     photoNamePrefix: packageName.slice(0, packageName.lastIndexOf('/') + 1) + PHOTO_DIRECTORY,
   }));
 }

@@ -189,6 +189,30 @@ describe('an EPUB', () => {
   });
 });
 
+describe('an entry that is left out of the book', () => {
+  const sharedRecords = buildFullRecordSet();
+  const [firstEntry, secondEntry] = sharedRecords.entries;
+  const records = {
+    ...sharedRecords,
+    entries: [{ ...firstEntry, body: 'Only for me', isExcludedFromBook: 1 }, secondEntry],
+  };
+
+  it('returns from a full backup with its photos', async () => {
+    const { source, after } = await transferRecords({ sourceRecords: records });
+
+    expect([after.entries, after.photos]).toEqual([records.entries, source.photos]);
+  });
+
+  it.each([
+    ['that lacks it', records],
+    ['from before it was left out', sharedRecords],
+  ])('stays with its photos after Replace all from an EPUB %s', async (_, sourceRecords) => {
+    const { before, after } = await transferRecords({ type: 'epub', sourceRecords, localRecords: records });
+
+    expect(after).toEqual(before);
+  });
+});
+
 describe.each(['fullBackup', 'epub'])('either type (%s)', (type) => {
   it('keeps text exactly', async () => {
     const entries = [

@@ -66,21 +66,30 @@ function replaceAllRecords(local: RecordSet, { records, exportedAt }: ArchiveCon
   };
 }
 
-/** Replaces the diary of the book's pregnancy, and adds that pregnancy if it is not a local one. */
+/**
+ * Replaces the diary of the book's pregnancy, and adds that pregnancy if it is not a local one. An entry that is left
+ * out of the book stays as it is, even if an older book has a copy.
+ */
 function replaceDiary(local: RecordSet, file: RecordSet, answers: MergeAnswers): RecordSet {
   const book = adoptLocalIds(file, matchPregnancies(local, file, answers));
   const bookIds = new Set(listRows(book).map(({ id }) => id));
   const localIds = new Set(listRows(local).map(({ id }) => id));
   const keptEntries = local.entries.filter(
-    ({ id, pregnancyId }) => !bookIds.has(pregnancyId) && !bookIds.has(id),
+    ({ id, pregnancyId, isExcludedFromBook }) =>
+      isExcludedFromBook || (!bookIds.has(pregnancyId) && !bookIds.has(id)),
   );
   const keptEntryIds = new Set(keptEntries.map(({ id }) => id));
+  const keptPhotos = local.photos.filter(({ entryId }) => keptEntryIds.has(entryId));
+  const keptPhotoIds = new Set(keptPhotos.map(({ id }) => id));
   return {
     ...local,
     pregnancies: [...local.pregnancies, ...book.pregnancies.filter(({ id }) => !localIds.has(id))],
     babies: [...local.babies, ...book.babies.filter(({ id }) => !localIds.has(id))],
-    entries: [...keptEntries, ...book.entries],
-    photos: [...local.photos.filter(({ entryId }) => keptEntryIds.has(entryId)), ...book.photos],
+    entries: [...keptEntries, ...book.entries.filter(({ id }) => !keptEntryIds.has(id))],
+    photos: [
+      ...keptPhotos,
+      ...book.photos.filter(({ id, entryId }) => !keptPhotoIds.has(id) && !keptEntryIds.has(entryId)),
+    ],
   };
 }
 

@@ -84,6 +84,7 @@ const editData = (mutate) => editEntryJson(backup, 'data.json', mutate);
 const editManifest = (fields) =>
   editEntryJson(backup, 'manifest.json', (json) => Object.assign(json, fields));
 const editOpf = (pattern, text) => editEntryText(epub, OPF_NAME, (opf) => opf.replace(pattern, text));
+const editMetaQuotes = (reference) => editOpf(/>[^<]+</g, (text) => text.replaceAll('"', reference));
 
 describe('restores like the original', () => {
   it.each([
@@ -102,15 +103,21 @@ describe('restores like the original', () => {
     ['with a flipped byte in its stylesheet', () => flipByteOf(epub, 'color-scheme')],
     ['with a flipped byte in a chapter', () => flipByteOf(epub, 'Kicks</h2>')],
     ['with an indented OPF', () => editOpf(/>([^<]+)</g, '>\r\n    $1\r\n  <')],
-    ['with hard-wrapped metadata', () => editOpf(/(?<=pregcal:entries">.{30})/, '\n    ')],
-    ['with literal quotes', () => editOpf(/&quot;/g, '"')],
-    ['with hexadecimal references', () => editOpf(/&quot;/g, '&#x22;')],
-    ['with numeric references', () => editOpf(/&quot;/g, '&#34;')],
+    ['with hard-wrapped metadata', () => editOpf(/(?<=pregcal:entry">.{30})/, '\n    ')],
+    ['with escaped quotes', () => editMetaQuotes('&quot;')],
+    ['with hexadecimal references', () => editMetaQuotes('&#x22;')],
+    ['with numeric references', () => editMetaQuotes('&#34;')],
     ['with single-quoted attributes', () => editOpf(/="([^"]*)"/g, " = '$1'")],
     ['with a namespace prefix', () => editOpf(/<(\/?)(package|metadata|meta)\b/g, '<$1opf:$2')],
   ])('an EPUB %s', async (_, createBytes) => {
     expect(await restoreToSnapshot(await createBytes())).toEqual(await restoreToSnapshot(epub));
   });
+});
+
+it('restores an emoji that a tool wrote as a numeric reference', async () => {
+  const bytes = await editOpf('"Kicks"', '"&#x1F476;"');
+
+  expect((await restoreToSnapshot(bytes)).entries[1].title).toBe('👶');
 });
 
 describe('rejects and changes nothing', () => {
@@ -144,7 +151,7 @@ describe('rejects and changes nothing', () => {
     [
       'deeply nested JSON in an EPUB',
       'maxContainerCount',
-      () => editOpf(/(?<=pregcal:entries">)/, '['.repeat(200_000)),
+      () => editOpf(/(?<=pregcal:entry">)/, '['.repeat(200_000)),
     ],
     [
       '100,000 XML tags',

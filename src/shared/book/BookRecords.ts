@@ -1,8 +1,11 @@
 import { getActiveBabyNumbers, type Baby } from '@/src/shared/babies/babyRecord';
+import { getBookDesignFields, type BookDesignFields } from '@/src/shared/bookDesign/bookDesignRecord';
 import type { DiaryEntry, DiaryPhoto } from '@/src/shared/diary/diaryRecords';
 import { createPregnancy, type Pregnancy } from '@/src/shared/pregnancy/pregnancyRecord';
-import { filterByPregnancy } from '@/src/shared/records/recordReferences';
 import type { RecordLists } from '@/src/shared/records/recordTypes';
+
+/** The only record types that a book reads. */
+export type BookSource = Pick<RecordLists, 'pregnancies' | 'babies' | 'entries' | 'photos' | 'bookDesigns'>;
 
 /** What a book is made from. `entries` is in date order. */
 export interface BookRecords {
@@ -10,15 +13,12 @@ export interface BookRecords {
   babies: Baby[];
   entries: DiaryEntry[];
   photos: DiaryPhoto[];
+  design: BookDesignFields;
 }
 
-/** A book is shared with third parties, so it takes nothing of the pregnancy that is not listed here. */
-export function selectBookRecords(records: RecordLists, pregnancyId: string): BookRecords {
-  const { pregnancies, babies, entries, photos } = filterByPregnancy(records, pregnancyId);
-  if (!pregnancies[0]) throw new Error(`Pregnancy ${pregnancyId} does not exist`);
-  const { id, dueDate, basis, lmpDate, endDate, outcome, activeBabies, createdAt, updatedAt } =
-    pregnancies[0];
-  const pregnancy = createPregnancy({
+function omitPrivateFields(pregnancy: Pregnancy): Pregnancy {
+  const { id, dueDate, basis, lmpDate, endDate, outcome, activeBabies, createdAt, updatedAt } = pregnancy;
+  return createPregnancy({
     id,
     dueDate,
     basis,
@@ -29,11 +29,24 @@ export function selectBookRecords(records: RecordLists, pregnancyId: string): Bo
     createdAt,
     updatedAt,
   });
-  const activeNumbers = getActiveBabyNumbers(pregnancy);
+}
+
+/** A book is shared with third parties, so its pages and its metadata take nothing that this does not return. */
+export function selectBookRecords(source: BookSource, pregnancyId: string): BookRecords {
+  const pregnancy = source.pregnancies.find(({ id }) => id === pregnancyId);
+  if (!pregnancy) throw new Error(`Pregnancy ${pregnancyId} does not exist`);
+  const babyNumbers = getActiveBabyNumbers(pregnancy);
+  const entries = source.entries.filter(
+    (entry) => entry.pregnancyId === pregnancyId && !entry.isExcludedFromBook,
+  );
+  const entryIds = new Set(entries.map(({ id }) => id));
   return {
-    pregnancy,
-    babies: babies.filter(({ babyNumber }) => activeNumbers.includes(babyNumber)),
+    pregnancy: omitPrivateFields(pregnancy),
+    babies: source.babies.filter(
+      (baby) => baby.pregnancyId === pregnancyId && babyNumbers.includes(baby.babyNumber),
+    ),
     entries,
-    photos,
+    photos: source.photos.filter(({ entryId }) => entryIds.has(entryId)),
+    design: getBookDesignFields(source.bookDesigns, pregnancyId),
   };
 }

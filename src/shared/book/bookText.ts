@@ -1,12 +1,21 @@
 import { t } from '@lingui/core/macro';
-import { formatFullDate, formatMediumDate } from '@/src/shared/dates/dateText';
-import type { DiaryEntry } from '@/src/shared/diary/diaryRecords';
+import { formatBabyNames } from '@/src/shared/babies/babyText';
+import { getUtcMidnight, type IsoDate } from '@/src/shared/dates/calendarDate';
+import { formatFullDate, formatMediumDate, formatMonthDay } from '@/src/shared/dates/dateText';
+import type { DatedPhoto } from '@/src/shared/diary/diaryPhotos';
+import { formatPhotoKind } from '@/src/shared/diary/photoKinds';
+import { joinLabels } from '@/src/shared/i18n/textFormat';
 import { formatWeekLabel } from '@/src/shared/pregnancy/gestationLabels';
 import { getPregnancyPolicy } from '@/src/shared/pregnancy/pregnancyPolicy';
 import type { Pregnancy } from '@/src/shared/pregnancy/pregnancyRecord';
+import type { BookRecords } from './BookRecords';
 
-export function getBookTitle(pregnancy: Pregnancy): string {
-  return getPregnancyPolicy(pregnancy).state === 'loss' ? t`My Diary` : t`My Pregnancy Diary`;
+const monthNameFormat = new Intl.DateTimeFormat(undefined, { month: 'long', timeZone: 'UTC' });
+
+export function formatDefaultTitle({ pregnancy, babies }: BookRecords): string {
+  if (!getPregnancyPolicy(pregnancy).isBabyVisible) return t`My Diary`;
+  const names = formatBabyNames(babies);
+  return names ? t`Waiting for ${names}` : t`Waiting for You`;
 }
 
 /** Returns the due date or the birth. After a loss the book names neither, so it returns null. */
@@ -23,8 +32,43 @@ export function formatOutcomeLine(pregnancy: Pregnancy): string | null {
   return lines[getPregnancyPolicy(pregnancy).state];
 }
 
-/** "Jun 2, 2025 – Jun 23, 2025", for `entries` in date order. */
-export function formatEntryDateSpan(entries: DiaryEntry[]): string {
-  const outerEntries = entries.filter((_, index) => index === 0 || index === entries.length - 1);
-  return [...new Set(outerEntries.map((entry) => formatMediumDate(entry.date)))].join(' – ');
+/** Returns the result of `formatSpan` for the first and last of `items`, or an empty text for no items. */
+function formatOuterDates(
+  items: readonly { date: IsoDate }[],
+  formatSpan: (firstDate: IsoDate, lastDate: IsoDate) => string,
+): string {
+  const [first, last] = [items.at(0), items.at(-1)];
+  return first && last ? formatSpan(first.date, last.date) : '';
+}
+
+/** "Jun 2 – Jun 23" or "Jun 2", for `items` in date order. */
+export function formatDateSpan(items: readonly { date: IsoDate }[]): string {
+  return formatOuterDates(items, (...dates) => [...new Set(dates.map(formatMonthDay))].join(' – '));
+}
+
+/** "June 2025", "January – October 2025" or "December 2024 – June 2025", for `items` in date order. */
+export function formatMonthSpan(items: readonly { date: IsoDate }[]): string {
+  return formatOuterDates(items, (firstDate, lastDate) => {
+    const firstMonth = monthNameFormat.format(getUtcMidnight(firstDate));
+    const lastMonth = monthNameFormat.format(getUtcMidnight(lastDate));
+    const [firstYear, lastYear] = [firstDate.slice(0, 4), lastDate.slice(0, 4)];
+    if (firstYear !== lastYear) return t`${firstMonth} ${firstYear} – ${lastMonth} ${lastYear}`;
+    return firstMonth === lastMonth
+      ? t`${lastMonth} ${lastYear}`
+      : t`${firstMonth} – ${lastMonth} ${lastYear}`;
+  });
+}
+
+function formatPhotoLabel({ kind }: Pick<DatedPhoto, 'kind'>): string {
+  return kind === 'other' ? t`Photo` : formatPhotoKind(kind);
+}
+
+/** "Ultrasound, Mar 14, 2025" */
+export function describePhoto(photo: DatedPhoto): string {
+  return joinLabels(formatPhotoLabel(photo), formatMediumDate(photo.date));
+}
+
+/** "Belly, 24w0d" */
+export function formatCoverPhoto(pregnancy: Pregnancy, photo: DatedPhoto): string {
+  return joinLabels(formatPhotoLabel(photo), formatWeekLabel(pregnancy, photo.date));
 }

@@ -1,40 +1,73 @@
 import type { ArchiveLayout } from '@/src/shared/archive/archiveFormat';
 import type { IsoDateTime } from '@/src/shared/dates/calendarDate';
+import type { Book, BookAssets, Illustration } from './Book';
 import type { BookRecords } from './BookRecords';
-import { formatEntryDateSpan, getBookTitle } from './bookText';
 import {
   CONTAINER_NAME,
   COVER_IMAGE_PATH,
   EPUB_MIME_TYPE,
+  FONT_PATH,
   PHOTO_DIRECTORY,
   STYLESHEET_PATH,
 } from './epubNames';
-import { buildCoverImage } from './illustrations';
+import { buildEpubPages } from './epubPages';
 import { serializeDocument, xml } from './markup';
 import { buildPackageDocument } from './packageDocument';
-import { buildPages } from './pages';
-import { STYLESHEET } from './stylesheet';
+import { buildRestoreMetadata } from './restoreMetadata';
+import { buildEpubStylesheet } from './stylesheet';
 
 const CONTENT_DIRECTORY = 'EPUB/';
-const PACKAGE_NAME = `${CONTENT_DIRECTORY}package.opf`;
+const PACKAGE_PATH = 'package.opf';
 
 const CONTAINER = xml`<container xmlns="urn:oasis:names:tc:opendocument:xmlns:container" version="1.0">
-<rootfiles><rootfile full-path="${PACKAGE_NAME}" media-type="application/oebps-package+xml"/></rootfiles>
+<rootfiles><rootfile full-path="${CONTENT_DIRECTORY}${PACKAGE_PATH}" media-type="application/oebps-package+xml"/></rootfiles>
 </container>`;
 
-export function buildEpub(records: BookRecords, exportedAt: IsoDateTime): ArchiveLayout {
-  if (records.entries.length === 0) throw new Error('An EPUB requires at least one entry');
-  const pages = buildPages(records);
-  const cover = buildCoverImage(getBookTitle(records.pregnancy), formatEntryDateSpan(records.entries));
+function getIllustrationPath({ name }: Illustration): string {
+  return `illustrations/${name}.svg`;
+}
+
+/** Returns each illustration's SVG by its path. */
+function collectIllustrations({ emblem, sections }: Book): Record<string, string> {
+  const illustrations = sections.flatMap((section) => (section.type === 'belly' ? [] : section.illustration));
+  return Object.fromEntries([emblem, ...illustrations].map((item) => [getIllustrationPath(item), item.svg]));
+}
+
+export function buildEpub(
+  { book, records }: { book: Book; records: BookRecords },
+  assets: BookAssets,
+  exportedAt: IsoDateTime,
+): ArchiveLayout {
+  const restoreMetadata = buildRestoreMetadata(records, exportedAt);
+  const illustrations = collectIllustrations(book);
+  const pages = buildEpubPages(book, {
+    getIllustrationSource: getIllustrationPath,
+    getPhotoSource: ({ fileName }) => PHOTO_DIRECTORY + fileName,
+  });
+  const contentByPath = {
+    [PACKAGE_PATH]: buildPackageDocument({
+      pregnancyId: records.pregnancy.id,
+      title: book.title,
+      exportedAt,
+      restoreMetadata,
+      pages,
+      illustrationPaths: Object.keys(illustrations),
+      photoPaths: [...new Set(records.photos.map(({ fileName }) => PHOTO_DIRECTORY + fileName))],
+    }),
+    [STYLESHEET_PATH]: buildEpubStylesheet(FONT_PATH),
+    [FONT_PATH]: assets.fontBytes,
+    [COVER_IMAGE_PATH]: assets.coverBytes,
+    ...illustrations,
+    ...Object.fromEntries(pages.map(({ path, source }) => [path, source])),
+  };
   return {
-    textEntries: {
+    entries: {
       // The EPUB specification requires this entry to come first.
       mimetype: EPUB_MIME_TYPE,
       [CONTAINER_NAME]: serializeDocument(CONTAINER),
-      [PACKAGE_NAME]: buildPackageDocument(records, pages, exportedAt),
-      [CONTENT_DIRECTORY + STYLESHEET_PATH]: STYLESHEET,
-      [CONTENT_DIRECTORY + COVER_IMAGE_PATH]: serializeDocument(cover),
-      ...Object.fromEntries(pages.map(({ id, source }) => [`${CONTENT_DIRECTORY}${id}.xhtml`, source])),
+      ...Object.fromEntries(
+        Object.entries(contentByPath).map(([path, content]) => [CONTENT_DIRECTORY + path, content]),
+      ),
     },
     photoNamePrefix: CONTENT_DIRECTORY + PHOTO_DIRECTORY,
   };

@@ -7,4 +7,5 @@ export const METADATA_PREFIX = 'pregcal';
 /** The paths below are relative to the package document. */
 export const PHOTO_DIRECTORY = 'photos/';
 export const STYLESHEET_PATH = 'book.css';
-export const COVER_IMAGE_PATH = 'cover.svg';
+export const COVER_IMAGE_PATH = 'cover.jpg';
+export const FONT_PATH = 'heading.ttf';

@@ -1,40 +1,77 @@
-import { MONTH_COUNT } from '@/src/shared/pregnancy/gestation';
+import { MONTH_COUNT, MONTH_NUMBERS } from '@/src/shared/pregnancy/gestation';
 import { buildMoonPath } from '@/src/shared/pregnancy/moonPath';
-import { DARK_PALETTE, LIGHT_PALETTE } from '@/src/shared/theme/palette';
+import { LIGHT_PALETTE } from '@/src/shared/theme/palette';
+import type { Illustration } from './Book';
 import { xml, type Markup } from './markup';
 
-const COVER_RING = { centerX: 600, centerY: 660, radius: 330 };
+/** Every illustration is a disc of radius 180 around the origin, whose center has the radius of a drawing. */
+const DISC_RADIUS = 180;
+const CENTER_RADIUS = 120;
+const ORBIT_RADIUS = (DISC_RADIUS + CENTER_RADIUS) / 2;
+const CRESCENT_MONTH = 3;
 
-/** Returns a moon of radius 10 around the origin. Its colors show on a light and on a dark page. */
-function buildMoon(month: number): Markup {
-  return xml`<circle r="10" fill="${LIGHT_PALETTE.decorative}" fill-opacity="0.25"/>
-<path d="${buildMoonPath(month)}" fill="${LIGHT_PALETTE.decorative}"/>`;
+/** The diameter of the center, as a fraction of the whole. */
+export const CENTER_FRACTION = CENTER_RADIUS / DISC_RADIUS;
+
+const { accent, background, decorative, moonlight, panelTrack, progressTrack, surface } = LIGHT_PALETTE;
+
+function buildSvg(content: Markup): string {
+  const size = 2 * DISC_RADIUS;
+  return xml`<svg xmlns="http://www.w3.org/2000/svg" width="${size}" height="${size}" viewBox="0 0 ${size} ${size}"><g transform="translate(${DISC_RADIUS} ${DISC_RADIUS})">${content}</g></svg>`
+    .source;
 }
 
-export function buildMoonOrnament(month: number): Markup {
-  return xml`<svg xmlns="http://www.w3.org/2000/svg" class="moon" viewBox="-10 -10 20 20" width="48" height="48" aria-hidden="true">${buildMoon(month)}</svg>`;
-}
-
-/** Returns ten waxing moons in a ring around a crescent, above `title` and `subtitle`. */
-export function buildCoverImage(title: string, subtitle: string): Markup {
-  const { centerX, centerY, radius } = COVER_RING;
-  const ringMoons = Array.from({ length: MONTH_COUNT }, (_, index) => {
-    const month = index + 1;
+/** Returns the ten moons on their orbit, lit up to `lastLitMonth`. */
+function buildMoons(lastLitMonth: number, litColor: string, unlitColor: string): Markup[] {
+  return MONTH_NUMBERS.map((month) => {
     const angle = (2 * Math.PI * month) / MONTH_COUNT;
-    const x = Math.round(centerX + radius * Math.sin(angle));
-    const y = Math.round(centerY - radius * Math.cos(angle));
-    return xml`<g transform="translate(${x} ${y}) scale(4.6)">${buildMoon(month)}</g>`;
+    const x = Math.round(ORBIT_RADIUS * Math.sin(angle));
+    const y = Math.round(-ORBIT_RADIUS * Math.cos(angle));
+    const litPart =
+      month <= lastLitMonth ? xml`<path d="${buildMoonPath(month)}" fill="${litColor}"/>` : null;
+    return xml`<g transform="translate(${x} ${y}) scale(1.3)"><circle r="10" fill="${unlitColor}"/>${litPart}</g>`;
   });
-  return xml`<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 1200 1800" width="1200" height="1800">
-<title>${title}</title>
-<rect width="1200" height="1800" fill="${LIGHT_PALETTE.textPrimary}"/>
-<rect x="60" y="60" width="1080" height="1680" rx="24" fill="none" stroke="${LIGHT_PALETTE.outline}" stroke-width="3"/>
-${ringMoons}
-<path d="${buildMoonPath(3)}" transform="translate(${centerX - 30} ${centerY - 15}) rotate(25) scale(15)" fill="${DARK_PALETTE.textPrimary}"/>
-<g font-family="Georgia, serif" text-anchor="middle">
-<text x="600" y="1320" font-size="96" fill="${DARK_PALETTE.textPrimary}">${title}</text>
-<rect x="540" y="1390" width="120" height="4" fill="${LIGHT_PALETTE.decorative}"/>
-<text x="600" y="1490" font-size="46" font-style="italic" fill="${LIGHT_PALETTE.progressTrack}">${subtitle}</text>
-</g>
-</svg>`;
 }
+
+function buildCrescent(color: string): Markup {
+  return xml`<path d="${buildMoonPath(CRESCENT_MONTH)}" transform="translate(-22 -10) rotate(25) scale(7.5)" fill="${color}"/>`;
+}
+
+/** The opaque ring comes last, to cover what a reader without clip paths draws beyond `center`. */
+function buildRingSvg(center: Markup, lastLitMonth: number): string {
+  return buildSvg(xml`<circle r="${CENTER_RADIUS + 1}" fill="${surface}"/>${center}
+<circle r="${ORBIT_RADIUS}" fill="none" stroke="${background}" stroke-width="${DISC_RADIUS - CENTER_RADIUS}"/>
+${buildMoons(lastLitMonth, accent, progressTrack)}`);
+}
+
+/** MuPDF paints a gradient in `fill` black, but ignores one in `style` and then uses the plain `fill`. */
+function placeDrawing(drawingSvg: string): Markup {
+  const source = drawingSvg
+    .replace(/<\/?svg[^>]*>/g, '')
+    .replace(/fill="(url\(.*?\))"/g, xml`fill="${accent}" style="fill:$1"`.source);
+  return xml`<g transform="translate(-${CENTER_RADIUS} -${CENTER_RADIUS})">${{ source }}</g>`;
+}
+
+/** Shows `drawingSvg`, or without it the month's own moon. */
+export function buildMonthIllustration(month: number, drawingSvg: string | null): Illustration {
+  const center = drawingSvg
+    ? placeDrawing(drawingSvg)
+    : xml`<g transform="scale(7.5)"><circle r="10" fill="${background}"/><path d="${buildMoonPath(month)}" fill="${decorative}"/></g>`;
+  return { name: `month${month}`, svg: buildRingSvg(center, month) };
+}
+
+export const EMBLEM: Illustration = {
+  name: 'emblem',
+  svg: buildRingSvg(buildCrescent(decorative), MONTH_COUNT),
+};
+
+/** It counts no months, so it serves after a loss. */
+export const CRESCENT: Illustration = {
+  name: 'crescent',
+  svg: buildSvg(xml`<circle r="${CENTER_RADIUS}" fill="${background}"/>${buildCrescent(progressTrack)}`),
+};
+
+/** For the dark cover. A photo can lie over its center. */
+export const COVER_SVG = buildSvg(
+  xml`${buildCrescent(moonlight)}${buildMoons(MONTH_COUNT, moonlight, panelTrack)}`,
+);

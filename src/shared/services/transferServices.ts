@@ -47,10 +47,16 @@ export interface Printer {
   printToPdf(html: string, format: PageFormat): Promise<string>;
 }
 
+export interface FontFiles {
+  /** Returns the bundled TrueType file of the headings, which a book embeds. */
+  readHeadingFont(): Promise<Uint8Array>;
+}
+
 export interface TransferServices {
   documentPicker: DocumentPicker;
   directoryPicker: DirectoryPicker;
   shareSheet: ShareSheet;
   printer: Printer;
+  fontFiles: FontFiles;
   imageCache: ImageCache;
 }

@@ -1,13 +1,13 @@
 import { t } from '@lingui/core/macro';
 import { useState } from 'react';
 import { SystemUiError } from '@/src/shared/errors/SystemUiError';
-import { usePregnancy } from '@/src/shared/pregnancy/usePregnancy';
 import { useServices } from '@/src/shared/services/useServices';
 import { useSaveSettings } from '@/src/shared/settings/useSettings';
 import { showToast } from '@/src/shared/stores/toastStore';
 import { useCancelableTask, type CancelableTask } from '@/src/shared/tasks/useCancelableTask';
-import { saveFullBackup, shareArchive, shareExportedFile } from './deliverArchive';
-import { deleteExportedFile, type ExportedFile } from './exportArchive';
+import { saveFullBackup, shareNewFile } from './deliverArchive';
+import { exportArchive } from './exportArchive';
+import { deleteExportedFile, type ExportedFile } from './exportedFile';
 import { useBackupContext } from './useBackupContext';
 
 type BackupDestination = 'files' | 'share';
@@ -21,24 +21,9 @@ interface FullBackupTask extends CancelableTask<BackupDestination, ExportedFile 
   discardBackup: (file: ExportedFile) => void;
 }
 
-/** Makes and shares the book. Given the result of an earlier run, it shares that file again. */
-export function useEpubExport(): CancelableTask<ExportedFile | null, ExportedFile> {
-  const context = useBackupContext();
-  const { shareSheet } = useServices();
-  const pregnancyId = usePregnancy().id;
-  return useCancelableTask(
-    async (file: ExportedFile | null, control) => {
-      if (!file) return shareArchive(context, shareSheet, { type: 'epub', pregnancyId }, control);
-      await shareExportedFile(shareSheet, 'epub', file);
-      return file;
-    },
-    t`Canceled. No book was made.`,
-  );
-}
-
 export function useFullBackup(): FullBackupTask {
   const context = useBackupContext();
-  const { shareSheet, directoryPicker } = useServices();
+  const services = useServices();
   const { mutateAsync: saveSettings } = useSaveSettings();
   const [confirmedFile, setConfirmedFile] = useState<ExportedFile>();
 
@@ -51,8 +36,12 @@ export function useFullBackup(): FullBackupTask {
 
   const task = useCancelableTask(
     async (destination: BackupDestination, control) => {
-      if (destination === 'share') return shareArchive(context, shareSheet, { type: 'fullBackup' }, control);
-      const directory = await directoryPicker.pickDirectory().catch((error: unknown) => {
+      if (destination === 'share') {
+        const file = await exportArchive(context, { type: 'fullBackup' }, control);
+        await shareNewFile(services, 'fullBackup', file);
+        return file;
+      }
+      const directory = await services.directoryPicker.pickDirectory().catch((error: unknown) => {
         throw new SystemUiError('directoryPicker', error);
       });
       if (!directory) return null;

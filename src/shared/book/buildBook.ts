@@ -1,0 +1,36 @@
+import { getPregnancyPolicy } from '@/src/shared/pregnancy/pregnancyPolicy';
+import { buildBellySequence } from './bellySequence';
+import { buildBirthPage } from './birthPage';
+import type { Book, BookPreferences, BookSection } from './Book';
+import { listIncludedParts } from './bookParts';
+import type { BookRecords } from './BookRecords';
+import { formatDefaultTitle, formatMonthSpan, formatOutcomeLine } from './bookText';
+import { buildChapters } from './chapters';
+import { CRESCENT, EMBLEM } from './illustrations';
+
+/** The belly sequence and the birth page lie between the last month and what came after the birth. */
+function buildSections(records: BookRecords, preferences: BookPreferences): BookSection[] {
+  const { endDate } = records.pregnancy;
+  const parts = listIncludedParts(records, preferences);
+  const chapters = buildChapters(records, parts.includes('drawings'));
+  return [
+    ...chapters.filter(({ id }) => id !== 'afterBirth'),
+    ...(parts.includes('belly') ? [buildBellySequence(records)] : []),
+    ...(parts.includes('birth') && endDate ? [buildBirthPage(records, endDate, preferences)] : []),
+    ...chapters.filter(({ id }) => id === 'afterBirth'),
+  ];
+}
+
+export function buildBook(records: BookRecords, preferences: BookPreferences): Book {
+  const { pregnancy, entries, design } = records;
+  const isQuiet = !getPregnancyPolicy(pregnancy).isBabyVisible;
+  return {
+    title: design.title.trim() || formatDefaultTitle(records),
+    isQuiet,
+    monthSpan: formatMonthSpan(entries),
+    outcomeLine: formatOutcomeLine(pregnancy),
+    dedication: design.dedication.trim(),
+    emblem: isQuiet ? CRESCENT : EMBLEM,
+    sections: buildSections(records, preferences),
+  };
+}

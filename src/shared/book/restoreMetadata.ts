@@ -1,0 +1,60 @@
+import { FORMAT_IDENTIFIER, FORMAT_VERSION } from '@/src/shared/archive/archiveFormat';
+import { assertWithinLimit } from '@/src/shared/archive/limits';
+import { createJsonCheck } from '@/src/shared/archive/structureCheck';
+import type { IsoDateTime } from '@/src/shared/dates/calendarDate';
+import type { BookRecords } from './BookRecords';
+import { METADATA_PREFIX } from './epubNames';
+import { xml, type Markup } from './markup';
+
+/** Whitespace, which a tool that reformats the XML may change, and what XML reserves or forbids. */
+const NON_PORTABLE_CHARACTER = /[\s<>&\x7f-\x9f\ufffe\uffff]/g;
+
+function serializeJson(value: unknown): string {
+  return (
+    JSON.stringify(value)
+      // Spaces are too frequent for a callback each.
+      .replaceAll(' ', '\\u0020')
+      .replace(
+        NON_PORTABLE_CHARACTER,
+        (character) => `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`,
+      )
+  );
+}
+
+/** Each entry has its own element, because calibre truncates a text node at 10 MB. */
+function listJsonValues({ pregnancy, babies, entries, photos, design }: BookRecords): [string, unknown][] {
+  return [
+    ['pregnancies', [pregnancy]],
+    ['babies', design.isBirthPageExcluded ? [] : babies],
+    ['photos', photos],
+    ...entries.map((entry): [string, unknown] => ['entry', entry]),
+  ];
+}
+
+function buildMeta(name: string, text: Markup | string | number): Markup {
+  return xml`<meta property="${METADATA_PREFIX}:${name}">${text}</meta>`;
+}
+
+/**
+ * Returns the elements from which the app restores the diary. Throws at the first value that exceeds a limit of
+ * restore, so call it before building anything else.
+ */
+export function buildRestoreMetadata(records: BookRecords, exportedAt: IsoDateTime): Markup[] {
+  const checkJson = createJsonCheck();
+  let byteCount = 0;
+  const jsonElements = listJsonValues(records).map(([name, value]) => {
+    const json = serializeJson(value);
+    const bytes = new TextEncoder().encode(json);
+    byteCount += bytes.length;
+    assertWithinLimit('maxTextByteCount', byteCount);
+    checkJson(bytes);
+    // The JSON holds nothing that an XML text node must escape.
+    return buildMeta(name, { source: json });
+  });
+  return [
+    buildMeta('format', FORMAT_IDENTIFIER),
+    buildMeta('version', FORMAT_VERSION),
+    buildMeta('exportedAt', exportedAt),
+    ...jsonElements,
+  ];
+}
