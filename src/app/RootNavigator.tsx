@@ -6,7 +6,7 @@ import {
 } from '@react-navigation/native';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useContext, useRef, type ReactElement } from 'react';
-import { babyToolRoutes } from '@/src/app/routes/toolRoutes';
+import { babyToolRoutes , toolRoutes } from '@/src/app/routes/toolRoutes';
 import { SetupScreen } from '@/src/screens/pregnancy/SetupScreen';
 import type { RecoveryDestination } from '@/src/screens/recovery/RecoveryOptions';
 import type { RootStackParams } from '@/src/shared/navigation/routeParams';
@@ -23,7 +23,6 @@ import { pictureRoutes } from './routes/pictureRoutes';
 import { pregnancyRoutes } from './routes/pregnancyRoutes';
 import { RootStack } from './routes/RootStack';
 import { todayRoutes } from './routes/todayRoutes';
-import { toolRoutes } from './routes/toolRoutes';
 import { weightRoutes } from './routes/weightRoutes';
 import { ScreenFrame } from './ScreenFrame';
 import { TabNavigator } from './TabNavigator';

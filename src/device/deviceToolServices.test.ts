@@ -1,5 +1,5 @@
-import * as Notifications from 'expo-notifications';
 import { openURL } from 'expo-linking';
+import * as Notifications from 'expo-notifications';
 import { deviceToolServices } from './deviceToolServices';
 
 jest.mock('expo-linking', () => ({ openURL: jest.fn() }));

@@ -1,5 +1,5 @@
-import * as rules from '@/src/shared/contractions/contractionRules';
 import { screen, waitFor } from '@testing-library/react-native';
+import * as rules from '@/src/shared/contractions/contractionRules';
 import { buildPregnancy } from '@/tests/support/builders';
 import { buildRecordSet } from '@/tests/support/buildRecordSet';
 import {
