@@ -17,6 +17,7 @@ const SECOND = { scenario: 'second' };
 const openComparison = [createTabStep('Diary'), createRadioStep('Belly'), 'Compare'];
 const openWeekCard = [/^This week/, 'Share this week'];
 const createCheckStep = (name) => (page) => pressControl(page, 'checkbox', name);
+const waitForError = (page) => page.getByRole('alert').first().waitFor();
 const waitForSave = (page) => page.getByRole('button', { name: 'Save', disabled: false }).waitFor();
 
 /** Presses `buttonName`, and answers with the photo that the screen shows first. */
@@ -53,6 +54,7 @@ export const PICTURE_STATES = [
     'Belly photo',
     createFailureStep(/^moveFile/),
     createPhotoStep('Take photo'),
+    waitForError,
   ),
   defineState('belly-earlier-pregnancy', SECOND, openComparison, createRadioStep('With Hana')),
   defineState('share-comparison', SAMPLE, openComparison, 'Share as a picture'),
@@ -70,7 +72,14 @@ export const PICTURE_STATES = [
     createSqlStep("INSERT INTO settings VALUES ('babyDrawingVisible', 'false')"),
     openWeekCard,
   ),
-  defineState('share-week-error', SAMPLE, openWeekCard, createFailureStep(/^writeFile/), 'Share picture'),
+  defineState(
+    'share-week-error',
+    SAMPLE,
+    openWeekCard,
+    createFailureStep(/^writeFile/),
+    'Share picture',
+    waitForError,
+  ),
   defineState('share-birth', BORN, 'Share the news'),
   defineState('share-birth-no-photo', BORN, 'Share the news', createCheckStep('Show the photo')),
   defineState(

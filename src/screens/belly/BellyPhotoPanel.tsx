@@ -14,6 +14,8 @@ import { useTheme } from '@/src/shared/theme/useTheme';
 
 /** The photo's greatest share of the window's height. */
 const HEIGHT_FRACTION = 0.44;
+/** The screen's and the panel's padding on both sides. */
+const HORIZONTAL_INSET = 4 * SPACING.lg;
 
 interface BellyPhotoPanelProps {
   title: string;
@@ -26,7 +28,11 @@ export function BellyPhotoPanel({ title, photo }: BellyPhotoPanelProps): ReactEl
   const { colors } = useTheme();
   const today = useToday();
   const aspectRatio = width / height;
-  const maxWidth = useWindowDimensions().height * HEIGHT_FRACTION * aspectRatio;
+  const windowSize = useWindowDimensions();
+  const frameWidth = Math.min(
+    windowSize.width - HORIZONTAL_INSET,
+    windowSize.height * HEIGHT_FRACTION * aspectRatio,
+  );
 
   return (
     <NightPanel
@@ -35,7 +41,7 @@ export function BellyPhotoPanel({ title, photo }: BellyPhotoPanelProps): ReactEl
       aria-label={joinLabels(title, formatSpokenEntryDate(pregnancy, date))}
       style={styles.panel}
     >
-      <View style={[styles.frame, { aspectRatio, maxWidth, backgroundColor: colors.panelTrack }]}>
+      <View style={[styles.frame, { aspectRatio, width: frameWidth, backgroundColor: colors.panelTrack }]}>
         <StoredPhoto fileName={fileName} contentFit="contain" />
       </View>
       <View>
@@ -52,5 +58,5 @@ export function BellyPhotoPanel({ title, photo }: BellyPhotoPanelProps): ReactEl
 
 const styles = StyleSheet.create({
   panel: { alignItems: 'center', gap: SPACING.md, padding: SPACING.lg },
-  frame: { width: '100%', overflow: 'hidden', borderRadius: RADIUS.card },
+  frame: { overflow: 'hidden', borderRadius: RADIUS.card },
 });

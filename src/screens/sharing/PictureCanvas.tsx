@@ -53,7 +53,7 @@ export function PictureCanvas({ ref, accessibilityLabel, children }: PictureCanv
       aria-label={accessibilityLabel}
       style={[styles.frame, { width: WIDTH * scale, height: HEIGHT * scale }]}
     >
-      <View aria-hidden style={{ transform: [{ scale }] }}>
+      <View aria-hidden style={{ width: WIDTH, height: HEIGHT, transform: [{ scale }] }}>
         <View ref={ref} collapsable={false}>
           <ThemeContext value={{ ...theme, ...FIXED_THEME }}>
             <NightPanel style={styles.sky}>

@@ -47,8 +47,8 @@ export function SharePictureView({
             {picture}
           </PictureCanvas>
         </SetPhotoStatusesContext>
-        {children && <RowCard>{children}</RowCard>}
         <Footnote text={t`No location or hidden details go with it.`} />
+        {children && <RowCard>{children}</RowCard>}
       </ScrollContent>
       <ActionFooter>
         <FieldError
