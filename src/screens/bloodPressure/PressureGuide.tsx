@@ -7,26 +7,26 @@ import { PRESSURE_THRESHOLDS, type PressureValues } from '@/src/shared/bloodPres
 import { SPACING } from '@/src/shared/theme/metrics';
 
 function formatThreshold({ systolic, diastolic }: PressureValues): string {
-  return t`Top number ${systolic} or more, or bottom ${diastolic} or more`;
+  return t`If the top reaches ${systolic}, or the bottom ${diastolic}`;
 }
 
 /** The thresholds, and the signs that mean calling at any reading. */
 export function PressureGuide(): ReactElement {
   const rules = [
-    { action: t`Contact your midwife or doctor`, condition: formatThreshold(PRESSURE_THRESHOLDS.high) },
-    { action: t`Call now`, condition: formatThreshold(PRESSURE_THRESHOLDS.severe) },
+    { condition: formatThreshold(PRESSURE_THRESHOLDS.high), action: t`Contact your midwife or doctor.` },
+    { condition: formatThreshold(PRESSURE_THRESHOLDS.severe), action: t`Call now.` },
     {
-      action: t`Call now, at any reading`,
-      condition: t`A bad headache, changes in your vision, pain in your upper belly, or a swollen face or hands`,
+      condition: t`At any reading`,
+      action: t`Call now for a bad headache, changes in your vision, pain in your upper belly, or a swollen face or hands.`,
     },
   ];
   return (
     <Card style={styles.card}>
       {rules.map(({ action, condition }) => (
         <View key={action} accessible>
-          <AppText variant="captionLabel">{action}</AppText>
+          <AppText variant="captionLabel">{condition}</AppText>
           <AppText variant="caption" color="textSecondary">
-            {condition}
+            {action}
           </AppText>
         </View>
       ))}

@@ -1,12 +1,12 @@
 import { t } from '@lingui/core/macro';
 import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard } from 'react-native';
 import { Button } from '@/src/components/buttons/Button';
 import { Card } from '@/src/components/cards/Card';
 import { RequiredTimeField } from '@/src/components/fields/RequiredTimeField';
 import { SaveFooter } from '@/src/components/fields/SaveFooter';
-import { FormTextField } from '@/src/components/forms/FormTextField';
+import { FormNoteField } from '@/src/components/forms/FormNoteField';
 import { useRecordEditor } from '@/src/components/forms/useRecordEditor';
 import { Divider } from '@/src/components/layout/Divider';
 import { ScrollContent } from '@/src/components/layout/ScrollContent';
@@ -46,7 +46,10 @@ export function ReadingForm({ initialReading, defaultDate }: ReadingFormProps): 
     storedRow,
     schema: createReadingFormSchema(dateRange, storedRow?.date),
     defaultValues: {
-      pressure: { systolic: String(storedRow?.systolic ?? ''), diastolic: String(storedRow?.diastolic ?? '') },
+      pressure: {
+        systolic: String(storedRow?.systolic ?? ''),
+        diastolic: String(storedRow?.diastolic ?? ''),
+      },
       date: storedRow?.date ?? getDefaultDate(defaultDate ?? today, dateRange),
       time: storedRow?.time ?? getWallClock(clock.getNow(), timeZone).time,
       note: storedRow?.note ?? '',
@@ -89,23 +92,14 @@ export function ReadingForm({ initialReading, defaultDate }: ReadingFormProps): 
             error={date.fieldState.error?.message}
           />
           <Divider />
-          <FormTextField
-            control={control}
-            name="note"
-            label={t`Note (optional)`}
-            multiline
-            characterLimit={MAX_READING_NOTE_LENGTH}
-            style={styles.note}
-          />
+          <FormNoteField control={control} name="note" characterLimit={MAX_READING_NOTE_LENGTH} />
         </Card>
         <PressureGuide />
-        {deleteButtonProps && <Button label={t`Delete reading`} variant="dangerText" {...deleteButtonProps} />}
+        {deleteButtonProps && (
+          <Button label={t`Delete reading`} variant="dangerText" {...deleteButtonProps} />
+        )}
       </ScrollContent>
       <SaveFooter {...footerProps} />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  note: { minHeight: 64 },
-});

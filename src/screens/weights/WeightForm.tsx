@@ -1,13 +1,13 @@
 import { msg, t } from '@lingui/core/macro';
 import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard } from 'react-native';
 import { Button } from '@/src/components/buttons/Button';
 import { Card } from '@/src/components/cards/Card';
 import { MeasureField } from '@/src/components/fields/MeasureField';
 import { SaveError } from '@/src/components/fields/SaveError';
 import { SaveFooter } from '@/src/components/fields/SaveFooter';
-import { FormTextField } from '@/src/components/forms/FormTextField';
+import { FormNoteField } from '@/src/components/forms/FormNoteField';
 import { useRecordEditor } from '@/src/components/forms/useRecordEditor';
 import { ScreenHeader } from '@/src/components/headers/ScreenHeader';
 import { Divider } from '@/src/components/layout/Divider';
@@ -122,14 +122,7 @@ export function WeightForm({ initialWeight, initialBabyNumber, defaultDate }: We
             error={date.fieldState.error?.message}
           />
           <Divider />
-          <FormTextField
-            control={control}
-            name="note"
-            label={t`Note (optional)`}
-            multiline
-            characterLimit={MAX_WEIGHT_NOTE_LENGTH}
-            style={styles.note}
-          />
+          <FormNoteField control={control} name="note" characterLimit={MAX_WEIGHT_NOTE_LENGTH} />
         </Card>
         {deleteButtonProps ? (
           <Button label={t`Delete weight`} variant="dangerText" {...deleteButtonProps} />
@@ -146,7 +139,3 @@ export function WeightForm({ initialWeight, initialBabyNumber, defaultDate }: We
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  note: { minHeight: 64 },
-});
