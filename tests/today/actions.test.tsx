@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { findHeading, openSettingsRow } from '@/tests/support/backupFlows';
+import { buildBloodPressure } from '@/tests/support/buildBloodPressure';
 import { buildPregnancy, buildWeightRecord } from '@/tests/support/builders';
 import { buildRecordSet } from '@/tests/support/buildRecordSet';
 import { pressButton, renderApp } from '@/tests/support/renderApp';
@@ -55,6 +56,23 @@ it('shows the hospital bag in week 34', async () => {
   await renderApp({ today: '2025-08-29' });
 
   expect(await screen.findByRole('button', { name: /^Hospital bag, 0 of/ })).toBeOnTheScreen();
+});
+
+describe('once a blood pressure is stored', () => {
+  beforeEach(async () => {
+    await renderApp({ records: buildRecordSet({ bloodPressures: [buildBloodPressure()] }) });
+    await screen.findByRole('button', { name: /^Blood pressure, 124/ });
+  });
+
+  it('shows the latest reading', () => {
+    expect(screen.getByText(/^124\/78/)).toBeOnTheScreen();
+  });
+
+  it('opens a new reading from a quick action', async () => {
+    await pressButton('Blood pressure');
+
+    expect(await screen.findByRole('button', { name: 'Save' })).toBeOnTheScreen();
+  });
 });
 
 it.each(['Your clinic', 'Reminders'])('opens %s from Settings', async (name) => {

@@ -16,7 +16,7 @@ import { usePregnancy } from '@/src/shared/pregnancy/usePregnancy';
 import { useSettings } from '@/src/shared/settings/useSettings';
 import { SPACING } from '@/src/shared/theme/metrics';
 import { useTheme } from '@/src/shared/theme/useTheme';
-import { isGuideWeek } from '@/src/shared/weekGuide/weekTexts';
+import { isGuideWeek, LAST_GUIDE_WEEK } from '@/src/shared/weekGuide/weekTexts';
 import { MonthButton } from './MonthButton';
 import { CENTER_FRACTION, MonthProgressIndicator } from './MonthProgressIndicator';
 
@@ -81,7 +81,7 @@ export function GestationSummary(): ReactElement {
           style={styles.indicator}
         >
           <MonthProgressIndicator currentMonth={month} size={size}>
-            {isCounting && babyDrawingVisible && (
+            {babyDrawingVisible && week <= LAST_GUIDE_WEEK && (
               <DriftingBabyDrawing week={week} size={Math.round(size * CENTER_FRACTION)} />
             )}
           </MonthProgressIndicator>

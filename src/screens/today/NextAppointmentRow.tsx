@@ -61,5 +61,5 @@ export function NextAppointmentRow(): ReactElement {
 const styles = StyleSheet.create({
   // It lines up with the text of the row above, and takes that row's bottom padding.
   footer: { justifyContent: 'space-between', rowGap: 0, marginTop: -SPACING.md, marginLeft: 36 },
-  link: { minHeight: MIN_TOUCH_SIZE, flexShrink: 1, justifyContent: 'center' },
+  link: { minHeight: MIN_TOUCH_SIZE, flexShrink: 1, justifyContent: 'center', paddingVertical: SPACING.sm },
 });

@@ -1,7 +1,7 @@
 import { t } from '@lingui/core/macro';
 import { CommonActions } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { PressableView } from '@/src/components/buttons/PressableView';
 import { AppText } from '@/src/components/text/AppText';
 import { Icon, type IconName } from '@/src/components/text/Icon';
@@ -11,6 +11,9 @@ import { useTheme } from '@/src/shared/theme/useTheme';
 import { ACTIONS } from './actions';
 import type { ActionId } from './todayPlan';
 
+/** The window width at which the longest word just fits a quarter of the row, in the `small` variant. */
+const MIN_ROW_WIDTH = 320;
+
 interface QuickActionButtonProps {
   icon: IconName;
   label: string;
@@ -18,7 +21,12 @@ interface QuickActionButtonProps {
 }
 
 function QuickActionButton({ icon, label, onPress }: QuickActionButtonProps): ReactElement {
-  const { colors, isLargeText } = useTheme();
+  const { colors, isLargeText, isNarrow } = useTheme();
+  const { width } = useWindowDimensions();
+  const labelProps =
+    isNarrow && !isLargeText
+      ? ({ variant: 'small', maxScale: width / MIN_ROW_WIDTH } as const)
+      : ({ variant: 'smallLabel', maxScale: 1.7 } as const);
   return (
     <PressableView
       aria-label={label}
@@ -30,7 +38,7 @@ function QuickActionButton({ icon, label, onPress }: QuickActionButtonProps): Re
       >
         <Icon name={icon} />
       </View>
-      <AppText variant="smallLabel" align="center" maxScale={1.7}>
+      <AppText align="center" {...labelProps}>
         {label}
       </AppText>
     </PressableView>
@@ -44,9 +52,8 @@ interface QuickActionsProps {
 /** The actions, then More: in one row, or in two when text is large. */
 export function QuickActions({ actionIds }: QuickActionsProps): ReactElement {
   const navigation = useRootNavigation();
-  const { isLargeText } = useTheme();
   return (
-    <View style={[styles.row, isLargeText && styles.wrappingRow]}>
+    <View style={styles.row}>
       {actionIds.map((actionId) => {
         const { icon, label, destination } = ACTIONS[actionId];
         return (
@@ -68,10 +75,8 @@ export function QuickActions({ actionIds }: QuickActionsProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', justifyContent: 'space-around', marginHorizontal: -SPACING.xs },
-  wrappingRow: { flexWrap: 'wrap', rowGap: SPACING.md },
-  // A label that is longer than this widens its button, and does not break mid-word.
-  button: { minWidth: '22%', flexShrink: 1, alignItems: 'center', gap: 6 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.md, marginHorizontal: -SPACING.sm },
+  button: { width: '25%', alignItems: 'center', gap: 6 },
   wideButton: { width: '50%' },
   circle: {
     width: 52,

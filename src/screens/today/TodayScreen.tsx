@@ -18,6 +18,7 @@ import { getNewPregnancyOffer } from '@/src/shared/pregnancy/newPregnancyOffer';
 import { usePregnancy, usePregnancyPolicy } from '@/src/shared/pregnancy/usePregnancy';
 import { isGuideWeek } from '@/src/shared/weekGuide/weekTexts';
 import { BackupReminderCard } from './BackupReminderCard';
+import { BirthRecordsCard } from './BirthRecordsCard';
 import { CountdownPanel } from './CountdownPanel';
 import { LatestRecordsCard } from './LatestRecordsCard';
 import { NextAppointmentRow } from './NextAppointmentRow';
@@ -67,6 +68,7 @@ export function TodayScreen(): ReactElement {
         {isBirthVisible && endDate && <WelcomeSection birthDate={endDate} />}
         {!isCountdownVisible && !isBirthVisible && <QuietCard />}
         <QuickActions actionIds={quickActionIds} />
+        {isBirthVisible && endDate && <BirthRecordsCard birthDate={endDate} />}
         {getNewPregnancyOffer(pregnancy, today).isOnToday && (
           <RowCard>
             <NewPregnancyRow />

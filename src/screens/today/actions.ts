@@ -64,7 +64,7 @@ export const ACTIONS: Record<ActionId, Action> = {
   keyDates: {
     icon: 'flag-variant-outline',
     label: msg`Key dates`,
-    description: msg`The whole pregnancy on one page`,
+    description: msg`Everything on one timeline`,
     destination: { name: 'KeyDates' },
   },
   reminders: {

@@ -60,13 +60,13 @@ const styles = StyleSheet.create({
   // iOS shows it when the page is pulled down.
   overscroll: { position: 'absolute', bottom: '100%', width: '100%' },
   panel: {
-    paddingTop: 0,
+    paddingTop: SPACING.sm,
     paddingHorizontal: 0,
     paddingBottom: SPACING.md,
     borderRadius: RADIUS.sheet,
     borderTopLeftRadius: 0,
     borderTopRightRadius: 0,
   },
-  drawing: { alignItems: 'center', paddingTop: SPACING.lg, paddingBottom: SPACING.md },
+  drawing: { alignItems: 'center', paddingTop: SPACING.md, paddingBottom: SPACING.md },
   returnButton: { position: 'absolute', right: SPACING.lg, bottom: SPACING.md },
 });

@@ -91,7 +91,7 @@ export const TERM_TEXTS: WeekText[] = [
     week: 42,
     headline: msg`Stay close to your care team`,
     baby: {
-      text: msg`A baby born now may have dry skin, with the vernix worn away. Movements do not slow down at the end of pregnancy, however late it is.`,
+      text: msg`A baby born now may have dry skin, with the vernix worn away. Movements should not slow down, however late it is.`,
       sourceIds: ['nhs', 'nhsLincolnshire'],
     },
     mother: {
