@@ -68,7 +68,13 @@ export function GestationSummary(): ReactElement {
       <View style={styles.row}>
         <View style={styles.text}>
           {names ? (
-            <AppText variant="caption" color="onPanelSecondary" numberOfLines={2} maxScale={MAX_TEXT_SCALE}>
+            <AppText
+              variant="caption"
+              color="onPanelSecondary"
+              numberOfLines={2}
+              maxScale={MAX_TEXT_SCALE}
+              style={styles.names}
+            >
               {names}
             </AppText>
           ) : null}
@@ -102,6 +108,7 @@ export function GestationSummary(): ReactElement {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   text: { flex: 1 },
+  names: { marginTop: SPACING.sm },
   weekNumber: { marginTop: -SPACING.xs, marginBottom: -SPACING.md },
   indicator: { marginRight: -SPACING.md },
 });
