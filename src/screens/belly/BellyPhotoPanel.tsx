@@ -38,6 +38,7 @@ export function BellyPhotoPanel({ title, photo }: BellyPhotoPanelProps): ReactEl
     <NightPanel
       accessible
       role="img"
+      tabIndex={0}
       aria-label={joinLabels(title, formatSpokenEntryDate(pregnancy, date))}
       style={styles.panel}
     >
