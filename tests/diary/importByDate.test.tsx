@@ -176,7 +176,7 @@ describe('a photo without a date and one outside the range', () => {
   it('can take one day together', async () => {
     await pressButton(/^2 photos need a date/);
 
-    await pickValue(/^One day for all 2,/, '2025-05-10');
+    await pickValue(/^One day for 2 photos,/, '2025-05-10');
     await pressButton('Continue');
 
     expect(screen.getByRole('checkbox', { name: /May 10, 2 photos$/ })).toBeChecked();

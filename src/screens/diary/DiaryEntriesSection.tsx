@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/src/components/buttons/Button';
 import { RowCard } from '@/src/components/cards/RowCard';
+import { PhotoPrints } from '@/src/components/diary/PhotoPrints';
 import { ListRow } from '@/src/components/lists/ListRow';
 import { RevealCard } from '@/src/components/pregnancy/RevealCard';
 import { QueryFallback } from '@/src/components/status/QueryFallback';
@@ -13,7 +14,6 @@ import { usePregnancyPolicy } from '@/src/shared/pregnancy/usePregnancy';
 import { SPACING } from '@/src/shared/theme/metrics';
 import { DiaryDraftsCard } from './DiaryDraftsCard';
 import { DiaryEntryList } from './DiaryEntryList';
-import { PhotoPrints } from '@/src/components/diary/PhotoPrints';
 
 const EMPTY_STATES = {
   ongoing: {

@@ -2,6 +2,7 @@ import { plural, t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { Button } from '@/src/components/buttons/Button';
 import { IntroCard } from '@/src/components/cards/IntroCard';
+import { PhotoPrints } from '@/src/components/diary/PhotoPrints';
 import { FieldError } from '@/src/components/fields/FieldError';
 import { ScreenHeader } from '@/src/components/headers/ScreenHeader';
 import { ScrollContent } from '@/src/components/layout/ScrollContent';
@@ -19,7 +20,6 @@ import {
 import { formatFailure } from '@/src/shared/errors/formatFailure';
 import type { RootScreenProps } from '@/src/shared/navigation/routeParams';
 import { showDialog } from '@/src/shared/stores/dialogStore';
-import { PhotoPrints } from '@/src/components/diary/PhotoPrints';
 
 export function FoundPhotosScreen({ navigation }: RootScreenProps<'FoundPhotos'>): ReactElement {
   const fileNames = useFoundPhotoNames().data ?? [];

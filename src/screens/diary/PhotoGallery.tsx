@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { FLOATING_ACTIONS_CLEARANCE } from '@/src/components/buttons/FloatingActions';
 import { PressableView } from '@/src/components/buttons/PressableView';
+import { PhotoPrints } from '@/src/components/diary/PhotoPrints';
 import { QueryFallback } from '@/src/components/status/QueryFallback';
 import { StatusView } from '@/src/components/status/StatusView';
 import { formatSpokenEntryDate } from '@/src/shared/diary/diaryLabels';
@@ -16,7 +17,6 @@ import { useRootNavigation } from '@/src/shared/navigation/useRootNavigation';
 import { usePregnancy, usePregnancyPolicy } from '@/src/shared/pregnancy/usePregnancy';
 import { SPACING } from '@/src/shared/theme/metrics';
 import { DatedPhotoCard } from './DatedPhotoCard';
-import { PhotoPrints } from '@/src/components/diary/PhotoPrints';
 
 const COLUMN_COUNT = 2;
 

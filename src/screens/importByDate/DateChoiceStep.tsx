@@ -1,10 +1,11 @@
-import { t } from '@lingui/core/macro';
+import { plural, t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { Button } from '@/src/components/buttons/Button';
 import { Card } from '@/src/components/cards/Card';
 import { DateField } from '@/src/components/fields/DateField';
 import { ScreenHeader } from '@/src/components/headers/ScreenHeader';
+import { ActionFooter } from '@/src/components/layout/ActionFooter';
 import { AppText } from '@/src/components/text/AppText';
 import { formatMediumDate, formatRangeRequest } from '@/src/shared/dates/dateText';
 import { useBackButton } from '@/src/shared/hooks/useBackButton';
@@ -15,7 +16,6 @@ import { getRecordDateRange } from '@/src/shared/pregnancy/gestation';
 import { usePregnancy } from '@/src/shared/pregnancy/usePregnancy';
 import { SPACING } from '@/src/shared/theme/metrics';
 import { useTheme } from '@/src/shared/theme/useTheme';
-import { ActionFooter } from '@/src/components/layout/ActionFooter';
 import { PickedThumbnail } from './PickedThumbnail';
 
 interface DateChoiceStepProps {
@@ -61,7 +61,7 @@ export function DateChoiceStep({
             {undatedCount > 1 && (
               <Card>
                 <DateField
-                  label={t`One day for all ${undatedCount}`}
+                  label={plural(undatedCount, { one: 'One day for # photo', other: 'One day for # photos' })}
                   value={null}
                   range={range}
                   suggestedDate={suggestedDate}

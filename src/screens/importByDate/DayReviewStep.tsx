@@ -4,6 +4,7 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { Button } from '@/src/components/buttons/Button';
 import { FieldError } from '@/src/components/fields/FieldError';
 import { ScreenHeader } from '@/src/components/headers/ScreenHeader';
+import { ActionFooter } from '@/src/components/layout/ActionFooter';
 import { AppText } from '@/src/components/text/AppText';
 import type { PhotoKind } from '@/src/shared/diary/diaryRecords';
 import { offerKindForRest } from '@/src/shared/diary/photoKinds';
@@ -16,7 +17,6 @@ import { showDialog } from '@/src/shared/stores/dialogStore';
 import { dismissToast } from '@/src/shared/stores/toastStore';
 import { SPACING } from '@/src/shared/theme/metrics';
 import { ImportDayCard } from './ImportDayCard';
-import { ActionFooter } from '@/src/components/layout/ActionFooter';
 import { UndatedPhotosCard } from './UndatedPhotosCard';
 
 interface DayReviewStepProps {

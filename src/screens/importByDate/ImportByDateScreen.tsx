@@ -4,6 +4,7 @@ import { Button } from '@/src/components/buttons/Button';
 import { PhotoPrints } from '@/src/components/diary/PhotoPrints';
 import { FieldError } from '@/src/components/fields/FieldError';
 import { ScreenHeader } from '@/src/components/headers/ScreenHeader';
+import { ActionFooter } from '@/src/components/layout/ActionFooter';
 import { StatusView } from '@/src/components/status/StatusView';
 import { TaskProgressView } from '@/src/components/status/TaskProgressView';
 import type { PhotoKind } from '@/src/shared/diary/diaryRecords';
@@ -15,7 +16,6 @@ import type { RootScreenProps } from '@/src/shared/navigation/routeParams';
 import { MAX_SELECTION_COUNT } from '@/src/shared/services/photoServices';
 import { DateChoiceStep } from './DateChoiceStep';
 import { DayReviewStep } from './DayReviewStep';
-import { ActionFooter } from '@/src/components/layout/ActionFooter';
 import { ImportResultStep } from './ImportResultStep';
 
 interface ImportStepsProps extends PickedPhotos {
