@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { buildDiary, openEditor, openEntry, renderDiary, saveEntry } from '@/tests/support/diary';
-import { pressControl, readStoredRecords } from '@/tests/support/renderApp';
+import { pressButton, pressControl, readStoredRecords } from '@/tests/support/renderApp';
 
 it.each([
   [0, 1],
@@ -29,4 +29,12 @@ describe('an entry that is left out of the book', () => {
 
     expect(await screen.findByText('Left out of the book')).toBeOnTheScreen();
   });
+});
+
+it('opens the book from the Diary’s header', async () => {
+  await renderDiary(buildDiary({}));
+
+  await pressButton('Your book');
+
+  expect(await screen.findByRole('heading', { name: 'Your book' })).toBeOnTheScreen();
 });
