@@ -98,6 +98,7 @@ export const CalendarRow = memo(function CalendarRow({
       <AppText variant="label">{formatMonthDay(date)}</AppText>
     </View>
   );
+  const rowMarks = (marks !== undefined || tags.length > 0) && <CalendarRowMarks tags={tags} marks={marks} />;
   const weekText = hasWeekLabel && (
     <AppText
       variant={isWeekStart ? 'labelBold' : 'body'}
@@ -147,15 +148,15 @@ export const CalendarRow = memo(function CalendarRow({
             {dateText}
             {weekText}
           </View>
-          <View style={styles.line}>
-            <CalendarRowMarks tags={tags} marks={marks} />
+          <View style={[styles.line, styles.secondLine]}>
+            {rowMarks}
             {monthText}
           </View>
         </>
       ) : (
         <View style={styles.line}>
           {dateText}
-          <CalendarRowMarks tags={tags} marks={marks} />
+          {rowMarks}
           <View>
             {weekText}
             {monthText}
@@ -169,6 +170,7 @@ export const CalendarRow = memo(function CalendarRow({
 const styles = StyleSheet.create({
   row: { justifyContent: 'center', paddingHorizontal: SPACING.lg, borderTopWidth: 1 },
   line: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: 6 },
+  secondLine: { justifyContent: 'flex-end' },
   date: { flexDirection: 'row', alignItems: 'baseline', gap: 6 },
   week: { flexShrink: 1 },
 });
