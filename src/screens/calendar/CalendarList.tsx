@@ -43,6 +43,7 @@ export function CalendarList({
 
   const items = buildCalendarItems(pregnancy);
   const rowHeight = getCalendarRowHeight(theme);
+  const visibleRowCount = Math.ceil(listHeight / rowHeight);
   const boundaryHeight = Math.max(Math.round((listHeight - rowHeight) / 2), 0);
   const targetDate = target && clampDate(target.date, getCalendarRange(pregnancy.dueDate));
   const targetIndex = items.findIndex((item) => item.key === targetDate);
@@ -85,7 +86,9 @@ export function CalendarList({
         offset: boundaryHeight + index * rowHeight,
       })}
       initialScrollIndex={initialScrollIndex}
-      initialNumToRender={Math.ceil(listHeight / rowHeight) + 2}
+      initialNumToRender={visibleRowCount + 2}
+      // The first batch after a jump then holds only the rows on screen.
+      maxToRenderPerBatch={visibleRowCount}
       windowSize={5}
       scrollEventThrottle={16}
       ListHeaderComponent={<CalendarBoundary position="start" height={boundaryHeight} />}
