@@ -52,6 +52,14 @@ it('opens a new weight from its quick action', async () => {
   expect(await findHeading('New weight')).toBeOnTheScreen();
 });
 
+it('opens the announcement from the welcome', async () => {
+  await renderApp(buildOptions('2025-10-06', { outcome: 'birth', endDate: '2025-10-03' }));
+
+  await pressButton('Share the news');
+
+  expect(await findHeading('Share the news')).toBeOnTheScreen();
+});
+
 it('shows the hospital bag in week 34', async () => {
   await renderApp({ today: '2025-08-29' });
 

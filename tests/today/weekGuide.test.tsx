@@ -30,6 +30,15 @@ it('shows the week that is chosen in the strip', async () => {
   expect(screen.getByText('Jul 11 – Jul 17 · in 3 weeks')).toBeOnTheScreen();
 });
 
+it('shares the week that is shown', async () => {
+  await openGuide();
+  await pressControl('radio', 'Week 20');
+
+  await pressButton('Share this week');
+
+  expect(await findHeading('Share week 20')).toBeOnTheScreen();
+});
+
 it('returns to the current week', async () => {
   await openGuide();
   await pressControl('radio', 'Week 3');

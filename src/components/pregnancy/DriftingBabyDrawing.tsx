@@ -42,6 +42,9 @@ const animations = css.create({
       from: { transform: [{ translateY: -DRIFT_DISTANCE }, { rotate: '-2deg' }] },
       to: { transform: [{ translateY: DRIFT_DISTANCE }, { rotate: '2deg' }] },
     },
+    // The delay keeps the animation's frames out of the launch and of a screen transition.
+    animationDelay: '1s',
+    animationFillMode: 'backwards',
     animationDuration: '4s',
     animationDirection: 'alternate',
     animationIterationCount: 'infinite',
