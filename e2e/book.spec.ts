@@ -61,7 +61,9 @@ test('the PDF has her text in any script', async ({ page }) => {
   const body = 'Ждём тебя\n赤ちゃんが動いた\n우리 아기\n<b>3 & more</b>';
   await openSettings(page, 'sample', `UPDATE diary_entry SET body = '${body}' WHERE date = '2025-06-23'`);
 
-  expect(readPdfText(await downloadPdf(page))).toContain(body);
+  const lines = readPdfText(await downloadPdf(page)).split('\n');
+
+  expect(lines).toEqual(expect.arrayContaining(body.split('\n')));
 });
 
 test('neither file has a trace of a left-out entry, her weight or a phone number', async ({ page }) => {

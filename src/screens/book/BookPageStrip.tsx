@@ -14,8 +14,8 @@ import { PageScaleContext, usePageScale } from './pages/Page';
 import { BellySequencePage, WelcomePage } from './pages/PhotoPages';
 import { ChapterOpeningPage, DedicationPage, EntryPage, TitlePage } from './pages/TextPages';
 
-/** A page's height as a fraction of the window's. */
-const HEIGHT_FRACTION = 0.35;
+/** A page's width as a fraction of the window's height. */
+const WIDTH_FRACTION = 0.228;
 
 interface PageThumbnailProps {
   title: string;
@@ -85,7 +85,8 @@ export function BookPageStrip({
   openBook: { book, coverPhoto },
   coverRef,
 }: BookPageStripProps): ReactElement {
-  const scale = (useWindowDimensions().height * HEIGHT_FRACTION) / PAGE_FORMAT.height;
+  // A fractional width would show a line of paper beside the cover.
+  const scale = Math.round(useWindowDimensions().height * WIDTH_FRACTION) / PAGE_FORMAT.width;
   return (
     <ScrollView
       horizontal
