@@ -64,11 +64,7 @@ export function LaunchGate(): ReactElement | null {
       <SettingsContext value={settings}>
         <PregnancyContext value={pregnancy}>
           <BabiesContext value={babiesQuery.data}>
-            <RootNavigator
-              pregnancyId={pregnancy?.id ?? null}
-              destination={destination}
-              onReady={() => setDestination('home')}
-            />
+            <RootNavigator destination={destination} onReady={() => setDestination('home')} />
           </BabiesContext>
         </PregnancyContext>
       </SettingsContext>

@@ -6,7 +6,7 @@ import {
 } from '@react-navigation/native';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useContext, useRef, type ReactElement } from 'react';
-import { babyToolRoutes , toolRoutes } from '@/src/app/routes/toolRoutes';
+import { babyToolRoutes, toolRoutes } from '@/src/app/routes/toolRoutes';
 import { SetupScreen } from '@/src/screens/pregnancy/SetupScreen';
 import type { RecoveryDestination } from '@/src/screens/recovery/RecoveryOptions';
 import type { RootStackParams } from '@/src/shared/navigation/routeParams';
@@ -35,16 +35,15 @@ const INITIAL_STATES = {
 };
 
 interface RootNavigatorProps {
-  /** Null before Setup. A change closes every screen of the previous pregnancy. */
-  pregnancyId: string | null;
   destination: RecoveryDestination;
   onReady: () => void;
 }
 
-export function RootNavigator({ pregnancyId, destination, onReady }: RootNavigatorProps): ReactElement {
+export function RootNavigator({ destination, onReady }: RootNavigatorProps): ReactElement {
   const { colors, isDark } = useTheme();
   const container = useNavigationContainerRef<RootStackParams>();
   const focusedRouteKey = useRef<string>(undefined);
+  // Null before Setup. A new id closes every screen of the previous pregnancy.
   const pregnancy = useContext(PregnancyContext);
   useLaunchCleanup();
   useReminderSchedule();
@@ -79,7 +78,7 @@ export function RootNavigator({ pregnancyId, destination, onReady }: RootNavigat
         )}
       >
         {pregnancy ? (
-          <RootStack.Group navigationKey={pregnancyId ?? undefined}>
+          <RootStack.Group navigationKey={pregnancy.id}>
             <RootStack.Screen name="Tabs" component={TabNavigator} />
             {todayRoutes}
             {calendarRoutes}

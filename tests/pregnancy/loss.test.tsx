@@ -61,7 +61,7 @@ describe('Show', () => {
   beforeEach(async () => {
     services = await renderDiary(records);
     await pressButton('Show');
-    await screen.findByTestId('stored-photo');
+    await screen.findAllByTestId('stored-photo');
   });
 
   it('shows the baby weights too', async () => {

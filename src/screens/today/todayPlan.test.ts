@@ -29,9 +29,12 @@ it('moves the ways to add a record to More in the last weeks', () => {
 });
 
 it.each([
-  [{ state: 'birth' }, ['whenToCall', 'bloodPressure', 'keyDates', 'reminders']],
+  [{ state: 'birth' }, ['whenToCall', 'bloodPressure', 'contractions', 'movements', 'keyDates', 'reminders']],
   [{ state: 'loss' }, ['whenToCall', 'bloodPressure', 'reminders']],
-  [{ state: 'unfinished', isEarlier: true }, ['whenToCall', 'bloodPressure', 'keyDates']],
+  [
+    { state: 'unfinished', isEarlier: true },
+    ['whenToCall', 'bloodPressure', 'contractions', 'movements', 'keyDates'],
+  ],
 ])('gives %j the tools %j', (fields, expected) => {
   expect(getPlan(fields).toolIds).toEqual(expected);
 });

@@ -63,7 +63,7 @@ function listToolIds({ state, isEarlier }: TodayStatus): ActionId[] {
     ];
   }
   const toolIds: ActionId[] = ['whenToCall', 'bloodPressure'];
-  if (state !== 'loss') toolIds.push('keyDates');
+  if (state !== 'loss') toolIds.push('contractions', 'movements', 'keyDates');
   if (!isEarlier) toolIds.push('reminders');
   return toolIds;
 }

@@ -4,14 +4,10 @@ import { isDateInRange, type IsoDate } from '@/src/shared/dates/calendarDate';
 import { useToday } from '@/src/shared/dates/useToday';
 import { getCalendarRange } from '@/src/shared/pregnancy/gestation';
 import { usePregnancy } from '@/src/shared/pregnancy/usePregnancy';
-import type { Settings } from '@/src/shared/settings/settings';
 import { upsertSettings } from '@/src/shared/settings/settingsRepository';
 import { useSettings } from '@/src/shared/settings/useSettings';
 
 const SAVE_DELAY_MS = 400;
-
-/** `calendarScrolledOn` is the date on which the anchor was stored. */
-type AnchorSettings = Pick<Settings, 'calendarScrollAnchor'> & { calendarScrolledOn?: IsoDate };
 
 interface ScrollAnchor {
   /** The anchor if it was stored today and lies in this pregnancy, or else today. Read it at mount only. */
@@ -23,9 +19,9 @@ interface ScrollAnchor {
 export function useScrollAnchor(): ScrollAnchor {
   const today = useToday();
   const range = getCalendarRange(usePregnancy().dueDate);
-  const { calendarScrollAnchor: anchor, calendarScrolledOn }: AnchorSettings = useSettings();
+  const { calendarScrollAnchor: anchor, calendarScrolledOn } = useSettings();
   // Saving the anchor invalidates nothing, so that scrolling re-renders no screen.
-  const { mutate: saveSettings } = useStorageMutation<AnchorSettings>([], upsertSettings);
+  const { mutate: saveSettings } = useStorageMutation([], upsertSettings);
   const timeout = useRef<ReturnType<typeof setTimeout>>(undefined);
 
   useEffect(() => () => clearTimeout(timeout.current), []);

@@ -18,6 +18,8 @@ export type ReminderType = 'appointment' | 'newWeek' | 'backup';
 export interface Settings extends Preferences {
   lastBackupAt: IsoDateTime | null;
   calendarScrollAnchor: IsoDate | null;
+  /** The date on which the anchor was stored. */
+  calendarScrolledOn: IsoDate | null;
   /** The losses whose photos and baby weights the user has asked to see. */
   revealedPregnancyIds: string[];
   /** Null until the user has been offered reminders. */
@@ -31,6 +33,7 @@ export const DEFAULT_SETTINGS: Settings = {
   babyDrawingVisible: true,
   lastBackupAt: null,
   calendarScrollAnchor: null,
+  calendarScrolledOn: null,
   revealedPregnancyIds: [],
   enabledReminders: null,
 };
