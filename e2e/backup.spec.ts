@@ -59,7 +59,12 @@ test('the diary returns from a downloaded EPUB', async ({ page }) => {
 
   await restoreFromSetup(page, path);
 
-  expect(await readStoredData(page)).toEqual({ ...expectedData, weight_record: [], clinic_appointment: [] });
+  expect(await readStoredData(page)).toEqual({
+    ...expectedData,
+    pregnancy: [{ ...expectedData.pregnancy[0], prePregnancyWeightKg: null }],
+    weight_record: [],
+    clinic_appointment: [],
+  });
 });
 
 test('a renamed text file is rejected and changes nothing', async ({ page }) => {
