@@ -37,7 +37,7 @@ interface WeekEventsCardProps {
   week: number;
 }
 
-/** The key dates that fall in `week`, then the warning signs. */
+/** The key dates that fall in `week`, the current week's belly photo, and the warning signs. */
 export function WeekEventsCard({ week }: WeekEventsCardProps): ReactElement {
   const navigation = useRootNavigation();
   const pregnancy = usePregnancy();
@@ -60,6 +60,13 @@ export function WeekEventsCard({ week }: WeekEventsCardProps): ReactElement {
           onPress={() => navigation.navigate('Day', { date: clampDate(keyDate.date, weekRange) })}
         />
       ))}
+      {isDateInRange(today, weekRange) && (
+        <ListRow
+          icon="human-pregnant"
+          title={t`This week’s belly photo`}
+          onPress={() => navigation.navigate('BellyPhoto')}
+        />
+      )}
       <ListRow
         icon="phone-outline"
         title={t`When to call`}
