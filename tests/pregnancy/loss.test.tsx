@@ -75,7 +75,7 @@ describe('Show', () => {
     await restartApp(services);
     await openTab('Diary');
 
-    expect(await screen.findByTestId('stored-photo')).toBeOnTheScreen();
+    expect(await screen.findAllByTestId('stored-photo')).toHaveLength(3);
   });
 
   it('is reversed in Settings', async () => {

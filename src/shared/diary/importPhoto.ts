@@ -1,5 +1,6 @@
 import { v4 as createUuid } from 'uuid';
 import { ExpectedError } from '@/src/shared/errors/failureCause';
+import { assertCompleteJpeg } from '@/src/shared/services/assertCompleteJpeg';
 import { assertFreeSpace } from '@/src/shared/services/assertFreeSpace';
 import type { FileSystem } from '@/src/shared/services/FileSystem';
 import type { ImageFile, PhotoResizer } from '@/src/shared/services/photoServices';
@@ -11,8 +12,6 @@ import { createPhotoFileName, getPhotoUri } from './photoFiles';
 import { readPhotoFingerprint } from './photoFingerprint';
 
 const JPEG_QUALITY = 0.8;
-
-const JPEG_END_MARKER = 0xffd9;
 
 /** A resized JPEG in the cache directory. */
 export interface ImportedImage extends ImageFile {
@@ -32,17 +31,6 @@ async function resizePhoto(photoResizer: PhotoResizer, sourceUri: string): Promi
     return await image.saveJpeg(getStoredPhotoSize(image), JPEG_QUALITY);
   } finally {
     image.release();
-  }
-}
-
-/** Android's encoder ignores a failed write, so a full disk can leave a truncated file without an error. */
-function assertCompleteJpeg(fileSystem: FileSystem, uri: string): void {
-  const handle = fileSystem.openForReading(uri);
-  try {
-    const [highByte = 0, lowByte = 0] = handle.readBytes(Math.max(fileSystem.getFileSize(uri) - 2, 0), 2);
-    if (highByte * 0x100 + lowByte !== JPEG_END_MARKER) throw new Error('The JPEG has no end marker');
-  } finally {
-    handle.close();
   }
 }
 

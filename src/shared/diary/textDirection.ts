@@ -1,3 +1,5 @@
+import { RIGHT_TO_LEFT_CHARACTER } from '@/src/shared/i18n/textDirection';
+
 export type TextDirection = 'ltr' | 'rtl';
 
 /** Consecutive paragraphs of one direction. */
@@ -11,14 +13,11 @@ const LETTER = /\p{L}/u;
 /** Blank lines stay before the next paragraph, since platforms differ on whether a trailing one is drawn. */
 const PARAGRAPH_BREAK = /(?<=[^\n])\n/;
 
-/** The blocks that Unicode reserves for right-to-left scripts. */
-const RIGHT_TO_LEFT = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc\u{10800}-\u{10fff}\u{1e800}-\u{1efff}]/u;
-
 /** Returns the direction of the first letter, or null for text without letters. */
 export function getTextDirection(text: string): TextDirection | null {
   const letter = LETTER.exec(text)?.[0];
   if (letter === undefined) return null;
-  return RIGHT_TO_LEFT.test(letter) ? 'rtl' : 'ltr';
+  return RIGHT_TO_LEFT_CHARACTER.test(letter) ? 'rtl' : 'ltr';
 }
 
 /** Splits `text` at each line break where the direction changes. A paragraph without letters joins its neighbor. */

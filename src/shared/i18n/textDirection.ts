@@ -1,5 +1,5 @@
 /** Hebrew, Arabic and the other right-to-left scripts, and the right-to-left mark. */
-const RIGHT_TO_LEFT_CHARACTER =
+export const RIGHT_TO_LEFT_CHARACTER =
   /[\u0590-\u08FF\u200F\uFB1D-\uFDFF\uFE70-\uFEFC\u{10800}-\u{10FFF}\u{1E800}-\u{1EFFF}]/u;
 const ISOLATED_RUN = /\u2068[^\u2069]*\u2069/g;
 
