@@ -1,4 +1,4 @@
-import { createStore, del, entries, set } from 'idb-keyval';
+import { createStore, del, entries, keys, set } from 'idb-keyval';
 import { createFakeServices, type FakeServices } from '@/dev/fakes/createFakeServices';
 import { seedScenario, getScenarioToday } from '@/dev/sampleData/seedScenario';
 import { getLocalInstant } from '@/src/shared/dates/timeZone';
@@ -43,7 +43,11 @@ async function loadPersistedServices({ scenario, fontScale }: PreviewOptions): P
       },
     },
   });
-  if (scenario && storedEntries.length === 0) await seedScenario(services, scenario);
+  if (scenario && storedEntries.length === 0) {
+    await seedScenario(services, scenario);
+    // A read finishes only after the earlier writes, so a reload at once finds the whole scenario.
+    await keys(store);
+  }
   return services;
 }
 
