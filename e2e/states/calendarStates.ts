@@ -91,7 +91,14 @@ export const CALENDAR_STATES = [
     /^Add an appointment/,
     createFillStep('Title', 'Growth scan and consultant review, '.repeat(3)),
   ),
-  defineState('appointment-save-error', SAMPLE, /^Midwife/, createFailureStep(/INSERT/), 'Save'),
+  defineState(
+    'appointment-save-error',
+    SAMPLE,
+    /^Midwife/,
+    createFillStep('Title', 'Scan'),
+    createFailureStep(/INSERT/),
+    'Save',
+  ),
   defineState('appointment-discard', SAMPLE, /^Midwife/, createFillStep('Title', 'Scan'), 'Close'),
   defineState('appointment-deleted', SAMPLE, /^Midwife/, 'Delete appointment'),
 ];
