@@ -41,7 +41,7 @@ function createFakeClock(): FakeClock {
 }
 
 function getRuntimeRegionCode(): string | null {
-  return new Intl.Locale(new Intl.DateTimeFormat().resolvedOptions().locale).maximize().region ?? null;
+  return /-([A-Z]{2})\b/.exec(new Intl.DateTimeFormat().resolvedOptions().locale)?.[1] ?? null;
 }
 
 /** In-memory services for the preview and the tests. */

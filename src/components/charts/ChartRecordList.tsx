@@ -32,10 +32,11 @@ export function ChartRecordList<Item extends { id: string }>({
       windowSize={7}
       ListHeaderComponent={<View style={styles.header}>{children}</View>}
       renderItem={({ item, index }) => (
-<CardSlice isFirst={index === 0} isLast={index === records.length - 1}>
+        <CardSlice isFirst={index === 0} isLast={index === records.length - 1}>
           {index > 0 && <Divider />}
           {renderRow(item)}
-</CardSlice>)}
+        </CardSlice>
+      )}
       contentContainerStyle={styles.content}
     />
   );

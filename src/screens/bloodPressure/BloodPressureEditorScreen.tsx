@@ -12,11 +12,18 @@ export function BloodPressureEditorScreen({ route }: RootScreenProps<'BloodPress
   const readingsQuery = useBloodPressures();
   return (
     <>
-      <ScreenHeader title={readingId ? t`Edit reading` : t`New reading`} exit="close" actions={<CallButton />} />
+      <ScreenHeader
+        title={readingId ? t`Edit reading` : t`New reading`}
+        exit="close"
+        actions={<CallButton />}
+      />
       {readingId && !readingsQuery.data ? (
         <QueryFallback query={readingsQuery} />
       ) : (
-        <ReadingForm initialReading={readingsQuery.data?.find(({ id }) => id === readingId)} defaultDate={date} />
+        <ReadingForm
+          initialReading={readingsQuery.data?.find(({ id }) => id === readingId)}
+          defaultDate={date}
+        />
       )}
     </>
   );

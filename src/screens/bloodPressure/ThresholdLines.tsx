@@ -26,7 +26,14 @@ export function ThresholdLines({ geometry: { plot, getY } }: ThresholdLinesProps
         return (
           <G key={name}>
             <Line x1={plot.left} x2={plot.right} y1={y} y2={y} stroke={color} strokeOpacity={0.55} />
-            <Text x={plot.right} y={y - LABEL_OFFSET} textAnchor="end" fill={color} fontFamily={fontFamily} fontSize={fontSize}>
+            <Text
+              x={plot.right}
+              y={y - LABEL_OFFSET}
+              textAnchor="end"
+              fill={color}
+              fontFamily={fontFamily}
+              fontSize={fontSize}
+            >
               {formatInteger(threshold)}
             </Text>
           </G>

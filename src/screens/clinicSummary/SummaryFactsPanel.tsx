@@ -10,7 +10,9 @@ interface SummaryFactsPanelProps {
   summary: ClinicSummary;
 }
 
-export function SummaryFactsPanel({ summary: { title, dateText, facts } }: SummaryFactsPanelProps): ReactElement {
+export function SummaryFactsPanel({
+  summary: { title, dateText, facts },
+}: SummaryFactsPanelProps): ReactElement {
   return (
     <NightPanel>
       <AppText role="heading" variant="heading" color="onPanel">

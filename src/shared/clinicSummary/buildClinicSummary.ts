@@ -7,7 +7,12 @@ import type { ShownWeight } from '@/src/shared/weights/shownWeights';
 import type { ClinicSummary } from './ClinicSummary';
 import { buildSummaryFacts } from './summaryFacts';
 import { buildSummaryQuestions } from './summaryQuestions';
-import { buildBabyWeightTable, buildMotherWeightTable, buildPressureTable, type TableContext } from './summaryTables';
+import {
+  buildBabyWeightTable,
+  buildMotherWeightTable,
+  buildPressureTable,
+  type TableContext,
+} from './summaryTables';
 
 /** The lines that fit below the dates on the shortest page. A section's heading takes two. */
 const PAGE_LINE_COUNT = 38;
@@ -22,7 +27,11 @@ interface SummaryRecords {
 }
 
 /** Returns no more than fits one page. The questions get the lines that the tables leave. */
-export function buildClinicSummary(records: SummaryRecords, context: TableContext, today: IsoDate): ClinicSummary {
+export function buildClinicSummary(
+  records: SummaryRecords,
+  context: TableContext,
+  today: IsoDate,
+): ClinicSummary {
   const isPast = ({ date }: { date: IsoDate }): boolean => date <= today;
   const tables = {
     bloodPressure: buildPressureTable(records.readings.filter(isPast), context),

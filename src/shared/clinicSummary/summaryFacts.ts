@@ -26,7 +26,10 @@ function buildGestationFact(pregnancy: Pregnancy & PregnancyStatus, today: IsoDa
   return {
     label: labels[state],
     value: capitalizeText(formatWeekLabel(pregnancy, endDate ?? today)),
-    detail: joinDetails(endDate && formatMediumDate(endDate), isBabyVisible && hasTwins(pregnancy) && t`Twins`),
+    detail: joinDetails(
+      endDate && formatMediumDate(endDate),
+      isBabyVisible && hasTwins(pregnancy) && t`Twins`,
+    ),
   };
 }
 
@@ -34,7 +37,11 @@ function buildGestationFact(pregnancy: Pregnancy & PregnancyStatus, today: IsoDa
 export function buildSummaryFacts(pregnancy: Pregnancy & PregnancyStatus, today: IsoDate): SummaryFact[] {
   const { dueDate, lmpDate, datingMethod, basis } = pregnancy;
   const datingDetail = DATING_DETAILS[datingMethod ?? basis];
-  const dueDateFact = { label: t`Due date`, value: formatMediumDate(dueDate), detail: datingDetail ? t(datingDetail) : '' };
+  const dueDateFact = {
+    label: t`Due date`,
+    value: formatMediumDate(dueDate),
+    detail: datingDetail ? t(datingDetail) : '',
+  };
   return [
     buildGestationFact(pregnancy, today),
     getPregnancyPolicy(pregnancy).isDueDateVisible ? dueDateFact : null,

@@ -25,9 +25,18 @@ export function useClinicSummary(): SummaryQuery {
   const { today, uses24HourClock } = useLocalClock();
   const { weightUnit } = useSettings();
   const context = { pregnancy: usePregnancy(), getBabyLabel: useBabyLabel(), weightUnit, uses24HourClock };
-  const queries = [useBloodPressures(), useWeights('mother'), useWeights('baby'), useAppointmentRecords()] as const;
-  const [{ data: readings }, { data: motherWeights }, { data: babyWeights }, { data: appointments }] = queries;
-  const records = readings && motherWeights && babyWeights && appointments && { readings, motherWeights, babyWeights, appointments };
+  const queries = [
+    useBloodPressures(),
+    useWeights('mother'),
+    useWeights('baby'),
+    useAppointmentRecords(),
+  ] as const;
+  const [{ data: readings }, { data: motherWeights }, { data: babyWeights }, { data: appointments }] =
+    queries;
+  const records = readings &&
+    motherWeights &&
+    babyWeights &&
+    appointments && { readings, motherWeights, babyWeights, appointments };
   return {
     summary: records && buildClinicSummary(records, context, today),
     query: queries.find(({ error }) => error) ?? queries[0],

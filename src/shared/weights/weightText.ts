@@ -40,5 +40,7 @@ export function formatWeightWeek(
   { subject, date }: Pick<ShownWeight, 'subject' | 'date'>,
   formatLabel = formatWeekLabel,
 ): string {
-  return subject === 'baby' ? formatLabel(timeline, date) : formatMotherWeekLabel(timeline, date, formatLabel);
+  return subject === 'baby'
+    ? formatLabel(timeline, date)
+    : formatMotherWeekLabel(timeline, date, formatLabel);
 }
