@@ -12,6 +12,7 @@ export const MISSING_PACKAGE_NOTICES = {
   },
   '@react-native/normalize-colors': META_NOTICE,
   '@react-native/virtualized-lists': META_NOTICE,
+  badgin: { license: 'MIT', copyright: 'Copyright (c) Julian Hundeloh' },
   boolbase: { license: 'ISC', copyright: 'Copyright (c) Felix Boehm' },
   'fast-base64-decode': { license: 'MIT', copyright: 'Copyright (c) Linus Unnebäck' },
   isarray: { license: 'MIT', copyright: 'Copyright (c) 2013 Julian Gruber' },
