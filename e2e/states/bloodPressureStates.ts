@@ -1,4 +1,5 @@
 import { openBloodPressure, openClinicSummary, storeBloodPressures } from '../support/bloodPressures';
+import { pressLocator } from '../support/preview';
 import {
   createFailureStep,
   createFillStep,
@@ -25,10 +26,7 @@ const createStoreStep =
   (page) =>
     storeBloodPressures(page, readings);
 const openLatestReading = (page) =>
-  page
-    .getByRole('button', { name: /^\d+ over/ })
-    .first()
-    .click();
+  pressLocator(page, page.getByRole('button', { name: /^\d+ over/ }).first());
 
 function createTypeStep(systolic, diastolic) {
   return [createFillStep('Top (systolic)', systolic), createFillStep('Bottom (diastolic)', diastolic)];
@@ -72,7 +70,7 @@ export const BLOOD_PRESSURE_STATES = [
     'summary-left-out',
     SAMPLE,
     openClinicSummary,
-    (page) => page.getByRole('checkbox', { name: /^Weight/ }).click(),
+    (page) => pressLocator(page, page.getByRole('checkbox', { name: /^Weight/ })),
     createScrollStep('Questions'),
   ),
   defineState('summary-empty', EMPTY, openClinicSummary),

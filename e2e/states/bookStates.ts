@@ -1,4 +1,4 @@
-import { pressControl } from '../support/preview';
+import { pressControl, pressLocator } from '../support/preview';
 import {
   createFailureStep,
   createFillStep,
@@ -66,10 +66,7 @@ export const BOOK_STATES = [
   ),
   defineState('book-cover', SAMPLE, openCover, createRadioStep('No photo')),
   defineState('book-cover-ultrasound', SAMPLE, openCover, (page) =>
-    page
-      .getByRole('radio', { name: /^Ultrasound/ })
-      .first()
-      .click(),
+    pressLocator(page, page.getByRole('radio', { name: /^Ultrasound/ }).first()),
   ),
   defineState('book-cover-loss', ENDED, openCover),
   defineState('book-contents', SAMPLE, openContents, leaveOutEntry),

@@ -1,4 +1,5 @@
 import { createDatedFiles, pickFiles, pickFilesByDate } from '../support/diary';
+import { pressLocator } from '../support/preview';
 import {
   createFailureStep,
   createHeadingStep,
@@ -64,7 +65,7 @@ export const IMPORT_STATES = [
     'import-review-choices',
     SAMPLE,
     pickDatedPhotos,
-    (page) => page.getByRole('checkbox').nth(1).click(),
+    (page) => pressLocator(page, page.getByRole('checkbox').nth(1)),
     /^Type for Tue, Mar 4/,
     'Ultrasound',
   ),

@@ -1,10 +1,13 @@
-import { pressControl } from '../support/preview';
+import { pressControl, pressLocator } from '../support/preview';
 import { createFillStep, createSqlStep, defineState } from './steps';
 
 const AT_WEEK = { 9: '2025-03-07', 31: '2025-08-08', 38: '2025-09-26' };
 const createOptions = (week, scenario = 'empty') => ({ scenario, today: AT_WEEK[week] });
 
-const openTool = (name) => ['More', (page) => page.getByRole('dialog').getByRole('button', { name }).click()];
+const openTool = (name) => [
+  'More',
+  (page) => pressLocator(page, page.getByRole('dialog').getByRole('button', { name })),
+];
 const openContractions = openTool(/^Contractions/);
 const openMovements = openTool(/^Movements/);
 const saveNumber = [

@@ -7,6 +7,7 @@ import { useServices } from '@/src/shared/services/useServices';
 import { RADIUS, SPACING } from '@/src/shared/theme/metrics';
 import { useTheme } from '@/src/shared/theme/useTheme';
 import { PressableView } from './PressableView';
+const MIN_DIAMETER = 170;
 const MAX_DIAMETER = 220;
 const SCREEN_HEIGHT_FRACTION = 0.23;
 
@@ -22,7 +23,8 @@ export function RoundButton({ label, onPress, children }: RoundButtonProps): Rea
   const { clock } = useServices();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const diameter = Math.min(useWindowDimensions().height * SCREEN_HEIGHT_FRACTION, MAX_DIAMETER);
+  const { height } = useWindowDimensions();
+  const diameter = Math.min(Math.max(height * SCREEN_HEIGHT_FRACTION, MIN_DIAMETER), MAX_DIAMETER);
   const lastPressMs = useRef(0);
 
   function handlePress(): void {

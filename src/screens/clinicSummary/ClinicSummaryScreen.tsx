@@ -1,6 +1,7 @@
 import { t } from '@lingui/core/macro';
 import { useState, type ReactElement } from 'react';
 import { Button } from '@/src/components/buttons/Button';
+import { CallButton } from '@/src/components/care/CallButton';
 import { FieldError } from '@/src/components/fields/FieldError';
 import { ScreenHeader } from '@/src/components/headers/ScreenHeader';
 import { ActionFooter } from '@/src/components/layout/ActionFooter';
@@ -75,7 +76,7 @@ export function ClinicSummaryScreen(): ReactElement {
   const { summary, query } = useClinicSummary();
   return (
     <>
-      <ScreenHeader title={t`For your clinician`} exit="back" />
+      <ScreenHeader title={t`For your clinician`} exit="back" actions={<CallButton />} />
       {summary ? <SummaryPreview summary={summary} /> : <QueryFallback query={query} />}
     </>
   );
