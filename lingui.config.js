@@ -2,7 +2,7 @@ const { formatter } = require('@lingui/format-po');
 
 module.exports = {
   sourceLocale: 'en',
-  locales: ['en'],
+  locales: ['en', 'ja'],
   catalogs: [{ path: 'locales/{locale}', include: ['src'], exclude: ['**/*.test.*', 'src/generated/**'] }],
   catalogsMergePath: 'src/generated/messages/{locale}',
   compileNamespace: 'ts',

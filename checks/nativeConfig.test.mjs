@@ -41,6 +41,17 @@ test('iOS asks only for the camera and the photo library, in the app’s own wor
   for (const [, text] of descriptions) assert.match(text, /^Tenmoon .* your diary/);
 });
 
+test('iOS has both permission texts in Japanese', () => {
+  assert.deepEqual(Object.keys(config.locales.ja.ios), [
+    'NSCameraUsageDescription',
+    'NSPhotoLibraryUsageDescription',
+  ]);
+});
+
+test('the system’s settings offer both languages', () => {
+  assert.deepEqual(infoPlist.CFBundleLocalizations, ['en', 'ja']);
+});
+
 test('iOS allows no unencrypted internet connection', () => {
   assert.equal(infoPlist.NSAppTransportSecurity.NSAllowsArbitraryLoads, false);
 });

@@ -1,3 +1,4 @@
+import { i18n } from '@lingui/core';
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 import { App } from '@/src/app/App';
@@ -7,11 +8,14 @@ import { PhoneFrame } from './preview/PhoneFrame';
 import { parsePreviewOptions } from './preview/previewOptions';
 
 const MAX_PHONE_WIDTH = 500;
+/** On a phone, a multiline input grows with its text, and SVG text defaults to the system font. */
+const PHONE_STYLESHEET = 'textarea { field-sizing: content } svg { font-family: sans-serif }';
 
 async function startPreview(): Promise<void> {
   if (window.innerWidth > MAX_PHONE_WIDTH) return registerRootComponent(PhoneFrame);
-  // A multiline input grows with its text on a phone.
-  document.head.insertAdjacentHTML('beforeend', '<style>textarea { field-sizing: content }</style>');
+  document.head.insertAdjacentHTML('beforeend', `<style>${PHONE_STYLESHEET}</style>`);
+  // The browser chooses between the Japanese and the Chinese form of a character by this attribute.
+  i18n.on('change', () => (document.documentElement.lang = i18n.locale));
   const services = await createPreviewServices(parsePreviewOptions(location.search));
   performance.mark('services-ready');
   const runtime = createAppRuntime(services);

@@ -57,7 +57,7 @@ test('the PDF has A5 pages', async ({ page }) => {
   expect(runCommand('pdfinfo', await downloadPdf(page))).toMatch(/Page size:.*\(A5\)/);
 });
 
-test('the PDF has her text in any script', async ({ page }) => {
+test('the PDF has the diary’s text in any script', async ({ page }) => {
   const body = 'Ждём тебя\n赤ちゃんが動いた\n우리 아기\n<b>3 & more</b>';
   await openSettings(page, 'sample', `UPDATE diary_entry SET body = '${body}' WHERE date = '2025-06-23'`);
 
@@ -66,7 +66,7 @@ test('the PDF has her text in any script', async ({ page }) => {
   expect(lines).toEqual(expect.arrayContaining(body.split('\n')));
 });
 
-test('neither file has a trace of a left-out entry, her weight or a phone number', async ({ page }) => {
+test('neither file has a trace of a left-out entry, a weight or a phone number', async ({ page }) => {
   await openSettings(
     page,
     'sample',

@@ -1,5 +1,6 @@
 import type { AppServices } from '@/src/shared/services/AppServices';
 import type { Clock } from '@/src/shared/services/Clock';
+import type { SystemLocale } from '@/src/shared/services/SystemLocale';
 import { createFakeCrashServices, type FakeCrashServices } from './fakeCrashServices';
 import { createFakeDisk, type FakeDisk } from './FakeDisk';
 import { createFakeFileSystem, type FakeFileSystem } from './fakeFileSystem';
@@ -40,8 +41,10 @@ function createFakeClock(): FakeClock {
   };
 }
 
-function getRuntimeRegionCode(): string | null {
-  return /-([A-Z]{2})\b/.exec(new Intl.DateTimeFormat().resolvedOptions().locale)?.[1] ?? null;
+/** Follows the locale of the browser or of Node. */
+function createFakeLocale(): SystemLocale {
+  const [language = 'en', regionCode = null] = new Intl.DateTimeFormat().resolvedOptions().locale.split('-');
+  return { getLanguageCodes: () => [language], getRegionCode: () => regionCode };
 }
 
 /** In-memory services for the preview and the tests. */
@@ -58,7 +61,7 @@ export async function createFakeServices(options: FakeServicesOptions = {}): Pro
     fileSystem,
     sqlite: createFakeSqlite(await loadSqlJs(), disk, options.sqliteOptions),
     clock,
-    region: { getRegionCode: getRuntimeRegionCode },
+    locale: createFakeLocale(),
     textSize: { getFontScale: () => options.fontScale ?? 1, subscribe: () => () => undefined },
     viewCapture: createFakeViewCapture(fileSystem),
     DatePicker: FakeDatePicker,

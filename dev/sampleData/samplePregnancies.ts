@@ -2,7 +2,7 @@ import { v4 as createUuid } from 'uuid';
 import { getBabyFields, type Baby, type BabyNumber } from '@/src/shared/babies/babyRecord';
 import type { RecordRow } from '@/src/shared/database/RecordType';
 import { addCalendarDays } from '@/src/shared/dates/calendarDate';
-import { getBirthEntryId } from '@/src/shared/outcome/useOutcome';
+import { getBirthEntryId } from '@/src/shared/diary/birthEntry';
 import { createPregnancy, type Pregnancy } from '@/src/shared/pregnancy/pregnancyRecord';
 import { buildRecordLists, EMPTY_RECORD_SET, type RecordLists } from '@/src/shared/records/recordTypes';
 import type { FileSystem } from '@/src/shared/services/FileSystem';

@@ -18,7 +18,7 @@ const openKeyDates = [openCalendar, 'Key dates'];
 const sixWeeksBeforeDue = [openCalendar, 'From due', 'More weeks', 'More weeks'];
 const moveTwoAppointments = (date) =>
   createSqlStep(`UPDATE clinic_appointment SET date = '${date}' WHERE title IN ('Midwife', 'Glucose test')`);
-const useUkRegion = (page) => page.evaluate(() => (window.fakeServices.region.getRegionCode = () => 'GB'));
+const useUkRegion = (page) => page.evaluate(() => (window.fakeServices.locale.getRegionCode = () => 'GB'));
 const VISIT_DAY = { ...SAMPLE, today: '2025-06-27' };
 
 export const CALENDAR_STATES = [

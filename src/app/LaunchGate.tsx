@@ -10,6 +10,7 @@ import { PregnancyContext, usePregnancies, type OpenPregnancy } from '@/src/shar
 import { DEFAULT_SETTINGS, type Settings } from '@/src/shared/settings/settings';
 import { SettingsContext, useSettingsQuery } from '@/src/shared/settings/useSettings';
 import { ErrorBoundary } from './ErrorBoundary';
+import { LanguageProvider } from './LanguageProvider';
 import { RootNavigator } from './RootNavigator';
 
 function findOpenPregnancy(
@@ -64,7 +65,9 @@ export function LaunchGate(): ReactElement | null {
       <SettingsContext value={settings}>
         <PregnancyContext value={pregnancy}>
           <BabiesContext value={babiesQuery.data}>
-            <RootNavigator destination={destination} onReady={() => setDestination('home')} />
+            <LanguageProvider>
+              <RootNavigator destination={destination} onReady={() => setDestination('home')} />
+            </LanguageProvider>
           </BabiesContext>
         </PregnancyContext>
       </SettingsContext>

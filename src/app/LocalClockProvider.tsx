@@ -1,15 +1,10 @@
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { AppState } from 'react-native';
+import { floorToMinute, MINUTE_MS } from '@/src/shared/dates/calendarDate';
 import { getLocalDate } from '@/src/shared/dates/timeZone';
 import { CurrentMinuteContext } from '@/src/shared/dates/useCurrentMinute';
 import { LocalClockContext } from '@/src/shared/dates/useToday';
 import { useServices } from '@/src/shared/services/useServices';
-
-const MILLISECONDS_PER_MINUTE = 60_000;
-
-function floorToMinute(instant: Date): number {
-  return instant.getTime() - (instant.getTime() % MILLISECONDS_PER_MINUTE);
-}
 
 interface LocalClockProviderProps {
   children: ReactNode;
@@ -21,7 +16,7 @@ export function LocalClockProvider({ children }: LocalClockProviderProps): React
   const [timeZone, setTimeZone] = useState(() => clock.getTimeZone());
   const [today, setToday] = useState(() => getLocalDate(clock.getNow(), timeZone));
   const [uses24HourClock, setUses24HourClock] = useState(() => clock.uses24HourClock());
-  const [currentMinute, setCurrentMinute] = useState(() => floorToMinute(clock.getNow()));
+  const [currentMinute, setCurrentMinute] = useState(() => floorToMinute(clock.getNow().getTime()));
 
   useEffect(() => {
     let timeout: ReturnType<typeof setTimeout> | undefined;
@@ -31,9 +26,9 @@ export function LocalClockProvider({ children }: LocalClockProviderProps): React
       setTimeZone(currentTimeZone);
       setToday(getLocalDate(now, currentTimeZone));
       setUses24HourClock(clock.uses24HourClock());
-      setCurrentMinute(floorToMinute(now));
+      setCurrentMinute(floorToMinute(now.getTime()));
       clearTimeout(timeout);
-      timeout = setTimeout(readClock, MILLISECONDS_PER_MINUTE - (now.getTime() % MILLISECONDS_PER_MINUTE));
+      timeout = setTimeout(readClock, MINUTE_MS - (now.getTime() % MINUTE_MS));
     }
     readClock();
     const subscription = AppState.addEventListener('change', readClock);

@@ -2,6 +2,7 @@ import type { QueryClient } from '@tanstack/react-query';
 import { createCrashReporter, type CrashReporter } from '@/src/shared/crashReporting/CrashReporter';
 import { createStorage, type AppStorage } from '@/src/shared/database/AppStorage';
 import { activateLanguage } from '@/src/shared/i18n/activateLanguage';
+import { selectLanguage } from '@/src/shared/i18n/language';
 import { openAppDatabase } from '@/src/shared/recovery/openAppDatabase';
 import type { AppServices } from '@/src/shared/services/AppServices';
 import { createQueryClient } from './createQueryClient';
@@ -15,7 +16,8 @@ export interface AppRuntime {
 }
 
 export function createAppRuntime(services: AppServices): AppRuntime {
-  activateLanguage();
+  // The recovery screen can appear before the language setting is read.
+  activateLanguage(selectLanguage(services.locale.getLanguageCodes()));
   const crashReporter = createCrashReporter(services);
   services.uncaughtErrors.subscribe(crashReporter.reportError);
   services.connectivity.subscribeToReconnect(() => void crashReporter.sendQueuedReports());

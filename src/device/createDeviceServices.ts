@@ -2,8 +2,8 @@ import type { AppServices } from '@/src/shared/services/AppServices';
 import { deviceClock } from './deviceClock';
 import { createDeviceCrashServices } from './deviceCrashServices';
 import { createDeviceFileSystem } from './deviceFileSystem';
+import { deviceLocale } from './deviceLocale';
 import { createDevicePhotoServices } from './devicePhotoServices';
-import { deviceRegion } from './deviceRegion';
 import { deviceSqlite } from './deviceSqlite';
 import { deviceTextSize } from './deviceTextSize';
 import { deviceToolServices } from './deviceToolServices';
@@ -19,7 +19,7 @@ export function createDeviceServices(): AppServices {
     ...deviceToolServices,
     ...createDeviceCrashServices(),
     clock: deviceClock,
-    region: deviceRegion,
+    locale: deviceLocale,
     textSize: deviceTextSize,
     sqlite: deviceSqlite,
     fileSystem,

@@ -80,3 +80,12 @@ it('says so when nothing could be deleted', async () => {
 
   expect(await screen.findByText(/^Nothing was deleted/)).toBeOnTheScreen();
 });
+
+it('accepts DELETE in full-width letters', async () => {
+  await renderApp();
+  await openSettingsRow('Delete all data');
+
+  await typeText('Type DELETE to confirm', 'ＤＥＬＥＴＥ');
+
+  expect(screen.getByRole('button', { name: 'Delete everything' })).toBeEnabled();
+});

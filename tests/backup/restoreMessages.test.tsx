@@ -32,6 +32,17 @@ describe('Replace all', () => {
     ).toBeOnTheScreen();
   });
 
+  it('keeps the language and the reminders, which no backup holds', async () => {
+    const localSettings = { language: 'en', enabledReminders: ['backup'] };
+    const services = await chooseBackupOf(records, { ...records, settings: localSettings });
+
+    await pressButton('Replace all');
+    await pressButton('Replace');
+    await findHeading('Restore complete');
+
+    expect((await readStoredRecords(services)).settings).toMatchObject(localSettings);
+  });
+
   it('asks even when nothing is lost', async () => {
     await chooseBackupOf(records, records);
 

@@ -79,11 +79,11 @@ it('shows a saved dedication in the preview', async () => {
 });
 
 it.each([
-  ['Ultrasound, May 23, 2025', 'Cover photo, Ultrasound, 20w0d'],
+  ['Ultrasound, May 23, 2025', 'Cover photo, Ultrasound · 20w0d'],
   ['No photo', 'Cover photo, No photo'],
 ])('takes %s for the cover', async (choiceName, expectedName) => {
   await openBook();
-  await pressButton('Cover photo, Belly, 24w0d');
+  await pressButton('Cover photo, Belly · 24w0d');
 
   await pressControl('radio', choiceName);
   await pressButton('Back');
@@ -99,7 +99,7 @@ describe('What goes in', () => {
     await pressButton('What goes in, All 3 entries');
   });
 
-  it('counts an entry that she leaves out', async () => {
+  it('counts an entry that is left out', async () => {
     await pressControl('checkbox', /^The scan/);
     await pressButton('Back');
 
@@ -157,7 +157,7 @@ describe('after a loss', () => {
     expect(listAccessibleNames('button', /^Preview/)).toEqual(['Preview: Cover', 'Preview: Title page']);
   });
 
-  it('offers only her entries', async () => {
+  it('offers only the entries', async () => {
     await pressButton(/^What goes in/);
 
     await findHeading('Entries');

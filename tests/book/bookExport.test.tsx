@@ -75,7 +75,7 @@ it('keeps the book when sharing it again fails', async () => {
   expect(screen.getByRole('button', { name: 'Share again' })).toBeOnTheScreen();
 });
 
-it('shares only the volume that she chooses', async () => {
+it('shares only the chosen volume', async () => {
   mockScaledPhotoSize(services, 8e6);
   await pressButton('PDF to print');
 

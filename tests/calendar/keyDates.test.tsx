@@ -64,7 +64,7 @@ describe('the timeline', () => {
   it('adds the two leave dates in the UK', async () => {
     const records = buildRecordSet({ pregnancy: buildPregnancy({ dueDate: '2012-12-09' }) });
     const services = await createSeededServices({ today: '2012-08-20', records });
-    services.region.getRegionCode = () => 'GB';
+    services.locale.getRegionCode = () => 'GB';
     await launchApp(services);
     await openTab('Calendar');
 

@@ -1,3 +1,8 @@
-require('@/src/shared/i18n/activateLanguage').activateLanguage();
+const { activateLanguage } = require('@/src/shared/i18n/activateLanguage');
 
-afterEach(() => globalThis.setTimeZone('UTC'));
+activateLanguage('en');
+
+afterEach(() => {
+  activateLanguage('en');
+  globalThis.setTimeZone('UTC');
+});

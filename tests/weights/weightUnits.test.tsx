@@ -22,7 +22,7 @@ import {
 
 async function launchInRegion(regionCode, records) {
   const services = await createSeededServices({ records });
-  services.region.getRegionCode = () => regionCode;
+  services.locale.getRegionCode = () => regionCode;
   await launchApp(services);
   return services;
 }

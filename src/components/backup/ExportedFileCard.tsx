@@ -6,7 +6,6 @@ import { AppText } from '@/src/components/text/AppText';
 import { Footnote } from '@/src/components/text/Footnote';
 import { formatByteCount } from '@/src/shared/backup/backupText';
 import type { ExportedFile } from '@/src/shared/backup/exportedFile';
-import { formatRowCount } from '@/src/shared/database/RecordType';
 import { PHOTO_TYPE } from '@/src/shared/diary/diaryRecords';
 import { SPACING } from '@/src/shared/theme/metrics';
 
@@ -17,7 +16,7 @@ interface ExportedFileCardProps {
 
 export function ExportedFileCard({ file, children }: ExportedFileCardProps): ReactElement {
   const { fileName, byteCount, missingPhotoCount } = file;
-  const missingPhotos = formatRowCount(PHOTO_TYPE, missingPhotoCount);
+  const missingPhotos = PHOTO_TYPE.formatCount(missingPhotoCount);
   return (
     <Card style={styles.card}>
       <AppText variant="captionLabel" align="center" maxScale={1.4}>

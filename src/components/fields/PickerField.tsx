@@ -3,6 +3,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { PressableView } from '@/src/components/buttons/PressableView';
 import { AppText } from '@/src/components/text/AppText';
 import { Icon, type IconName } from '@/src/components/text/Icon';
+import { joinLabels } from '@/src/shared/i18n/textFormat';
 import { MIN_TOUCH_SIZE, SPACING } from '@/src/shared/theme/metrics';
 
 interface PickerFieldProps {
@@ -27,7 +28,7 @@ export function PickerField({
 }: PickerFieldProps): ReactElement {
   return (
     <PressableView
-      aria-label={`${label}, ${valueText ?? placeholder}`}
+      aria-label={joinLabels(label, valueText ?? placeholder)}
       onPress={() => {
         Keyboard.dismiss();
         onPress();

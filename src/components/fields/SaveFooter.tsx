@@ -1,11 +1,11 @@
 import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/src/components/buttons/Button';
+import { ActionFooter } from '@/src/components/layout/ActionFooter';
 import { formatFailure } from '@/src/shared/errors/formatFailure';
-import { SPACING } from '@/src/shared/theme/metrics';
 import { useTheme } from '@/src/shared/theme/useTheme';
 import { FieldError } from './FieldError';
 import { SaveError } from './SaveError';
@@ -31,22 +31,14 @@ export function SaveFooter({
   const insets = useSafeAreaInsets();
   return (
     <KeyboardStickyView offset={{ opened: insets.bottom }}>
-      <View
-        testID="save-footer"
-        style={[
-          styles.footer,
-          { backgroundColor: colors.background, paddingBottom: insets.bottom + SPACING.sm },
-        ]}
-      >
-        <FieldError message={problem} />
-        <SaveError error={saveError} />
-        <FieldError message={deleteError && formatFailure(t`This couldn’t be deleted.`, deleteError)} />
-        <Button label={t`Save`} isBusy={isBusy} onPress={onSave} />
+      <View testID="save-footer" style={{ backgroundColor: colors.background }}>
+        <ActionFooter>
+          <FieldError message={problem} />
+          <SaveError error={saveError} />
+          <FieldError message={deleteError && formatFailure(t`This couldn’t be deleted.`, deleteError)} />
+          <Button label={t`Save`} isBusy={isBusy} onPress={onSave} />
+        </ActionFooter>
       </View>
     </KeyboardStickyView>
   );
 }
-
-const styles = StyleSheet.create({
-  footer: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
-});

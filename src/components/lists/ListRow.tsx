@@ -3,12 +3,15 @@ import { StyleSheet, View } from 'react-native';
 import { PressableView } from '@/src/components/buttons/PressableView';
 import { AppText } from '@/src/components/text/AppText';
 import { Icon, type IconName } from '@/src/components/text/Icon';
+import { joinLabels } from '@/src/shared/i18n/textFormat';
 import { SPACING } from '@/src/shared/theme/metrics';
 import type { ColorName } from '@/src/shared/theme/palette';
 
 interface ListRowProps {
   title: string;
   subtitle?: string;
+  /** A short text before the chevron, such as the value of a setting. */
+  value?: string;
   icon?: IconName;
   iconColor?: ColorName;
   titleColor?: ColorName;
@@ -16,7 +19,7 @@ interface ListRowProps {
   leading?: ReactNode;
   /** Replaces the chevron. */
   trailing?: ReactNode;
-  /** Defaults to the title and the subtitle. */
+  /** Defaults to the row's texts. */
   accessibilityLabel?: string;
   /** Without it the row is plain text. */
   onPress?: () => void;
@@ -25,6 +28,7 @@ interface ListRowProps {
 export function ListRow({
   title,
   subtitle,
+  value,
   icon,
   iconColor,
   titleColor,
@@ -46,13 +50,18 @@ export function ListRow({
           </AppText>
         ) : null}
       </View>
+      {value && (
+        <AppText variant="caption" color="textSecondary" align="right" style={styles.value}>
+          {value}
+        </AppText>
+      )}
       {trailing ?? (onPress && <Icon name="chevron-right" size={20} color="textSecondary" />)}
     </>
   );
   if (!onPress) return <View style={styles.row}>{content}</View>;
   return (
     <PressableView
-      aria-label={accessibilityLabel ?? (subtitle ? `${title}, ${subtitle}` : title)}
+      aria-label={accessibilityLabel ?? joinLabels(title, subtitle, value)}
       onPress={onPress}
       style={styles.row}
     >
@@ -64,4 +73,5 @@ export function ListRow({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, minHeight: 60, paddingVertical: 10 },
   text: { flex: 1 },
+  value: { maxWidth: '40%' },
 });

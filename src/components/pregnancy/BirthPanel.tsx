@@ -4,46 +4,42 @@ import { StyleSheet, View } from 'react-native';
 import { NightPanel } from '@/src/components/cards/NightPanel';
 import { AppText } from '@/src/components/text/AppText';
 import type { BabyFields } from '@/src/shared/babies/babyRecord';
-import { formatBabyLabel, formatBabyNames } from '@/src/shared/babies/babyText';
+import { formatBabyLabel } from '@/src/shared/babies/babyText';
+import { formatBirthHeading, listBirthFigures, type BirthFigure } from '@/src/shared/babies/birthText';
 import { useActiveBabies } from '@/src/shared/babies/useBabies';
 import type { IsoDate } from '@/src/shared/dates/calendarDate';
 import { formatFullDate, formatTime } from '@/src/shared/dates/dateText';
 import { useLocalClock } from '@/src/shared/dates/useToday';
+import { getBirthEntryId } from '@/src/shared/diary/birthEntry';
 import { useDiaryEntry } from '@/src/shared/diary/useDiary';
 import { joinDetails } from '@/src/shared/i18n/textFormat';
-import { formatLength } from '@/src/shared/measures/measureText';
-import { getBirthEntryId } from '@/src/shared/outcome/useOutcome';
 import { formatWeekLabel } from '@/src/shared/pregnancy/gestationLabels';
 import { usePregnancy } from '@/src/shared/pregnancy/usePregnancy';
 import { useSettings } from '@/src/shared/settings/useSettings';
 import { SPACING } from '@/src/shared/theme/metrics';
 import { useTheme } from '@/src/shared/theme/useTheme';
-import { formatWeight } from '@/src/shared/weights/weightText';
 import { BirthPortrait } from './BirthPortrait';
 
 /** A longer heading takes the smaller type. */
 const MAX_DISPLAY_NAME_LENGTH = 10;
 
 interface BirthFiguresProps {
-  figures: { value: string | null; label: string }[];
+  figures: BirthFigure[];
 }
 
 function BirthFigures({ figures }: BirthFiguresProps): ReactElement {
   return (
     <View style={styles.figures}>
-      {figures.map(
-        ({ value, label }) =>
-          value && (
-            <View key={label} accessible style={styles.figure}>
-              <AppText variant="heading" color="onPanel" maxScale={1.4}>
-                {value}
-              </AppText>
-              <AppText variant="caption" color="onPanelSecondary" maxScale={1.4}>
-                {label}
-              </AppText>
-            </View>
-          ),
-      )}
+      {figures.map(({ value, label }) => (
+        <View key={label} accessible style={styles.figure}>
+          <AppText variant="heading" color="onPanel" maxScale={1.4}>
+            {value}
+          </AppText>
+          <AppText variant="caption" color="onPanelSecondary" maxScale={1.4}>
+            {label}
+          </AppText>
+        </View>
+      ))}
     </View>
   );
 }
@@ -61,20 +57,17 @@ export function BirthPanel({ birthDate }: BirthPanelProps): ReactElement {
   const babies = useActiveBabies();
   const photo = useDiaryEntry(getBirthEntryId(pregnancy.id)).data?.photos[0];
   const isTwins = babies.length > 1;
-  const heading = formatBabyNames(babies) || (isTwins ? t`Little ones` : t`Little one`);
+  const heading = formatBirthHeading(babies);
   const weekLabel = formatWeekLabel(pregnancy, birthDate);
-  const formatBirthTime = (baby?: BabyFields): string | null =>
-    baby?.birthTime ? formatTime(baby.birthTime, uses24HourClock) : null;
+  const singleBirthTime = !isTwins && babies[0]?.birthTime;
 
-  function listFigures(baby: BabyFields): BirthFiguresProps['figures'] {
-    const { birthWeightGrams: value, birthLengthCm } = baby;
+  /** One baby's time is beside the date, and the week of twins is. */
+  function listFigures(baby: BabyFields): BirthFigure[] {
+    const options = { weightUnit, uses24HourClock };
+    if (isTwins) return listBirthFigures(baby, options);
     return [
-      {
-        value: value === null ? null : formatWeight({ subject: 'baby', value }, weightUnit),
-        label: t`weight`,
-      },
-      { value: birthLengthCm === null ? null : formatLength(birthLengthCm, weightUnit), label: t`length` },
-      isTwins ? { value: formatBirthTime(baby), label: t`time` } : { value: weekLabel, label: t`born at` },
+      ...listBirthFigures({ ...baby, birthTime: null }, options),
+      { value: weekLabel, label: t`born at` },
     ];
   }
 
@@ -95,12 +88,14 @@ export function BirthPanel({ birthDate }: BirthPanelProps): ReactElement {
         <AppText color="onPanelSecondary" align="center">
           {joinDetails(
             formatFullDate(birthDate),
-            isTwins ? t`born at ${weekLabel}` : formatBirthTime(babies[0]),
+            isTwins
+              ? t`born at ${weekLabel}`
+              : singleBirthTime && formatTime(singleBirthTime, uses24HourClock),
           )}
         </AppText>
       </View>
       {babies
-        .filter((baby) => listFigures(baby).some(({ value }) => value))
+        .filter((baby) => listFigures(baby).length > 0)
         .map((baby) => (
           <View key={baby.id} style={[styles.baby, { borderColor: colors.panelTrack }]}>
             {isTwins && (

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 import { MONTH_NUMBERS } from '@/src/shared/pregnancy/gestation';
+import { buildOrbitTransform } from '@/src/shared/pregnancy/moonPath';
 import { useTheme } from '@/src/shared/theme/useTheme';
 import { MoonShape } from './Moon';
 
@@ -20,15 +21,11 @@ export function Emblem({ size }: EmblemProps): ReactElement {
       <Circle r={55} fill={colors.surface} />
       <Path d={CRESCENT_PATH} fill={colors.decorative} />
       <Path d={HEART_PATH} fill={colors.accent} />
-      {MONTH_NUMBERS.map((month) => {
-        const angle = (2 * Math.PI * month) / MONTH_NUMBERS.length;
-        const position = `${(ORBIT_RADIUS * Math.sin(angle)).toFixed(2)} ${(-ORBIT_RADIUS * Math.cos(angle)).toFixed(2)}`;
-        return (
-          <G key={month} transform={`translate(${position}) scale(1.1)`}>
-            <MoonShape month={month} />
-          </G>
-        );
-      })}
+      {MONTH_NUMBERS.map((month) => (
+        <G key={month} transform={buildOrbitTransform(month, ORBIT_RADIUS, 1.1)}>
+          <MoonShape month={month} />
+        </G>
+      ))}
     </Svg>
   );
 }

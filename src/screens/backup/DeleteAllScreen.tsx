@@ -27,9 +27,9 @@ export function DeleteAllScreen({ navigation }: RootScreenProps<'DeleteAll'>): R
   const lastBackup = formatLastBackup(useSettings().lastBackupAt, useLocalClock());
   const [typedText, setTypedText] = useState('');
   const records = (counts && formatList(formatRecordCounts(counts))) || t`all records`;
-  const typedWord = typedText.trim();
-  const needsCapitals =
-    typedWord !== CONFIRMATION_WORD && typedWord.normalize('NFKC').toUpperCase() === CONFIRMATION_WORD;
+  // A Japanese keyboard types full-width letters.
+  const typedWord = typedText.normalize('NFKC').trim();
+  const needsCapitals = typedWord !== CONFIRMATION_WORD && typedWord.toUpperCase() === CONFIRMATION_WORD;
   return (
     <>
       <ScreenHeader title={t`Delete all data`} exit="back" />

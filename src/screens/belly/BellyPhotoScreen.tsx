@@ -6,7 +6,7 @@ import { IconMedallion } from '@/src/components/status/IconMedallion';
 import { QueryFallback } from '@/src/components/status/QueryFallback';
 import { StatusView } from '@/src/components/status/StatusView';
 import type { BellyPhoto } from '@/src/shared/belly/bellyPhotos';
-import { useBellyPhotos } from '@/src/shared/belly/useBellyPhotos';
+import { canComparePhotos, useBellyPhotos } from '@/src/shared/belly/useBellyPhotos';
 import { isDateInRange, type IsoDate } from '@/src/shared/dates/calendarDate';
 import { useToday } from '@/src/shared/dates/useToday';
 import { useDiaryEdit } from '@/src/shared/diary/useDiary';
@@ -37,11 +37,11 @@ function WeeklyPhotoSteps(): ReactElement {
   const [lastSave, setLastSave] = useState<{ photoId: string; date: IsoDate } | null>(null);
   if (!photosQuery.data) return <QueryFallback query={photosQuery} />;
 
-  const { photos, earlierSeries } = photosQuery.data;
+  const { photos } = photosQuery.data;
   // A screen that is still open on a later day, or whose photo was deleted in the editor, starts again.
   const savedPhoto = lastSave?.date === today && photos.find(({ id }) => id === lastSave.photoId);
   if (savedPhoto)
-    return <SavedPhotoView photo={savedPhoto} canCompare={photos.length + earlierSeries.length > 1} />;
+    return <SavedPhotoView photo={savedPhoto} canCompare={canComparePhotos(photosQuery.data)} />;
   return (
     <NewPhotoStep
       key={lastSave?.photoId}

@@ -2,7 +2,7 @@ import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { Chip } from '@/src/components/buttons/Chip';
 import { Row } from '@/src/components/layout/Row';
-import { getActiveBabyNumbers, getBabyFields, type Baby } from '@/src/shared/babies/babyRecord';
+import { listActiveBabies, type Baby } from '@/src/shared/babies/babyRecord';
 import { formatBabyNames } from '@/src/shared/babies/babyText';
 import { useAllBabies } from '@/src/shared/babies/useBabies';
 import { getPregnancyPolicy } from '@/src/shared/pregnancy/pregnancyPolicy';
@@ -11,9 +11,7 @@ import { usePregnancy } from '@/src/shared/pregnancy/usePregnancy';
 
 /** "With Hana", or "In 2023" for a loss and for a baby without a name. */
 function formatEarlierLabel(pregnancy: Pregnancy, allBabies: Baby[]): string {
-  const names = formatBabyNames(
-    getActiveBabyNumbers(pregnancy).map((babyNumber) => getBabyFields(allBabies, pregnancy.id, babyNumber)),
-  );
+  const names = formatBabyNames(listActiveBabies(allBabies, pregnancy));
   const year = (pregnancy.endDate ?? pregnancy.dueDate).slice(0, 4);
   return names && getPregnancyPolicy(pregnancy).isBabyVisible ? t`With ${names}` : t`In ${year}`;
 }
@@ -32,7 +30,7 @@ export function PregnancyChips({
 }: PregnancyChipsProps): ReactElement {
   const allBabies = useAllBabies();
   const options = [
-    { id: usePregnancy().id, label: t`This pregnancy` },
+    { id: usePregnancy().id, label: t({ context: 'comparison', message: 'This pregnancy' }) },
     ...earlierPregnancies.map((pregnancy) => ({
       id: pregnancy.id,
       label: formatEarlierLabel(pregnancy, allBabies),

@@ -18,7 +18,6 @@ import {
   formatReadingTime,
   formatSpokenPressure,
 } from '@/src/shared/bloodPressure/bloodPressureText';
-import { formatRowCount } from '@/src/shared/database/RecordType';
 import { formatLongDate, formatMonthDay, formatTime } from '@/src/shared/dates/dateText';
 import { useLocalClock } from '@/src/shared/dates/useToday';
 import { joinDetails, joinLabels } from '@/src/shared/i18n/textFormat';
@@ -33,7 +32,7 @@ interface PressureChartCardProps {
 }
 
 function formatChartSummary(readings: BloodPressure[], highest: BloodPressure): string {
-  const count = formatRowCount(BLOOD_PRESSURE_TYPE, readings.length);
+  const count = BLOOD_PRESSURE_TYPE.formatCount(readings.length);
   const reading = joinLabels(formatSpokenPressure(highest), formatLongDate(highest.date));
   return t`Graph of ${count} by week. Highest: ${reading}.`;
 }

@@ -17,17 +17,15 @@ import {
   useUpdateEntryExclusion,
   type OpenBook,
 } from '@/src/shared/book/useBook';
-import { formatRowCount } from '@/src/shared/database/RecordType';
 import { formatMonthDay } from '@/src/shared/dates/dateText';
 import { formatDiaryTitle } from '@/src/shared/diary/diaryLabels';
 import { PHOTO_TYPE } from '@/src/shared/diary/diaryRecords';
 import type { DiarySummary } from '@/src/shared/diary/diarySummary';
 import { useDiarySummaries } from '@/src/shared/diary/useDiary';
-import { formatFailure } from '@/src/shared/errors/formatFailure';
 import { joinDetails } from '@/src/shared/i18n/textFormat';
 import { formatWeekLabel } from '@/src/shared/pregnancy/gestationLabels';
 import { usePregnancy } from '@/src/shared/pregnancy/usePregnancy';
-import { showToast } from '@/src/shared/stores/toastStore';
+import { showSaveFailure } from '@/src/shared/stores/showSaveFailure';
 import { SPACING } from '@/src/shared/theme/metrics';
 
 const PART_TEXTS = {
@@ -35,10 +33,6 @@ const PART_TEXTS = {
   belly: { title: msg`How you grew`, subtitle: msg`One belly photo for each week` },
   birth: { title: msg`The birth page`, subtitle: msg`Name, time, weight and length` },
 };
-
-function showSaveFailure(error: Error): void {
-  showToast(formatFailure(t`This couldn’t be saved.`, error));
-}
 
 function PartChoices({ openBook: { records, preferences } }: { openBook: OpenBook }): ReactElement | null {
   const { mutate: updateDesign } = useUpdateBookDesign();
@@ -72,7 +66,7 @@ function EntryChoice({ summary }: { summary: DiarySummary }): ReactElement {
       subtitle={joinDetails(
         formatMonthDay(date),
         formatWeekLabel(pregnancy, date),
-        photos.length > 0 && formatRowCount(PHOTO_TYPE, photos.length),
+        photos.length > 0 && PHOTO_TYPE.formatCount(photos.length),
       )}
       isChecked={!isExcludedFromBook}
       onChange={(isChecked) =>

@@ -12,6 +12,7 @@ import { formatMonthWeekRange, formatPeriodTitle } from '@/src/shared/pregnancy/
 import { isTestWindowContinuing } from '@/src/shared/pregnancy/milestones';
 import type { PregnancyPeriod } from '@/src/shared/pregnancy/pregnancyPeriod';
 import { usePregnancy } from '@/src/shared/pregnancy/usePregnancy';
+import { useRegion } from '@/src/shared/settings/useRegion';
 import { MIN_TOUCH_SIZE, SPACING } from '@/src/shared/theme/metrics';
 import { useTheme } from '@/src/shared/theme/useTheme';
 import { getCalendarRowHeight } from './calendarMetrics';
@@ -27,12 +28,14 @@ export const CalendarHeaderRow = memo(function CalendarHeaderRow({
   const theme = useTheme();
   const navigation = useRootNavigation();
   const pregnancy = usePregnancy();
+  const region = useRegion();
   const month = period.type === 'month' ? period.month : null;
   return (
     <View style={[styles.row, { height: getCalendarRowHeight(theme), borderColor: theme.colors.outline }]}>
-      {month !== null && isTestWindowContinuing(pregnancy, getMonthStartDate(pregnancy.dueDate, month)) && (
-        <TestWindowBar />
-      )}
+      {month !== null &&
+        isTestWindowContinuing(pregnancy, region, getMonthStartDate(pregnancy.dueDate, month)) && (
+          <TestWindowBar />
+        )}
       {month !== null && <Moon month={month} size={22} />}
       <AppText role="heading" variant="heading" maxScale={1.3} numberOfLines={1} style={styles.title}>
         {formatPeriodTitle(period)}

@@ -7,7 +7,7 @@ import { isWeekendDate } from '@/src/shared/calendar/weekend';
 import { clampDate, type IsoDate } from '@/src/shared/dates/calendarDate';
 import { getCalendarRange } from '@/src/shared/pregnancy/gestation';
 import { usePregnancy } from '@/src/shared/pregnancy/usePregnancy';
-import { useRegion } from '@/src/shared/settings/useRegion';
+import { useRegion, useSystemRegionCode } from '@/src/shared/settings/useRegion';
 import { RADIUS, SPACING } from '@/src/shared/theme/metrics';
 import { useTheme } from '@/src/shared/theme/useTheme';
 import { CalendarBoundary } from './CalendarBoundary';
@@ -35,7 +35,8 @@ export function CalendarList({
 }: CalendarListProps): ReactElement {
   const theme = useTheme();
   const pregnancy = usePregnancy();
-  const regionCode = useRegion();
+  const region = useRegion();
+  const systemRegionCode = useSystemRegionCode();
   const window = useWindowDimensions();
   const list = useRef<FlatList<CalendarItem>>(null);
   const [listHeight, setListHeight] = useState(window.height * ESTIMATED_HEIGHT_SHARE);
@@ -65,7 +66,8 @@ export function CalendarList({
     return (
       <CalendarRow
         date={item.key}
-        isWeekend={isWeekendDate(item.key, regionCode)}
+        region={region}
+        isWeekend={isWeekendDate(item.key, systemRegionCode)}
         isJumpResult={item.key === target?.date && target.isJumpResult}
         marks={marksByDate.get(item.key)}
         flashId={item.key === target?.date ? target.flashId : null}

@@ -17,6 +17,8 @@ import {
 import { getMilestonesIncluding, isTestWindow } from '@/src/shared/pregnancy/milestones';
 import { formatMilestoneTitle } from '@/src/shared/pregnancy/milestoneText';
 import { usePregnancy, usePregnancyPolicy } from '@/src/shared/pregnancy/usePregnancy';
+import type { Region } from '@/src/shared/settings/settings';
+import { useLanguage } from '@/src/shared/settings/useLanguage';
 import { SPACING } from '@/src/shared/theme/metrics';
 import type { ColorName } from '@/src/shared/theme/palette';
 import { useTheme } from '@/src/shared/theme/useTheme';
@@ -31,6 +33,7 @@ const WRAPPED_MONTH = { maxScale: 1.1, maxWidth: 66 };
 
 interface CalendarRowProps {
   date: IsoDate;
+  region: Region;
   isWeekend: boolean;
   isJumpResult: boolean;
   marks: DayMarks | undefined;
@@ -41,6 +44,7 @@ interface CalendarRowProps {
 
 export const CalendarRow = memo(function CalendarRow({
   date,
+  region,
   isWeekend,
   isJumpResult,
   marks,
@@ -56,10 +60,11 @@ export const CalendarRow = memo(function CalendarRow({
   const monthLabel = formatMonthLabel(pregnancy, date);
   const hasWeekLabel = monthLabel !== null || state !== 'loss';
   const isWeekStart = monthLabel !== null && dayOfWeek === 0;
+  const isWeekdayLast = useLanguage() === 'ja';
   const isMonthWrapped = isNarrow && daysToDue <= 0;
 
   const dateTags = buildDayTags(pregnancy, marks?.keyDates ?? [], uses24HourClock);
-  const testWindow = getMilestonesIncluding(pregnancy, date).find(isTestWindow);
+  const testWindow = getMilestonesIncluding(pregnancy, region, date).find(isTestWindow);
   // The window's first day has its key date. Each later week repeats the name, which explains the bar.
   const windowLabel = testWindow && gestDay > testWindow.firstGestDay && formatMilestoneTitle(testWindow);
   const hasRoomForWindow = isWeekStart && dateTags.length < 2;
@@ -86,12 +91,18 @@ export const CalendarRow = memo(function CalendarRow({
   }
 
   const dateText = (
-    <View style={[styles.date, !isLargeText && { minWidth: 94 * fontScale }]}>
+    <View
+      style={[
+        styles.date,
+        isWeekdayLast && styles.reversedDate,
+        !isLargeText && { minWidth: 94 * fontScale },
+      ]}
+    >
       <AppText
         variant={isWeekend ? 'captionLabel' : 'caption'}
         color={isWeekend ? 'accent' : 'textSecondary'}
         maxScale={MAX_DETAIL_SCALE}
-        style={{ minWidth: 30 * Math.min(fontScale, MAX_DETAIL_SCALE) }}
+        style={!isWeekdayLast && { minWidth: 30 * Math.min(fontScale, MAX_DETAIL_SCALE) }}
       >
         {formatWeekday(date)}
       </AppText>
@@ -172,5 +183,6 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: 6 },
   secondLine: { justifyContent: 'flex-end' },
   date: { flexDirection: 'row', alignItems: 'baseline', gap: 6 },
+  reversedDate: { flexDirection: 'row-reverse', justifyContent: 'flex-end' },
   week: { flexShrink: 1 },
 });

@@ -6,7 +6,6 @@ import { ListRow } from '@/src/components/lists/ListRow';
 import { useBabyLabel } from '@/src/shared/babies/useBabies';
 import { formatPressure, formatPressureAdvice } from '@/src/shared/bloodPressure/bloodPressureText';
 import { useBloodPressures } from '@/src/shared/bloodPressure/useBloodPressures';
-import { formatRowCount } from '@/src/shared/database/RecordType';
 import type { IsoDate } from '@/src/shared/dates/calendarDate';
 import { formatTime } from '@/src/shared/dates/dateText';
 import { useLocalClock } from '@/src/shared/dates/useToday';
@@ -19,6 +18,7 @@ import { useRootNavigation } from '@/src/shared/navigation/useRootNavigation';
 import { getMilestonesIncluding } from '@/src/shared/pregnancy/milestones';
 import { formatMilestoneDescription, formatMilestoneTitle } from '@/src/shared/pregnancy/milestoneText';
 import { usePregnancy } from '@/src/shared/pregnancy/usePregnancy';
+import { useRegion } from '@/src/shared/settings/useRegion';
 import { useSettings } from '@/src/shared/settings/useSettings';
 import { useWeights } from '@/src/shared/weights/useWeights';
 import { formatWeight, formatWeightOwner } from '@/src/shared/weights/weightText';
@@ -33,6 +33,7 @@ export function DayRecordList({ date }: DayRecordListProps): ReactElement {
   const navigation = useRootNavigation();
   const pregnancy = usePregnancy();
   const { weightUnit } = useSettings();
+  const region = useRegion();
   const getBabyLabel = useBabyLabel();
   const { today, uses24HourClock } = useLocalClock();
   const entries = useDiarySummaries();
@@ -55,7 +56,7 @@ export function DayRecordList({ date }: DayRecordListProps): ReactElement {
           key={entry.id}
           leading={<PhotoThumbnail fileName={entry.thumbnailFileName} size={52} />}
           title={formatDiaryTitle(entry)}
-          subtitle={entry.photoCount > 0 ? formatRowCount(PHOTO_TYPE, entry.photoCount) : t`Diary entry`}
+          subtitle={entry.photoCount > 0 ? PHOTO_TYPE.formatCount(entry.photoCount) : t`Diary entry`}
           onPress={() => navigation.replace('DiaryEntry', { entryId: entry.id })}
         />
       ))}
@@ -86,7 +87,7 @@ export function DayRecordList({ date }: DayRecordListProps): ReactElement {
         .map((keyDate) => (
           <DayKeyDateRow key={keyDate.id} keyDate={keyDate} />
         ))}
-      {getMilestonesIncluding(pregnancy, date).map((milestone) => (
+      {getMilestonesIncluding(pregnancy, region, date).map((milestone) => (
         <ListRow
           key={milestone.name}
           icon="flag-variant-outline"

@@ -60,7 +60,7 @@ function ClinicContactForm({ initialContact }: ClinicContactFormProps): ReactEle
           <FormTextField
             control={form.control}
             name="name"
-            label={t`Name (optional)`}
+            label={t({ context: 'clinic', message: 'Name (optional)' })}
             characterLimit={MAX_CLINIC_NAME_LENGTH}
           />
         </Card>

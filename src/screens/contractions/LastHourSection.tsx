@@ -15,6 +15,7 @@ import {
 } from '@/src/shared/contractions/contractionRules';
 import { formatContractionAdvice } from '@/src/shared/contractions/contractionText';
 import { useWaterBreak } from '@/src/shared/contractions/useContractions';
+import { floorToMinute, MINUTE_MS } from '@/src/shared/dates/calendarDate';
 import { countElapsedSeconds } from '@/src/shared/dates/instantText';
 import { useToday } from '@/src/shared/dates/useToday';
 import { useRootNavigation } from '@/src/shared/navigation/useRootNavigation';
@@ -27,7 +28,6 @@ import { ContractionRow } from './ContractionRow';
 import { HourChart } from './HourChart';
 import { SummaryFigures } from './SummaryFigures';
 
-const MINUTE_MS = 60_000;
 const SHOWN_ROW_COUNT = 2;
 
 interface LastHourSectionProps {
@@ -39,7 +39,7 @@ export function LastHourSection({ contractions }: LastHourSectionProps): ReactEl
   const pregnancy = usePregnancy();
   const today = useToday();
   const { data: waterBreak } = useWaterBreak();
-  const minuteStartMs = useClockValue((nowMs) => nowMs - (nowMs % MINUTE_MS));
+  const minuteStartMs = useClockValue(floorToMinute);
   const lastHour = filterLastHour(contractions, minuteStartMs);
   const running = lastHour.findLast(({ isRunning }) => isRunning);
   const isRunningLong = useClockValue(

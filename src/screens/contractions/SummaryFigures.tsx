@@ -1,8 +1,7 @@
-import { t } from '@lingui/core/macro';
+import { plural, t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/src/components/text/AppText';
-import { CONTRACTION_TYPE } from '@/src/shared/contractions/contractionRecord';
 import type { ContractionSummary } from '@/src/shared/contractions/contractionRules';
 import { formatContractionSummary, formatSeconds } from '@/src/shared/contractions/contractionText';
 import { formatStopwatch } from '@/src/shared/dates/instantText';
@@ -17,7 +16,7 @@ interface SummaryFiguresProps {
 export function SummaryFigures({ summary }: SummaryFiguresProps): ReactElement {
   const { count, meanIntervalSeconds, meanDurationSeconds } = summary;
   const figures = [
-    { value: formatInteger(count), label: CONTRACTION_TYPE.formatNoun(count) },
+    { value: formatInteger(count), label: plural(count, { one: 'contraction', other: 'contractions' }) },
     {
       value: meanIntervalSeconds === null ? MISSING_VALUE : formatStopwatch(meanIntervalSeconds),
       label: t`apart`,

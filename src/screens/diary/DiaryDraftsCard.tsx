@@ -5,8 +5,7 @@ import { ListRow } from '@/src/components/lists/ListRow';
 import { formatShortDate } from '@/src/shared/dates/dateText';
 import type { DiaryDraft } from '@/src/shared/diary/diaryDraftRepository';
 import { formatDiaryTitle } from '@/src/shared/diary/diaryLabels';
-import { collapseWhitespace } from '@/src/shared/diary/diarySummary';
-import { joinDetails } from '@/src/shared/i18n/textFormat';
+import { collapseWhitespace, joinDetails } from '@/src/shared/i18n/textFormat';
 import { useRootNavigation } from '@/src/shared/navigation/useRootNavigation';
 
 interface DiaryDraftsCardProps {

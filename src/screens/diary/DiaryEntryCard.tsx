@@ -7,7 +7,6 @@ import { Row } from '@/src/components/layout/Row';
 import { AppText } from '@/src/components/text/AppText';
 import { Badge } from '@/src/components/text/Badge';
 import { Icon } from '@/src/components/text/Icon';
-import { formatRowCount } from '@/src/shared/database/RecordType';
 import { formatShortDate } from '@/src/shared/dates/dateText';
 import { formatDiaryTitle, formatOwnTitle, formatSpokenEntryDate } from '@/src/shared/diary/diaryLabels';
 import { PHOTO_TYPE } from '@/src/shared/diary/diaryRecords';
@@ -66,7 +65,7 @@ export function DiaryEntryCard({ summary }: DiaryEntryCardProps): ReactElement {
       aria-label={joinLabels(
         title,
         formatSpokenEntryDate(pregnancy, date),
-        !isTextOnly && formatRowCount(PHOTO_TYPE, photos.length),
+        !isTextOnly && PHOTO_TYPE.formatCount(photos.length),
         isExcludedFromBook === 1 && t`Left out of the book`,
       )}
       onPress={() => navigation.navigate('DiaryEntry', { entryId: id })}

@@ -7,9 +7,11 @@ import { IconButton } from '@/src/components/buttons/IconButton';
 import { SearchField } from '@/src/components/fields/SearchField';
 import { ScreenHeader } from '@/src/components/headers/ScreenHeader';
 import { Row } from '@/src/components/layout/Row';
+import { canComparePhotos, useBellyPhotos } from '@/src/shared/belly/useBellyPhotos';
 import type { GalleryKind } from '@/src/shared/diary/diaryPhotos';
+import type { DiarySummary } from '@/src/shared/diary/diarySummary';
 import { useAddedItem } from '@/src/shared/diary/useAddedItem';
-import { useDatedPhotos, useDiarySummaries, useStoredPhotoKinds } from '@/src/shared/diary/useDiary';
+import { useDiarySummaries } from '@/src/shared/diary/useDiary';
 import { useBackButton } from '@/src/shared/hooks/useBackButton';
 import { useRootNavigation } from '@/src/shared/navigation/useRootNavigation';
 import { usePregnancyPolicy } from '@/src/shared/pregnancy/usePregnancy';
@@ -23,18 +25,19 @@ const VIEW_LABELS = { entries: msg`Entries`, ultrasound: msg`Ultrasounds`, belly
 const GALLERY_KINDS = ['ultrasound', 'belly'] as const;
 
 /** After a loss, a gallery is offered only when it holds photos and they are shown. */
-function useAvailableViews(hasEntries: boolean): DiaryView[] {
+function useAvailableViews(summaries: DiarySummary[] = []): DiaryView[] {
   const { arePhotosVisible, isBabyVisible } = usePregnancyPolicy();
-  const storedKinds = useStoredPhotoKinds().data ?? [];
-  if (!hasEntries || !arePhotosVisible) return ['entries'];
-  return ['entries', ...GALLERY_KINDS.filter((kind) => isBabyVisible || storedKinds.includes(kind))];
+  if (summaries.length === 0 || !arePhotosVisible) return ['entries'];
+  const isStored = (kind: GalleryKind): boolean =>
+    summaries.some(({ photos }) => photos.some((photo) => photo.kind === kind));
+  return ['entries', ...GALLERY_KINDS.filter((kind) => isBabyVisible || isStored(kind))];
 }
 
 function CompareButton(): ReactElement | null {
   const navigation = useRootNavigation();
-  const photoCount = useDatedPhotos({ kind: 'belly' }).data?.length ?? 0;
+  const bellyPhotos = useBellyPhotos().data;
+  if (!bellyPhotos || !canComparePhotos(bellyPhotos)) return null;
 
-  if (photoCount < 2) return null;
   return (
     <Button
       label={t`Compare`}
@@ -50,7 +53,7 @@ export function DiaryScreen(): ReactElement {
   const navigation = useRootNavigation();
   const summaries = useDiarySummaries().data;
   const hasEntries = Boolean(summaries?.length);
-  const views = useAvailableViews(hasEntries);
+  const views = useAvailableViews(summaries);
   const [selectedView, setSelectedView] = useState<DiaryView>('entries');
   const [searchText, setSearchText] = useState<string | null>(null);
   const isSearching = searchText !== null;

@@ -5,7 +5,6 @@ import { ScrollContent } from '@/src/components/layout/ScrollContent';
 import { QueryFallback } from '@/src/components/status/QueryFallback';
 import { AppText } from '@/src/components/text/AppText';
 import { Icon } from '@/src/components/text/Icon';
-import { formatRowCount } from '@/src/shared/database/RecordType';
 import { ENTRY_TYPE } from '@/src/shared/diary/diaryRecords';
 import { searchSummaries } from '@/src/shared/diary/diarySearch';
 import type { DiarySummary } from '@/src/shared/diary/diarySummary';
@@ -26,7 +25,7 @@ export function DiarySearchResults({ summaries, searchText }: DiarySearchResults
   const list = useRef<FlatList<DiarySummary>>(null);
   const terms = parseSearchTerms(searchText);
   const matches = searchIndex && searchSummaries(summaries, searchIndex, terms);
-  const matchCountText = matches && formatRowCount(ENTRY_TYPE, matches.length);
+  const matchCountText = matches && ENTRY_TYPE.formatCount(matches.length);
   useAnnouncement(matchCountText);
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [searchText]);
 

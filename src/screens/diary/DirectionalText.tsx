@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/src/components/text/AppText';
-import { splitByDirection } from '@/src/shared/diary/textDirection';
+import { splitByDirection } from '@/src/shared/i18n/paragraphDirection';
 
 interface DirectionalTextProps extends Omit<ComponentProps<typeof AppText>, 'children' | 'style'> {
   text: string;

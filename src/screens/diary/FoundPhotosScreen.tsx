@@ -9,7 +9,6 @@ import { ScrollContent } from '@/src/components/layout/ScrollContent';
 import { TaskProgressView } from '@/src/components/status/TaskProgressView';
 import { TaskResultView } from '@/src/components/status/TaskResultView';
 import { Footnote } from '@/src/components/text/Footnote';
-import { formatRowCount } from '@/src/shared/database/RecordType';
 import { PHOTO_TYPE } from '@/src/shared/diary/diaryRecords';
 import { formatFoundPhotoCount } from '@/src/shared/diary/photoImportText';
 import {
@@ -48,7 +47,7 @@ export function FoundPhotosScreen({ navigation }: RootScreenProps<'FoundPhotos'>
       );
     }
     if (keepTask.result) {
-      const photos = formatRowCount(PHOTO_TYPE, keepTask.result);
+      const photos = PHOTO_TYPE.formatCount(keepTask.result);
       return (
         <TaskResultView
           outcome="success"

@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { Text } from 'react-native';
 import { AppText } from '@/src/components/text/AppText';
-import { getTextDirection } from '@/src/shared/diary/textDirection';
+import { getTextDirection } from '@/src/shared/i18n/paragraphDirection';
 import { splitAtMatches } from '@/src/shared/search/matchText';
 import { useTheme } from '@/src/shared/theme/useTheme';
 

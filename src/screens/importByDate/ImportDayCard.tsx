@@ -9,7 +9,6 @@ import { Row } from '@/src/components/layout/Row';
 import { AppText } from '@/src/components/text/AppText';
 import { Badge } from '@/src/components/text/Badge';
 import { Icon } from '@/src/components/text/Icon';
-import { formatRowCount } from '@/src/shared/database/RecordType';
 import { formatShortDate } from '@/src/shared/dates/dateText';
 import { formatSpokenEntryDate } from '@/src/shared/diary/diaryLabels';
 import { MAX_PHOTOS_PER_ENTRY, PHOTO_TYPE, type PhotoKind } from '@/src/shared/diary/diaryRecords';
@@ -40,10 +39,7 @@ export function ImportDayCard({ day, onIncludedChange, onKindChange }: ImportDay
         <PressableView
           role="checkbox"
           aria-checked={isIncluded}
-          aria-label={joinLabels(
-            formatSpokenEntryDate(pregnancy, date),
-            formatRowCount(PHOTO_TYPE, uris.length),
-          )}
+          aria-label={joinLabels(formatSpokenEntryDate(pregnancy, date), PHOTO_TYPE.formatCount(uris.length))}
           onPress={() => {
             playSelectionHaptic();
             onIncludedChange(!isIncluded);

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { PressableView } from '@/src/components/buttons/PressableView';
 import { AppText } from '@/src/components/text/AppText';
 import type { IsoDate } from '@/src/shared/dates/calendarDate';
-import { formatMonthDay } from '@/src/shared/dates/dateText';
+import { formatDateRange, formatMonthDay } from '@/src/shared/dates/dateText';
 import { joinLabels } from '@/src/shared/i18n/textFormat';
 import type { KeyDateSection } from '@/src/shared/keyDates/keyDateSections';
 import { formatTrimester } from '@/src/shared/pregnancy/gestationLabels';
@@ -25,9 +25,10 @@ function formatSectionTitle(section: KeyDateSection): string {
   }
 }
 
-function formatDateRange(firstDate: IsoDate, lastDate: IsoDate | null): string {
-  const first = formatMonthDay(firstDate);
-  return lastDate ? t`${first} – ${{ last: formatMonthDay(lastDate) }}` : t`From ${first}`;
+function formatTrimesterDates(firstDate: IsoDate, lastDate: IsoDate | null): string {
+  return lastDate
+    ? formatDateRange({ firstDate, lastDate })
+    : t`From ${{ first: formatMonthDay(firstDate) }}`;
 }
 
 interface KeyDateHeadingProps {
@@ -45,12 +46,12 @@ export function KeyDateHeading({ section, onPressDate }: KeyDateHeadingProps): R
       </AppText>
       {section.type === 'trimester' && (
         <PressableView
-          aria-label={joinLabels(title, formatDateRange(section.firstDate, section.lastDate))}
+          aria-label={joinLabels(title, formatTrimesterDates(section.firstDate, section.lastDate))}
           onPress={() => onPressDate(section.firstDate)}
           style={styles.dates}
         >
           <AppText variant="caption" color="textSecondary">
-            {formatDateRange(section.firstDate, section.lastDate)}
+            {formatTrimesterDates(section.firstDate, section.lastDate)}
           </AppText>
         </PressableView>
       )}

@@ -8,6 +8,8 @@ import type { IsoDate } from '@/src/shared/dates/calendarDate';
 import type { KeyDate } from '@/src/shared/keyDates/keyDates';
 import type { KeyDateSection } from '@/src/shared/keyDates/keyDateSections';
 import { usePregnancyPolicy } from '@/src/shared/pregnancy/usePregnancy';
+import type { Region } from '@/src/shared/settings/settings';
+import { useRegion } from '@/src/shared/settings/useRegion';
 import { SPACING } from '@/src/shared/theme/metrics';
 import { KeyDateHeading } from './KeyDateHeading';
 import { KeyDateRow } from './KeyDateRow';
@@ -46,6 +48,12 @@ function getOpeningIndex(items: ListItem[]): number {
   return Math.max(headingIndex, todayIndex - MAX_ROWS_ABOVE_TODAY);
 }
 
+function formatScheduleNote(region: Region): string {
+  return region === 'JP'
+    ? t`Japan has about 14 checkups: every 4 weeks to week 23, every 2 weeks to week 35, and then weekly. Your clinic’s schedule comes first.`
+    : t`Test windows vary by country. Your clinic will tell you which ones you are offered.`;
+}
+
 interface KeyDateListProps {
   sections: KeyDateSection[];
   onPressDate: (date: IsoDate) => void;
@@ -54,6 +62,7 @@ interface KeyDateListProps {
 export function KeyDateList({ sections, onPressDate }: KeyDateListProps): ReactElement {
   const insets = useSafeAreaInsets();
   const { isCountdownVisible } = usePregnancyPolicy();
+  const region = useRegion();
   const list = useRef<FlatList<ListItem>>(null);
   const isPositioned = useRef(false);
   const items = buildItems(sections);
@@ -91,13 +100,7 @@ export function KeyDateList({ sections, onPressDate }: KeyDateListProps): ReactE
       onScrollToIndexFailed={() => {
         isPositioned.current = false;
       }}
-      ListFooterComponent={
-        isCountdownVisible ? (
-          <Footnote
-            text={t`Test windows vary by country. Your clinic will tell you which ones you are offered.`}
-          />
-        ) : null
-      }
+      ListFooterComponent={isCountdownVisible ? <Footnote text={formatScheduleNote(region)} /> : null}
       ListFooterComponentStyle={styles.footer}
       contentContainerStyle={[styles.content, { paddingBottom: insets.bottom }]}
     />

@@ -7,6 +7,7 @@ import { ScreenHeader } from '@/src/components/headers/ScreenHeader';
 import { CardList } from '@/src/components/lists/CardList';
 import { ListRow } from '@/src/components/lists/ListRow';
 import { QueryFallback } from '@/src/components/status/QueryFallback';
+import { floorToMinute } from '@/src/shared/dates/calendarDate';
 import { formatInstant } from '@/src/shared/dates/instantText';
 import { useLocalClock } from '@/src/shared/dates/useToday';
 import { formatFailure } from '@/src/shared/errors/formatFailure';
@@ -20,7 +21,7 @@ export function MovementHistoryScreen(): ReactElement {
   const localClock = useLocalClock();
   const { query } = useMovementSessions();
   const { mutate: deleteSession, error } = useDeleteMovementSession();
-  const nowMs = useClockValue((clockMs) => clockMs - (clockMs % 60_000));
+  const nowMs = useClockValue(floorToMinute);
 
   function renderSession(session: MovementSession): ReactElement {
     const startText = formatInstant(session.startedAt, localClock);

@@ -14,6 +14,7 @@ import { useActiveBabies, useBabyLabel } from '@/src/shared/babies/useBabies';
 import { useStorage, useStorageMutation } from '@/src/shared/database/useStorage';
 import { getDefaultDate } from '@/src/shared/dates/calendarDate';
 import { useToday } from '@/src/shared/dates/useToday';
+import { getBirthEntryId } from '@/src/shared/diary/birthEntry';
 import { confirmSaveWithoutPhotos } from '@/src/shared/diary/confirmSaveWithoutPhotos';
 import { insertPhoto } from '@/src/shared/diary/diaryForm';
 import type { DiaryEdit } from '@/src/shared/diary/loadDiaryEdit';
@@ -29,7 +30,7 @@ import {
   type BirthFormInput,
   type BirthFormOutput,
 } from '@/src/shared/outcome/birthForm';
-import { getBirthEntryId, useSaveBirth } from '@/src/shared/outcome/useOutcome';
+import { useSaveBirth } from '@/src/shared/outcome/useOutcome';
 import { getBirthDateRange } from '@/src/shared/pregnancy/gestation';
 import { formatWeekLabel } from '@/src/shared/pregnancy/gestationLabels';
 import { usePregnancy } from '@/src/shared/pregnancy/usePregnancy';

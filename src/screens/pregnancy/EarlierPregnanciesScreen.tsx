@@ -11,7 +11,7 @@ import { ListRow } from '@/src/components/lists/ListRow';
 import { IconMedallion } from '@/src/components/status/IconMedallion';
 import { StatusView } from '@/src/components/status/StatusView';
 import { Footnote } from '@/src/components/text/Footnote';
-import { getActiveBabyNumbers, getBabyFields, type Baby } from '@/src/shared/babies/babyRecord';
+import { listActiveBabies, type Baby } from '@/src/shared/babies/babyRecord';
 import { formatBabyNames } from '@/src/shared/babies/babyText';
 import { useAllBabies } from '@/src/shared/babies/useBabies';
 import { formatMediumDate } from '@/src/shared/dates/dateText';
@@ -34,9 +34,7 @@ function describePregnancy(pregnancy: Pregnancy, babies: Baby[]): { title: strin
   const lastDate = formatMediumDate(pregnancy.endDate ?? pregnancy.dueDate);
   if (!getPregnancyPolicy(pregnancy).isBabyVisible) return { title: t`${firstDate} – ${lastDate}` };
   const status = capitalizeText(formatPregnancyStatus(pregnancy));
-  const names = formatBabyNames(
-    getActiveBabyNumbers(pregnancy).map((number) => getBabyFields(babies, pregnancy.id, number)),
-  );
+  const names = formatBabyNames(listActiveBabies(babies, pregnancy));
   return names ? { title: names, subtitle: status } : { title: status };
 }
 

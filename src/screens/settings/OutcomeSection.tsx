@@ -6,7 +6,6 @@ import { ListRow } from '@/src/components/lists/ListRow';
 import { NewPregnancyRow } from '@/src/components/pregnancy/NewPregnancyRow';
 import { formatFullDate } from '@/src/shared/dates/dateText';
 import { useToday } from '@/src/shared/dates/useToday';
-import { formatFailure } from '@/src/shared/errors/formatFailure';
 import { useRootNavigation } from '@/src/shared/navigation/useRootNavigation';
 import { useSetRevealed } from '@/src/shared/outcome/useOutcome';
 import { getGestationalAge } from '@/src/shared/pregnancy/gestation';
@@ -18,7 +17,7 @@ import {
   useUpdatePregnancy,
 } from '@/src/shared/pregnancy/usePregnancy';
 import { showDialog } from '@/src/shared/stores/dialogStore';
-import { showToast } from '@/src/shared/stores/toastStore';
+import { showSaveFailure } from '@/src/shared/stores/showSaveFailure';
 
 /** The Settings rows that record or undo a birth or a loss, and lead to other pregnancies. */
 export function OutcomeSection(): ReactElement {
@@ -42,10 +41,7 @@ export function OutcomeSection(): ReactElement {
       actions: [{ label: isEarlier ? t`Remove it` : t`Count again`, value: 'undo' }],
     });
     if (choice === null) return;
-    updateMutation.mutate(
-      { outcome: null, endDate: null },
-      { onError: (error) => showToast(formatFailure(t`This couldn’t be saved.`, error)) },
-    );
+    updateMutation.mutate({ outcome: null, endDate: null }, { onError: showSaveFailure });
   }
 
   return (

@@ -11,21 +11,18 @@ import { Footnote } from '@/src/components/text/Footnote';
 import { formatBabyNames } from '@/src/shared/babies/babyText';
 import { useActiveBabies } from '@/src/shared/babies/useBabies';
 import { formatFullDate } from '@/src/shared/dates/dateText';
-import { formatWeightUnit } from '@/src/shared/measures/measureText';
 import type { RootScreenProps } from '@/src/shared/navigation/routeParams';
 import { usePregnancy, usePregnancyPolicy } from '@/src/shared/pregnancy/usePregnancy';
 import { useServices } from '@/src/shared/services/useServices';
-import { useSettings } from '@/src/shared/settings/useSettings';
-import { DrawingSettingRow } from './DrawingSettingRow';
 import { OutcomeSection } from './OutcomeSection';
+import { PreferencesSection } from './PreferencesSection';
 import { RecordsSection } from './RecordsSection';
 
 export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>): ReactElement {
   const { appVersion } = useServices().appInfo;
   const { dueDate, isEarlier } = usePregnancy();
-  const { isBabyVisible, isCountdownVisible, isDueDateVisible } = usePregnancyPolicy();
+  const { isBabyVisible, isDueDateVisible } = usePregnancyPolicy();
   const babies = useActiveBabies();
-  const { weightUnit } = useSettings();
   return (
     <>
       <ScreenHeader title={t`Settings`} exit="back" />
@@ -47,14 +44,7 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>): Rea
               onPress={() => navigation.navigate('Babies')}
             />
           )}
-          <ListRow
-            icon="ruler"
-            title={t`Units`}
-            subtitle={formatWeightUnit(weightUnit)}
-            onPress={() => navigation.navigate('Units')}
-          />
-        </RowCard>
-        <RowCard>
+
           <ListRow
             icon="phone-outline"
             title={t`Your clinic`}
@@ -67,8 +57,8 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>): Rea
               onPress={() => navigation.navigate('Reminders')}
             />
           )}
-          {isCountdownVisible && <DrawingSettingRow />}
         </RowCard>
+        <PreferencesSection />
         <RecordsSection />
         <OutcomeSection />
         <SectionHeading title={t`About`} />

@@ -46,6 +46,25 @@ export const SOURCE_TOPICS: SourceTopic[] = [
     ],
   },
   {
+    icon: 'earth',
+    heading: msg`Japan`,
+    citations: [
+      {
+        publisher: msg`Japan Society of Obstetrics and Gynecology (JSOG)`,
+        detail: msg`Its guide to total weight gain, 2021, as published by the National Institute of Health and Nutrition.`,
+      },
+      { publisher: msg`Children and Families Agency`, detail: msg`The standard schedule of checkups.` },
+      {
+        publisher: msg`Labor Standards Act, Article 65`,
+        detail: msg`Leave before and after the birth, as labor law guides explain it.`,
+      },
+      {
+        publisher: msg`Japanese reference and consumer guides`,
+        detail: msg`Term, the Day of the Dog, and the rules of JAL and ANA as of 2020.`,
+      },
+    ],
+  },
+  {
     icon: 'phone-outline',
     heading: msg`Warning signs`,
     citations: [

@@ -3,11 +3,12 @@ import { useState, type ReactElement } from 'react';
 import { CheckRow } from '@/src/components/fields/CheckRow';
 import { formatBabyNames } from '@/src/shared/babies/babyText';
 import { useActiveBabies } from '@/src/shared/babies/useBabies';
-import { formatMediumDate, formatWeekCount } from '@/src/shared/dates/dateText';
+import { formatMediumDate } from '@/src/shared/dates/dateText';
 import { useToday } from '@/src/shared/dates/useToday';
 import { joinDetails, joinLabels } from '@/src/shared/i18n/textFormat';
 import type { RootScreenProps } from '@/src/shared/navigation/routeParams';
-import { DAYS_PER_WEEK, getDateOfGestDay, getGestationalAge } from '@/src/shared/pregnancy/gestation';
+import { getGestationalAge, getWeekStartDate } from '@/src/shared/pregnancy/gestation';
+import { formatGestationalWeeks } from '@/src/shared/pregnancy/gestationLabels';
 import { usePregnancy, usePregnancyPolicy } from '@/src/shared/pregnancy/usePregnancy';
 import { useSettings } from '@/src/shared/settings/useSettings';
 import { getSizeText } from '@/src/shared/weekGuide/sizeText';
@@ -26,7 +27,7 @@ export function ShareWeekScreen({ route }: RootScreenProps<'ShareWeek'>): ReactE
   const week = route.params?.week ?? getGestationalAge(dueDate, today).week;
   if (!isCountdownVisible || week < 0) return <NoPictureView />;
 
-  const { month } = getGestationalAge(dueDate, getDateOfGestDay(dueDate, week * DAYS_PER_WEEK));
+  const { month } = getGestationalAge(dueDate, getWeekStartDate(dueDate, week));
   const hasTwins = babies.length > 1;
   const names = formatBabyNames(babies);
   const date = formatMediumDate(dueDate);
@@ -39,7 +40,7 @@ export function ShareWeekScreen({ route }: RootScreenProps<'ShareWeek'>): ReactE
     <SharePictureView
       title={t`Share week ${week}`}
       fileName={`week-${week}.jpg`}
-      description={joinLabels(formatWeekCount(week), sizeLine, detailLine)}
+      description={joinLabels(formatGestationalWeeks(week), sizeLine, detailLine)}
       picture={
         <WeekCard week={week} month={month} hasTwins={hasTwins} sizeLine={sizeLine} detailLine={detailLine} />
       }

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { BabyDrawing } from '@/src/components/pregnancy/BabyDrawing';
 import { Moon } from '@/src/components/pregnancy/Moon';
 import { AppText } from '@/src/components/text/AppText';
-import { formatWeekCount } from '@/src/shared/dates/dateText';
 import { MONTH_NUMBERS } from '@/src/shared/pregnancy/gestation';
+import { formatGestationalWeeks } from '@/src/shared/pregnancy/gestationLabels';
 import { useSettings } from '@/src/shared/settings/useSettings';
 import { RADIUS, SPACING } from '@/src/shared/theme/metrics';
 import { ThemeContext, useTheme } from '@/src/shared/theme/useTheme';
@@ -48,7 +48,7 @@ export function WeekCard({ week, month, hasTwins, sizeLine, detailLine }: WeekCa
         </View>
       </ThemeContext>
       <AppText variant="display" color="onPanel">
-        {formatWeekCount(week)}
+        {formatGestationalWeeks(week)}
       </AppText>
       {sizeLine && (
         <AppText color="onPanelSecondary" align="center">

@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { RowCard } from '@/src/components/cards/RowCard';
 import { ListRow } from '@/src/components/lists/ListRow';
 import type { IsoDate } from '@/src/shared/dates/calendarDate';
+import { getBirthEntryId } from '@/src/shared/diary/birthEntry';
 import { useDiaryEntry } from '@/src/shared/diary/useDiary';
 import { useRootNavigation } from '@/src/shared/navigation/useRootNavigation';
-import { getBirthEntryId } from '@/src/shared/outcome/useOutcome';
 import { usePregnancy } from '@/src/shared/pregnancy/usePregnancy';
 
 interface BirthRecordsCardProps {

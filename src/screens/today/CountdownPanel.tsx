@@ -4,17 +4,17 @@ import { StyleSheet } from 'react-native';
 import { v4 as createUuid } from 'uuid';
 import { PressableView } from '@/src/components/buttons/PressableView';
 import { NightPanel } from '@/src/components/cards/NightPanel';
+import { PanelProgressBar } from '@/src/components/cards/PanelProgressBar';
 import { Row } from '@/src/components/layout/Row';
 import { AppText } from '@/src/components/text/AppText';
 import { Icon } from '@/src/components/text/Icon';
 import { formatMonthDay } from '@/src/shared/dates/dateText';
 import { useToday } from '@/src/shared/dates/useToday';
 import { useRootNavigation } from '@/src/shared/navigation/useRootNavigation';
-import { getGestationalAge } from '@/src/shared/pregnancy/gestation';
+import { getGestationalAge, getProgressFraction } from '@/src/shared/pregnancy/gestation';
 import { formatCountdown } from '@/src/shared/pregnancy/gestationLabels';
 import { usePregnancy } from '@/src/shared/pregnancy/usePregnancy';
 import { MIN_TOUCH_SIZE, SPACING } from '@/src/shared/theme/metrics';
-import { GestationProgressBar } from './GestationProgressBar';
 import { GestationSummary } from './GestationSummary';
 
 export function CountdownPanel(): ReactElement {
@@ -30,7 +30,7 @@ export function CountdownPanel(): ReactElement {
   return (
     <NightPanel style={styles.panel}>
       <GestationSummary />
-      <GestationProgressBar gestDay={gestDay} />
+      <PanelProgressBar label={t`Progress to your due date`} fraction={getProgressFraction(gestDay)} />
       <Row style={styles.footer}>
         <AppText variant="heading" color="onPanel" style={styles.countdown}>
           {formatCountdown(daysToDue)}

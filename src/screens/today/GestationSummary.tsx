@@ -13,6 +13,7 @@ import { useRootNavigation } from '@/src/shared/navigation/useRootNavigation';
 import { getCalendarRange, getGestationalAge } from '@/src/shared/pregnancy/gestation';
 import { formatSpokenWeekLabel } from '@/src/shared/pregnancy/gestationLabels';
 import { usePregnancy } from '@/src/shared/pregnancy/usePregnancy';
+import { useLanguage } from '@/src/shared/settings/useLanguage';
 import { useSettings } from '@/src/shared/settings/useSettings';
 import { SPACING } from '@/src/shared/theme/metrics';
 import { useTheme } from '@/src/shared/theme/useTheme';
@@ -30,6 +31,8 @@ function WeekHeading(): ReactElement {
   const pregnancy = usePregnancy();
   const today = useToday();
   const { week, dayOfWeek } = getGestationalAge(pregnancy.dueDate, today);
+  // Japanese writes the age as one word, with its days even if they are 0.
+  const isInline = useLanguage() === 'ja';
   const lineProps = { variant: 'heading', color: 'onPanel', maxScale: MAX_TEXT_SCALE } as const;
 
   if (!isGuideWeek(week)) {
@@ -40,12 +43,17 @@ function WeekHeading(): ReactElement {
     );
   }
   return (
-    <View accessible role="heading" aria-label={formatSpokenWeekLabel(pregnancy, today)}>
-      <AppText variant="hero" color="onPanel" style={styles.weekNumber}>
+    <View
+      accessible
+      role="heading"
+      aria-label={formatSpokenWeekLabel(pregnancy, today)}
+      style={isInline && styles.inlineAge}
+    >
+      <AppText variant="hero" color="onPanel" style={!isInline && styles.weekNumber}>
         {formatInteger(week)}
       </AppText>
       <AppText {...lineProps}>{plural(week, { one: 'week', other: 'weeks' })}</AppText>
-      {dayOfWeek > 0 && <AppText {...lineProps}>{formatDayCount(dayOfWeek)}</AppText>}
+      {(dayOfWeek > 0 || isInline) && <AppText {...lineProps}>{formatDayCount(dayOfWeek)}</AppText>}
     </View>
   );
 }
@@ -109,6 +117,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   text: { flex: 1 },
   names: { marginTop: SPACING.sm },
+  inlineAge: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline' },
   weekNumber: { marginTop: -SPACING.xs, marginBottom: -SPACING.md },
   indicator: { marginRight: -SPACING.md },
 });

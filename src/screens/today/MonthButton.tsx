@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { PressableView } from '@/src/components/buttons/PressableView';
 import { AppText } from '@/src/components/text/AppText';
 import { Icon } from '@/src/components/text/Icon';
+import { formatDateRange } from '@/src/shared/dates/dateText';
 import { useToday } from '@/src/shared/dates/useToday';
 import { joinLabels } from '@/src/shared/i18n/textFormat';
 import { useRootNavigation } from '@/src/shared/navigation/useRootNavigation';
@@ -18,7 +19,7 @@ import { formatTrimester } from '@/src/shared/pregnancy/gestationLabels';
 import { usePregnancy } from '@/src/shared/pregnancy/usePregnancy';
 import { showDialog } from '@/src/shared/stores/dialogStore';
 import { MIN_TOUCH_SIZE, SPACING } from '@/src/shared/theme/metrics';
-import { formatDateRange, getWeekRange } from '@/src/shared/weekGuide/weekDates';
+import { getWeekRange } from '@/src/shared/weekGuide/weekDates';
 
 /** Today's month, trimester and day. Pressing it explains the ten months. */
 export function MonthButton(): ReactElement {

@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
-import { MONTH_COUNT, MONTH_NUMBERS } from '@/src/shared/pregnancy/gestation';
-import { buildMoonPath } from '@/src/shared/pregnancy/moonPath';
+import { MONTH_NUMBERS } from '@/src/shared/pregnancy/gestation';
+import { buildMoonPath, buildOrbitTransform } from '@/src/shared/pregnancy/moonPath';
 import { useTheme } from '@/src/shared/theme/useTheme';
 
 /** In a view box of 200, where a moon has radius 10 before scaling. */
@@ -11,12 +11,6 @@ const SCALES = { otherMonth: 0.62, currentMonth: 0.9, center: 5.2 };
 
 /** The share of the indicator's width that its content can fill. */
 export const CENTER_FRACTION = 0.72;
-
-function formatMoonTransform(month: number, scale: number): string {
-  const angle = (2 * Math.PI * month) / MONTH_COUNT;
-  const [x, y] = [ORBIT_RADIUS * Math.sin(angle), -ORBIT_RADIUS * Math.cos(angle)];
-  return `translate(${x.toFixed(2)} ${y.toFixed(2)}) scale(${scale})`;
-}
 
 interface PanelMoonProps {
   /** Below 1 it is unlit. */
@@ -58,8 +52,9 @@ export function MonthProgressIndicator({
           <PanelMoon
             key={month}
             month={month <= currentMonth ? month : 0}
-            transform={formatMoonTransform(
+            transform={buildOrbitTransform(
               month,
+              ORBIT_RADIUS,
               month === currentMonth ? SCALES.currentMonth : SCALES.otherMonth,
             )}
             hasRing={month === currentMonth}

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { RowCard } from '@/src/components/cards/RowCard';
 import { ListRow } from '@/src/components/lists/ListRow';
 import { clampDate, isDateInRange, type DateRange, type IsoDate } from '@/src/shared/dates/calendarDate';
-import { formatMonthDay, formatShortDate } from '@/src/shared/dates/dateText';
+import { formatDateRange, formatMonthDay, formatShortDate } from '@/src/shared/dates/dateText';
 import { useLocalClock } from '@/src/shared/dates/useToday';
 import { joinDetails } from '@/src/shared/i18n/textFormat';
 import type { KeyDate } from '@/src/shared/keyDates/keyDates';
@@ -11,7 +11,7 @@ import { formatKeyDateTitle, formatPlanningDescription } from '@/src/shared/keyD
 import { useKeyDates } from '@/src/shared/keyDates/useKeyDates';
 import { useRootNavigation } from '@/src/shared/navigation/useRootNavigation';
 import { usePregnancy } from '@/src/shared/pregnancy/usePregnancy';
-import { formatDateRange, getWeekRange } from '@/src/shared/weekGuide/weekDates';
+import { getWeekRange } from '@/src/shared/weekGuide/weekDates';
 
 /** Only a test window has more than one day. */
 function getKeyDateRange(keyDate: KeyDate): DateRange {

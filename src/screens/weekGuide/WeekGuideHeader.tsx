@@ -6,12 +6,13 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/src/components/buttons/IconButton';
 import { AppText } from '@/src/components/text/AppText';
+import { formatDateRange } from '@/src/shared/dates/dateText';
 import { joinDetails } from '@/src/shared/i18n/textFormat';
 import { useRootNavigation } from '@/src/shared/navigation/useRootNavigation';
 import { usePregnancy } from '@/src/shared/pregnancy/usePregnancy';
 import { SPACING } from '@/src/shared/theme/metrics';
 import { useTheme } from '@/src/shared/theme/useTheme';
-import { formatDateRange, formatRelativeWeek, getWeekRange } from '@/src/shared/weekGuide/weekDates';
+import { formatRelativeWeek, getWeekRange } from '@/src/shared/weekGuide/weekDates';
 
 interface WeekGuideHeaderProps {
   week: number;

@@ -7,12 +7,14 @@ import type { ReferenceBand } from '@/src/shared/weights/referenceBands';
 export const BAND_OPACITY = 0.18;
 export const MEDIAN_DASHES = '4 4';
 
+const TOTAL_BAR_WIDTH = 14;
+
 interface ChartBandProps {
   band: ReferenceBand;
   geometry: ChartGeometry;
 }
 
-/** The usual range and its median, cut off where they leave the plot. */
+/** The usual range and its median, cut off where they leave the plot. A band of one point is a bar. */
 export function ChartBand({ band, geometry }: ChartBandProps): ReactElement {
   const { colors } = useTheme();
   const clipId = useId();
@@ -32,6 +34,11 @@ export function ChartBand({ band, geometry }: ChartBandProps): ReactElement {
           d={`${buildLinePath([...upperEdge, ...lowerEdge])}Z`}
           fill={colors.success}
           fillOpacity={BAND_OPACITY}
+          {...(band.length === 1 && {
+            stroke: colors.success,
+            strokeOpacity: 2 * BAND_OPACITY,
+            strokeWidth: TOTAL_BAR_WIDTH,
+          })}
         />
         {medianLine.length > 0 && (
           <Path

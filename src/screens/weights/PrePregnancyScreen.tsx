@@ -13,6 +13,7 @@ import { useDiscardGuard } from '@/src/shared/hooks/useDiscardGuard';
 import { createMeasureInput } from '@/src/shared/measures/measureInput';
 import { HEIGHT_MEASURES, WEIGHT_MEASURES } from '@/src/shared/measures/measures';
 import { usePregnancy } from '@/src/shared/pregnancy/usePregnancy';
+import { useRegion } from '@/src/shared/settings/useRegion';
 import { useSettings } from '@/src/shared/settings/useSettings';
 import { SPACING } from '@/src/shared/theme/metrics';
 import { useSavePrePregnancyValues } from '@/src/shared/weights/useWeights';
@@ -21,6 +22,7 @@ import { createPrePregnancyFormSchema } from '@/src/shared/weights/weightForms';
 /** Asks for the two values that the mother's reference band needs. */
 export function PrePregnancyScreen(): ReactElement {
   const settings = { ...useSettings(), prePregnancyWeightKg: usePregnancy().prePregnancyWeightKg };
+  const region = useRegion();
   const saveMutation = useSavePrePregnancyValues();
   const heightMeasure = HEIGHT_MEASURES[settings.weightUnit];
   const weightMeasure = WEIGHT_MEASURES.mother[settings.weightUnit];
@@ -64,11 +66,11 @@ export function PrePregnancyScreen(): ReactElement {
             error={weight.fieldState.error?.message}
           />
         </Card>
-        <AppText
-          variant="caption"
-          color="textSecondary"
-          style={styles.paragraph}
-        >{t`The range is from the Institute of Medicine (2009). For twins it gives only a total. Leave both empty to go without it.`}</AppText>
+        <AppText variant="caption" color="textSecondary" style={styles.paragraph}>
+          {region === 'JP'
+            ? t`The guide is from the Japan Society of Obstetrics and Gynecology (2021). It is no strict target, and your clinic’s advice comes first. Leave both empty to go without it.`
+            : t`The range is from the Institute of Medicine (2009). For twins it gives only a total. Leave both empty to go without it.`}
+        </AppText>
       </ScrollContent>
       <SaveFooter
         onSave={() => void submitForm()}

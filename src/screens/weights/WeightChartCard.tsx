@@ -9,6 +9,7 @@ import { joinSentences } from '@/src/shared/i18n/formatList';
 import { joinDetails, joinLabels } from '@/src/shared/i18n/textFormat';
 import { WEIGHT_MEASURES } from '@/src/shared/measures/measures';
 import { usePregnancy, usePregnancyPolicy } from '@/src/shared/pregnancy/usePregnancy';
+import { useRegion } from '@/src/shared/settings/useRegion';
 import { useSettings } from '@/src/shared/settings/useSettings';
 import { findLatestWeight, groupWeightsBySeries, type ShownWeight } from '@/src/shared/weights/shownWeights';
 import { buildWeightChartData, getVisibleBand } from '@/src/shared/weights/weightChart';
@@ -28,6 +29,7 @@ export function WeightChartCard({ weights }: WeightChartCardProps): ReactElement
   const timeline = usePregnancy();
   const { areReferencesVisible } = usePregnancyPolicy();
   const settings = useSettings();
+  const region = useRegion();
   const today = useToday();
   const getBabyLabel = useBabyLabel();
   const [first, latest] = [weights[0], findLatestWeight(weights, today)];
@@ -35,7 +37,7 @@ export function WeightChartCard({ weights }: WeightChartCardProps): ReactElement
 
   const { subject } = first;
   const { weightUnit } = settings;
-  const band = getVisibleBand(subject, timeline, settings);
+  const band = getVisibleBand(subject, timeline, settings, region);
   const measure = WEIGHT_MEASURES[subject][weightUnit];
   const isTwinGraph = subject === 'baby' && hasTwins(timeline);
   const series = groupWeightsBySeries(weights);
@@ -86,7 +88,7 @@ export function WeightChartCard({ weights }: WeightChartCardProps): ReactElement
           )
         }
       />
-      {areReferencesVisible && <BandLegend subject={subject} />}
+      {areReferencesVisible && <BandLegend subject={subject} hasBand={band.length > 0} />}
     </ChartCard>
   );
 }

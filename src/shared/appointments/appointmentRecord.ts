@@ -32,5 +32,5 @@ export const APPOINTMENT_TYPE: RecordType<ClinicAppointment> = {
   schema: clinicAppointmentSchema,
   orderBy: 'date, time, id',
   mergeRows: mergeVersionedRows,
-  formatNoun: (count) => plural(count, { one: 'appointment', other: 'appointments' }),
+  formatCount: (count) => plural(count, { one: '# appointment', other: '# appointments' }),
 };

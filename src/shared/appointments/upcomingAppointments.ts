@@ -1,7 +1,8 @@
+import { MINUTE_MS } from '@/src/shared/dates/calendarDate';
 import { getLocalDate, getLocalDateTime } from '@/src/shared/dates/timeZone';
 import type { ClinicAppointment } from './appointmentRecord';
 
-const APPOINTMENT_DURATION_MS = 60 * 60_000;
+const APPOINTMENT_DURATION_MS = 60 * MINUTE_MS;
 
 /** An appointment is upcoming until an hour after its time, or without a time until its date ends. */
 export function filterUpcomingAppointments(

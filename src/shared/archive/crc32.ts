@@ -28,7 +28,7 @@ function createTables(): CrcTables {
 /**
  * Returns the ZIP CRC-32 of `bytes`, whose `byteOffset` must be a multiple of 4.
  *
- * The checksum is most of a restore's time, because Hermes interprets it. This loop consumes one little-endian
+ * The checksum is most of the time of an export and of a restore, because Hermes interprets it. This loop consumes one little-endian
  * 32-bit word an iteration, where jszip's `checkCRC32` consumes one byte.
  */
 export function calculateCrc32(bytes: Uint8Array): number {

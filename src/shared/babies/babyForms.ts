@@ -1,7 +1,7 @@
 import type { z } from 'zod';
 import { createTextSchema } from '@/src/shared/forms/formRules';
 
-export const MAX_NAME_LENGTH = 40;
+const MAX_NAME_LENGTH = 40;
 
 /** An empty name is stored as null. */
 export function createNameSchema(): z.ZodType<string | null, string> {

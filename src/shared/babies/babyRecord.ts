@@ -37,7 +37,7 @@ export const BABY_TYPE: RecordType<Baby> = {
   isDetail: true,
   orderBy: 'pregnancyId, babyNumber',
   mergeRows: mergeVersionedRows,
-  formatNoun: (count) => plural(count, { one: 'name or birth record', other: 'name or birth records' }),
+  formatCount: (count) => plural(count, { one: '# name or birth record', other: '# name or birth records' }),
 };
 
 const BABY_NUMBERS = { first: [1], second: [2], both: [1, 2] } as const;
@@ -69,4 +69,9 @@ export function getBabyFields(
     birthLengthCm: null,
   };
   return babies.find((baby) => baby.id === id) ?? emptyFields;
+}
+
+/** Returns the pregnancy's one baby, or its twins. */
+export function listActiveBabies(babies: readonly Baby[], pregnancy: Pregnancy): BabyFields[] {
+  return getActiveBabyNumbers(pregnancy).map((babyNumber) => getBabyFields(babies, pregnancy.id, babyNumber));
 }

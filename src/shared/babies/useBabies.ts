@@ -8,9 +8,9 @@ import { updatePregnancy } from '@/src/shared/pregnancy/pregnancyRepository';
 import { PREGNANCIES_KEY, usePregnancy } from '@/src/shared/pregnancy/usePregnancy';
 import { useServices } from '@/src/shared/services/useServices';
 import {
-  getActiveBabyNumbers,
   getBabyFields,
   hasTwins,
+  listActiveBabies,
   type Baby,
   type BabyFields,
   type BabyNumber,
@@ -33,9 +33,7 @@ export function useAllBabies(): Baby[] {
 
 /** The open pregnancy's one baby, or its twins. */
 export function useActiveBabies(): BabyFields[] {
-  const pregnancy = usePregnancy();
-  const babies = useAllBabies();
-  return getActiveBabyNumbers(pregnancy).map((babyNumber) => getBabyFields(babies, pregnancy.id, babyNumber));
+  return listActiveBabies(useAllBabies(), usePregnancy());
 }
 
 /** Returns a function that names a baby of the open pregnancy. */

@@ -1,19 +1,12 @@
 import { CopyFailedError } from '@/src/shared/archive/archiveErrors';
-import { EPUB_MIME_TYPE } from '@/src/shared/book/epubNames';
 import { SystemUiError } from '@/src/shared/errors/SystemUiError';
 import type { AppServices } from '@/src/shared/services/AppServices';
-import type { PickedDirectory, ShareOptions, ShareSheet } from '@/src/shared/services/transferServices';
+import { SHARE_OPTIONS } from '@/src/shared/services/shareOptions';
+import type { PickedDirectory, ShareSheet } from '@/src/shared/services/transferServices';
 import type { TaskControl } from '@/src/shared/tasks/taskControl';
 import type { BackupContext } from './BackupContext';
 import { exportArchive } from './exportArchive';
 import { deleteExportedFile, type ExportedFile } from './exportedFile';
-
-/** Android's storage providers would append `.zip` to the name of an `application/zip` file. */
-const SHARE_OPTIONS = {
-  fullBackup: { mimeType: 'application/octet-stream', uti: 'public.data' },
-  epub: { mimeType: EPUB_MIME_TYPE, uti: 'org.idpf.epub-container' },
-  pdf: { mimeType: 'application/pdf', uti: 'com.adobe.pdf' },
-} satisfies Record<string, ShareOptions>;
 
 type FileType = keyof typeof SHARE_OPTIONS;
 

@@ -49,7 +49,6 @@ async function prepareArchive(
 
 function createZipSources(fileSystem: FileSystem, { layout, photoSizes }: PreparedArchive): ZipSource[] {
   const layoutSources = Object.entries(layout.entries).map(([name, content]) => {
-    // Given a string, jszip corrupts a surrogate pair that spans two of its chunks.
     const bytes = typeof content === 'string' ? new TextEncoder().encode(content) : content;
     assertWithinLimit('maxTextByteCount', bytes.length);
     return { name, byteCount: bytes.length, readBytes: async () => bytes };

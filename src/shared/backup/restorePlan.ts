@@ -10,6 +10,7 @@ import { selectRecordSet } from '@/src/shared/records/recordSetRepository';
 import type { RecordSet } from '@/src/shared/records/recordTypes';
 import type { FileSystem } from '@/src/shared/services/FileSystem';
 import type { SqlConnection } from '@/src/shared/services/Sqlite';
+import type { Settings } from '@/src/shared/settings/settings';
 import type { ArchiveContent } from './archiveSchemas';
 
 export interface RestoreChoice {
@@ -56,13 +57,17 @@ function applyStagedFiles(
   );
 }
 
+/** No file holds these settings, so a restore must not reset them. */
+const LOCAL_SETTING_NAMES: string[] = ['language', 'enabledReminders'] satisfies (keyof Settings)[];
+
 /** A local draft stays for as long as its pregnancy does, since it is newer than any file. */
 function replaceAllRecords(local: RecordSet, { records, exportedAt }: ArchiveContent): RecordSet {
   const localDraftIds = new Set(local.drafts.map(({ id }) => id));
   const drafts = [...local.drafts, ...records.drafts.filter(({ id }) => !localDraftIds.has(id))];
+  const localSettings = Object.entries(local.settings).filter(([name]) => LOCAL_SETTING_NAMES.includes(name));
   return {
     ...dropOrphanRows({ ...records, drafts }),
-    settings: { ...records.settings, lastBackupAt: exportedAt },
+    settings: { ...Object.fromEntries(localSettings), ...records.settings, lastBackupAt: exportedAt },
   };
 }
 

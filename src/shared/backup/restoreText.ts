@@ -1,5 +1,4 @@
 import { t } from '@lingui/core/macro';
-import { formatRowCount } from '@/src/shared/database/RecordType';
 import { formatMediumDate } from '@/src/shared/dates/dateText';
 import { getLocalDate } from '@/src/shared/dates/timeZone';
 import { PHOTO_TYPE } from '@/src/shared/diary/diaryRecords';
@@ -19,7 +18,7 @@ export function describeArchive({ exportedAt, records }: ArchiveContent, timeZon
     t`Made ${exportDate}`,
     records.pregnancies.length === 1 && records.pregnancies[0]
       ? formatPregnancyStatus(records.pregnancies[0])
-      : formatRowCount(PREGNANCY_TYPE, records.pregnancies.length),
+      : PREGNANCY_TYPE.formatCount(records.pregnancies.length),
   );
 }
 
@@ -32,6 +31,7 @@ function formatValueName(name: ValueName): string {
     heightCm: t`your height`,
     prePregnancyWeightKg: t`your starting weight`,
     weightUnit: t`your choice of units`,
+    region: t`your region`,
     referenceBandsVisible: t`whether the usual range is shown`,
     babyDrawingVisible: t`whether the drawing is shown`,
   };
@@ -77,7 +77,7 @@ export function describeRestoreResult(changes: RecordChanges, skippedPhotoCount:
     updated: (list) => t`Updated ${list}.`,
     deleted: (list) => t`Deleted ${list}.`,
   });
-  const skippedPhotos = formatRowCount(PHOTO_TYPE, skippedPhotoCount);
+  const skippedPhotos = PHOTO_TYPE.formatCount(skippedPhotoCount);
   return joinSentences([
     ...(sentences.length > 0 ? sentences : [t`Nothing changed: this phone already had all of it.`]),
     ...(skippedPhotoCount > 0 ? [t`Left out ${skippedPhotos} that couldn’t be read.`] : []),
@@ -85,7 +85,7 @@ export function describeRestoreResult(changes: RecordChanges, skippedPhotoCount:
 }
 
 export function describeRecovery(skippedPhotoCount: number): string {
-  const skippedPhotos = formatRowCount(PHOTO_TYPE, skippedPhotoCount);
+  const skippedPhotos = PHOTO_TYPE.formatCount(skippedPhotoCount);
   return skippedPhotoCount === 0
     ? t`Every record and photo in it can still be read. This merges them into this phone.`
     : t`This merges the rest into this phone, and leaves out ${skippedPhotos}.`;

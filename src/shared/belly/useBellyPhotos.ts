@@ -21,6 +21,10 @@ export interface BellyPhotos {
   earlierSeries: BellySeries[];
 }
 
+export function canComparePhotos({ photos, earlierSeries }: BellyPhotos): boolean {
+  return photos.length > 0 && photos.length + earlierSeries.length > 1;
+}
+
 async function selectBellyPhotos(database: SqlConnection, pregnancy: Pregnancy): Promise<BellyPhoto[]> {
   const photos = await selectDatedPhotos(database, pregnancy.id, { kind: 'belly' });
   return photos.map((photo) => ({ ...photo, pregnancy }));

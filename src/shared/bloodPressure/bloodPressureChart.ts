@@ -7,13 +7,13 @@ import {
   type LineStyle,
 } from '@/src/shared/charts/chartData';
 import { buildValueAxis, buildWeekAxis, getExtent } from '@/src/shared/charts/chartScales';
-import type { IsoDate } from '@/src/shared/dates/calendarDate';
+import { DAY_MS, type IsoDate } from '@/src/shared/dates/calendarDate';
 import { getFractionalWeek, getTodayWeek } from '@/src/shared/pregnancy/chartWeeks';
+import { DAYS_PER_WEEK } from '@/src/shared/pregnancy/gestation';
 import type { PregnancyTimeline } from '@/src/shared/pregnancy/pregnancyPeriod';
 import { PRESSURE_THRESHOLDS, type PressureValues } from './bloodPressureLevel';
 import type { BloodPressure } from './bloodPressureRecord';
 
-const MILLISECONDS_PER_WEEK = 604_800_000;
 /** Readings are often daily, and need more room than weights. */
 const MIN_WEEK_SPAN = 4;
 /** In mmHg. It keeps the points and the threshold lines off the plot's edges. */
@@ -33,7 +33,7 @@ interface PressureChartData {
 
 /** Includes the time of day, so that the readings of one date do not overlap. */
 function getReadingWeek(dueDate: IsoDate, { date, time }: BloodPressure): number {
-  return getFractionalWeek(dueDate, date) + Date.parse(`1970-01-01T${time}:00Z`) / MILLISECONDS_PER_WEEK;
+  return getFractionalWeek(dueDate, date) + Date.parse(`1970-01-01T${time}:00Z`) / (DAYS_PER_WEEK * DAY_MS);
 }
 
 /** `readings` holds at least one, earliest first. The value axis always includes both thresholds of `high`. */

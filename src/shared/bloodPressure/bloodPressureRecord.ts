@@ -28,5 +28,6 @@ export const BLOOD_PRESSURE_TYPE: RecordType<BloodPressure> = {
   schema: bloodPressureSchema,
   orderBy: 'date, time, id',
   mergeRows: mergeVersionedRows,
-  formatNoun: (count) => plural(count, { one: 'blood pressure reading', other: 'blood pressure readings' }),
+  formatCount: (count) =>
+    plural(count, { one: '# blood pressure reading', other: '# blood pressure readings' }),
 };

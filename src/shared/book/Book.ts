@@ -1,4 +1,5 @@
 /** The content model from which the EPUB, the PDF and the preview are drawn. Its text is already translated. */
+import type { BirthFigure } from '@/src/shared/babies/birthText';
 import type { DiaryPhoto } from '@/src/shared/diary/diaryRecords';
 import type { Settings } from '@/src/shared/settings/settings';
 
@@ -62,7 +63,7 @@ export interface BirthPage extends SectionHeader {
   names: string;
   dateline: string;
   /** `name` is set for twins only. */
-  babies: { name: string | null; figures: { value: string; label: string }[] }[];
+  babies: { name: string | null; figures: BirthFigure[] }[];
 }
 
 export type BookSection = Chapter | BellySequence | BirthPage;

@@ -1,5 +1,5 @@
 import { t } from '@lingui/core/macro';
-import { formatWeekCount } from '@/src/shared/dates/dateText';
+import { formatGestationalWeeks } from '@/src/shared/pregnancy/gestationLabels';
 import type { BellySequence } from './Book';
 import { listWeeklyBellyPhotos } from './bookPhotos';
 import type { BookRecords } from './BookRecords';
@@ -24,7 +24,7 @@ export function buildBellySequence(records: BookRecords): BellySequence {
       ...photo,
       description: describePhoto(photo),
       widthFraction: CELL_FRACTION / columnCount,
-      caption: formatWeekCount(photo.week),
+      caption: formatGestationalWeeks(photo.week),
     })),
   };
 }

@@ -1,16 +1,20 @@
 import { t } from '@lingui/core/macro';
 import { formatBabyNames } from '@/src/shared/babies/babyText';
-import { getUtcMidnight, type IsoDate } from '@/src/shared/dates/calendarDate';
-import { formatFullDate, formatMediumDate, formatMonthDay } from '@/src/shared/dates/dateText';
+import type { IsoDate } from '@/src/shared/dates/calendarDate';
+import {
+  formatDateRange,
+  formatFullDate,
+  formatMediumDate,
+  formatMonthDay,
+  formatMonthName,
+} from '@/src/shared/dates/dateText';
 import type { DatedPhoto } from '@/src/shared/diary/diaryPhotos';
 import { formatPhotoKind } from '@/src/shared/diary/photoKinds';
-import { joinLabels } from '@/src/shared/i18n/textFormat';
+import { joinDetails, joinLabels } from '@/src/shared/i18n/textFormat';
 import { formatWeekLabel } from '@/src/shared/pregnancy/gestationLabels';
 import { getPregnancyPolicy } from '@/src/shared/pregnancy/pregnancyPolicy';
 import type { Pregnancy } from '@/src/shared/pregnancy/pregnancyRecord';
 import type { BookRecords } from './BookRecords';
-
-const monthNameFormat = new Intl.DateTimeFormat(undefined, { month: 'long', timeZone: 'UTC' });
 
 export function formatDefaultTitle({ pregnancy, babies }: BookRecords): string {
   if (!getPregnancyPolicy(pregnancy).isBabyVisible) return t`My Diary`;
@@ -43,14 +47,16 @@ function formatOuterDates(
 
 /** "Jun 2 – Jun 23" or "Jun 2", for `items` in date order. */
 export function formatDateSpan(items: readonly { date: IsoDate }[]): string {
-  return formatOuterDates(items, (...dates) => [...new Set(dates.map(formatMonthDay))].join(' – '));
+  return formatOuterDates(items, (firstDate, lastDate) =>
+    firstDate === lastDate ? formatMonthDay(firstDate) : formatDateRange({ firstDate, lastDate }),
+  );
 }
 
 /** "June 2025", "January – October 2025" or "December 2024 – June 2025", for `items` in date order. */
 export function formatMonthSpan(items: readonly { date: IsoDate }[]): string {
   return formatOuterDates(items, (firstDate, lastDate) => {
-    const firstMonth = monthNameFormat.format(getUtcMidnight(firstDate));
-    const lastMonth = monthNameFormat.format(getUtcMidnight(lastDate));
+    const firstMonth = formatMonthName(firstDate);
+    const lastMonth = formatMonthName(lastDate);
     const [firstYear, lastYear] = [firstDate.slice(0, 4), lastDate.slice(0, 4)];
     if (firstYear !== lastYear) return t`${firstMonth} ${firstYear} – ${lastMonth} ${lastYear}`;
     return firstMonth === lastMonth
@@ -68,7 +74,7 @@ export function describePhoto(photo: DatedPhoto): string {
   return joinLabels(formatPhotoLabel(photo), formatMediumDate(photo.date));
 }
 
-/** "Belly, 24w0d" */
+/** "Belly · 24w0d" */
 export function formatCoverPhoto(pregnancy: Pregnancy, photo: DatedPhoto): string {
-  return joinLabels(formatPhotoLabel(photo), formatWeekLabel(pregnancy, photo.date));
+  return joinDetails(formatPhotoLabel(photo), formatWeekLabel(pregnancy, photo.date));
 }

@@ -129,7 +129,7 @@ describe('the cover photo', () => {
     ['the last belly photo by default', {}, '2025-06-20'],
     ['that of the birth by default', { items: [...BELLY_ITEMS, BIRTH_ITEM], pregnancy: BIRTH }, '2025-10-03'],
     ['the chosen one', { chosenIndex: 1 }, '2025-03-30'],
-    ['none if she wants none', { design: { isCoverPhotoExcluded: 1 } }, null],
+    ['none if the user chose none', { design: { isCoverPhotoExcluded: 1 } }, null],
     [
       'the default once the chosen one is left out',
       { items: [{ date: '2025-03-01', isExcludedFromBook: 1 }, ...BELLY_ITEMS], chosenIndex: 0 },

@@ -1,15 +1,9 @@
 import type { ArchiveLayout } from '@/src/shared/archive/archiveFormat';
 import type { IsoDateTime } from '@/src/shared/dates/calendarDate';
+import { SHARE_OPTIONS } from '@/src/shared/services/shareOptions';
 import type { Book, BookAssets, Illustration } from './Book';
 import type { BookRecords } from './BookRecords';
-import {
-  CONTAINER_NAME,
-  COVER_IMAGE_PATH,
-  EPUB_MIME_TYPE,
-  FONT_PATH,
-  PHOTO_DIRECTORY,
-  STYLESHEET_PATH,
-} from './epubNames';
+import { CONTAINER_NAME, COVER_IMAGE_PATH, FONT_PATH, PHOTO_DIRECTORY, STYLESHEET_PATH } from './epubNames';
 import { buildEpubPages } from './epubPages';
 import { serializeDocument, xml } from './markup';
 import { buildPackageDocument } from './packageDocument';
@@ -63,7 +57,7 @@ export function buildEpub(
   return {
     entries: {
       // The EPUB specification requires this entry to come first.
-      mimetype: EPUB_MIME_TYPE,
+      mimetype: SHARE_OPTIONS.epub.mimeType,
       [CONTAINER_NAME]: serializeDocument(CONTAINER),
       ...Object.fromEntries(
         Object.entries(contentByPath).map(([path, content]) => [CONTENT_DIRECTORY + path, content]),

@@ -1,4 +1,3 @@
-export const EPUB_MIME_TYPE = 'application/epub+zip';
 export const CONTAINER_NAME = 'META-INF/container.xml';
 
 /** The prefix of the metadata properties from which the app restores. */

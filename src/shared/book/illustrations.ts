@@ -1,5 +1,5 @@
 import { MONTH_COUNT, MONTH_NUMBERS } from '@/src/shared/pregnancy/gestation';
-import { buildMoonPath } from '@/src/shared/pregnancy/moonPath';
+import { buildMoonPath, buildOrbitTransform } from '@/src/shared/pregnancy/moonPath';
 import { LIGHT_PALETTE } from '@/src/shared/theme/palette';
 import type { Illustration } from './Book';
 import { xml, type Markup } from './markup';
@@ -24,12 +24,9 @@ function buildSvg(content: Markup): string {
 /** Returns the ten moons on their orbit, lit up to `lastLitMonth`. */
 function buildMoons(lastLitMonth: number, litColor: string, unlitColor: string): Markup[] {
   return MONTH_NUMBERS.map((month) => {
-    const angle = (2 * Math.PI * month) / MONTH_COUNT;
-    const x = Math.round(ORBIT_RADIUS * Math.sin(angle));
-    const y = Math.round(-ORBIT_RADIUS * Math.cos(angle));
     const litPart =
       month <= lastLitMonth ? xml`<path d="${buildMoonPath(month)}" fill="${litColor}"/>` : null;
-    return xml`<g transform="translate(${x} ${y}) scale(1.3)"><circle r="10" fill="${unlitColor}"/>${litPart}</g>`;
+    return xml`<g transform="${buildOrbitTransform(month, ORBIT_RADIUS, 1.3)}"><circle r="10" fill="${unlitColor}"/>${litPart}</g>`;
   });
 }
 

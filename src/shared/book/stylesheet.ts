@@ -1,3 +1,4 @@
+import { getActiveLanguage } from '@/src/shared/i18n/language';
 import { DARK_PALETTE, LIGHT_PALETTE } from '@/src/shared/theme/palette';
 import { BELLY_ASPECT_RATIO } from './bellySequence';
 import { xml } from './markup';
@@ -5,7 +6,7 @@ import { PAGE_FORMAT } from './pageFormat';
 
 const { accent, progressTrack, textPrimary, textSecondary } = LIGHT_PALETTE;
 
-/** MuPDF lays out the HTML5 elements inline unless they are declared blocks. */
+/** MuPDF lays out the HTML5 elements inline unless they are declared blocks. Japanese has no italic. */
 function buildSharedRules(fontSource: string): string {
   return xml`@font-face { font-family: "Book Heading"; src: url("${fontSource}"); }
 section, article, header, nav { display: block; }
@@ -20,7 +21,7 @@ td { padding: 0; text-align: center; vertical-align: top; }
 
 .opening, .dedication, .birth, .cover { text-align: center; }
 .subtitle { font-size: 1.15em; }
-.details, .dedication { font-style: italic; }
+${getActiveLanguage() === 'ja' ? null : xml`.details, .dedication { font-style: italic; }`}
 .dateline, .caption { font-family: sans-serif; font-size: 0.8em; letter-spacing: 0.03em; }
 .illustration img { width: 70%; max-width: 20em; }
 

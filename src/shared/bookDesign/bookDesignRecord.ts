@@ -37,7 +37,7 @@ export const BOOK_DESIGN_TYPE: RecordType<BookDesign> = {
   isDetail: true,
   orderBy: 'id',
   mergeRows: mergeVersionedRows,
-  formatNoun: (count) => plural(count, { one: 'book design', other: 'book designs' }),
+  formatCount: (count) => plural(count, { one: '# book design', other: '# book designs' }),
 };
 
 /** A pregnancy has no row until the user changes a choice, so this returns the defaults for a missing one. */

@@ -45,7 +45,7 @@ describe.each([
     );
   });
 
-  it('has no trace of her starting weight or her height', async () => {
+  it('has no trace of the starting weight or the height', async () => {
     const pregnancy = buildPregnancy({ prePregnancyWeightKg: 77.713 });
     const records = buildPhotoDiary([{}], { pregnancy, settings: { heightCm: 165.713 } });
 

@@ -38,7 +38,7 @@ it('leaves only the dated file', async () => {
   expect(listCacheUris()).toEqual([expect.stringMatching(/\/Tenmoon-diary-2025-06-25\.pdf$/)]);
 });
 
-it('writes her text as text', async () => {
+it('writes the user’s text as text', async () => {
   await exportVolumes();
 
   expect(context.printJobs[0].html).toContain('>&lt;script&gt;赤ちゃん<');

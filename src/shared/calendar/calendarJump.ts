@@ -2,9 +2,9 @@ import { addCalendarDays, clampDate, type IsoDate } from '@/src/shared/dates/cal
 import {
   DAYS_PER_WEEK,
   getCalendarRange,
-  getDateOfGestDay,
   getGestationalAge,
   getMonthStartDate,
+  getWeekStartDate,
   LAST_CALENDAR_GEST_DAY,
   WEEKS_PER_MONTH,
 } from '@/src/shared/pregnancy/gestation';
@@ -23,7 +23,7 @@ export function getJumpDate(dueDate: IsoDate, jump: CalendarJump): IsoDate {
     case 'date':
       return jump.date;
     case 'week':
-      return getDateOfGestDay(dueDate, jump.week * DAYS_PER_WEEK);
+      return getWeekStartDate(dueDate, jump.week);
     case 'month':
       return getMonthStartDate(dueDate, jump.month);
     case 'fromDue':

@@ -20,5 +20,5 @@ export const CLINIC_CONTACT_TYPE: RecordType<ClinicContact> = {
   isDetail: true,
   orderBy: 'id',
   mergeRows: mergeVersionedRows,
-  formatNoun: (count) => plural(count, { one: 'clinic number', other: 'clinic numbers' }),
+  formatCount: (count) => plural(count, { one: '# clinic number', other: '# clinic numbers' }),
 };

@@ -75,7 +75,7 @@ export function renderSummaryHtml(summary: ClinicSummary): string {
 <head><meta charset="utf-8"><title>${title}</title><style>${{ source: STYLESHEET }}</style></head>
 <body><main>
 <header><h1>${title}</h1><p>${dateText}</p></header>
-<p class="name"><span class="caption">${t`Name`}</span><span class="blank"></span></p>
+<p class="name"><span class="caption">${t({ context: 'patient', message: 'Name' })}</span><span class="blank"></span></p>
 <div class="facts">${facts.map(renderFact)}</div>
 ${[bloodPressure, motherWeights, babyWeights].map(renderTable)}
 ${renderQuestions(questions)}

@@ -1,3 +1,5 @@
+import { collapseWhitespace } from '@/src/shared/i18n/textFormat';
+
 const NARROW_CHARACTER = /[ a-ln-vx-z\d.,:;'’?!()/-]/;
 const WIDE_WIDTH_EM = 1.05;
 const NARROW_WIDTH_EM = 0.52;
@@ -14,7 +16,7 @@ export function estimateTextWidth(text: string): number {
 
 /** Returns `text` on one line, and ends it with "…" where it would exceed `maxWidthEm`. */
 export function truncateText(text: string, maxWidthEm: number): string {
-  const line = text.replace(/\s+/g, ' ').trim();
+  const line = collapseWhitespace(text);
   if (estimateTextWidth(line) <= maxWidthEm) return line;
   let width = WIDE_WIDTH_EM;
   const characters = Array.from(line).filter(

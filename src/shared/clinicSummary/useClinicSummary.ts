@@ -6,8 +6,9 @@ import { useBloodPressures } from '@/src/shared/bloodPressure/useBloodPressures'
 import { useLocalClock, useToday } from '@/src/shared/dates/useToday';
 import { usePregnancy } from '@/src/shared/pregnancy/usePregnancy';
 import { deletePathIfPresent } from '@/src/shared/services/deletePathIfPresent';
+import { SHARE_OPTIONS } from '@/src/shared/services/shareOptions';
 import { useServices } from '@/src/shared/services/useServices';
-import { useRegion } from '@/src/shared/settings/useRegion';
+import { useSystemRegionCode } from '@/src/shared/settings/useRegion';
 import { useSettings } from '@/src/shared/settings/useSettings';
 import { useWeights } from '@/src/shared/weights/useWeights';
 import { buildClinicSummary } from './buildClinicSummary';
@@ -46,7 +47,7 @@ export function useClinicSummary(): SummaryQuery {
 /** Prints the summary and opens the share sheet. The PDF stays in the cache until the next launch. */
 export function useShareSummary(): UseMutationResult<void, Error, ClinicSummary> {
   const { fileSystem, printer, shareSheet } = useServices();
-  const pageFormat = getSummaryPageFormat(useRegion());
+  const pageFormat = getSummaryPageFormat(useSystemRegionCode());
   const today = useToday();
   return useMutation({
     async mutationFn(summary: ClinicSummary) {
@@ -54,7 +55,7 @@ export function useShareSummary(): UseMutationResult<void, Error, ClinicSummary>
       const uri = `${getPrintDirectoryUri(fileSystem)}/tenmoon-summary-${today}.pdf`;
       deletePathIfPresent(fileSystem, uri);
       await fileSystem.moveFile(printedUri, uri);
-      await shareSheet.shareFile(uri, { mimeType: 'application/pdf', uti: 'com.adobe.pdf' });
+      await shareSheet.shareFile(uri, SHARE_OPTIONS.pdf);
     },
   });
 }

@@ -27,5 +27,5 @@ export const CONTRACTION_TYPE: RecordType<Contraction> = {
   schema: contractionSchema,
   orderBy: 'startedAt, id',
   mergeRows: mergeVersionedRows,
-  formatNoun: (count) => plural(count, { one: 'contraction', other: 'contractions' }),
+  formatCount: (count) => plural(count, { one: '# contraction', other: '# contractions' }),
 };

@@ -1,5 +1,4 @@
 import { t } from '@lingui/core/macro';
-import { formatRowCount } from '@/src/shared/database/RecordType';
 import { formatStopwatch } from '@/src/shared/dates/instantText';
 import { formatInteger } from '@/src/shared/i18n/numbers';
 import { joinLabels } from '@/src/shared/i18n/textFormat';
@@ -25,7 +24,7 @@ export function formatContractionSummary({
 }: ContractionSummary): string {
   const duration = meanDurationSeconds === null ? '' : formatSeconds(meanDurationSeconds);
   return joinLabels(
-    formatRowCount(CONTRACTION_TYPE, count),
+    CONTRACTION_TYPE.formatCount(count),
     meanIntervalSeconds !== null && formatInterval(meanIntervalSeconds),
     duration && t`${duration} long`,
   );

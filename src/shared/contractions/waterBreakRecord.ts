@@ -19,5 +19,6 @@ export const WATER_BREAK_TYPE: RecordType<WaterBreak> = {
   isDetail: true,
   orderBy: 'id',
   mergeRows: mergeVersionedRows,
-  formatNoun: (count) => plural(count, { one: 'time that waters broke', other: 'times that waters broke' }),
+  formatCount: (count) =>
+    plural(count, { one: '# time that waters broke', other: '# times that waters broke' }),
 };

@@ -1,5 +1,3 @@
-import { t } from '@lingui/core/macro';
-import { formatInteger } from '@/src/shared/i18n/numbers';
 import type { SqlRow, Table } from './sql';
 
 export type RecordRow = SqlRow & { id: string };
@@ -14,13 +12,6 @@ export interface RecordType<Row = RecordRow> extends Table<Row> {
   orderBy: string;
   /** Returns the row that a merge keeps when both sides have its id. */
   mergeRows(localRow: Row, incomingRow: Row): Row;
-  /** Returns the noun that goes with `count`: "entry" or "entries". */
-  formatNoun(count: number): string;
-}
-
-/** "3 entries" */
-export function formatRowCount(type: Pick<RecordType, 'formatNoun'>, count: number): string {
-  const countText = formatInteger(count);
-  const noun = type.formatNoun(count);
-  return t`${countText} ${noun}`;
+  /** "3 entries" */
+  formatCount(count: number): string;
 }

@@ -13,7 +13,12 @@ export interface DateRange {
   lastDate: IsoDate;
 }
 
-const MILLISECONDS_PER_DAY = 86_400_000;
+export const MINUTE_MS = 60_000;
+export const DAY_MS = 24 * 60 * MINUTE_MS;
+
+export function floorToMinute(timestamp: number): number {
+  return timestamp - (timestamp % MINUTE_MS);
+}
 
 /** Returns UTC midnight of `date`. UTC has no clock changes, so every day is equally long. */
 export function getUtcMidnight(date: IsoDate): number {
@@ -25,12 +30,12 @@ function formatUtcDate(timestamp: number): IsoDate {
 }
 
 export function addCalendarDays(date: IsoDate, dayCount: number): IsoDate {
-  return formatUtcDate(getUtcMidnight(date) + dayCount * MILLISECONDS_PER_DAY);
+  return formatUtcDate(getUtcMidnight(date) + dayCount * DAY_MS);
 }
 
 /** Returns `toDate − fromDate` in whole days. */
 export function countDaysBetween(fromDate: IsoDate, toDate: IsoDate): number {
-  return (getUtcMidnight(toDate) - getUtcMidnight(fromDate)) / MILLISECONDS_PER_DAY;
+  return (getUtcMidnight(toDate) - getUtcMidnight(fromDate)) / DAY_MS;
 }
 
 export function isDateInRange(date: IsoDate, range: DateRange): boolean {

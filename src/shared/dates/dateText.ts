@@ -1,5 +1,6 @@
 import { plural, t } from '@lingui/core/macro';
 import { convertToAsciiDigits } from '@/src/shared/i18n/digits';
+import { getActiveLanguage, type Language } from '@/src/shared/i18n/language';
 import { isolateText } from '@/src/shared/i18n/textDirection';
 import {
   countDaysBetween,
@@ -9,22 +10,39 @@ import {
   type IsoDate,
 } from './calendarDate';
 
+/** Returns undefined, which selects the phone's locale, unless only one of the phone and the messages is Japanese. */
+function getDateLocale(language: Language): string | undefined {
+  if (language === 'ja') return 'ja-JP';
+  return new Intl.DateTimeFormat().resolvedOptions().locale.startsWith('ja') ? 'en-US' : undefined;
+}
+
 /**
  * Formats in UTC, so that the result does not depend on the phone's time zone. The result has the digits 0–9, and is
  * isolated if the phone's locale is right-to-left.
  */
 function createTimestampFormatter(options: Intl.DateTimeFormatOptions): (timestamp: number) => string {
-  const dateFormat = new Intl.DateTimeFormat(undefined, { ...options, timeZone: 'UTC' });
-  return (timestamp) => isolateText(convertToAsciiDigits(dateFormat.format(timestamp)));
+  const dateFormats: Partial<Record<Language, Intl.DateTimeFormat>> = {};
+  return (timestamp) => {
+    const language = getActiveLanguage();
+    dateFormats[language] ??= new Intl.DateTimeFormat(getDateLocale(language), {
+      ...options,
+      calendar: 'gregory',
+      timeZone: 'UTC',
+    });
+    return isolateText(convertToAsciiDigits(dateFormats[language].format(timestamp)));
+  };
 }
 
-export function createDateFormatter(options: Intl.DateTimeFormatOptions): (date: IsoDate) => string {
+function createDateFormatter(options: Intl.DateTimeFormatOptions): (date: IsoDate) => string {
   const formatTimestamp = createTimestampFormatter(options);
   return (date) => formatTimestamp(getUtcMidnight(date));
 }
 
 /** "Wed" */
 export const formatWeekday = createDateFormatter({ weekday: 'short' });
+
+/** "June" */
+export const formatMonthName = createDateFormatter({ month: 'long' });
 
 /** "Jun 25" */
 export const formatMonthDay = createDateFormatter({ month: 'short', day: 'numeric' });
@@ -63,6 +81,13 @@ export function formatDayCount(dayCount: number): string {
 
 export function formatWeekCount(weekCount: number): string {
   return plural(weekCount, { one: '# week', other: '# weeks' });
+}
+
+/** "Jun 20 – Jun 26" */
+export function formatDateRange(range: DateRange): string {
+  const firstDate = formatMonthDay(range.firstDate);
+  const lastDate = formatMonthDay(range.lastDate);
+  return t`${firstDate} – ${lastDate}`;
 }
 
 export function formatRangeRequest(range: DateRange): string {

@@ -1,8 +1,6 @@
-import type { ClockTime, IsoDate } from './calendarDate';
+import { MINUTE_MS, type ClockTime, type IsoDate } from './calendarDate';
 
 /** Conversions between instants and wall clocks. `Date`'s local methods are wrong on Hermes after a zone change. */
-
-const MINUTE_MS = 60_000;
 
 /** No zone is this far from UTC. */
 const OFFSET_BOUND_MINUTES = 15 * 60;

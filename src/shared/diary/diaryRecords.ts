@@ -47,7 +47,7 @@ export const ENTRY_TYPE: RecordType<DiaryEntry> = {
   schema: diaryEntrySchema,
   orderBy: 'date, createdAt, id',
   mergeRows: mergeVersionedRows,
-  formatNoun: (count) => plural(count, { one: 'entry', other: 'entries' }),
+  formatCount: (count) => plural(count, { one: '# entry', other: '# entries' }),
 };
 
 export const PHOTO_TYPE: RecordType<DiaryPhoto> = {
@@ -57,5 +57,5 @@ export const PHOTO_TYPE: RecordType<DiaryPhoto> = {
   orderBy: 'entryId, "order"',
   // A photo has no timestamp. `arrangeMergedPhotos` takes its kind and order from the newer entry.
   mergeRows: (localPhoto) => localPhoto,
-  formatNoun: (count) => plural(count, { one: 'photo', other: 'photos' }),
+  formatCount: (count) => plural(count, { one: '# photo', other: '# photos' }),
 };

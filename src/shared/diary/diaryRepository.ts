@@ -1,10 +1,11 @@
 import { selectFirstRow, upsertRows } from '@/src/shared/database/sql';
 import { getNextTimestamps } from '@/src/shared/database/versionedRows';
+import { collapseWhitespace } from '@/src/shared/i18n/textFormat';
 import type { SqlConnection } from '@/src/shared/services/Sqlite';
 import type { EntryValues } from './diaryForm';
 import type { DatedPhoto, DiaryEntryWithPhotos, PhotoFilter } from './diaryPhotos';
-import { ENTRY_TYPE, PHOTO_TYPE, type DiaryEntry, type DiaryPhoto, type PhotoKind } from './diaryRecords';
-import { collapseWhitespace, EXCERPT_LENGTH, type DiarySummary, type SummaryPhoto } from './diarySummary';
+import { ENTRY_TYPE, PHOTO_TYPE, type DiaryEntry, type DiaryPhoto } from './diaryRecords';
+import { EXCERPT_LENGTH, type DiarySummary, type SummaryPhoto } from './diarySummary';
 
 const NO_LIMIT = -1;
 
@@ -75,17 +76,6 @@ export function selectDatedPhotos(
      WHERE entry.pregnancyId = ? AND photo.${column} = ? ORDER BY entry.date, entry.createdAt, entry.id, photo."order"`,
     [pregnancyId, value],
   );
-}
-
-export async function selectStoredPhotoKinds(
-  database: SqlConnection,
-  pregnancyId: string,
-): Promise<PhotoKind[]> {
-  const rows = await database.selectRows<{ kind: PhotoKind }>(
-    'SELECT DISTINCT kind FROM diary_photo JOIN diary_entry AS entry ON entry.id = entryId WHERE pregnancyId = ?',
-    [pregnancyId],
-  );
-  return rows.map(({ kind }) => kind);
 }
 
 export function selectPhotosById(database: SqlConnection, photoIds: string[]): Promise<DiaryPhoto[]> {

@@ -1,7 +1,8 @@
+import { collapseWhitespace } from '@/src/shared/i18n/textFormat';
 import { foldText } from '@/src/shared/search/foldText';
 import { buildExcerpt } from '@/src/shared/search/matchText';
 import type { DiaryEntry } from './diaryRecords';
-import { collapseWhitespace, type DiarySummary } from './diarySummary';
+import type { DiarySummary } from './diarySummary';
 
 interface SearchDocument {
   body: string;

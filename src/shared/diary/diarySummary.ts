@@ -14,7 +14,3 @@ export interface DiarySummary extends Pick<DiaryEntry, 'id' | 'date' | 'title' |
   /** The first photo, or null for an entry without photos. */
   thumbnailFileName: string | null;
 }
-
-export function collapseWhitespace(text: string): string {
-  return text.replace(/\s+/g, ' ').trim();
-}

@@ -62,5 +62,5 @@ export const DRAFT_TYPE: RecordType<DraftRow> = {
   schema: draftSchema,
   orderBy: 'updatedAt, id',
   mergeRows: mergeDrafts,
-  formatNoun: (count) => plural(count, { one: 'draft', other: 'drafts' }),
+  formatCount: (count) => plural(count, { one: '# draft', other: '# drafts' }),
 };

@@ -1,5 +1,5 @@
 import type { AppStorage } from '@/src/shared/database/AppStorage';
-import type { IsoDate } from '@/src/shared/dates/calendarDate';
+import { DAY_MS, type IsoDate } from '@/src/shared/dates/calendarDate';
 import { selectPregnancies } from '@/src/shared/pregnancy/pregnancyRepository';
 import type { AppServices } from '@/src/shared/services/AppServices';
 import type { SqlConnection } from '@/src/shared/services/Sqlite';
@@ -9,7 +9,7 @@ import { readPendingPick, type DraftPick } from './pendingPick';
 import { clearPhotoCache, findInterruptedPhotoUris } from './photoCache';
 
 /** An older draft was kept on purpose, and only the Diary lists it. */
-const MAX_OFFERED_DRAFT_AGE_MS = 24 * 60 * 60 * 1000;
+const MAX_OFFERED_DRAFT_AGE_MS = DAY_MS;
 
 interface EditorParams {
   entryId?: string;

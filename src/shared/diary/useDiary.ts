@@ -8,14 +8,7 @@ import { usePregnancy } from '@/src/shared/pregnancy/usePregnancy';
 import { usePregnancyQuery, type PregnancyQuery } from '@/src/shared/pregnancy/usePregnancyQuery';
 import { selectDrafts, type DiaryDraft } from './diaryDraftRepository';
 import type { DatedPhoto, DiaryEntryWithPhotos, PhotoFilter } from './diaryPhotos';
-import type { PhotoKind } from './diaryRecords';
-import {
-  selectDatedPhotos,
-  selectDiarySummaries,
-  selectEntry,
-  selectEntryTexts,
-  selectStoredPhotoKinds,
-} from './diaryRepository';
+import { selectDatedPhotos, selectDiarySummaries, selectEntry, selectEntryTexts } from './diaryRepository';
 import { buildSearchIndex, type SearchIndex } from './diarySearch';
 import type { DiarySummary } from './diarySummary';
 import { loadDiaryEdit, type DiaryEdit } from './loadDiaryEdit';
@@ -59,11 +52,6 @@ export function useDatedPhotos(filter: PhotoFilter): UseQueryResult<DatedPhoto[]
     queryKey: [...DIARY_KEY, 'photos', filter],
     selectData: (database, pregnancyId) => selectDatedPhotos(database, pregnancyId, filter),
   });
-}
-
-/** The types that at least one stored photo has. */
-export function useStoredPhotoKinds(): UseQueryResult<PhotoKind[]> {
-  return usePregnancyQuery({ queryKey: [...DIARY_KEY, 'photoKinds'], selectData: selectStoredPhotoKinds });
 }
 
 export function useDiarySearchIndex(): UseQueryResult<SearchIndex> {

@@ -1,5 +1,6 @@
 import { t } from '@lingui/core/macro';
 import { useMutation } from '@tanstack/react-query';
+import { SHARE_OPTIONS } from '@/src/shared/services/shareOptions';
 import { useServices } from '@/src/shared/services/useServices';
 import { showToast } from '@/src/shared/stores/toastStore';
 import { getPhotoUri } from './photoFiles';
@@ -11,7 +12,7 @@ export function useSharePhoto(): (fileName: string) => void {
     async mutationFn(fileName: string) {
       const uri = getPhotoUri(fileSystem, fileName);
       if (!fileSystem.hasPath(uri)) return showToast(t`This photo is missing, so it can’t be shared.`);
-      await shareSheet.shareFile(uri, { mimeType: 'image/jpeg', uti: 'public.jpeg' });
+      await shareSheet.shareFile(uri, SHARE_OPTIONS.jpeg);
     },
     onError: () => showToast(t`The photo couldn’t be shared. Please try again.`),
   });

@@ -35,5 +35,5 @@ export const BAG_ITEM_TYPE: RecordType<BagItem> = {
   isDetail: true,
   orderBy: 'createdAt, id',
   mergeRows: mergeVersionedRows,
-  formatNoun: (count) => plural(count, { one: 'hospital bag item', other: 'hospital bag items' }),
+  formatCount: (count) => plural(count, { one: '# hospital bag item', other: '# hospital bag items' }),
 };

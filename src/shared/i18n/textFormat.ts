@@ -15,3 +15,7 @@ export function joinDetails(...parts: TextPart[]): string {
 export function joinLabels(...parts: TextPart[]): string {
   return parts.filter(Boolean).join(', ');
 }
+
+export function collapseWhitespace(text: string): string {
+  return text.replace(/\s+/g, ' ').trim();
+}

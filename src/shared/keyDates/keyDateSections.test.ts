@@ -7,7 +7,7 @@ function buildSections(pregnancyFields, appointments = []) {
   const keyDates = listKeyDates({
     pregnancy,
     today: '2025-06-25',
-    regionCode: null,
+    region: 'other',
     appointments,
     savedDates: [],
   });

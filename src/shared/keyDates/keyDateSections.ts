@@ -1,7 +1,7 @@
 import { addCalendarDays, type IsoDate } from '@/src/shared/dates/calendarDate';
 import {
-  DAYS_PER_WEEK,
   getDateOfGestDay,
+  getWeekStartDate,
   LAST_CALENDAR_GEST_DAY,
   SECOND_TRIMESTER_WEEK,
   THIRD_TRIMESTER_WEEK,
@@ -22,7 +22,6 @@ function listPeriods(timeline: PregnancyTimeline): { startDate: IsoDate; period:
   if (!getPregnancyPolicy(timeline).areReferencesVisible)
     return [{ startDate: '', period: { type: 'allDates' } }];
 
-  const getWeekStart = (week: number): IsoDate => getDateOfGestDay(timeline.dueDate, week * DAYS_PER_WEEK);
   const lastPeriod = timeline.endDate
     ? { startDate: addCalendarDays(timeline.endDate, 1), period: { type: 'afterBirth' as const } }
     : {
@@ -31,9 +30,9 @@ function listPeriods(timeline: PregnancyTimeline): { startDate: IsoDate; period:
       };
   const trimesters = (
     [
-      { trimester: 1, firstDate: getWeekStart(0) },
-      { trimester: 2, firstDate: getWeekStart(SECOND_TRIMESTER_WEEK) },
-      { trimester: 3, firstDate: getWeekStart(THIRD_TRIMESTER_WEEK) },
+      { trimester: 1, firstDate: getWeekStartDate(timeline.dueDate, 0) },
+      { trimester: 2, firstDate: getWeekStartDate(timeline.dueDate, SECOND_TRIMESTER_WEEK) },
+      { trimester: 3, firstDate: getWeekStartDate(timeline.dueDate, THIRD_TRIMESTER_WEEK) },
     ] as const
   )
     .filter(({ firstDate }) => firstDate < lastPeriod.startDate)

@@ -23,6 +23,24 @@ const PLANNING_TEXTS: Record<
   },
   ukLeaveNotice: { title: msg`Last day to tell your employer`, description: msg`For UK maternity leave` },
   ukLeaveStart: { title: msg`Earliest start of leave`, description: msg`For UK maternity leave` },
+  dogDay: {
+    title: msg`Day of the Dog`,
+    description: msg`The first in month 5. It is a custom, and any day will do`,
+  },
+  fortnightlyCheckups: {
+    title: msg`Checkups every 2 weeks`,
+    description: msg`From week 24, after one every 4 weeks`,
+  },
+  weeklyCheckups: { title: msg`Checkups every week`, description: msg`From week 36` },
+  flightCertificate: { title: msg`Flying`, description: msg`JAL and ANA ask for a medical certificate` },
+  prenatalLeaveStart: {
+    title: msg`Leave can start`,
+    description: msg`Japan’s statutory leave, if you ask for it`,
+  },
+  postnatalLeaveEnd: {
+    title: msg`Last day of leave`,
+    description: msg`56 days after the birth, and it moves with the birth date`,
+  },
 };
 
 /** After a loss, a title that the user wrote is replaced by the name of its type. */

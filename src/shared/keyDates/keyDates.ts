@@ -4,6 +4,7 @@ import { getDateOfGestDay } from '@/src/shared/pregnancy/gestation';
 import { areMilestonesVisibleOn, MILESTONES, type Milestone } from '@/src/shared/pregnancy/milestones';
 import { getPregnancyPolicy } from '@/src/shared/pregnancy/pregnancyPolicy';
 import type { Pregnancy } from '@/src/shared/pregnancy/pregnancyRecord';
+import type { Region } from '@/src/shared/settings/settings';
 import { listPlanningDates, type PlanningDate } from './planningDates';
 import type { SavedDate } from './savedDateRecord';
 
@@ -19,34 +20,41 @@ export type KeyDate = { id: string; date: IsoDate } & (
 interface KeyDateSources {
   pregnancy: Pregnancy;
   today: IsoDate;
-  regionCode: string | null;
+  region: Region;
   appointments: readonly ClinicAppointment[];
   savedDates: readonly SavedDate[];
 }
 
-function listCalculatedDates(pregnancy: Pregnancy, regionCode: string | null): KeyDate[] {
+/** The end of leave is the only calculated date that follows a birth. */
+function isCalculatedDateVisible(pregnancy: Pregnancy, { id, date }: KeyDate): boolean {
+  return id === 'postnatalLeaveEnd'
+    ? getPregnancyPolicy(pregnancy).areReferencesVisible
+    : areMilestonesVisibleOn(pregnancy, date);
+}
+
+function listCalculatedDates(pregnancy: Pregnancy, region: Region): KeyDate[] {
   return [
-    ...MILESTONES.map((milestone): KeyDate => ({
+    ...MILESTONES[region].map((milestone): KeyDate => ({
       type: 'milestone',
       id: milestone.name,
       date: getDateOfGestDay(pregnancy.dueDate, milestone.firstGestDay),
       lastDate: getDateOfGestDay(pregnancy.dueDate, milestone.lastGestDay),
       milestone,
     })),
-    ...listPlanningDates(pregnancy, regionCode).map(({ name, date }): KeyDate => ({
+    ...listPlanningDates(pregnancy, region).map(({ name, date }): KeyDate => ({
       type: 'planning',
       id: name,
       date,
       name,
     })),
-  ].filter(({ date }) => areMilestonesVisibleOn(pregnancy, date));
+  ].filter((keyDate) => isCalculatedDateVisible(pregnancy, keyDate));
 }
 
 /** Returns the key dates, earliest first, and on one date the most important first. */
 export function listKeyDates({
   pregnancy,
   today,
-  regionCode,
+  region,
   appointments,
   savedDates,
 }: KeyDateSources): KeyDate[] {
@@ -61,6 +69,6 @@ export function listKeyDates({
   for (const savedDate of savedDates) {
     keyDates.push({ type: 'savedDate', id: savedDate.id, date: savedDate.date, savedDate });
   }
-  keyDates.push(...listCalculatedDates(pregnancy, regionCode));
+  keyDates.push(...listCalculatedDates(pregnancy, region));
   return keyDates.sort((first, second) => countDaysBetween(second.date, first.date));
 }

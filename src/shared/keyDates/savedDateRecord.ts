@@ -19,5 +19,5 @@ export const SAVED_DATE_TYPE: RecordType<SavedDate> = {
   schema: savedDateSchema,
   orderBy: 'date, id',
   mergeRows: mergeVersionedRows,
-  formatNoun: (count) => plural(count, { one: 'saved date', other: 'saved dates' }),
+  formatCount: (count) => plural(count, { one: '# saved date', other: '# saved dates' }),
 };

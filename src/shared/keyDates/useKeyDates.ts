@@ -16,13 +16,13 @@ interface KeyDatesResult {
 export function useKeyDates(): KeyDatesResult {
   const pregnancy = usePregnancy();
   const today = useToday();
-  const regionCode = useRegion();
+  const region = useRegion();
   const appointments = useAppointmentRecords();
   const savedDates = useSavedDates();
   const keyDates = listKeyDates({
     pregnancy,
     today,
-    regionCode,
+    region,
     appointments: appointments.data ?? [],
     savedDates: savedDates.data ?? [],
   });

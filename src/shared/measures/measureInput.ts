@@ -21,12 +21,12 @@ export const EMPTY_MEASURE_INPUT: MeasureInput = { majorText: '', amountText: ''
 
 /** The unit that may follow a number. Any other unit is an error, never a conversion. */
 const UNIT_SUFFIXES: Record<UnitSymbol, RegExp> = {
-  kg: / ?(kgs?|kilos?|kilograms?)\.?$/,
-  g: / ?(gr?|grams?)\.?$/,
+  kg: / ?(kgs?|kilos?|kilograms?|キロ(グラム)?)\.?$/,
+  g: / ?(gr?|grams?|グラム)\.?$/,
   st: / ?(st|stones?)\.?$/,
   lb: / ?(lbs?|pounds?)\.?$/,
   oz: / ?(oz|ounces?)\.?$/,
-  cm: / ?cm\.?$/,
+  cm: / ?(cm|センチ)\.?$/,
   ft: / ?(ft|feet)\.?$/,
   in: / ?(in|inches|"|”)\.?$/,
 };

@@ -26,5 +26,5 @@ export const MOVEMENT_SESSION_TYPE: RecordType<MovementSession> = {
   schema: movementSessionSchema,
   orderBy: 'startedAt, id',
   mergeRows: mergeVersionedRows,
-  formatNoun: (count) => plural(count, { one: 'movement count', other: 'movement counts' }),
+  formatCount: (count) => plural(count, { one: '# movement count', other: '# movement counts' }),
 };

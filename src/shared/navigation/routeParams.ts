@@ -25,6 +25,8 @@ export type RootStackParams = TodayParams &
     Setup: undefined;
     Tabs: NavigatorScreenParams<TabParams> | undefined;
     Settings: undefined;
+    Language: undefined;
+    Region: undefined;
     Birth: undefined;
     Babies: undefined;
     NewPregnancy: undefined;

@@ -1,4 +1,3 @@
-import { t } from '@lingui/core/macro';
 import type { UseMutationResult } from '@tanstack/react-query';
 import { APPOINTMENT_TYPE } from '@/src/shared/appointments/appointmentRecord';
 import { APPOINTMENTS_KEY } from '@/src/shared/appointments/useAppointmentRecords';
@@ -9,18 +8,16 @@ import { deleteRow, runTransaction } from '@/src/shared/database/sql';
 import { useStorageMutation } from '@/src/shared/database/useStorage';
 import { saveVersionedRow } from '@/src/shared/database/versionedRows';
 import type { IsoDate } from '@/src/shared/dates/calendarDate';
-import { BIRTH_ENTRY_NAME } from '@/src/shared/diary/birthEntry';
+import { getBirthEntryId } from '@/src/shared/diary/birthEntry';
 import { ENTRY_TYPE } from '@/src/shared/diary/diaryRecords';
 import { selectEntry } from '@/src/shared/diary/diaryRepository';
 import { DIARY_KEY } from '@/src/shared/diary/useDiary';
-import { formatFailure } from '@/src/shared/errors/formatFailure';
-import { getSingletonId } from '@/src/shared/pregnancy/pregnancyRecord';
 import { updatePregnancy } from '@/src/shared/pregnancy/pregnancyRepository';
 import { PREGNANCIES_KEY, usePregnancy } from '@/src/shared/pregnancy/usePregnancy';
 import { useServices } from '@/src/shared/services/useServices';
 import { upsertSettings } from '@/src/shared/settings/settingsRepository';
 import { SETTINGS_KEY, useSaveSettings, useSettings } from '@/src/shared/settings/useSettings';
-import { showToast } from '@/src/shared/stores/toastStore';
+import { showSaveFailure } from '@/src/shared/stores/showSaveFailure';
 
 interface BirthInput {
   endDate: IsoDate;
@@ -30,11 +27,6 @@ interface BirthInput {
 interface LossInput {
   endDate: IsoDate;
   deletedAppointmentIds: string[];
-}
-
-/** The diary entry that holds the birth's photo and its story. */
-export function getBirthEntryId(pregnancyId: string): string {
-  return getSingletonId(pregnancyId, BIRTH_ENTRY_NAME);
 }
 
 /** Records or changes the birth. A birth entry on the old date moves with it. */
@@ -79,6 +71,6 @@ export function useSetRevealed(): (isRevealed: boolean) => void {
   return (isRevealed) =>
     saveSettings(
       { revealedPregnancyIds: isRevealed ? [...otherIds, id] : otherIds },
-      { onError: (error) => showToast(formatFailure(t`This couldn’t be saved.`, error)) },
+      { onError: showSaveFailure },
     );
 }

@@ -46,9 +46,14 @@ export function formatWeekAndMonth(timeline: PregnancyTimeline, date: IsoDate): 
   return joinDetails(formatWeekLabel(timeline, date), monthLabel);
 }
 
+/** "24 weeks", as an age. Japanese has another word for a duration. */
+export function formatGestationalWeeks(weekCount: number): string {
+  return t({ context: 'gestational age', message: plural(weekCount, { one: '# week', other: '# weeks' }) });
+}
+
 /** "24 weeks 5 days" */
 function formatWeeksAndDays(weekCount: number, dayCount: number): string {
-  const weeks = formatWeekCount(weekCount);
+  const weeks = formatGestationalWeeks(weekCount);
   const days = formatDayCount(dayCount);
   return t`${weeks} ${days}`;
 }

@@ -18,6 +18,7 @@ const MILESTONE_TEXTS: Record<
   earlyTerm: { title: msg`Early term`, description: msg`From 37w0d to 38w6d.` },
   fullTerm: { title: msg`Full term`, description: msg`From 39w0d to 40w6d.` },
   lateTerm: { title: msg`Late term`, description: msg`From 41w0d to 41w6d.` },
+  term: { title: msg`Term`, description: msg`From 37w0d to 41w6d.` },
   postTerm: { title: msg`Post term`, description: msg`From 42w0d.` },
 };
 

@@ -3,8 +3,8 @@ import { buildPregnancy } from '@/tests/support/builders';
 import { getMilestonesIncluding } from './milestones';
 import { formatMilestoneTitle } from './milestoneText';
 
-function listTitles(pregnancy, date) {
-  return getMilestonesIncluding(pregnancy, date).map(formatMilestoneTitle);
+function listTitles(pregnancy, date, region = 'other') {
+  return getMilestonesIncluding(pregnancy, region, date).map(formatMilestoneTitle);
 }
 
 it.each([
@@ -29,17 +29,39 @@ it('moves with the due date', () => {
 });
 
 it('includes 13w6d in the nuchal scan window', () => {
-  expect(getMilestonesIncluding(buildPregnancy(), '2025-04-10')).toMatchObject([{ name: 'nuchalScan' }]);
+  expect(getMilestonesIncluding(buildPregnancy(), 'other', '2025-04-10')).toMatchObject([
+    { name: 'nuchalScan' },
+  ]);
 });
 
 it('has none after a birth', () => {
   expect(
-    getMilestonesIncluding(buildPregnancy({ outcome: 'birth', endDate: '2025-10-03' }), '2025-10-17'),
+    getMilestonesIncluding(
+      buildPregnancy({ outcome: 'birth', endDate: '2025-10-03' }),
+      'other',
+      '2025-10-17',
+    ),
   ).toEqual([]);
 });
 
 it('has none on any date after a loss is recorded', () => {
   expect(
-    getMilestonesIncluding(buildPregnancy({ outcome: 'ended', endDate: '2025-06-25' }), '2025-04-11'),
+    getMilestonesIncluding(
+      buildPregnancy({ outcome: 'ended', endDate: '2025-06-25' }),
+      'other',
+      '2025-04-11',
+    ),
   ).toEqual([]);
+});
+
+it('has no US or UK test window or term category in Japan', () => {
+  const dates = Array.from({ length: 301 }, (_value, gestDay) => addCalendarDays('2025-01-03', gestDay));
+
+  expect(dates.flatMap((date) => listTitles(buildPregnancy(), date, 'JP'))).toEqual([
+    'Conception, about',
+    '2nd trimester',
+    '3rd trimester',
+    'Term',
+    'Post term',
+  ]);
 });

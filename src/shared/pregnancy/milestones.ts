@@ -1,4 +1,5 @@
 import type { IsoDate } from '@/src/shared/dates/calendarDate';
+import type { Region } from '@/src/shared/settings/settings';
 import {
   DAYS_PER_WEEK,
   EARLY_TERM_WEEK,
@@ -20,7 +21,8 @@ export interface Milestone {
     | 'earlyTerm'
     | 'fullTerm'
     | 'lateTerm'
-    | 'postTerm';
+    | 'postTerm'
+    | 'term';
   firstGestDay: number;
   lastGestDay: number;
 }
@@ -34,20 +36,30 @@ function createTestWindow(name: TestName, firstWeek: number, lastWeek: number): 
   return { name, firstGestDay: firstWeek * DAYS_PER_WEEK, lastGestDay: (lastWeek + 1) * DAYS_PER_WEEK - 1 };
 }
 
-/** docs/sources.md names the source of each figure. */
-export const MILESTONES: readonly Milestone[] = [
+const COMMON_MILESTONES = [
   createMilestone('conception', 2),
-  createTestWindow('nuchalScan', 11, 13),
   createMilestone('secondTrimester', SECOND_TRIMESTER_WEEK),
+  createMilestone('thirdTrimester', THIRD_TRIMESTER_WEEK),
+  createMilestone('postTerm', 42),
+];
+
+const US_AND_UK_MILESTONES = [
+  ...COMMON_MILESTONES,
+  createTestWindow('nuchalScan', 11, 13),
   createTestWindow('anatomyScan', 18, 22),
   createTestWindow('glucoseTest', 24, 28),
-  createMilestone('thirdTrimester', THIRD_TRIMESTER_WEEK),
   createTestWindow('groupBStrep', 36, 37),
   createMilestone('earlyTerm', EARLY_TERM_WEEK),
   createMilestone('fullTerm', 39),
   createMilestone('lateTerm', 41),
-  createMilestone('postTerm', 42),
 ];
+
+/** docs/sources.md names the source of each figure. Japan does not divide term, and has no source for test windows. */
+export const MILESTONES: Record<Region, readonly Milestone[]> = {
+  JP: [...COMMON_MILESTONES, createMilestone('term', EARLY_TERM_WEEK)],
+  GB: US_AND_UK_MILESTONES,
+  other: US_AND_UK_MILESTONES,
+};
 
 export function isTestWindow({ firstGestDay, lastGestDay }: Milestone): boolean {
   return lastGestDay > firstGestDay;
@@ -60,16 +72,20 @@ export function areMilestonesVisibleOn(timeline: PregnancyTimeline, date: IsoDat
 }
 
 /** Returns the visible milestones and test windows that include `date`. */
-export function getMilestonesIncluding(timeline: PregnancyTimeline, date: IsoDate): Milestone[] {
+export function getMilestonesIncluding(
+  timeline: PregnancyTimeline,
+  region: Region,
+  date: IsoDate,
+): Milestone[] {
   if (!areMilestonesVisibleOn(timeline, date)) return [];
   const { gestDay } = getGestationalAge(timeline.dueDate, date);
-  return MILESTONES.filter(
+  return MILESTONES[region].filter(
     ({ firstGestDay, lastGestDay }) => gestDay >= firstGestDay && gestDay <= lastGestDay,
   );
 }
 
 /** Returns whether a test window includes both `date` and the day before it. */
-export function isTestWindowContinuing(timeline: PregnancyTimeline, date: IsoDate): boolean {
+export function isTestWindowContinuing(timeline: PregnancyTimeline, region: Region, date: IsoDate): boolean {
   const { gestDay } = getGestationalAge(timeline.dueDate, date);
-  return getMilestonesIncluding(timeline, date).some(({ firstGestDay }) => firstGestDay < gestDay);
+  return getMilestonesIncluding(timeline, region, date).some(({ firstGestDay }) => firstGestDay < gestDay);
 }

@@ -43,7 +43,7 @@ export const PREGNANCY_TYPE: RecordType<Pregnancy> = {
   orderBy: 'dueDate, id',
   // `mergePregnancyCopies` then applies the user's choice of dates and outcome.
   mergeRows: mergeVersionedRows,
-  formatNoun: (count) => plural(count, { one: 'pregnancy', other: 'pregnancies' }),
+  formatCount: (count) => plural(count, { one: '# pregnancy', other: '# pregnancies' }),
 };
 
 /** Returns a pregnancy whose other fields are null. */

@@ -36,12 +36,12 @@ export function usePregnancyPolicy(): PregnancyPolicy {
 
 /** The new pregnancy becomes the open one, since its due date must be the latest. */
 export function useCreatePregnancy(): UseMutationResult<void, Error, Dating> {
-  const { clock, region } = useServices();
+  const { clock, locale } = useServices();
   // A second tap on Save must not add a second pregnancy.
   const [id] = useState(() => createUuid());
   return useStorageMutation([SETTINGS_KEY, PREGNANCIES_KEY], async (database, dating) => {
     const isNewInstall = (await selectPregnancies(database)).length === 0;
-    if (isNewInstall) await storeRegionalUnit(database, region.getRegionCode());
+    if (isNewInstall) await storeRegionalUnit(database, locale.getRegionCode());
     const pregnancy = createPregnancy({ id, ...dating, ...getNextTimestamps(null, clock.getNow()) });
     await upsertRows(database, PREGNANCY_TYPE, [pregnancy]);
   });

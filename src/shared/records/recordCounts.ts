@@ -1,4 +1,3 @@
-import { formatRowCount } from '@/src/shared/database/RecordType';
 import { mapRecordTypes, RECORD_KEYS, RECORD_TYPES, type RecordKey, type RecordLists } from './recordTypes';
 
 export type RecordCounts = Record<RecordKey, number>;
@@ -12,5 +11,5 @@ export const COLLECTION_KEYS = RECORD_KEYS.filter((key) => !RECORD_TYPES[key].is
 
 /** Returns "3 entries" and the like, for each count that is not zero. */
 export function formatRecordCounts(counts: RecordCounts, keys = COLLECTION_KEYS): string[] {
-  return keys.filter((key) => counts[key] > 0).map((key) => formatRowCount(RECORD_TYPES[key], counts[key]));
+  return keys.filter((key) => counts[key] > 0).map((key) => RECORD_TYPES[key].formatCount(counts[key]));
 }

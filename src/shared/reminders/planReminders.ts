@@ -2,6 +2,7 @@ import type { ClinicAppointment } from '@/src/shared/appointments/appointmentRec
 import {
   addCalendarDays,
   countDaysBetween,
+  MINUTE_MS,
   type ClockTime,
   type IsoDateTime,
 } from '@/src/shared/dates/calendarDate';
@@ -13,7 +14,7 @@ import type { ReminderType } from '@/src/shared/settings/settings';
 
 const EVENING_TIME = '19:00';
 const NEW_WEEK_TIME = '09:00';
-const APPOINTMENT_LEAD_MS = 2 * 60 * 60 * 1000;
+const APPOINTMENT_LEAD_MS = 120 * MINUTE_MS;
 /** Weekly reminders stop when the app is no longer opened, as after a loss that was not recorded. */
 const WEEKLY_HORIZON_DAYS = 14;
 const BACKUP_INTERVAL_DAYS = 31;

@@ -1,8 +1,8 @@
 import { t } from '@lingui/core/macro';
-import { formatFailure } from '@/src/shared/errors/formatFailure';
 import { usePregnancy } from '@/src/shared/pregnancy/usePregnancy';
 import { useServices } from '@/src/shared/services/useServices';
 import { useSaveSettings, useSettings } from '@/src/shared/settings/useSettings';
+import { showSaveFailure } from '@/src/shared/stores/showSaveFailure';
 import { showToast } from '@/src/shared/stores/toastStore';
 import { useSetReminderEnabled } from './useReminders';
 
@@ -22,9 +22,7 @@ export function useReminderOffer(): () => void {
   }
 
   function acceptOffer(): void {
-    setReminderEnabled({ type: 'appointment', isEnabled: true }).then(showResult, (error: unknown) =>
-      showToast(formatFailure(t`This couldn’t be saved.`, error)),
-    );
+    setReminderEnabled({ type: 'appointment', isEnabled: true }).then(showResult, showSaveFailure);
   }
 
   return () => {

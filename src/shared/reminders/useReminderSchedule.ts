@@ -9,6 +9,7 @@ import { findCurrentPregnancy } from '@/src/shared/pregnancy/pregnancyRecord';
 import { usePregnancies } from '@/src/shared/pregnancy/usePregnancy';
 import type { SqlConnection } from '@/src/shared/services/Sqlite';
 import { useServices } from '@/src/shared/services/useServices';
+import { useLanguage } from '@/src/shared/settings/useLanguage';
 import { useSettings } from '@/src/shared/settings/useSettings';
 import { planReminders, type ReminderInput } from './planReminders';
 import { scheduleReminders } from './reminderNotifications';
@@ -32,6 +33,7 @@ export function useReminderSchedule(): void {
   const { clock, notifications } = useServices();
   const { enabledReminders, lastBackupAt } = useSettings();
   const { today, timeZone, uses24HourClock } = useLocalClock();
+  const language = useLanguage();
   const pregnancy = findCurrentPregnancy(usePregnancies().data ?? []);
   const pregnancyId = pregnancy?.id ?? null;
   const { data: appointments } = useStorageQuery({
@@ -61,7 +63,16 @@ export function useReminderSchedule(): void {
 
   useEffect(
     () => applySchedule(),
-    [applySchedule, enabledReminders, pregnancy, appointments, lastBackupAt, timeZone, uses24HourClock],
+    [
+      applySchedule,
+      enabledReminders,
+      pregnancy,
+      appointments,
+      lastBackupAt,
+      timeZone,
+      uses24HourClock,
+      language,
+    ],
   );
   useResumeEffect(() => applySchedule());
 }

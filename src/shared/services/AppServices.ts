@@ -4,8 +4,8 @@ import type { CrashServices } from './crashServices';
 import type { DatePickerProps, TimePickerProps } from './DateTimePicker';
 import type { FileSystem } from './FileSystem';
 import type { PhotoServices } from './photoServices';
-import type { Region } from './Region';
 import type { Sqlite } from './Sqlite';
+import type { SystemLocale } from './SystemLocale';
 import type { TextSize } from './TextSize';
 import type { ToolServices } from './toolServices';
 import type { TransferServices } from './transferServices';
@@ -14,7 +14,7 @@ import type { ViewCapture } from './ViewCapture';
 /** Everything that the app needs from the phone and that a browser or Jest cannot supply. */
 export interface AppServices extends PhotoServices, TransferServices, ToolServices, CrashServices {
   clock: Clock;
-  region: Region;
+  locale: SystemLocale;
   textSize: TextSize;
   sqlite: Sqlite;
   fileSystem: FileSystem;

@@ -1,3 +1,5 @@
+import type { ShareOptions } from './shareOptions';
+
 export interface DocumentPicker {
   /** Returns the URI of a temporary copy, which the caller deletes, or null on cancel. */
   pickDocument(): Promise<string | null>;
@@ -14,12 +16,6 @@ export interface PickedDirectory {
 export interface DirectoryPicker {
   /** Returns null on cancel. */
   pickDirectory(): Promise<PickedDirectory | null>;
-}
-
-export interface ShareOptions {
-  mimeType: string;
-  /** The iOS uniform type identifier. */
-  uti: string;
 }
 
 export interface ShareSheet {

@@ -1,12 +1,9 @@
-import { t } from '@lingui/core/macro';
 import type { BabyFields } from '@/src/shared/babies/babyRecord';
-import { formatBabyLabel, formatBabyNames } from '@/src/shared/babies/babyText';
+import { formatBabyLabel } from '@/src/shared/babies/babyText';
+import { formatBirthHeading, listBirthFigures, type BirthFormatOptions } from '@/src/shared/babies/birthText';
 import type { IsoDate } from '@/src/shared/dates/calendarDate';
-import { formatFullDate, formatTime } from '@/src/shared/dates/dateText';
+import { formatFullDate } from '@/src/shared/dates/dateText';
 import { joinDetails } from '@/src/shared/i18n/textFormat';
-import { formatLength } from '@/src/shared/measures/measureText';
-import type { WeightUnit } from '@/src/shared/settings/settings';
-import { formatWeight } from '@/src/shared/weights/weightText';
 
 interface AnnouncementText {
   heading: string;
@@ -15,31 +12,17 @@ interface AnnouncementText {
   figureLines: string[];
 }
 
-interface FormatOptions {
-  weightUnit: WeightUnit;
-  uses24HourClock: boolean;
-}
-
-function formatFigures(baby: BabyFields, { weightUnit, uses24HourClock }: FormatOptions): string {
-  const { birthTime, birthWeightGrams: value, birthLengthCm } = baby;
-  return joinDetails(
-    birthTime && formatTime(birthTime, uses24HourClock),
-    value !== null && formatWeight({ subject: 'baby', value }, weightUnit),
-    birthLengthCm !== null && formatLength(birthLengthCm, weightUnit),
-  );
-}
-
 export function buildAnnouncementText(
   babies: readonly BabyFields[],
   birthDate: IsoDate,
-  options: FormatOptions,
+  options: BirthFormatOptions,
 ): AnnouncementText {
   const hasTwins = babies.length > 1;
   return {
-    heading: formatBabyNames(babies) || (hasTwins ? t`Little ones` : t`Little one`),
+    heading: formatBirthHeading(babies),
     dateLine: formatFullDate(birthDate),
     figureLines: babies.flatMap((baby) => {
-      const figures = formatFigures(baby, options);
+      const figures = joinDetails(...listBirthFigures(baby, options).map(({ value }) => value));
       return figures ? joinDetails(hasTwins && formatBabyLabel(baby, true), figures) : [];
     }),
   };

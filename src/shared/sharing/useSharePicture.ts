@@ -3,6 +3,7 @@ import type { View } from 'react-native';
 import { assertCompleteJpeg } from '@/src/shared/services/assertCompleteJpeg';
 import { assertFreeSpace } from '@/src/shared/services/assertFreeSpace';
 import { deletePathIfPresent } from '@/src/shared/services/deletePathIfPresent';
+import { SHARE_OPTIONS } from '@/src/shared/services/shareOptions';
 import { useServices } from '@/src/shared/services/useServices';
 import { getCaptureDirectoryUri } from '@/src/shared/services/ViewCapture';
 
@@ -30,7 +31,7 @@ export function useSharePicture(fileName: string): UseMutationResult<void, Error
         assertFreeSpace(fileSystem, 0);
         throw error;
       });
-      await shareSheet.shareFile(uri, { mimeType: 'image/jpeg', uti: 'public.jpeg' });
+      await shareSheet.shareFile(uri, SHARE_OPTIONS.jpeg);
     },
   });
 }

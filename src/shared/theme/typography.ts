@@ -2,11 +2,14 @@ import { Figtree_400Regular } from '@expo-google-fonts/figtree/400Regular';
 import { Figtree_600SemiBold } from '@expo-google-fonts/figtree/600SemiBold';
 import { Figtree_700Bold } from '@expo-google-fonts/figtree/700Bold';
 import { Fraunces_600SemiBold } from '@expo-google-fonts/fraunces/600SemiBold';
+import { getActiveLanguage } from '@/src/shared/i18n/language';
 
 export const FONT_ASSETS = { Figtree_400Regular, Figtree_600SemiBold, Figtree_700Bold, Fraunces_600SemiBold };
 
 export interface FontStyle {
-  fontFamily: keyof typeof FONT_ASSETS;
+  /** Undefined selects the system font, at `fontWeight`. */
+  fontFamily?: keyof typeof FONT_ASSETS;
+  fontWeight?: '400' | '600' | '700';
   fontSize: number;
   lineHeight: number;
 }
@@ -28,12 +31,28 @@ const TEXT_VARIANTS = {
 
 export type TextVariant = keyof typeof TEXT_VARIANTS;
 
+/** The bundled fonts have no Japanese. Its characters fill their em square, so they are smaller for the same line. */
+const JAPANESE_FONTS: Record<TextVariant, FontStyle> = {
+  hero: { fontWeight: '700', fontSize: 52, lineHeight: 68 },
+  display: { fontWeight: '700', fontSize: 42, lineHeight: 58 },
+  title: { fontWeight: '700', fontSize: 23, lineHeight: 34 },
+  heading: { fontWeight: '700', fontSize: 18, lineHeight: 26 },
+  body: { fontWeight: '400', fontSize: 15, lineHeight: 24 },
+  label: { fontWeight: '600', fontSize: 15, lineHeight: 22 },
+  labelBold: { fontWeight: '700', fontSize: 15, lineHeight: 22 },
+  caption: { fontWeight: '400', fontSize: 13, lineHeight: 19 },
+  captionLabel: { fontWeight: '600', fontSize: 13, lineHeight: 19 },
+  small: { fontWeight: '400', fontSize: 11, lineHeight: 16 },
+  smallLabel: { fontWeight: '600', fontSize: 12, lineHeight: 17 },
+};
+
 /**
- * Returns the font of `variant` at the system's `fontScale`. Text that uses it sets `allowFontScaling={false}`,
- * which keeps line heights exact for lists with fixed row heights.
+ * Returns the font of `variant` in the active language, at the system's `fontScale`. Text that uses it sets
+ * `allowFontScaling={false}`, which keeps line heights exact for lists with fixed row heights.
  */
 export function getFontStyle(variant: TextVariant, fontScale: number): FontStyle {
-  const { fontFamily, fontSize, lineHeight, maxScale } = TEXT_VARIANTS[variant];
+  const { maxScale, ...latinFont } = TEXT_VARIANTS[variant];
+  const font = getActiveLanguage() === 'ja' ? JAPANESE_FONTS[variant] : latinFont;
   const scale = Math.min(fontScale, maxScale);
-  return { fontFamily, fontSize: fontSize * scale, lineHeight: Math.ceil(lineHeight * scale) };
+  return { ...font, fontSize: font.fontSize * scale, lineHeight: Math.ceil(font.lineHeight * scale) };
 }

@@ -1,21 +1,13 @@
 import { plural, t } from '@lingui/core/macro';
 import type { DateRange, IsoDate } from '@/src/shared/dates/calendarDate';
-import { formatMonthDay } from '@/src/shared/dates/dateText';
-import { DAYS_PER_WEEK, getDateOfGestDay } from '@/src/shared/pregnancy/gestation';
+import { DAYS_PER_WEEK, getDateOfGestDay, getWeekStartDate } from '@/src/shared/pregnancy/gestation';
 
 /** Returns the dates from day 0 of `firstWeek` through day 6 of `lastWeek`. */
 export function getWeekRange(dueDate: IsoDate, firstWeek: number, lastWeek = firstWeek): DateRange {
   return {
-    firstDate: getDateOfGestDay(dueDate, firstWeek * DAYS_PER_WEEK),
+    firstDate: getWeekStartDate(dueDate, firstWeek),
     lastDate: getDateOfGestDay(dueDate, (lastWeek + 1) * DAYS_PER_WEEK - 1),
   };
-}
-
-/** "Jun 20 – Jun 26" */
-export function formatDateRange(range: DateRange): string {
-  const firstDate = formatMonthDay(range.firstDate);
-  const lastDate = formatMonthDay(range.lastDate);
-  return t`${firstDate} – ${lastDate}`;
 }
 
 /** "this week", "next week", "in 3 weeks", "last week" or "3 weeks ago" */

@@ -12,6 +12,7 @@ interface BandPoint {
 /** Sorted by week. The band is linear between its points, and undefined outside them. */
 export type ReferenceBand = readonly BandPoint[];
 
+const DUE_WEEK = DUE_GEST_DAY / DAYS_PER_WEEK;
 const FIRST_TRIMESTER_GAIN_KG: NumberRange = { min: 0.5, max: 2 };
 
 /** The gain by 40w0d with one baby, by BMI before pregnancy. Institute of Medicine, 2009. */
@@ -39,13 +40,33 @@ export function getTwinTotalGain(
   return { kg: { min: 11, max: 19 }, lb: { min: 25, max: 42 } };
 }
 
+/** The total by BMI before pregnancy, which has no lower bound from a BMI of 30. JSOG, 2021. */
+export function getJapanTotalGainKg(
+  heightCm: number,
+  prePregnancyWeightKg: number,
+): { min: number | null; max: number } {
+  const bmi = calculateBmi(heightCm, prePregnancyWeightKg);
+  if (bmi < 18.5) return { min: 12, max: 15 };
+  if (bmi < 25) return { min: 10, max: 13 };
+  if (bmi < 30) return { min: 7, max: 10 };
+  return { min: null, max: 5 };
+}
+
+/** Returns a single point at 40w0d, since the guide has no weekly figures, or none without a lower bound. */
+export function buildJapanWeightBand(heightCm: number, prePregnancyWeightKg: number): ReferenceBand {
+  const { min, max } = getJapanTotalGainKg(heightCm, prePregnancyWeightKg);
+  return min === null
+    ? []
+    : [{ week: DUE_WEEK, low: prePregnancyWeightKg + min, high: prePregnancyWeightKg + max }];
+}
+
 /** Returns the mother's usual weight in kilograms, from day 0 to 40w0d. */
 export function buildWeightGainBand(heightCm: number, prePregnancyWeightKg: number): ReferenceBand {
   const bmi = calculateBmi(heightCm, prePregnancyWeightKg);
   const gains = [
     { week: 0, min: 0, max: 0 },
     { week: SECOND_TRIMESTER_WEEK, ...FIRST_TRIMESTER_GAIN_KG },
-    { week: DUE_GEST_DAY / DAYS_PER_WEEK, ...getTotalGainKg(bmi) },
+    { week: DUE_WEEK, ...getTotalGainKg(bmi) },
   ];
   return gains.map(({ week, min, max }) => ({
     week,

@@ -36,12 +36,29 @@ describe('getVisibleBand', () => {
     ).toEqual([]);
   });
 
+  it.each([
+    [47.3, [{ week: 40, low: 59.3, high: 62.3 }]],
+    [47.5, [{ week: 40, low: 57.5, high: 60.5 }]],
+    [64, [{ week: 40, low: 71, high: 74 }]],
+    [77, []],
+  ])('is one total in Japan, for %d kg at 160 cm', (prePregnancyWeightKg, expected) => {
+    const pregnancy = buildPregnancy({ prePregnancyWeightKg });
+
+    expect(getVisibleBand('mother', pregnancy, { ...SETTINGS, heightCm: 160 }, 'JP')).toEqual(expected);
+  });
+
   it('has no mother band without a height', () => {
     expect(getVisibleBand('mother', buildPregnancy(), { ...SETTINGS, heightCm: null })).toEqual([]);
   });
 });
 
 describe('buildWeightChartData', () => {
+  it('extends both axes to a total at 40 weeks', () => {
+    const { weekAxis, valueAxis } = buildBabyChart({ band: [{ week: 40, low: 3000, high: 4000 }] });
+
+    expect([weekAxis.max, valueAxis.max]).toEqual([42, 4000]);
+  });
+
   it('plots a record and today at their weeks', () => {
     expect(buildBabyChart()).toMatchObject({ points: [{ week: 16, value: 150 }], todayWeek: 17 });
   });

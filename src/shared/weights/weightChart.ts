@@ -7,9 +7,9 @@ import { getFractionalWeek, getTodayWeek } from '@/src/shared/pregnancy/chartWee
 import type { PregnancyTimeline } from '@/src/shared/pregnancy/pregnancyPeriod';
 import { getPregnancyPolicy } from '@/src/shared/pregnancy/pregnancyPolicy';
 import type { Pregnancy } from '@/src/shared/pregnancy/pregnancyRecord';
-import type { Preferences } from '@/src/shared/settings/settings';
+import type { Preferences, Region } from '@/src/shared/settings/settings';
 import { FETAL_WEIGHT_BAND } from './fetalWeightBand';
-import { buildWeightGainBand, clipBand, type ReferenceBand } from './referenceBands';
+import { buildJapanWeightBand, buildWeightGainBand, clipBand, type ReferenceBand } from './referenceBands';
 import type { ShownWeight } from './shownWeights';
 import type { WeightSubject } from './weightRecord';
 
@@ -37,6 +37,7 @@ export function getVisibleBand(
   subject: WeightSubject,
   pregnancy: Pregnancy,
   { heightCm, referenceBandsVisible }: Preferences,
+  region: Region,
 ): ReferenceBand {
   const { dueDate, endDate, prePregnancyWeightKg } = pregnancy;
   if (!referenceBandsVisible || hasTwins(pregnancy) || !getPregnancyPolicy(pregnancy).areReferencesVisible)
@@ -44,7 +45,8 @@ export function getVisibleBand(
   const weeks = { min: 0, max: endDate === null ? Infinity : getFractionalWeek(dueDate, endDate) };
   if (subject === 'baby') return clipBand(FETAL_WEIGHT_BAND, weeks);
   if (heightCm === null || prePregnancyWeightKg === null) return [];
-  return clipBand(buildWeightGainBand(heightCm, prePregnancyWeightKg), weeks);
+  const buildBand = region === 'JP' ? buildJapanWeightBand : buildWeightGainBand;
+  return clipBand(buildBand(heightCm, prePregnancyWeightKg), weeks);
 }
 
 /** Returns pounds in place of ounces once a record reaches one. `size` is the count of `measure.unit` in it. */
@@ -74,7 +76,8 @@ export function buildWeightChartData({
     week: getFractionalWeek(dueDate, weight.date),
     value: convertToAxisValue(weight.value),
   }));
-  const weeks = points.map(({ week }) => week);
+  // A band of one point is a total, which both axes must reach.
+  const weeks = [...points, ...(band.length === 1 ? band : [])].map(({ week }) => week);
   const todayWeek = getTodayWeek(timeline, today);
   const weekAxis = buildWeekAxis(todayWeek === null ? weeks : [...weeks, todayWeek]);
 

@@ -1,5 +1,4 @@
 import { t } from '@lingui/core/macro';
-import { formatRowCount } from '@/src/shared/database/RecordType';
 import { joinSentences } from '@/src/shared/i18n/formatList';
 import { joinLabels } from '@/src/shared/i18n/textFormat';
 import { WEIGHT_MEASURES } from '@/src/shared/measures/measures';
@@ -35,7 +34,7 @@ export function formatWeightChartSummary({
   const measure = WEIGHT_MEASURES[first.subject][weightUnit];
   const formatPoint = (weight: ShownWeight): string =>
     joinLabels(formatWeight(weight, weightUnit), formatWeightWeek(timeline, weight, formatSpokenWeekLabel));
-  const weights = formatRowCount(WEIGHT_TYPE, weightCount);
+  const weights = WEIGHT_TYPE.formatCount(weightCount);
   const firstPoint = formatPoint(first);
 
   const sentences = [t`Graph of ${weights} by week.`];

@@ -1,6 +1,6 @@
 import { countDaysBetween } from '@/src/shared/dates/calendarDate';
 import { getFractionalWeek } from '@/src/shared/pregnancy/chartWeeks';
-import { DAYS_PER_WEEK, getDateOfGestDay } from '@/src/shared/pregnancy/gestation';
+import { DAYS_PER_WEEK, getDateOfGestDay, getWeekStartDate } from '@/src/shared/pregnancy/gestation';
 import { getPregnancyPolicy } from '@/src/shared/pregnancy/pregnancyPolicy';
 import type { Pregnancy } from '@/src/shared/pregnancy/pregnancyRecord';
 import { FETAL_WEIGHT_BAND } from './fetalWeightBand';
@@ -62,7 +62,7 @@ function isFarFromBand(entry: WeightEntry, pregnancy: Pregnancy): boolean {
   const ratio = getMedianRatio(entry, pregnancy);
   if (ratio !== null) return isFarRatio(ratio);
   // Before the band only an upper limit is known.
-  const firstDate = getDateOfGestDay(pregnancy.dueDate, BAND_WEEKS.first * DAYS_PER_WEEK);
+  const firstDate = getWeekStartDate(pregnancy.dueDate, BAND_WEEKS.first);
   return (getMedianRatio({ ...entry, date: firstDate }, pregnancy) ?? 0) > BABY_TOLERANCE_FACTOR;
 }
 

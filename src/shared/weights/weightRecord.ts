@@ -34,5 +34,5 @@ export const WEIGHT_TYPE: RecordType<WeightRecord> = {
   schema: weightRecordSchema,
   orderBy: 'date, createdAt, id',
   mergeRows: mergeVersionedRows,
-  formatNoun: (count) => plural(count, { one: 'weight', other: 'weights' }),
+  formatCount: (count) => plural(count, { one: '# weight', other: '# weights' }),
 };

@@ -53,9 +53,9 @@ export function PageText({
   ...textProps
 }: PageTextProps): ReactElement {
   const scale = usePageScale();
-  const { fontFamily, fontSize, lineHeight } = getFontStyle(variant, 1);
+  const { fontSize, lineHeight, ...font } = getFontStyle(variant, 1);
   const factor = (scale * (size ?? fontSize)) / fontSize;
-  const style = { fontFamily, fontSize: fontSize * factor, lineHeight: lineHeight * factor };
+  const style = { ...font, fontSize: fontSize * factor, lineHeight: lineHeight * factor };
   return (
     <Text
       allowFontScaling={false}

@@ -5,6 +5,7 @@ import { DIARY_SQL } from './diarySql';
 import { PREGNANCIES_SQL } from './pregnanciesSql';
 import { TOOLS_SQL } from './toolsSql';
 
+/** Released, so none of its parts may change. */
 export const VERSION_2_MIGRATION = [
   PREGNANCIES_SQL,
   DIARY_SQL,

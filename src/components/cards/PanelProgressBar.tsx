@@ -1,22 +1,25 @@
-import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { getProgressFraction } from '@/src/shared/pregnancy/gestation';
 import { RADIUS } from '@/src/shared/theme/metrics';
 import { useTheme } from '@/src/shared/theme/useTheme';
 
-interface GestationProgressBarProps {
-  gestDay: number;
+interface PanelProgressBarProps {
+  /** The accessible name. */
+  label: string;
+  /** From 0 to 1. */
+  fraction: number;
 }
 
-export function GestationProgressBar({ gestDay }: GestationProgressBarProps): ReactElement {
+/** A progress bar for the night panel. */
+export function PanelProgressBar({ label, fraction }: PanelProgressBarProps): ReactElement {
   const { colors } = useTheme();
-  const percentage = 100 * getProgressFraction(gestDay);
+  const percentage = 100 * fraction;
+
   return (
     <View
       accessible
       role="progressbar"
-      aria-label={t`Progress to your due date`}
+      aria-label={label}
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={Math.floor(percentage)}

@@ -1,4 +1,4 @@
-import { getTextDirection, splitByDirection } from './textDirection';
+import { getTextDirection, splitByDirection } from './paragraphDirection';
 
 it.each([
   ['Hello طفل', 'ltr'],
