@@ -9,6 +9,7 @@ import { openPregnancy, useOpenedPregnancyId } from '@/src/shared/pregnancy/useO
 import { PregnancyContext, usePregnancies, type OpenPregnancy } from '@/src/shared/pregnancy/usePregnancy';
 import { DEFAULT_SETTINGS, type Settings } from '@/src/shared/settings/settings';
 import { SettingsContext, useSettingsQuery } from '@/src/shared/settings/useSettings';
+import { BackgroundTasks } from './BackgroundTasks';
 import { ErrorBoundary } from './ErrorBoundary';
 import { LanguageProvider } from './LanguageProvider';
 import { RootNavigator } from './RootNavigator';
@@ -67,6 +68,7 @@ export function LaunchGate(): ReactElement | null {
           <BabiesContext value={babiesQuery.data}>
             <LanguageProvider>
               <RootNavigator destination={destination} onReady={() => setDestination('home')} />
+              <BackgroundTasks />
             </LanguageProvider>
           </BabiesContext>
         </PregnancyContext>

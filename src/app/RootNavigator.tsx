@@ -12,8 +12,6 @@ import type { RecoveryDestination } from '@/src/screens/recovery/RecoveryOptions
 import type { RootStackParams } from '@/src/shared/navigation/routeParams';
 import { getPregnancyPolicy } from '@/src/shared/pregnancy/pregnancyPolicy';
 import { PregnancyContext } from '@/src/shared/pregnancy/usePregnancy';
-import { useLaunchCleanup } from '@/src/shared/recovery/useLaunchCleanup';
-import { useReminderSchedule } from '@/src/shared/reminders/useReminderSchedule';
 import { updateToastForNewRoute } from '@/src/shared/stores/toastStore';
 import { useTheme } from '@/src/shared/theme/useTheme';
 import { backupRoutes, restoreRoutes } from './routes/backupRoutes';
@@ -45,8 +43,6 @@ export function RootNavigator({ destination, onReady }: RootNavigatorProps): Rea
   const focusedRouteKey = useRef<string>(undefined);
   // Null before Setup. A new id closes every screen of the previous pregnancy.
   const pregnancy = useContext(PregnancyContext);
-  useLaunchCleanup();
-  useReminderSchedule();
 
   function finishLaunch(): void {
     trackFocusedRoute();

@@ -7,8 +7,8 @@ import { TodayScreen } from '@/src/screens/today/TodayScreen';
 import { WeightsScreen } from '@/src/screens/weights/WeightsScreen';
 import type { TabParams } from '@/src/shared/navigation/routeParams';
 import { useReminderTaps } from '@/src/shared/reminders/useReminderTaps';
+import { useTabPrefetch } from './prefetch';
 import { TabBar } from './TabBar';
-import { useTabPrefetch } from './useTabPrefetch';
 
 const Tabs = createBottomTabNavigator<TabParams>();
 

@@ -1,5 +1,6 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import type { ReactElement } from 'react';
+import { StyleSheet, Text } from 'react-native';
 import type { ColorName } from '@/src/shared/theme/palette';
 import { useTheme } from '@/src/shared/theme/useTheme';
 
@@ -11,8 +12,25 @@ interface IconProps {
   color?: ColorName;
 }
 
-/** A decorative glyph. The control around it carries the accessible name. */
+/**
+ * A decorative glyph. The control around it carries the accessible name. The font is loaded before the first screen, so
+ * this is plain text: the icon set's own component adds two class components and a font lookup to each icon.
+ */
 export function Icon({ name, size = 24, color = 'accent' }: IconProps): ReactElement {
   const { colors } = useTheme();
-  return <MaterialCommunityIcons aria-hidden name={name} size={size} color={colors[color]} />;
+
+  return (
+    <Text
+      aria-hidden
+      selectable={false}
+      allowFontScaling={false}
+      style={[styles.icon, { fontSize: size, color: colors[color] }]}
+    >
+      {String.fromCodePoint(Number(MaterialCommunityIcons.glyphMap[name]))}
+    </Text>
+  );
 }
+
+const styles = StyleSheet.create({
+  icon: { fontFamily: MaterialCommunityIcons.getFontFamily() },
+});

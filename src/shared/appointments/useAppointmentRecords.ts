@@ -4,15 +4,20 @@ import { useSaveRecord } from '@/src/shared/database/useSaveRecord';
 import { useStorageMutation } from '@/src/shared/database/useStorage';
 import { useUndoableDelete } from '@/src/shared/database/useUndoableDelete';
 import type { RowFields } from '@/src/shared/database/versionedRows';
-import { usePregnancyQuery } from '@/src/shared/pregnancy/usePregnancyQuery';
+import { usePregnancyQuery, type PregnancyQuery } from '@/src/shared/pregnancy/usePregnancyQuery';
 import { useServices } from '@/src/shared/services/useServices';
 import { APPOINTMENT_TYPE, type ClinicAppointment } from './appointmentRecord';
 import { selectAppointments, updateQuestions, type QuestionUpdate } from './appointmentRepository';
 
 export const APPOINTMENTS_KEY = ['clinicAppointments'];
 
+export const APPOINTMENTS_QUERY: PregnancyQuery<ClinicAppointment[]> = {
+  queryKey: APPOINTMENTS_KEY,
+  selectData: selectAppointments,
+};
+
 export function useAppointmentRecords(): UseQueryResult<ClinicAppointment[]> {
-  return usePregnancyQuery({ queryKey: APPOINTMENTS_KEY, selectData: selectAppointments });
+  return usePregnancyQuery(APPOINTMENTS_QUERY);
 }
 
 export function useSaveAppointment(): UseMutationResult<void, Error, RowFields<ClinicAppointment>> {

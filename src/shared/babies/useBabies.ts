@@ -1,7 +1,7 @@
 import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
 import { createContext } from 'react';
 import { runTransaction } from '@/src/shared/database/sql';
-import { useStorageMutation, useStorageQuery } from '@/src/shared/database/useStorage';
+import { useStorageMutation, useStorageQuery, type StorageQuery } from '@/src/shared/database/useStorage';
 import { useRequiredContext } from '@/src/shared/hooks/useRequiredContext';
 import type { Pregnancy } from '@/src/shared/pregnancy/pregnancyRecord';
 import { updatePregnancy } from '@/src/shared/pregnancy/pregnancyRepository';
@@ -23,8 +23,10 @@ export const BABIES_KEY = ['babies'];
 /** The babies of every pregnancy. They load with the pregnancies, so that no screen waits for a name. */
 export const BabiesContext = createContext<Baby[] | null>(null);
 
+export const BABIES_QUERY: StorageQuery<Baby[]> = { queryKey: BABIES_KEY, selectData: selectBabies };
+
 export function useBabiesQuery(): UseQueryResult<Baby[]> {
-  return useStorageQuery({ queryKey: BABIES_KEY, selectData: selectBabies });
+  return useStorageQuery(BABIES_QUERY);
 }
 
 export function useAllBabies(): Baby[] {

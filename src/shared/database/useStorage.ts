@@ -22,10 +22,16 @@ export interface StorageQuery<Data> {
   selectData: (database: SqlConnection) => Promise<Data>;
 }
 
+export function buildQueryOptions<Data>(
+  storage: AppStorage,
+  { queryKey, selectData }: StorageQuery<Data>,
+): { queryKey: QueryKey; queryFn: () => Promise<Data> } {
+  return { queryKey, queryFn: () => storage.runOperation(selectData) };
+}
+
 /** Caches the result of `selectData` under `queryKey` until a mutation invalidates it. */
-export function useStorageQuery<Data>({ queryKey, selectData }: StorageQuery<Data>): UseQueryResult<Data> {
-  const storage = useStorage();
-  return useQuery({ queryKey, queryFn: () => storage.runOperation(selectData) });
+export function useStorageQuery<Data>(query: StorageQuery<Data>): UseQueryResult<Data> {
+  return useQuery(buildQueryOptions(useStorage(), query));
 }
 
 /** The mutation settles only after the mounted queries under `invalidatedKeys` hold the new data. */
@@ -40,12 +46,4 @@ export function useStorageMutation<Input, Result = void>(
     onSuccess: () =>
       Promise.all(invalidatedKeys.map((queryKey) => queryClient.invalidateQueries({ queryKey }))),
   });
-}
-
-/** Returns a function that loads a query's data into the cache ahead of its first use. */
-export function usePrefetch(): (query: StorageQuery<unknown>) => void {
-  const storage = useStorage();
-  const queryClient = useQueryClient();
-  return ({ queryKey, selectData }) =>
-    void queryClient.prefetchQuery({ queryKey, queryFn: () => storage.runOperation(selectData) });
 }

@@ -10,10 +10,12 @@ import {
   type IsoDate,
 } from './calendarDate';
 
+const IS_SYSTEM_LOCALE_JAPANESE = new Intl.DateTimeFormat().resolvedOptions().locale.startsWith('ja');
+
 /** Returns undefined, which selects the phone's locale, unless only one of the phone and the messages is Japanese. */
 function getDateLocale(language: Language): string | undefined {
   if (language === 'ja') return 'ja-JP';
-  return new Intl.DateTimeFormat().resolvedOptions().locale.startsWith('ja') ? 'en-US' : undefined;
+  return IS_SYSTEM_LOCALE_JAPANESE ? 'en-US' : undefined;
 }
 
 /**

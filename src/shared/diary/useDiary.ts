@@ -28,14 +28,17 @@ export function useDiarySummaries(): UseQueryResult<DiarySummary[]> {
   return usePregnancyQuery(SUMMARIES_QUERY);
 }
 
-/** The data is null for an empty diary. */
-export function useLatestDiarySummary(): UseQueryResult<DiarySummary | null> {
-  const today = useToday();
-  return usePregnancyQuery({
+export function createLatestSummaryQuery(today: IsoDate): PregnancyQuery<DiarySummary | null> {
+  return {
     queryKey: [...DIARY_KEY, 'latest', today],
     selectData: async (database, pregnancyId) =>
       (await selectDiarySummaries(database, pregnancyId, { limit: 1, lastDate: today }))[0] ?? null,
-  });
+  };
+}
+
+/** The data is null for an empty diary. */
+export function useLatestDiarySummary(): UseQueryResult<DiarySummary | null> {
+  return usePregnancyQuery(createLatestSummaryQuery(useToday()));
 }
 
 /** The data is null for a missing entry. */

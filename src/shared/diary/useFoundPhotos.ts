@@ -1,6 +1,11 @@
 import { t } from '@lingui/core/macro';
 import { useQueryClient, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
-import { useStorage, useStorageMutation, useStorageQuery } from '@/src/shared/database/useStorage';
+import {
+  useStorage,
+  useStorageMutation,
+  useStorageQuery,
+  type StorageQuery,
+} from '@/src/shared/database/useStorage';
 import { usePregnancy } from '@/src/shared/pregnancy/usePregnancy';
 import { useServices } from '@/src/shared/services/useServices';
 import { useCancelableTask, type CancelableTask } from '@/src/shared/tasks/useCancelableTask';
@@ -10,8 +15,13 @@ import { DIARY_KEY } from './useDiary';
 
 const FOUND_PHOTOS_KEY = [...DIARY_KEY, 'foundPhotos'];
 
+export const FOUND_PHOTOS_QUERY: StorageQuery<string[]> = {
+  queryKey: FOUND_PHOTOS_KEY,
+  selectData: selectFoundPhotoNames,
+};
+
 export function useFoundPhotoNames(): UseQueryResult<string[]> {
-  return useStorageQuery({ queryKey: FOUND_PHOTOS_KEY, selectData: selectFoundPhotoNames });
+  return useStorageQuery(FOUND_PHOTOS_QUERY);
 }
 
 /** The result is the number of photos that became part of the diary. */

@@ -3,14 +3,19 @@ import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
 import { useSaveRecord } from '@/src/shared/database/useSaveRecord';
 import { useUndoableDelete } from '@/src/shared/database/useUndoableDelete';
 import type { RowFields } from '@/src/shared/database/versionedRows';
-import { usePregnancyQuery } from '@/src/shared/pregnancy/usePregnancyQuery';
+import { usePregnancyQuery, type PregnancyQuery } from '@/src/shared/pregnancy/usePregnancyQuery';
 import { SAVED_DATE_TYPE, type SavedDate } from './savedDateRecord';
 import { selectSavedDates } from './savedDateRepository';
 
 const SAVED_DATES_KEY = ['savedDates'];
 
+export const SAVED_DATES_QUERY: PregnancyQuery<SavedDate[]> = {
+  queryKey: SAVED_DATES_KEY,
+  selectData: selectSavedDates,
+};
+
 export function useSavedDates(): UseQueryResult<SavedDate[]> {
-  return usePregnancyQuery({ queryKey: SAVED_DATES_KEY, selectData: selectSavedDates });
+  return usePregnancyQuery(SAVED_DATES_QUERY);
 }
 
 export function useUpsertSavedDate(): UseMutationResult<void, Error, RowFields<SavedDate>> {

@@ -2,7 +2,7 @@ import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
 import { createContext, useState } from 'react';
 import { v4 as createUuid } from 'uuid';
 import { upsertRows } from '@/src/shared/database/sql';
-import { useStorageMutation, useStorageQuery } from '@/src/shared/database/useStorage';
+import { useStorageMutation, useStorageQuery, type StorageQuery } from '@/src/shared/database/useStorage';
 import { getNextTimestamps, type RowFields } from '@/src/shared/database/versionedRows';
 import { useRequiredContext } from '@/src/shared/hooks/useRequiredContext';
 import { useServices } from '@/src/shared/services/useServices';
@@ -20,9 +20,14 @@ export type OpenPregnancy = Pregnancy & Required<PregnancyStatus>;
 
 export const PregnancyContext = createContext<OpenPregnancy | null>(null);
 
+export const PREGNANCIES_QUERY: StorageQuery<Pregnancy[]> = {
+  queryKey: PREGNANCIES_KEY,
+  selectData: selectPregnancies,
+};
+
 /** The data is sorted by due date, and is empty before Setup. */
 export function usePregnancies(): UseQueryResult<Pregnancy[]> {
-  return useStorageQuery({ queryKey: PREGNANCIES_KEY, selectData: selectPregnancies });
+  return useStorageQuery(PREGNANCIES_QUERY);
 }
 
 /** Returns the open pregnancy, on a screen that exists only after Setup. */

@@ -6,6 +6,7 @@ import { useSaveRecord } from '@/src/shared/database/useSaveRecord';
 import { useStorageMutation } from '@/src/shared/database/useStorage';
 import { useUndoableDelete } from '@/src/shared/database/useUndoableDelete';
 import type { RowFields } from '@/src/shared/database/versionedRows';
+import type { IsoDate } from '@/src/shared/dates/calendarDate';
 import { useToday } from '@/src/shared/dates/useToday';
 import { updatePregnancy } from '@/src/shared/pregnancy/pregnancyRepository';
 import { PREGNANCIES_KEY, usePregnancy } from '@/src/shared/pregnancy/usePregnancy';
@@ -47,12 +48,15 @@ export function useWeights(
   };
 }
 
-export function useLatestMotherWeight(): UseQueryResult<WeightRecord | null> {
-  const today = useToday();
-  return usePregnancyQuery({
+export function createLatestMotherWeightQuery(today: IsoDate): PregnancyQuery<WeightRecord | null> {
+  return {
     queryKey: [...WEIGHTS_KEY, 'mother', 'latest', today],
     selectData: (database, pregnancyId) => selectLatestMotherWeight(database, pregnancyId, today),
-  });
+  };
+}
+
+export function useLatestMotherWeight(): UseQueryResult<WeightRecord | null> {
+  return usePregnancyQuery(createLatestMotherWeightQuery(useToday()));
 }
 
 export function useSaveWeight(): UseMutationResult<void, Error, RowFields<WeightRecord>> {
