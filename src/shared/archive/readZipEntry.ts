@@ -4,7 +4,7 @@ import { ArchiveError } from './archiveErrors';
 import { concatenateBytes } from './bytes';
 import { calculateCrc32 } from './crc32';
 import { assertWithinLimit } from './limits';
-import type { StructureCheck } from './structureCheck';
+import { checkInChunks, type StructureCheck } from './structureCheck';
 import { buildHeader, readExactBytes, readLocalHeader, type ZipEntry } from './zipHeaders';
 import { buildEndRecord, CENTRAL_HEADER, FLAGS, LOCAL_HEADER, METHODS } from './zipLayout';
 
@@ -87,7 +87,7 @@ export async function readZipEntry(
   assertWithinLimit('maxTextByteCount', Math.max(entry.byteCount, entry.compressedByteCount));
   const data = readExactBytes(handle, checkLocalHeader(handle, entry), entry.compressedByteCount);
   // Uncompressed data is already the content. jszip would loop over each byte, at three times the CRC's cost.
-  if (entry.method === METHODS.store) checkChunk?.(data);
+  if (entry.method === METHODS.store && checkChunk) await checkInChunks(data, checkChunk);
   const bytes = entry.method === METHODS.store ? data : await inflateEntry(entry, data, checkChunk);
   if (bytes.length !== entry.byteCount || calculateCrc32(bytes) !== entry.crc32) {
     throw new ArchiveError('damaged', `Size or CRC mismatch at offset ${entry.localHeaderOffset}`);

@@ -1,3 +1,4 @@
+import { yieldIfBusy } from '@/src/shared/tasks/yieldIfBusy';
 import { assertWithinLimit } from './limits';
 
 /** Receives a text's UTF-8 bytes in order, and throws as soon as parsing that text would exceed a limit. */
@@ -48,6 +49,13 @@ export function createXmlCheck(): StructureCheck {
     assertWithinLimit('maxContainerCount', tagCount);
     assertWithinLimit('maxValueCount', bracketCount);
   };
+}
+
+export async function checkInChunks(bytes: Uint8Array, checkChunk: StructureCheck): Promise<void> {
+  for (let offset = 0; offset < bytes.length; offset += CHUNK_LENGTH) {
+    await yieldIfBusy();
+    checkChunk(bytes.subarray(offset, offset + CHUNK_LENGTH));
+  }
 }
 
 /** Several texts count together if they share `checkChunk`. */

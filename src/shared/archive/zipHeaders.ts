@@ -3,6 +3,8 @@ import { ArchiveError } from './archiveErrors';
 import { createDataView } from './bytes';
 import { CENTRAL_HEADER, LOCAL_HEADER } from './zipLayout';
 
+const NAME_DECODER = new TextDecoder();
+
 export interface ZipEntry {
   /** The name with forward slashes. It comes from the archive, so it is never used as a path. */
   name: string;
@@ -41,7 +43,7 @@ function parseHeader(
     throw new ArchiveError('damaged', 'Invalid header signature');
   const nameEnd = layout.length + view.getUint16(layout.nameLength, true);
   const entry = {
-    name: new TextDecoder().decode(bytes.subarray(layout.length, nameEnd)).replaceAll('\\', '/'),
+    name: NAME_DECODER.decode(bytes.subarray(layout.length, nameEnd)).replaceAll('\\', '/'),
     flags: view.getUint16(layout.flags, true),
     method: view.getUint16(layout.method, true),
     crc32: view.getUint32(layout.crc32, true),

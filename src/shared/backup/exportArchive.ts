@@ -44,7 +44,7 @@ async function prepareArchive(
   const { records, photoFiles } = await dropMissingPhotos(context.fileSystem, storedRecords);
   // The name has the time too, because Save to Files never overwrites a file.
   const fileName = `Tenmoon-backup-${localDateTime.replace('T', '-').replaceAll(':', '')}.pregbackup`;
-  return { ...photoFiles, layout: buildFullBackup(records, now.toISOString()), fileName };
+  return { ...photoFiles, layout: await buildFullBackup(records, now.toISOString()), fileName };
 }
 
 function createZipSources(fileSystem: FileSystem, { layout, photoSizes }: PreparedArchive): ZipSource[] {

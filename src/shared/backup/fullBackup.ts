@@ -1,11 +1,13 @@
 import { z } from 'zod';
 import { ArchiveError } from '@/src/shared/archive/archiveErrors';
 import { FORMAT_IDENTIFIER, FORMAT_VERSION, type ArchiveLayout } from '@/src/shared/archive/archiveFormat';
-import { assertJsonWithinLimits, createJsonCheck } from '@/src/shared/archive/structureCheck';
+import { assertWithinLimit } from '@/src/shared/archive/limits';
+import { checkInChunks, createJsonCheck } from '@/src/shared/archive/structureCheck';
 import type { IsoDateTime } from '@/src/shared/dates/calendarDate';
 import { countRecords } from '@/src/shared/records/recordCounts';
 import type { RecordSet } from '@/src/shared/records/recordTypes';
 import { preferencesSchema } from '@/src/shared/settings/settings';
+import { yieldIfBusy } from '@/src/shared/tasks/yieldIfBusy';
 import {
   exportedAtSchema,
   parseArchiveRecords,
@@ -28,17 +30,18 @@ const manifestSchema = z.object({
 
 const dataSchema = z.custom<Record<string, unknown>>((data) => typeof data === 'object' && data !== null);
 
-export function buildFullBackup(records: RecordSet, exportedAt: IsoDateTime): ArchiveLayout {
+export async function buildFullBackup(records: RecordSet, exportedAt: IsoDateTime): Promise<ArchiveLayout> {
   const counts = countRecords(records);
   const manifest = { format: FORMAT_IDENTIFIER, version: FORMAT_VERSION, exportedAt, counts };
   // Parsing strips the settings that are device state.
   const data = { ...records, settings: preferencesSchema.partial().parse(records.settings) };
-  const dataText = JSON.stringify(data, null, 2);
-  assertJsonWithinLimits(dataText);
+  const dataBytes = new TextEncoder().encode(JSON.stringify(data, null, 2));
+  assertWithinLimit('maxTextByteCount', dataBytes.length);
+  await checkInChunks(dataBytes, createJsonCheck());
   return {
     entries: {
       [MANIFEST_NAME]: JSON.stringify(manifest, null, 2),
-      [DATA_NAME]: dataText,
+      [DATA_NAME]: dataBytes,
     },
     photoNamePrefix: PHOTO_NAME_PREFIX,
   };
@@ -59,6 +62,7 @@ export async function parseFullBackup(readText: EntryTextReader, rootPrefix: str
     if (!Array.isArray(rows) || rows.length !== count)
       throw new ArchiveError('damaged', `counts.${key} is not the length of ${key}`);
   }
+  await yieldIfBusy();
   const records = parseOrReject(DATA_NAME, () => parseArchiveRecords(version, data));
   return { type: 'fullBackup', exportedAt, records, photoNamePrefix: rootPrefix + PHOTO_NAME_PREFIX };
 }

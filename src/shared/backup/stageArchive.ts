@@ -13,6 +13,7 @@ import type { RecordSet } from '@/src/shared/records/recordTypes';
 import { assertFreeSpace } from '@/src/shared/services/assertFreeSpace';
 import type { FileReadHandle, FileSystem } from '@/src/shared/services/FileSystem';
 import { reportProgress, type TaskControl } from '@/src/shared/tasks/taskControl';
+import { yieldIfBusy } from '@/src/shared/tasks/yieldIfBusy';
 import type { ArchiveContent } from './archiveSchemas';
 import { parseArchive } from './parseArchive';
 import { deleteStagingFiles, getStagingDirectoryUri } from './temporaryFiles';
@@ -71,6 +72,7 @@ async function extractArchive(
   const { fileSystem } = services;
   reportProgress(control, 0);
   const directory = readZipDirectory(handle, fileByteCount);
+  await yieldIfBusy();
   const { photoNamePrefix, records, ...details } = await parseArchive(handle, directory);
 
   function findEntry(fileName: string): ZipEntry | undefined {
@@ -81,6 +83,7 @@ async function extractArchive(
   const fileNames = listReferencedFileNames(records);
   const photoEntries = fileNames.flatMap((fileName) => findEntry(fileName) ?? []);
   for (const { byteCount } of photoEntries) assertWithinLimit('maxPhotoByteCount', byteCount);
+  await yieldIfBusy();
   await deleteStagingFiles(services);
   const stagedFileNames = await stagePhotos(fileSystem, handle, photoEntries, control).catch(
     async (error) => {

@@ -1,8 +1,7 @@
 import { v4 as createUuid } from 'uuid';
 import type { FileSystem } from '@/src/shared/services/FileSystem';
 import type { SqlConnection } from '@/src/shared/services/Sqlite';
-
-const SIZE_BATCH_COUNT = 40;
+import { yieldIfBusy } from '@/src/shared/tasks/yieldIfBusy';
 
 export function getPhotoDirectoryUri(fileSystem: FileSystem): string {
   return `${fileSystem.documentDirectoryUri}/photos`;
@@ -44,6 +43,7 @@ export async function deleteUnreferencedPhotos(
   fileSystem: FileSystem,
 ): Promise<void> {
   for (const fileName of await listUnreferencedPhotos(database, fileSystem)) {
+    await yieldIfBusy();
     fileSystem.deletePath(getPhotoUri(fileSystem, fileName));
   }
 }
@@ -54,10 +54,9 @@ export async function readPhotoSizes(
   fileNames: string[],
 ): Promise<Map<string, number>> {
   const sizes = new Map<string, number>();
-  for (const [index, fileName] of fileNames.entries()) {
-    // Each size costs about 1 ms on the JavaScript thread, so the loop lets the screen paint.
-    if (index % SIZE_BATCH_COUNT === SIZE_BATCH_COUNT - 1)
-      await new Promise((resolve) => setTimeout(resolve));
+  for (const fileName of fileNames) {
+    // Each size costs about 1 ms on the JavaScript thread.
+    await yieldIfBusy();
     sizes.set(fileName, fileSystem.getFileSize(getPhotoUri(fileSystem, fileName)));
   }
   return sizes;
