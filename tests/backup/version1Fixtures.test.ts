@@ -1,11 +1,4 @@
 /** Every later version of the app must open these files. Never regenerate them. */
-import fs from 'node:fs';
-import path from 'node:path';
-import { createFakeDisk } from '@/dev/fakes/FakeDisk';
-import { createFakeFileSystem } from '@/dev/fakes/fakeFileSystem';
-import { createFakeSqlite } from '@/dev/fakes/fakeSqlite';
-import { loadSqlJs } from '@/dev/fakes/loadSqlJs';
-import { DATABASE_NAME, runWithDatabase } from '@/src/shared/database/databaseFiles';
 import { VERSION_2_MIGRATION } from '@/src/shared/database/version2';
 import { selectRecordSet } from '@/src/shared/records/recordSetRepository';
 import { replaceDatabase } from '@/src/shared/recovery/replaceDatabase';
@@ -20,26 +13,8 @@ import {
   buildWeightRecord,
 } from '@/tests/support/builders';
 import { buildRecordSet } from '@/tests/support/buildRecordSet';
-import { createAppStorage, relaunchStorage } from '@/tests/support/testStorage';
-
-function readFixture(name) {
-  return new Uint8Array(fs.readFileSync(path.join(__dirname, '../fixtures/version1', name)));
-}
-
-async function restoreFixture(name) {
-  const context = await createBackupContext();
-  await restoreBytes(context, readFixture(name));
-  return readSnapshot(context);
-}
-
-async function openDatabaseFixture(prepareDatabase = async () => undefined) {
-  const disk = createFakeDisk();
-  const initialDatabases = { [DATABASE_NAME]: readFixture('tenmoon.db') };
-  const sqlite = createFakeSqlite(await loadSqlJs(), disk, { initialDatabases });
-  await runWithDatabase(sqlite, DATABASE_NAME, prepareDatabase);
-  const services = { disk, sqlite, fileSystem: createFakeFileSystem(disk) };
-  return { ...services, storage: createAppStorage(services) };
-}
+import { openDatabaseFixture, readFixture, restoreFixture } from '@/tests/support/fixtures';
+import { relaunchStorage } from '@/tests/support/testStorage';
 
 const {
   pregnancy,
@@ -58,13 +33,13 @@ const upgradedRecords = buildRecordSet({
   settings,
 });
 
-const content = readFixture('photo.jpg').join();
+const content = readFixture(1, 'photo.jpg').join();
 const photos = upgradedRecords.photos.map(({ fileName: _fileName, ...photo }) => ({ ...photo, content }));
 
 it('restores the whole backup', async () => {
   const lastBackupAt = '2025-06-25T09:30:05.000Z';
 
-  expect(await restoreFixture('backup.pregbackup')).toEqual({
+  expect(await restoreFixture(1, 'backup.pregbackup')).toEqual({
     ...upgradedRecords,
     photos,
     settings: { ...settings, lastBackupAt },
@@ -78,17 +53,17 @@ it('restores the whole EPUB', async () => {
     photos,
   });
 
-  expect(await restoreFixture('diary.epub')).toEqual(expectedSnapshot);
+  expect(await restoreFixture(1, 'diary.epub')).toEqual(expectedSnapshot);
 });
 
 it('opens the whole database', async () => {
-  const { storage } = await openDatabaseFixture();
+  const { storage } = await openDatabaseFixture(1);
 
   expect(await storage.runOperation(selectRecordSet)).toEqual(upgradedRecords);
 });
 
 it('salvages the whole database', async () => {
-  const context = await openDatabaseFixture();
+  const context = await openDatabaseFixture(1);
 
   await replaceDatabase(context, context.storage, true);
 
@@ -97,7 +72,7 @@ it('salvages the whole database', async () => {
 
 it('keeps a draft of the database', async () => {
   const { content: draftContent, updatedAt } = buildDraft();
-  const { storage } = await openDatabaseFixture((database) =>
+  const { storage } = await openDatabaseFixture(1, (database) =>
     database.runStatement("INSERT INTO diary_draft VALUES ('draft', ?, ?)", [draftContent, updatedAt]),
   );
 
@@ -110,7 +85,7 @@ it('loses nothing after a kill at any statement of the migration', async () => {
   const statementCount = VERSION_2_MIGRATION.split(';').length;
   // The migration is one script, which the kill must be able to interrupt. Other statements surround it.
   for (let allowedCount = 0; allowedCount < statementCount + 8; allowedCount++) {
-    const context = await openDatabaseFixture();
+    const context = await openDatabaseFixture(1);
     const { openDatabase } = context.sqlite;
     context.sqlite.openDatabase = async (name) => {
       const connection = await openDatabase(name);
@@ -139,7 +114,7 @@ describe('a "Birth weight" record', () => {
   };
 
   it('of the database becomes the birth weight', async () => {
-    const { storage } = await openDatabaseFixture((database) =>
+    const { storage } = await openDatabaseFixture(1, (database) =>
       database.executeScript("UPDATE weight_record SET note = 'Birth weight' WHERE subject = 'baby'"),
     );
 
@@ -148,7 +123,7 @@ describe('a "Birth weight" record', () => {
 
   it('of a backup becomes the birth weight', async () => {
     const bytes = await editEntryJson(
-      readFixture('backup.pregbackup'),
+      readFixture(1, 'backup.pregbackup'),
       'data.json',
       (data) => (data.weights[1].note = 'Birth weight'),
     );
