@@ -1,3 +1,4 @@
+import appConfig from '@/app.json';
 import type { CrashServices } from '@/src/shared/services/crashServices';
 
 export interface FakeCrashServices extends CrashServices {
@@ -18,7 +19,7 @@ export function createFakeCrashServices(): FakeCrashServices {
   const errorListeners = new Set<(error: unknown) => void>();
   return {
     crashEndpoint,
-    appInfo: { appVersion: '1.0.0', osVersion: 'preview' },
+    appInfo: { appVersion: appConfig.expo.version, osVersion: 'preview' },
     connectivity: { subscribeToReconnect: (listener) => addListener(reconnectListeners, listener) },
     uncaughtErrors: { subscribe: (listener) => addListener(errorListeners, listener) },
     crashTransport: {

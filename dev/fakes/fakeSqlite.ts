@@ -28,7 +28,13 @@ function queryRows<Row>(database: Database, source: string, parameters: SqlValue
   const statement = database.prepare(source, parameters.map(truncateAtNul));
   try {
     const rows: Row[] = [];
-    while (statement.step()) rows.push(statement.getAsObject() as Row);
+    // `getAsObject` would decode the column names again for each row.
+    const columnNames = statement.getColumnNames();
+    while (statement.step()) {
+      rows.push(
+        Object.fromEntries(statement.get().map((value, index) => [columnNames[index], value])) as Row,
+      );
+    }
     return rows;
   } finally {
     statement.free();

@@ -140,6 +140,15 @@ it('turns from one chapter of the preview to the one before', async () => {
   expect(await screen.findByRole('img', { name: 'Ultrasound, May 23, 2025' })).toBeOnTheScreen();
 });
 
+it('shows the whole text of a long entry in the preview', async () => {
+  const body = `${'A long day. '.repeat(100)}The end.`;
+  await openBook(buildPhotoDiary([{ date: '2025-06-20', body }]));
+
+  await pressButton('Preview: Month 7');
+
+  expect(await screen.findByText(body)).toBeOnTheScreen();
+});
+
 describe('after a loss', () => {
   const pregnancy = buildPregnancy({ outcome: 'ended', endDate: '2025-06-24' });
 

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import {
   pressButton,
   pressControl,
@@ -14,6 +14,10 @@ let services;
 beforeEach(async () => {
   services = await renderApp();
   await openRoute('HospitalBag');
+  // The list renders past its first rows once the native view reports its size.
+  const list = await screen.findByTestId('bag-list');
+  fireEvent(list, 'layout', { nativeEvent: { layout: { width: 390, height: 700 } } });
+  fireEvent(list, 'contentSizeChange', 390, 1800);
 });
 
 it('keeps a tick across a restart', async () => {

@@ -2,7 +2,6 @@ import { useScrollToTop } from '@react-navigation/native';
 import { useRef, type ReactElement, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { CardSlice } from '@/src/components/cards/CardSlice';
-import { Divider } from '@/src/components/layout/Divider';
 import { SPACING } from '@/src/shared/theme/metrics';
 
 /** The rows that fit below the chart on a tall phone. */
@@ -29,11 +28,10 @@ export function ChartRecordList<Item extends { id: string }>({
       ref={listRef}
       data={[...records].reverse()}
       initialNumToRender={INITIAL_ROW_COUNT}
-      windowSize={7}
+      windowSize={5}
       ListHeaderComponent={<View style={styles.header}>{children}</View>}
       renderItem={({ item, index }) => (
         <CardSlice isFirst={index === 0} isLast={index === records.length - 1}>
-          {index > 0 && <Divider />}
           {renderRow(item)}
         </CardSlice>
       )}

@@ -25,7 +25,7 @@ export function AppText({
   return (
     <Text
       allowFontScaling={false}
-      style={[fontStyle, { color: colors[color], textAlign: align }, style]}
+      style={[{ ...fontStyle, color: colors[color], textAlign: align }, style]}
       {...textProps}
     />
   );

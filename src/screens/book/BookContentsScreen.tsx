@@ -7,7 +7,6 @@ import { RowCard } from '@/src/components/cards/RowCard';
 import { CheckRow } from '@/src/components/fields/CheckRow';
 import { ScreenHeader } from '@/src/components/headers/ScreenHeader';
 import { SectionHeading } from '@/src/components/headers/SectionHeading';
-import { Divider } from '@/src/components/layout/Divider';
 import { QueryFallback } from '@/src/components/status/QueryFallback';
 import { AppText } from '@/src/components/text/AppText';
 import { EXCLUSION_COLUMNS, listAvailableParts, listIncludedParts } from '@/src/shared/book/bookParts';
@@ -100,7 +99,6 @@ export function BookContentsScreen(): ReactElement {
           }
           renderItem={({ item, index }) => (
             <CardSlice isFirst={index === 0} isLast={index === summaries.length - 1}>
-              {index > 0 && <Divider />}
               <EntryChoice summary={item} />
             </CardSlice>
           )}

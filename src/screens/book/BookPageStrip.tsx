@@ -2,7 +2,9 @@ import { t } from '@lingui/core/macro';
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { PressableView } from '@/src/components/buttons/PressableView';
-import type { Book, BookSection } from '@/src/shared/book/Book';
+import { AfterFirstFrame } from '@/src/components/layout/AfterFirstFrame';
+import type { BookSection } from '@/src/shared/book/Book';
+import { buildSections } from '@/src/shared/book/buildBook';
 import { PAGE_FORMAT } from '@/src/shared/book/pageFormat';
 import type { OpenBook } from '@/src/shared/book/useBook';
 import { useRootNavigation } from '@/src/shared/navigation/useRootNavigation';
@@ -68,11 +70,12 @@ function SectionThumbnails({ section }: { section: BookSection }): ReactElement 
   );
 }
 
-/** Returns the special pages and the last month. A quiet book shows none of its content unasked. */
-function listSampleSections({ sections, isQuiet }: Book): BookSection[] {
-  if (isQuiet) return [];
+/** The special pages and the last month. */
+function SampleThumbnails({ openBook: { records, preferences } }: { openBook: OpenBook }): ReactElement[] {
+  const sections = buildSections(records, preferences);
   const months = sections.filter((section) => section.type === 'chapter' && section.weekRange !== null);
-  return [...sections.filter(({ type }) => type !== 'chapter'), ...months.slice(-1)];
+  const samples = [...sections.filter(({ type }) => type !== 'chapter'), ...months.slice(-1)];
+  return samples.map((section) => <SectionThumbnails key={section.id} section={section} />);
 }
 
 interface BookPageStripProps {
@@ -81,10 +84,8 @@ interface BookPageStripProps {
 }
 
 /** The cover and one page of each kind. Each opens the preview at its section. */
-export function BookPageStrip({
-  openBook: { book, coverPhoto },
-  coverRef,
-}: BookPageStripProps): ReactElement {
+export function BookPageStrip({ openBook, coverRef }: BookPageStripProps): ReactElement {
+  const { book, coverPhoto } = openBook;
   // A fractional width would show a line of paper beside the cover.
   const scale = Math.round(useWindowDimensions().height * WIDTH_FRACTION) / PAGE_FORMAT.width;
   return (
@@ -98,17 +99,18 @@ export function BookPageStrip({
         <PageThumbnail title={t`Cover`}>
           <CoverPage ref={coverRef} book={book} photo={coverPhoto} />
         </PageThumbnail>
-        {listSampleSections(book).map((section) => (
-          <SectionThumbnails key={section.id} section={section} />
-        ))}
-        <PageThumbnail title={t`Title page`}>
-          <TitlePage book={book} />
-        </PageThumbnail>
-        {book.dedication !== '' && (
-          <PageThumbnail title={t`Dedication`}>
-            <DedicationPage book={book} />
+        <AfterFirstFrame>
+          {/* A quiet book shows none of its content unasked. */}
+          {!book.isQuiet && <SampleThumbnails openBook={openBook} />}
+          <PageThumbnail title={t`Title page`}>
+            <TitlePage book={book} />
           </PageThumbnail>
-        )}
+          {book.dedication !== '' && (
+            <PageThumbnail title={t`Dedication`}>
+              <DedicationPage book={book} />
+            </PageThumbnail>
+          )}
+        </AfterFirstFrame>
       </PageScaleContext>
     </ScrollView>
   );

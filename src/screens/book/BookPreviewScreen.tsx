@@ -8,6 +8,7 @@ import { QueryFallback } from '@/src/components/status/QueryFallback';
 import { AppText } from '@/src/components/text/AppText';
 import { splitIntoPages } from '@/src/shared/book/bellySequence';
 import type { BookSection } from '@/src/shared/book/Book';
+import { buildSections } from '@/src/shared/book/buildBook';
 import { PAGE_FORMAT } from '@/src/shared/book/pageFormat';
 import { useBook, type OpenBook } from '@/src/shared/book/useBook';
 import type { RootScreenProps } from '@/src/shared/navigation/routeParams';
@@ -50,7 +51,7 @@ function SectionPager({ openBook, initialSectionId }: SectionPagerProps): ReactE
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const scale = Math.min((useWindowDimensions().width - 2 * SPACING.lg) / PAGE_FORMAT.width, 1);
-  const { sections } = openBook.book;
+  const sections = buildSections(openBook.records, openBook.preferences);
   // -1 is the front of the book.
   const [index, setIndex] = useState(sections.findIndex(({ id }) => id === initialSectionId));
   const section = sections[index];

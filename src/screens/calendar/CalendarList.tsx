@@ -1,10 +1,12 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions, type ListRenderItemInfo } from 'react-native';
 import { buildCalendarItems, type CalendarItem } from '@/src/shared/calendar/calendarItems';
-import type { DayMarks } from '@/src/shared/calendar/dayMarks';
+import { groupKeyDates } from '@/src/shared/calendar/dayMarks';
 import type { CalendarTarget } from '@/src/shared/calendar/useCalendarTarget';
+import { useDayMarks } from '@/src/shared/calendar/useDayMarks';
 import { isWeekendDate } from '@/src/shared/calendar/weekend';
 import { clampDate, type IsoDate } from '@/src/shared/dates/calendarDate';
+import { useKeyDates } from '@/src/shared/keyDates/useKeyDates';
 import { getCalendarRange } from '@/src/shared/pregnancy/gestation';
 import { usePregnancy } from '@/src/shared/pregnancy/usePregnancy';
 import { useRegion, useSystemRegionCode } from '@/src/shared/settings/useRegion';
@@ -21,22 +23,18 @@ const ESTIMATED_HEIGHT_SHARE = 0.7;
 interface CalendarListProps {
   /** The row that stays centered when the list's height changes. Null leaves the scroll position alone. */
   target: CalendarTarget | null;
-  marksByDate: Map<IsoDate, DayMarks>;
   onPressDate: (date: IsoDate) => void;
   onCenterDateChange: (date: IsoDate) => void;
 }
 
 /** Half a list of space before and after the rows makes `index × rowHeight` the offset that centers a row. */
-export function CalendarList({
-  target,
-  marksByDate,
-  onPressDate,
-  onCenterDateChange,
-}: CalendarListProps): ReactElement {
+export function CalendarList({ target, onPressDate, onCenterDateChange }: CalendarListProps): ReactElement {
   const theme = useTheme();
   const pregnancy = usePregnancy();
   const region = useRegion();
   const systemRegionCode = useSystemRegionCode();
+  const marksByDate = useDayMarks();
+  const keyDatesByDate = groupKeyDates(useKeyDates().keyDates);
   const window = useWindowDimensions();
   const list = useRef<FlatList<CalendarItem>>(null);
   const [listHeight, setListHeight] = useState(window.height * ESTIMATED_HEIGHT_SHARE);
@@ -69,7 +67,8 @@ export function CalendarList({
         region={region}
         isWeekend={isWeekendDate(item.key, systemRegionCode)}
         isJumpResult={item.key === target?.date && target.isJumpResult}
-        marks={marksByDate.get(item.key)}
+        keyDates={keyDatesByDate.get(item.key)}
+        {...marksByDate.get(item.key)}
         flashId={item.key === target?.date ? target.flashId : null}
         onPress={onPressDate}
       />
@@ -88,7 +87,7 @@ export function CalendarList({
         offset: boundaryHeight + index * rowHeight,
       })}
       initialScrollIndex={initialScrollIndex}
-      initialNumToRender={visibleRowCount + 2}
+      initialNumToRender={visibleRowCount + 1}
       // The first batch after a jump then holds only the rows on screen.
       maxToRenderPerBatch={visibleRowCount}
       windowSize={5}

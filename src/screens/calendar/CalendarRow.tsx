@@ -8,6 +8,7 @@ import type { IsoDate } from '@/src/shared/dates/calendarDate';
 import { formatMonthDay, formatShortDate, formatWeekday } from '@/src/shared/dates/dateText';
 import { useLocalClock } from '@/src/shared/dates/useToday';
 import { capitalizeText, joinLabels } from '@/src/shared/i18n/textFormat';
+import type { KeyDate } from '@/src/shared/keyDates/keyDates';
 import { getGestationalAge } from '@/src/shared/pregnancy/gestation';
 import {
   formatMonthLabel,
@@ -31,12 +32,12 @@ import { TestWindowBar } from './TestWindowBar';
 /** In a narrow row, "Month 10 / past due" takes two short lines and leaves the marks their width. */
 const WRAPPED_MONTH = { maxScale: 1.1, maxWidth: 66 };
 
-interface CalendarRowProps {
+interface CalendarRowProps extends DayMarks {
   date: IsoDate;
   region: Region;
   isWeekend: boolean;
   isJumpResult: boolean;
-  marks: DayMarks | undefined;
+  keyDates: KeyDate[] | undefined;
   /** Set only on the target of a jump. Each new value flashes the row again. */
   flashId: number | null;
   onPress: (date: IsoDate) => void;
@@ -47,9 +48,10 @@ export const CalendarRow = memo(function CalendarRow({
   region,
   isWeekend,
   isJumpResult,
-  marks,
+  keyDates,
   flashId,
   onPress,
+  ...marks
 }: CalendarRowProps): ReactElement {
   const theme = useTheme();
   const { colors, fontScale, isLargeText, isNarrow } = theme;
@@ -63,7 +65,7 @@ export const CalendarRow = memo(function CalendarRow({
   const isWeekdayLast = useLanguage() === 'ja';
   const isMonthWrapped = isNarrow && daysToDue <= 0;
 
-  const dateTags = buildDayTags(pregnancy, marks?.keyDates ?? [], uses24HourClock);
+  const dateTags = buildDayTags(pregnancy, keyDates ?? [], uses24HourClock);
   const testWindow = getMilestonesIncluding(pregnancy, region, date).find(isTestWindow);
   // The window's first day has its key date. Each later week repeats the name, which explains the bar.
   const windowLabel = testWindow && gestDay > testWindow.firstGestDay && formatMilestoneTitle(testWindow);
@@ -79,9 +81,9 @@ export const CalendarRow = memo(function CalendarRow({
     monthLabel,
     ...dateTags.map((tag) => tag.label),
     windowLabel,
-    marks?.hasEntry && t`diary entry`,
-    marks?.hasWeight && t`weight`,
-    marks?.hasBloodPressure && t`blood pressure`,
+    marks.hasEntry && t`diary entry`,
+    marks.hasWeight && t`weight`,
+    marks.hasBloodPressure && t`blood pressure`,
   );
 
   function getBackgroundColorName(): ColorName {
@@ -109,7 +111,9 @@ export const CalendarRow = memo(function CalendarRow({
       <AppText variant="label">{formatMonthDay(date)}</AppText>
     </View>
   );
-  const rowMarks = (marks !== undefined || tags.length > 0) && <CalendarRowMarks tags={tags} marks={marks} />;
+  const rowMarks = (Object.keys(marks).length > 0 || tags.length > 0) && (
+    <CalendarRowMarks tags={tags} marks={marks} />
+  );
   const weekText = hasWeekLabel && (
     <AppText
       variant={isWeekStart ? 'labelBold' : 'body'}
@@ -139,6 +143,7 @@ export const CalendarRow = memo(function CalendarRow({
       onPress={() => onPress(date)}
       style={[
         styles.row,
+        !isLargeText && styles.line,
         {
           height: getCalendarRowHeight(theme),
           borderColor: isWeekStart ? colors.outline : colors.surfaceTint,
@@ -165,14 +170,14 @@ export const CalendarRow = memo(function CalendarRow({
           </View>
         </>
       ) : (
-        <View style={styles.line}>
+        <>
           {dateText}
           {rowMarks}
           <View>
             {weekText}
             {monthText}
           </View>
-        </View>
+        </>
       )}
     </PressableView>
   );

@@ -19,7 +19,7 @@ const MAX_ICONS_BESIDE_BADGE = 2;
 
 interface CalendarRowMarksProps {
   tags: DayTag[];
-  marks: DayMarks | undefined;
+  marks: DayMarks;
 }
 
 function renderBadge({ label, tone }: DayTag): ReactElement {
@@ -48,7 +48,7 @@ function renderTagIcons(tags: DayTag[]): ReactElement[] {
 export function CalendarRowMarks({ tags, marks }: CalendarRowMarksProps): ReactElement {
   const { isLargeText, isNarrow } = useTheme();
   const { arePhotosVisible } = usePregnancyPolicy();
-  const { hasEntry, hasWeight, hasBloodPressure, thumbnailFileName } = marks ?? {};
+  const { hasEntry, hasWeight, hasBloodPressure, thumbnailFileName } = marks;
   const recordIconCount = [hasEntry, hasWeight, hasBloodPressure].filter(Boolean).length;
   const hasSecondBadge =
     !isLargeText && recordIconCount + tags.length - 2 <= (isNarrow ? 0 : MAX_ICONS_BESIDE_BADGE);

@@ -5,7 +5,6 @@ import { Chip } from '@/src/components/buttons/Chip';
 import { IconButton } from '@/src/components/buttons/IconButton';
 import { ScreenHeader } from '@/src/components/headers/ScreenHeader';
 import { useCalendarTarget } from '@/src/shared/calendar/useCalendarTarget';
-import { useDayMarks } from '@/src/shared/calendar/useDayMarks';
 import { useScrollAnchor } from '@/src/shared/calendar/useScrollAnchor';
 import type { TabParams } from '@/src/shared/navigation/routeParams';
 import { useRootNavigation } from '@/src/shared/navigation/useRootNavigation';
@@ -18,7 +17,6 @@ export function CalendarScreen({
 }: BottomTabScreenProps<TabParams, 'Calendar'>): ReactElement {
   const navigation = useRootNavigation();
   const { isNarrow } = useTheme();
-  const marksByDate = useDayMarks();
   const { openingDate, saveAnchor } = useScrollAnchor();
   const { jump, target, changeJump, jumpToToday } = useCalendarTarget(openingDate);
   const [handledRequestId, setHandledRequestId] = useState<string>();
@@ -56,7 +54,7 @@ export function CalendarScreen({
       </ScreenHeader>
       <CalendarList
         target={target}
-        marksByDate={marksByDate}
+
         onPressDate={(date) => navigation.navigate('Day', { date })}
         onCenterDateChange={saveAnchor}
       />

@@ -5,7 +5,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppointmentRow } from '@/src/components/appointments/AppointmentRow';
 import { CardSlice } from '@/src/components/cards/CardSlice';
 import { SectionHeading } from '@/src/components/headers/SectionHeading';
-import { Divider } from '@/src/components/layout/Divider';
 import type { ClinicAppointment } from '@/src/shared/appointments/appointmentRecord';
 import { SPACING } from '@/src/shared/theme/metrics';
 
@@ -35,7 +34,6 @@ export function AppointmentList({ appointments, upcomingAppointments }: Appointm
       )}
       renderItem={({ item, index, section }) => (
         <CardSlice isFirst={index === 0} isLast={index === section.data.length - 1}>
-          {index > 0 && <Divider />}
           <AppointmentRow appointment={item} />
         </CardSlice>
       )}

@@ -48,8 +48,8 @@ export function DiaryEntryList({ summaries, header, footer }: DiaryEntryListProp
       renderItem={renderItem}
       ListHeaderComponent={header}
       ListFooterComponent={footer}
-      initialNumToRender={4}
-      maxToRenderPerBatch={4}
+      initialNumToRender={3}
+      maxToRenderPerBatch={3}
       windowSize={3}
       contentContainerStyle={styles.content}
     />

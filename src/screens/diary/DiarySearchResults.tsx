@@ -24,12 +24,14 @@ export function DiarySearchResults({ summaries, searchText }: DiarySearchResults
   const searchIndex = indexQuery.data;
   const list = useRef<FlatList<DiarySummary>>(null);
   const terms = parseSearchTerms(searchText);
-  const matches = searchIndex && searchSummaries(summaries, searchIndex, terms);
+  // The index builds while the user starts to type.
+  const matches =
+    terms.length === 0 ? summaries : searchIndex && searchSummaries(summaries, searchIndex, terms);
   const matchCountText = matches && ENTRY_TYPE.formatCount(matches.length);
   useAnnouncement(matchCountText);
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [searchText]);
 
-  if (!searchIndex || !matches) return <QueryFallback query={indexQuery} />;
+  if (!matches) return <QueryFallback query={indexQuery} />;
   if (matches.length === 0) {
     // It stays at the top, since the keyboard would cover a centered `StatusView`.
     return (
@@ -43,6 +45,7 @@ export function DiarySearchResults({ summaries, searchText }: DiarySearchResults
   return (
     <FlatList
       ref={list}
+      testID="search-results"
       data={matches}
       renderItem={({ item }) => <DiarySearchRow summary={item} searchIndex={searchIndex} terms={terms} />}
       initialNumToRender={6}

@@ -20,7 +20,7 @@ import { HighlightedText } from './HighlightedText';
 
 interface DiarySearchRowProps {
   summary: DiarySummary;
-  searchIndex: SearchIndex;
+  searchIndex: SearchIndex | undefined;
   terms: string[];
 }
 
@@ -30,7 +30,8 @@ export function DiarySearchRow({ summary, searchIndex, terms }: DiarySearchRowPr
   const pregnancy = usePregnancy();
   const navigation = useRootNavigation();
   const title = summary.title.trim();
-  const excerpt = buildMatchExcerpt(searchIndex, id, terms);
+  const excerpt =
+    searchIndex && terms.length > 0 ? buildMatchExcerpt(searchIndex, id, terms) : summary.excerpt;
 
   return (
     <PressableView

@@ -81,7 +81,7 @@ export function KeyDateList({ sections, onPressDate }: KeyDateListProps): ReactE
         {'section' in item ? (
           <KeyDateHeading section={item.section} onPressDate={onPressDate} />
         ) : (
-          <CardSlice isFirst={item.isFirst} isLast={item.isLast}>
+          <CardSlice isFirst={item.isFirst} isLast={item.isLast} isDivided={false}>
             <KeyDateRow keyDate={item.keyDate} onPress={onPressDate} />
           </CardSlice>
         )}

@@ -22,7 +22,7 @@ import { SPACING } from '@/src/shared/theme/metrics';
 import { useTheme } from '@/src/shared/theme/useTheme';
 import { TimelineMarker } from './TimelineMarker';
 
-const DATE_COLUMN_WIDTH = 60;
+const DATE_COLUMN_WIDTH = 66;
 
 interface KeyDateRowProps {
   keyDate: KeyDate;

@@ -50,6 +50,7 @@ function LatestEntry(): ReactElement {
 /** The mother's latest weight, or the baby's while there is none. */
 function LatestWeight(): ReactElement {
   const navigation = useRootNavigation();
+  const { isNarrow } = useTheme();
   const { weightUnit } = useSettings();
   const today = useToday();
   const getBabyLabel = useBabyLabel();
@@ -69,7 +70,7 @@ function LatestWeight(): ReactElement {
   return (
     <PressableView aria-label={joinLabels(caption, value, date)} onPress={openWeights} style={styles.weight}>
       <AppText variant="caption" color="textSecondary">
-        {weight?.subject === 'mother' ? date : joinDetails(caption, date)}
+        {weight?.subject === 'mother' && !isNarrow ? date : joinDetails(caption, date)}
       </AppText>
       <AppText variant="heading" color={weight ? 'textPrimary' : 'accent'}>
         {(weight || babyWeights) && value}

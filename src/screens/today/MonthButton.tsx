@@ -12,7 +12,6 @@ import {
   DUE_GEST_DAY,
   getGestationalAge,
   getTrimester,
-  MONTH_COUNT,
   WEEKS_PER_MONTH,
 } from '@/src/shared/pregnancy/gestation';
 import { formatTrimester } from '@/src/shared/pregnancy/gestationLabels';
@@ -26,7 +25,7 @@ export function MonthButton(): ReactElement {
   const navigation = useRootNavigation();
   const { dueDate } = usePregnancy();
   const { gestDay, week, month, daysToDue } = getGestationalAge(dueDate, useToday());
-  const title = t`Month ${month} of ${MONTH_COUNT}`;
+  const title = t`Month ${month} of 10`;
   const details = [
     formatTrimester(getTrimester(week)),
     ...(daysToDue >= 0 ? [t`Day ${gestDay} of ${DUE_GEST_DAY}`] : []),

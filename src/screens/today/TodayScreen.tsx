@@ -6,6 +6,7 @@ import { RowCard } from '@/src/components/cards/RowCard';
 import { FoundPhotosCard } from '@/src/components/diary/FoundPhotosCard';
 import { ScreenHeader } from '@/src/components/headers/ScreenHeader';
 import { HospitalBagRow } from '@/src/components/hospitalBag/HospitalBagRow';
+import { AfterFirstFrame } from '@/src/components/layout/AfterFirstFrame';
 import { ScrollContent } from '@/src/components/layout/ScrollContent';
 import { ListRow } from '@/src/components/lists/ListRow';
 import { NewPregnancyRow } from '@/src/components/pregnancy/NewPregnancyRow';
@@ -93,13 +94,15 @@ export function TodayScreen(): ReactElement {
             )}
           </RowCard>
         )}
-        {isBabyVisible && <LatestRecordsCard />}
-        {bloodPressure && (
-          <RowCard>
-            <BloodPressureRow reading={bloodPressure} />
-          </RowCard>
-        )}
-        <BackupReminderCard />
+        <AfterFirstFrame>
+          {isBabyVisible && <LatestRecordsCard />}
+          {bloodPressure && (
+            <RowCard>
+              <BloodPressureRow reading={bloodPressure} />
+            </RowCard>
+          )}
+          <BackupReminderCard />
+        </AfterFirstFrame>
       </ScrollContent>
     </>
   );

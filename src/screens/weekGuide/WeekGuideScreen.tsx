@@ -5,6 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { playSelectionHaptic } from '@/src/components/buttons/playSelectionHaptic';
 import { ScreenHeader } from '@/src/components/headers/ScreenHeader';
+import { AfterFirstFrame } from '@/src/components/layout/AfterFirstFrame';
 import { ScrollContent } from '@/src/components/layout/ScrollContent';
 import { IconMedallion } from '@/src/components/status/IconMedallion';
 import { StatusView } from '@/src/components/status/StatusView';
@@ -48,8 +49,10 @@ function WeekPages({ initialWeek }: WeekPagesProps): ReactElement {
           <View testID="week-page" style={styles.page}>
             <WeekFigures week={week} />
             <WeekArticle week={week} />
-            <WeekEventsCard week={week} />
-            <WeekSources week={week} />
+            <AfterFirstFrame>
+              <WeekEventsCard week={week} />
+              <WeekSources week={week} />
+            </AfterFirstFrame>
           </View>
         </SwipeArea>
       </ScrollContent>

@@ -68,7 +68,8 @@ export interface BirthPage extends SectionHeader {
 
 export type BookSection = Chapter | BellySequence | BirthPage;
 
-export interface Book {
+/** What the cover, the title page and the dedication show. */
+export interface BookFront {
   title: string;
   /** After a loss: no baby, no count of months and muted colors. */
   isQuiet: boolean;
@@ -76,6 +77,9 @@ export interface Book {
   outcomeLine: string | null;
   dedication: string;
   emblem: Illustration;
+}
+
+export interface Book extends BookFront {
   sections: BookSection[];
 }
 

@@ -7,6 +7,7 @@ import {
 import { selectFirstRow } from '@/src/shared/database/sql';
 import { saveVersionedRow } from '@/src/shared/database/versionedRows';
 import { ENTRY_TYPE, type DiaryEntry } from '@/src/shared/diary/diaryRecords';
+import { EXCERPT_LENGTH } from '@/src/shared/diary/diarySummary';
 import type { SqlConnection } from '@/src/shared/services/Sqlite';
 import type { BookSource } from './BookRecords';
 
@@ -14,11 +15,12 @@ export type BookDiary = Pick<BookSource, 'entries' | 'photos'>;
 
 export type EntryExclusion = Pick<DiaryEntry, 'id' | 'isExcludedFromBook'>;
 
-/** Returns the entries in date order, with those that are left out of the book. */
+/** Returns the entries in date order, with those that are left out of the book. Each has only the start of its text. */
 export async function selectBookDiary(database: SqlConnection, pregnancyId: string): Promise<BookDiary> {
   return {
     entries: await database.selectRows(
-      `SELECT * FROM diary_entry WHERE pregnancyId = ? ORDER BY ${ENTRY_TYPE.orderBy}`,
+      `SELECT id, pregnancyId, date, title, substr(body, 1, ${EXCERPT_LENGTH}) AS body, isExcludedFromBook, createdAt, updatedAt
+       FROM diary_entry WHERE pregnancyId = ? ORDER BY ${ENTRY_TYPE.orderBy}`,
       [pregnancyId],
     ),
     photos: await database.selectRows(

@@ -1,7 +1,7 @@
 import { getPregnancyPolicy } from '@/src/shared/pregnancy/pregnancyPolicy';
 import { buildBellySequence } from './bellySequence';
 import { buildBirthPage } from './birthPage';
-import type { Book, BookPreferences, BookSection } from './Book';
+import type { Book, BookFront, BookPreferences, BookSection } from './Book';
 import { listIncludedParts } from './bookParts';
 import type { BookRecords } from './BookRecords';
 import { formatDefaultTitle, formatMonthSpan, formatOutcomeLine } from './bookText';
@@ -9,7 +9,7 @@ import { buildChapters } from './chapters';
 import { CRESCENT, EMBLEM } from './illustrations';
 
 /** The belly sequence and the birth page lie between the last month and what came after the birth. */
-function buildSections(records: BookRecords, preferences: BookPreferences): BookSection[] {
+export function buildSections(records: BookRecords, preferences: BookPreferences): BookSection[] {
   const { endDate } = records.pregnancy;
   const parts = listIncludedParts(records, preferences);
   const chapters = buildChapters(records, parts.includes('drawings'));
@@ -21,7 +21,7 @@ function buildSections(records: BookRecords, preferences: BookPreferences): Book
   ];
 }
 
-export function buildBook(records: BookRecords, preferences: BookPreferences): Book {
+export function buildBookFront(records: BookRecords): BookFront {
   const { pregnancy, entries, design } = records;
   const isQuiet = !getPregnancyPolicy(pregnancy).isBabyVisible;
   return {
@@ -31,6 +31,9 @@ export function buildBook(records: BookRecords, preferences: BookPreferences): B
     outcomeLine: formatOutcomeLine(pregnancy),
     dedication: design.dedication.trim(),
     emblem: isQuiet ? CRESCENT : EMBLEM,
-    sections: buildSections(records, preferences),
   };
+}
+
+export function buildBook(records: BookRecords, preferences: BookPreferences): Book {
+  return { ...buildBookFront(records), sections: buildSections(records, preferences) };
 }

@@ -10,7 +10,7 @@ import { usePregnancy, usePregnancyPolicy } from '@/src/shared/pregnancy/usePreg
 import { usePregnancyQuery } from '@/src/shared/pregnancy/usePregnancyQuery';
 import { useServices } from '@/src/shared/services/useServices';
 import { useSettings } from '@/src/shared/settings/useSettings';
-import type { Book, BookPreferences } from './Book';
+import type { BookFront, BookPreferences } from './Book';
 import { findCoverPhoto } from './bookPhotos';
 import { selectBookRecords, type BookRecords } from './BookRecords';
 import {
@@ -20,13 +20,14 @@ import {
   updateEntryExclusion,
   type EntryExclusion,
 } from './bookRepository';
-import { buildBook } from './buildBook';
+import { buildBookFront } from './buildBook';
 
 /** Under the diary's key, so that every change to an entry refreshes it. */
 const BOOK_KEY = [...DIARY_KEY, 'book'];
 
 export interface OpenBook {
-  book: Book;
+  /** Only the screens that show sections build them. */
+  book: BookFront;
   records: BookRecords;
   preferences: BookPreferences;
   coverPhoto: DatedPhoto | null;
@@ -56,7 +57,7 @@ export function useBook(): Pick<UseQueryResult, 'error' | 'refetch'> & { data: O
   const coverPhoto = findCoverPhoto(records, policy);
   const hasCoverFile = coverPhoto && fileSystem.getFileSize(getPhotoUri(fileSystem, coverPhoto.fileName)) > 0;
   const openBook = {
-    book: buildBook(records, preferences),
+    book: buildBookFront(records),
     records,
     preferences,
     coverPhoto: hasCoverFile ? coverPhoto : null,

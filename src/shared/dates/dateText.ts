@@ -35,9 +35,16 @@ function createTimestampFormatter(options: Intl.DateTimeFormatOptions): (timesta
   };
 }
 
+/** Keeps its results: a pregnancy has only a few hundred dates, and on Android each `format` is a call into Java. */
 function createDateFormatter(options: Intl.DateTimeFormatOptions): (date: IsoDate) => string {
   const formatTimestamp = createTimestampFormatter(options);
-  return (date) => formatTimestamp(getUtcMidnight(date));
+  const texts = new Map<string, string>();
+  return (date) => {
+    const key = getActiveLanguage() + date;
+    const text = texts.get(key) ?? formatTimestamp(getUtcMidnight(date));
+    texts.set(key, text);
+    return text;
+  };
 }
 
 /** "Wed" */

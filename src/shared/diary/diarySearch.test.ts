@@ -5,38 +5,37 @@ function indexEntry({ title = '', body = '' }) {
   return buildSearchIndex([{ id: 'a', title, body }]);
 }
 
-function searchEntry(entry, searchText) {
-  return searchSummaries([{ id: 'a' }], indexEntry(entry), parseSearchTerms(searchText));
+async function searchEntry(entry, searchText) {
+  return searchSummaries([{ id: 'a' }], await indexEntry(entry), parseSearchTerms(searchText));
 }
 
-it('ignores the order of the words', () => {
-  expect(searchEntry({ body: 'first little kick' }, ' kick  first ')).toEqual([{ id: 'a' }]);
+it('ignores the order of the words', async () => {
+  expect(await searchEntry({ body: 'first little kick' }, ' kick  first ')).toEqual([{ id: 'a' }]);
 });
 
-it('matches one word in the title and another in the text', () => {
-  expect(searchEntry({ title: 'Scan', body: 'She waved' }, 'scan waved')).toEqual([{ id: 'a' }]);
+it('matches one word in the title and another in the text', async () => {
+  expect(await searchEntry({ title: 'Scan', body: 'She waved' }, 'scan waved')).toEqual([{ id: 'a' }]);
 });
 
-it('needs every word', () => {
-  expect(searchEntry({ body: 'She waved' }, 'she kicked')).toEqual([]);
+it('needs every word', async () => {
+  expect(await searchEntry({ body: 'She waved' }, 'she kicked')).toEqual([]);
 });
 
-it.each(['%', '_', '.*', '('])('treats %s as text', (searchText) => {
-  expect(searchEntry({ body: 'She waved' }, searchText)).toEqual([]);
+it.each(['%', '_', '.*', '('])('treats %s as text', async (searchText) => {
+  expect(await searchEntry({ body: 'She waved' }, searchText)).toEqual([]);
 });
 
 describe('buildMatchExcerpt', () => {
-  const index = indexEntry({
-    title: 'Scan day',
-    body: 'The scan took an hour,\nand at the very end she waved',
+  const entry = { title: 'Scan day', body: 'The scan took an hour,\nand at the very end she waved' };
+
+  it('shows the word that the title lacks', async () => {
+    expect(buildMatchExcerpt(await indexEntry(entry), 'a', parseSearchTerms('scan waved'))).toBe(
+      '…at the very end she waved',
+    );
   });
 
-  it('shows the word that the title lacks', () => {
-    expect(buildMatchExcerpt(index, 'a', parseSearchTerms('scan waved'))).toBe('…at the very end she waved');
-  });
-
-  it('shows the start of the text for a match in the title alone', () => {
-    expect(buildMatchExcerpt(index, 'a', parseSearchTerms('day'))).toBe(
+  it('shows the start of the text for a match in the title alone', async () => {
+    expect(buildMatchExcerpt(await indexEntry(entry), 'a', parseSearchTerms('day'))).toBe(
       'The scan took an hour, and at the very end she waved',
     );
   });

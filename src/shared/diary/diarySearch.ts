@@ -1,6 +1,7 @@
 import { collapseWhitespace } from '@/src/shared/i18n/textFormat';
 import { foldText } from '@/src/shared/search/foldText';
 import { buildExcerpt } from '@/src/shared/search/matchText';
+import { yieldIfBusy } from '@/src/shared/tasks/yieldIfBusy';
 import type { DiaryEntry } from './diaryRecords';
 import type { DiarySummary } from './diarySummary';
 
@@ -13,13 +14,16 @@ interface SearchDocument {
 /** By entry id. */
 export type SearchIndex = Map<string, SearchDocument>;
 
-export function buildSearchIndex(entries: readonly Pick<DiaryEntry, 'id' | 'title' | 'body'>[]): SearchIndex {
-  return new Map(
-    entries.map((entry) => {
-      const body = collapseWhitespace(entry.body);
-      return [entry.id, { body, foldedTitle: foldText(entry.title), foldedBody: foldText(body) }];
-    }),
-  );
+export async function buildSearchIndex(
+  entries: readonly Pick<DiaryEntry, 'id' | 'title' | 'body'>[],
+): Promise<SearchIndex> {
+  const index: SearchIndex = new Map();
+  for (const entry of entries) {
+    await yieldIfBusy();
+    const body = collapseWhitespace(entry.body);
+    index.set(entry.id, { body, foldedTitle: foldText(entry.title), foldedBody: foldText(body) });
+  }
+  return index;
 }
 
 /** Returns the summaries whose title or text holds each of the folded `terms`, in their order. */

@@ -35,7 +35,7 @@ export type TextVariant = keyof typeof TEXT_VARIANTS;
 const JAPANESE_FONTS: Record<TextVariant, FontStyle> = {
   hero: { fontWeight: '700', fontSize: 52, lineHeight: 68 },
   display: { fontWeight: '700', fontSize: 42, lineHeight: 58 },
-  title: { fontWeight: '700', fontSize: 23, lineHeight: 34 },
+  title: { fontWeight: '700', fontSize: 21, lineHeight: 32 },
   heading: { fontWeight: '700', fontSize: 18, lineHeight: 26 },
   body: { fontWeight: '400', fontSize: 15, lineHeight: 24 },
   label: { fontWeight: '600', fontSize: 15, lineHeight: 22 },

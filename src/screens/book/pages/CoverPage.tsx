@@ -2,7 +2,7 @@ import type { ReactElement, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { NightPanel } from '@/src/components/cards/NightPanel';
 import { StoredPhoto } from '@/src/components/diary/StoredPhoto';
-import type { Book } from '@/src/shared/book/Book';
+import type { BookFront } from '@/src/shared/book/Book';
 import { getCoverTitleSize } from '@/src/shared/book/coverTitle';
 import { CENTER_FRACTION, COVER_SVG } from '@/src/shared/book/illustrations';
 import { PAGE_FORMAT } from '@/src/shared/book/pageFormat';
@@ -15,7 +15,7 @@ const PICTURE_SIZE = 330;
 const MAX_TITLE_LINE_COUNT = 5;
 
 interface CoverPictureProps {
-  book: Book;
+  book: BookFront;
   photo: DatedPhoto | null;
 }
 

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Book, BookEntry, Chapter } from '@/src/shared/book/Book';
+import type { BookEntry, BookFront, Chapter } from '@/src/shared/book/Book';
 import { TEXT_WIDTH } from '@/src/shared/book/pageFormat';
 import { PHOTO_GAP } from '@/src/shared/book/photoRows';
+import { useDiaryEntry } from '@/src/shared/diary/useDiary';
 import { Page, PageIllustration, PagePhoto, PageText, usePageScale } from './Page';
 
-export function TitlePage({ book }: { book: Book }): ReactElement {
+export function TitlePage({ book }: { book: BookFront }): ReactElement {
   return (
     <Page isCentered>
       <PageIllustration svg={book.emblem.svg} size={110} />
@@ -18,7 +19,7 @@ export function TitlePage({ book }: { book: Book }): ReactElement {
   );
 }
 
-export function DedicationPage({ book }: { book: Book }): ReactElement {
+export function DedicationPage({ book }: { book: BookFront }): ReactElement {
   return (
     <Page isCentered>
       <PageText variant="body">{book.dedication}</PageText>
@@ -41,7 +42,9 @@ export function ChapterOpeningPage({ chapter }: { chapter: Chapter }): ReactElem
   );
 }
 
+/** `entry` holds only the start of its text, so the page reads the rest. */
 export function EntryPage({ entry }: { entry: BookEntry }): ReactElement {
+  const body = useDiaryEntry(entry.id).data?.body ?? entry.body;
   const gap = PHOTO_GAP * TEXT_WIDTH * usePageScale();
   return (
     <Page isFitted>
@@ -53,7 +56,7 @@ export function EntryPage({ entry }: { entry: BookEntry }): ReactElement {
           {entry.title}
         </PageText>
       )}
-      {entry.body !== '' && <PageText isCentered={false}>{entry.body}</PageText>}
+      {body !== '' && <PageText isCentered={false}>{body}</PageText>}
       {entry.photoRows.map((photos, rowIndex) => (
         <View key={rowIndex} style={[styles.photoRow, { gap }]}>
           {photos.map((photo, index) => (

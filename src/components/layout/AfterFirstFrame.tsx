@@ -1,0 +1,10 @@
+import { useDeferredValue, type ReactNode } from 'react';
+
+interface AfterFirstFrameProps {
+  children: ReactNode;
+}
+
+/** Renders `children` once the rest of the screen is shown. Use it for content that starts out of view. */
+export function AfterFirstFrame({ children }: AfterFirstFrameProps): ReactNode {
+  return useDeferredValue(true, false) && children;
+}
