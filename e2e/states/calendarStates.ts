@@ -4,6 +4,7 @@ import {
   createFillStep,
   createPickStep,
   createRadioStep,
+  createRegionStep,
   createScrollStep,
   createSqlStep,
   createTabStep,
@@ -18,7 +19,6 @@ const openKeyDates = [openCalendar, 'Key dates'];
 const sixWeeksBeforeDue = [openCalendar, 'From due', 'More weeks', 'More weeks'];
 const moveTwoAppointments = (date) =>
   createSqlStep(`UPDATE clinic_appointment SET date = '${date}' WHERE title IN ('Midwife', 'Glucose test')`);
-const useUkRegion = (page) => page.evaluate(() => (window.fakeServices.locale.getRegionCode = () => 'GB'));
 const VISIT_DAY = { ...SAMPLE, today: '2025-06-27' };
 
 export const CALENDAR_STATES = [
@@ -44,7 +44,8 @@ export const CALENDAR_STATES = [
   defineState('counting-guide', { ...EMPTY, today: '2025-06-20' }, openCalendar, /^Weeks 24–27/),
   defineState('key-dates', SAMPLE, openKeyDates),
   defineState('key-dates-early', { ...EMPTY, today: '2025-02-10' }, openKeyDates),
-  defineState('key-dates-uk', { ...EMPTY, today: '2025-07-20' }, useUkRegion, openKeyDates),
+  defineState('key-dates-uk', { ...EMPTY, today: '2025-07-20' }, createRegionStep('GB'), openKeyDates),
+  defineState('key-dates-japan', { ...EMPTY, today: '2025-04-20' }, createRegionStep('JP'), openKeyDates),
   defineState('key-dates-born', { scenario: 'born' }, openKeyDates, createScrollStep('3rd trimester')),
   defineState('key-dates-ended', { scenario: 'ended' }, openKeyDates),
   defineState('key-dates-empty', EMPTY, endPregnancy, openKeyDates),

@@ -31,6 +31,8 @@ export const PREGNANCY_STATES = [
   ),
   defineState('settings', SAMPLE, 'Settings'),
   defineState('settings-about', SAMPLE, 'Settings', createScrollStep('Version')),
+  defineState('language', SAMPLE, 'Settings', /^Language/),
+  defineState('region', SAMPLE, 'Settings', /^Region/),
   defineState('settings-undo-ending', SAMPLE, endPregnancy, 'Settings', /^Undo/),
   defineState(
     'due-date',

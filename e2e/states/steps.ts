@@ -50,3 +50,7 @@ export function createSqlStep(...statements) {
 export function createOutcomeStep(outcome, endDate) {
   return createSqlStep(`UPDATE pregnancy SET outcome = '${outcome}', endDate = '${endDate}'`);
 }
+
+export function createRegionStep(region) {
+  return createSqlStep(`INSERT INTO settings VALUES ('region', '"${region}"')`);
+}

@@ -6,7 +6,7 @@ const createOptions = (week, scenario = 'empty') => ({ scenario, today: AT_WEEK[
 
 const openTool = (name) => [
   'More',
-  (page) => pressLocator(page, page.getByRole('dialog').getByRole('button', { name })),
+  (page) => pressLocator(page, page.getByRole('dialog').locator(page.getByRole('button', { name }))),
 ];
 const openContractions = openTool(/^Contractions/);
 const openMovements = openTool(/^Movements/);

@@ -87,6 +87,7 @@ export const WEIGHT_STATES = [
   buildState('mother-pounds', SAMPLE, { settings: POUNDS }),
   buildState('baby-pounds', SAMPLE, { settings: POUNDS }, switchToBaby),
   buildState('mother-stones', SAMPLE, { settings: { weightUnit: 'st' } }),
+  buildState('mother-japan', SAMPLE, { settings: { region: 'JP' } }),
   buildState('mother-empty', EMPTY, null),
   buildState('baby-empty', EMPTY, null, switchToBaby),
   buildState('records', SAMPLE, null, switchToBaby, (page) =>
