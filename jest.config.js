@@ -1,7 +1,7 @@
 const SCRIPT_PATTERN = '\\.[jt]sx?$';
 
 const SHARED_OPTIONS = {
-  testEnvironment: '<rootDir>/tests/support/TimeZoneEnvironment.js',
+  testEnvironment: '<rootDir>/tests/support/TestEnvironment.js',
   transformIgnorePatterns: [
     '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|uuid|@formatjs))',
   ],

@@ -111,7 +111,7 @@ describe('What goes in', () => {
     await screen.findByRole('checkbox', { name: /^How you grew/, checked: false });
     await pressButton('Back');
 
-    await findButton('Preview: Cover');
+    await findButton('Preview: Title page');
     expect(listAccessibleNames('button', /^Preview/)).toEqual([
       'Preview: Cover',
       'Preview: Month 7',
@@ -161,7 +161,7 @@ describe('after a loss', () => {
   });
 
   it('previews no entry unasked', async () => {
-    await findButton('Preview: Cover');
+    await findButton('Preview: Title page');
 
     expect(listAccessibleNames('button', /^Preview/)).toEqual(['Preview: Cover', 'Preview: Title page']);
   });
