@@ -1,6 +1,7 @@
 import { i18n } from '@lingui/core';
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
+import { enableScreens } from 'react-native-screens';
 import { App } from '@/src/app/App';
 import { createAppRuntime } from '@/src/app/createAppRuntime';
 import { createPreviewServices } from './preview/createPreviewServices';
@@ -16,6 +17,8 @@ async function startPreview(): Promise<void> {
   document.head.insertAdjacentHTML('beforeend', `<style>${PHONE_STYLESHEET}</style>`);
   // The browser chooses between the Japanese and the Chinese form of a character by this attribute.
   i18n.on('change', () => (document.documentElement.lang = i18n.locale));
+  // A phone detaches the inactive tabs. By default the browser keeps painting them.
+  enableScreens();
   const services = await createPreviewServices(parsePreviewOptions(location.search));
   performance.mark('services-ready');
   const runtime = createAppRuntime(services);

@@ -1,4 +1,12 @@
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import {
+  createContext,
+  use,
+  type ComponentProps,
+  useEffect,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
 import { FlatList, StyleSheet, useWindowDimensions, type ListRenderItemInfo } from 'react-native';
 import { buildCalendarItems, type CalendarItem } from '@/src/shared/calendar/calendarItems';
 import { groupKeyDates } from '@/src/shared/calendar/dayMarks';
@@ -19,6 +27,23 @@ import { CalendarRow } from './CalendarRow';
 
 /** The list's share of the window height, used until the list is measured. */
 const ESTIMATED_HEIGHT_SHARE = 0.7;
+
+/** The target bypasses the list's props, so that a jump renders no cell again. */
+const TargetContext = createContext<CalendarTarget | null>(null);
+
+function TargetAwareRow(
+  rowProps: Omit<ComponentProps<typeof CalendarRow>, 'isJumpResult' | 'flashId'>,
+): ReactElement {
+  const target = use(TargetContext);
+  const isTarget = target?.date === rowProps.date;
+  return (
+    <CalendarRow
+      {...rowProps}
+      isJumpResult={isTarget && target.isJumpResult}
+      flashId={isTarget ? target.flashId : null}
+    />
+  );
+}
 
 interface CalendarListProps {
   /** The row that stays centered when the list's height changes. Null leaves the scroll position alone. */
@@ -62,46 +87,46 @@ export function CalendarList({ target, onPressDate, onCenterDateChange }: Calend
   function renderItem({ item }: ListRenderItemInfo<CalendarItem>): ReactElement {
     if (item.type === 'header') return <CalendarHeaderRow period={item.period} />;
     return (
-      <CalendarRow
+      <TargetAwareRow
         date={item.key}
         region={region}
         isWeekend={isWeekendDate(item.key, systemRegionCode)}
-        isJumpResult={item.key === target?.date && target.isJumpResult}
         keyDates={keyDatesByDate.get(item.key)}
         {...marksByDate.get(item.key)}
-        flashId={item.key === target?.date ? target.flashId : null}
         onPress={onPressDate}
       />
     );
   }
 
   return (
-    <FlatList
-      ref={list}
-      testID="calendar-list"
-      data={items}
-      renderItem={renderItem}
-      getItemLayout={(_items, index) => ({
-        index,
-        length: rowHeight,
-        offset: boundaryHeight + index * rowHeight,
-      })}
-      initialScrollIndex={initialScrollIndex}
-      initialNumToRender={visibleRowCount + 1}
-      // The first batch after a jump then holds only the rows on screen.
-      maxToRenderPerBatch={visibleRowCount}
-      windowSize={5}
-      scrollEventThrottle={16}
-      ListHeaderComponent={<CalendarBoundary position="start" height={boundaryHeight} />}
-      ListFooterComponent={<CalendarBoundary position="end" height={boundaryHeight} />}
-      onLayout={(event) => {
-        // A hidden tab can report a height of 0.
-        if (event.nativeEvent.layout.height > 0) setListHeight(event.nativeEvent.layout.height);
-      }}
-      onContentSizeChange={() => setHasContent(true)}
-      onScroll={(event) => reportCenterDate(event.nativeEvent.contentOffset.y)}
-      style={[styles.list, { backgroundColor: theme.colors.surface }]}
-    />
+    <TargetContext value={target}>
+      <FlatList
+        ref={list}
+        testID="calendar-list"
+        data={items}
+        renderItem={renderItem}
+        getItemLayout={(_items, index) => ({
+          index,
+          length: rowHeight,
+          offset: boundaryHeight + index * rowHeight,
+        })}
+        initialScrollIndex={initialScrollIndex}
+        initialNumToRender={visibleRowCount + 1}
+        // The first batch after a jump then holds only the rows on screen.
+        maxToRenderPerBatch={visibleRowCount}
+        windowSize={5}
+        scrollEventThrottle={16}
+        ListHeaderComponent={<CalendarBoundary position="start" height={boundaryHeight} />}
+        ListFooterComponent={<CalendarBoundary position="end" height={boundaryHeight} />}
+        onLayout={(event) => {
+          // A hidden tab can report a height of 0.
+          if (event.nativeEvent.layout.height > 0) setListHeight(event.nativeEvent.layout.height);
+        }}
+        onContentSizeChange={() => setHasContent(true)}
+        onScroll={(event) => reportCenterDate(event.nativeEvent.contentOffset.y)}
+        style={[styles.list, { backgroundColor: theme.colors.surface }]}
+      />
+    </TargetContext>
   );
 }
 

@@ -48,7 +48,7 @@ export function DiaryEntryList({ summaries, header, footer }: DiaryEntryListProp
       renderItem={renderItem}
       ListHeaderComponent={header}
       ListFooterComponent={footer}
-      initialNumToRender={3}
+      initialNumToRender={4}
       maxToRenderPerBatch={3}
       windowSize={3}
       contentContainerStyle={styles.content}

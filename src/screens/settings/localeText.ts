@@ -4,6 +4,7 @@ import type { Language } from '@/src/shared/i18n/language';
 import type { Region } from '@/src/shared/settings/settings';
 
 /** Each is in its own language, so that a user who cannot read the current one finds it. */
+// eslint-disable-next-line lingui/no-unlocalized-strings
 export const LANGUAGE_NAMES: Record<Language, string> = { en: 'English', ja: '日本語' };
 
 export const REGION_TEXTS: Record<Region, { name: MessageDescriptor; description: MessageDescriptor }> = {
