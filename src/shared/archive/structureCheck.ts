@@ -5,6 +5,8 @@ import { assertWithinLimit } from './limits';
 export type StructureCheck = (chunk: Uint8Array) => void;
 
 const CHUNK_LENGTH = 0x10000;
+/** Reused, because a new buffer for each text would add the diary's whole size to the peak memory. */
+const CHUNK_BUFFER = new Uint8Array(CHUNK_LENGTH);
 
 const QUOTE = 0x22;
 const COMMA = 0x2c;
@@ -58,9 +60,17 @@ export async function checkInChunks(bytes: Uint8Array, checkChunk: StructureChec
   }
 }
 
-/** Several texts count together if they share `checkChunk`. */
-export function assertJsonWithinLimits(text: string, checkChunk = createJsonCheck()): void {
-  for (let offset = 0; offset < text.length; offset += CHUNK_LENGTH) {
-    checkChunk(new TextEncoder().encode(text.slice(offset, offset + CHUNK_LENGTH)));
+/** Returns the UTF-8 size of `text`. Several texts count together if they share `checkChunk`. */
+export function assertJsonWithinLimits(text: string, checkChunk: StructureCheck): number {
+  let byteCount = 0;
+  for (let offset = 0; offset < text.length;) {
+    const { read, written } = new TextEncoder().encodeInto(
+      text.slice(offset, offset + CHUNK_LENGTH),
+      CHUNK_BUFFER,
+    );
+    checkChunk(CHUNK_BUFFER.subarray(0, written));
+    offset += read;
+    byteCount += written;
   }
+  return byteCount;
 }

@@ -52,7 +52,7 @@ export function buildEpub(
     [FONT_PATH]: assets.fontBytes,
     [COVER_IMAGE_PATH]: assets.coverBytes,
     ...illustrations,
-    ...Object.fromEntries(pages.map(({ path, source }) => [path, source])),
+    ...Object.fromEntries(pages.map(({ path, bytes }) => [path, bytes])),
   };
   return {
     entries: {

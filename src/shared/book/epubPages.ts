@@ -17,7 +17,8 @@ export interface EpubPage {
   /** The manifest id. */
   id: string;
   path: string;
-  source: string;
+  /** Each page is encoded at once, so that only one is in memory as text. */
+  bytes: Uint8Array;
 }
 
 function getPagePath(id: string): string {
@@ -36,7 +37,7 @@ function buildPage(id: string, title: string, content: Markup): EpubPage {
 ${content}
 </body>
 </html>`);
-  return { id, path: getPagePath(id), source };
+  return { id, path: getPagePath(id), bytes: new TextEncoder().encode(source) };
 }
 
 /** Returns the book's pages in reading order. */

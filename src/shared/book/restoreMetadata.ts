@@ -1,6 +1,6 @@
 import { FORMAT_IDENTIFIER, FORMAT_VERSION } from '@/src/shared/archive/archiveFormat';
 import { assertWithinLimit } from '@/src/shared/archive/limits';
-import { createJsonCheck } from '@/src/shared/archive/structureCheck';
+import { assertJsonWithinLimits, createJsonCheck } from '@/src/shared/archive/structureCheck';
 import type { IsoDateTime } from '@/src/shared/dates/calendarDate';
 import type { BookRecords } from './BookRecords';
 import { METADATA_PREFIX } from './epubNames';
@@ -44,10 +44,8 @@ export function buildRestoreMetadata(records: BookRecords, exportedAt: IsoDateTi
   let byteCount = 0;
   const jsonElements = listJsonValues(records).map(([name, value]) => {
     const json = serializeJson(value);
-    const bytes = new TextEncoder().encode(json);
-    byteCount += bytes.length;
+    byteCount += assertJsonWithinLimits(json, checkJson);
     assertWithinLimit('maxTextByteCount', byteCount);
-    checkJson(bytes);
     // The JSON holds nothing that an XML text node must escape.
     return buildMeta(name, { source: json });
   });
