@@ -21,6 +21,11 @@ function countBytes(bytes: Uint8Array, value: number): number {
   return count;
 }
 
+export function createSizeCheck(): StructureCheck {
+  let byteCount = 0;
+  return (chunk) => assertWithinLimit('maxTextByteCount', (byteCount += chunk.length));
+}
+
 export function createJsonCheck(): StructureCheck {
   let containerCount = 0;
   let valueCount = 0;
@@ -60,9 +65,8 @@ export async function checkInChunks(bytes: Uint8Array, checkChunk: StructureChec
   }
 }
 
-/** Returns the UTF-8 size of `text`. Several texts count together if they share `checkChunk`. */
-export function assertJsonWithinLimits(text: string, checkChunk: StructureCheck): number {
-  let byteCount = 0;
+/** Passes the UTF-8 bytes of `text` to `checkChunk`. Several texts count together if they share it. */
+export function checkText(text: string, checkChunk: StructureCheck): void {
   for (let offset = 0; offset < text.length;) {
     const { read, written } = new TextEncoder().encodeInto(
       text.slice(offset, offset + CHUNK_LENGTH),
@@ -70,7 +74,5 @@ export function assertJsonWithinLimits(text: string, checkChunk: StructureCheck)
     );
     checkChunk(CHUNK_BUFFER.subarray(0, written));
     offset += read;
-    byteCount += written;
   }
-  return byteCount;
 }

@@ -2,7 +2,7 @@ import { XMLParser } from 'fast-xml-parser';
 import { z } from 'zod';
 import { ArchiveError } from '@/src/shared/archive/archiveErrors';
 import { FORMAT_IDENTIFIER } from '@/src/shared/archive/archiveFormat';
-import { assertJsonWithinLimits, createJsonCheck, createXmlCheck } from '@/src/shared/archive/structureCheck';
+import { checkText, createJsonCheck, createXmlCheck } from '@/src/shared/archive/structureCheck';
 import { CONTAINER_NAME, METADATA_PREFIX, PHOTO_DIRECTORY } from '@/src/shared/book/epubNames';
 import {
   exportedAtSchema,
@@ -65,7 +65,7 @@ function parseRecordLists(metadata: Map<string, string[]>): Record<string, unkno
 
   function parseValues(name: string): unknown[] {
     return (metadata.get(`${METADATA_PREFIX}:${name}`) ?? []).map((text): unknown => {
-      assertJsonWithinLimits(text, checkJson);
+      checkText(text, checkJson);
       return JSON.parse(text);
     });
   }

@@ -1,6 +1,5 @@
 import { FORMAT_IDENTIFIER, FORMAT_VERSION } from '@/src/shared/archive/archiveFormat';
-import { assertWithinLimit } from '@/src/shared/archive/limits';
-import { assertJsonWithinLimits, createJsonCheck } from '@/src/shared/archive/structureCheck';
+import { checkText, createJsonCheck, createSizeCheck } from '@/src/shared/archive/structureCheck';
 import type { IsoDateTime } from '@/src/shared/dates/calendarDate';
 import type { BookRecords } from './BookRecords';
 import { METADATA_PREFIX } from './epubNames';
@@ -40,19 +39,20 @@ function buildMeta(name: string, text: Markup | string | number): Markup {
  * restore, so call it before building anything else.
  */
 export function buildRestoreMetadata(records: BookRecords, exportedAt: IsoDateTime): Markup[] {
-  const checkJson = createJsonCheck();
-  let byteCount = 0;
-  const jsonElements = listJsonValues(records).map(([name, value]) => {
+  const checkSize = createSizeCheck();
+  const values = listJsonValues(records).map(([name, value]) => {
     const json = serializeJson(value);
-    byteCount += assertJsonWithinLimits(json, checkJson);
-    assertWithinLimit('maxTextByteCount', byteCount);
-    // The JSON holds nothing that an XML text node must escape.
-    return buildMeta(name, { source: json });
+    checkText(json, checkSize);
+    return { name, json };
   });
+  // This check is the slow one, so it follows the size check of every value.
+  const checkJson = createJsonCheck();
+  for (const { json } of values) checkText(json, checkJson);
   return [
     buildMeta('format', FORMAT_IDENTIFIER),
     buildMeta('version', FORMAT_VERSION),
     buildMeta('exportedAt', exportedAt),
-    ...jsonElements,
+    // The JSON holds nothing that an XML text node must escape.
+    ...values.map(({ name, json }) => buildMeta(name, { source: json })),
   ];
 }
