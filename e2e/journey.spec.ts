@@ -1,4 +1,5 @@
 import { expect, test } from '@playwright/test';
+import { DOUBLE_TAP_INTERVAL_MS } from '@/src/shared/hooks/useGuardedPress';
 import {
   createFillStep,
   createHeadingStep,
@@ -10,18 +11,14 @@ import {
 import { downloadBackup, downloadEpub } from './support/backupFlows';
 import { createJpegFile, openNewEntry, pickFiles } from './support/diary';
 import { translateLocators } from './support/japanese';
-import { openPreview } from './support/preview';
+import { openPreview, tapTwice } from './support/preview';
 import { restartPreview, runSql } from './support/storedRecords';
 
 const waitForError = (page) => page.getByRole('alert').first().waitFor();
 const createLaterLaunchStep = (today) => [restartPreview, (page) => openPreview(page, { today })];
 
 function createDoubleTapStep(name) {
-  return async (page) => {
-    const button = page.getByRole('button', { name, exact: true });
-    await button.click({ trial: true });
-    await button.dblclick({ delay: 60 });
-  };
+  return [(page) => tapTwice(page, name), (page) => page.waitForTimeout(DOUBLE_TAP_INTERVAL_MS)];
 }
 
 async function takePhoto(page) {

@@ -1,32 +1,7 @@
 import { expect, test } from '@playwright/test';
-import { DOUBLE_TAP_INTERVAL_MS } from '@/src/shared/hooks/useGuardedPress';
 import { chooseFile, openSettingsRow } from './support/backupFlows';
 import { openEntry } from './support/diary';
-import { openPreview, pressButton } from './support/preview';
-
-/** Clicks the center of the button `name`, and the same position 200 ms later. */
-async function tapTwice(page, name) {
-  const button = page.getByRole('button', { name, exact: true });
-  await button.click({ trial: true });
-  const { x, y, width, height } = await button.boundingBox();
-  await page.waitForTimeout(DOUBLE_TAP_INTERVAL_MS);
-  const session = await page.context().newCDPSession(page);
-  // Each event carries its own time, so a busy machine cannot stretch the interval.
-  const startSeconds = Date.now() / 1000;
-  for (const timestamp of [startSeconds, startSeconds + 0.2]) {
-    for (const type of ['mousePressed', 'mouseReleased']) {
-      await session.send('Input.dispatchMouseEvent', {
-        type,
-        x: x + width / 2,
-        y: y + height / 2,
-        button: 'left',
-        clickCount: 1,
-        timestamp,
-      });
-    }
-    await page.waitForTimeout(200);
-  }
-}
+import { openPreview, pressButton, tapTwice } from './support/preview';
 
 test.beforeEach(({ page }) => openPreview(page, { scenario: 'sample' }));
 

@@ -31,6 +31,30 @@ export function pressButton(page, name) {
   return pressControl(page, 'button', name);
 }
 
+/** Clicks the center of the button `name`, and the same position 200 ms later. */
+export async function tapTwice(page, name) {
+  const button = page.getByRole('button', { name, exact: true });
+  await button.click({ trial: true });
+  const { x, y, width, height } = await button.boundingBox();
+  await page.waitForTimeout(DOUBLE_TAP_INTERVAL_MS);
+  const session = await page.context().newCDPSession(page);
+  // Each event carries its own time, so a busy machine cannot stretch the interval.
+  const startSeconds = Date.now() / 1000;
+  for (const timestamp of [startSeconds, startSeconds + 0.2]) {
+    for (const type of ['mousePressed', 'mouseReleased']) {
+      await session.send('Input.dispatchMouseEvent', {
+        type,
+        x: x + width / 2,
+        y: y + height / 2,
+        button: 'left',
+        clickCount: 1,
+        timestamp,
+      });
+    }
+    await page.waitForTimeout(200);
+  }
+}
+
 export function openTab(page, name) {
   return pressControl(page, 'tab', name);
 }
