@@ -23,8 +23,12 @@ export async function pressLocator(page, locator) {
 }
 
 /** A string `name` must match exactly. */
+export function getControl(page, role, name) {
+  return page.getByRole(role, { name, exact: true });
+}
+
 export function pressControl(page, role, name) {
-  return pressLocator(page, page.getByRole(role, { name, exact: true }));
+  return pressLocator(page, getControl(page, role, name));
 }
 
 export function pressButton(page, name) {
@@ -33,7 +37,7 @@ export function pressButton(page, name) {
 
 /** Clicks the center of the button `name`, and the same position 200 ms later. */
 export async function tapTwice(page, name) {
-  const button = page.getByRole('button', { name, exact: true });
+  const button = getControl(page, 'button', name);
   await button.click({ trial: true });
   const { x, y, width, height } = await button.boundingBox();
   await page.waitForTimeout(DOUBLE_TAP_INTERVAL_MS);
