@@ -7,14 +7,14 @@ import { TodayScreen } from '@/src/screens/today/TodayScreen';
 import { WeightsScreen } from '@/src/screens/weights/WeightsScreen';
 import type { TabParams } from '@/src/shared/navigation/routeParams';
 import { useReminderTaps } from '@/src/shared/reminders/useReminderTaps';
-import { useTabPrefetch } from './prefetch';
+import { useScreenPrefetch } from './prefetch';
 import { TabBar } from './TabBar';
 
 const Tabs = createBottomTabNavigator<TabParams>();
 
 export function TabNavigator(): ReactElement {
   useDraftRecovery();
-  useTabPrefetch();
+  useScreenPrefetch();
   useReminderTaps();
   return (
     <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>

@@ -1,4 +1,4 @@
-import { useQueryClient, type QueryClient } from '@tanstack/react-query';
+import type { QueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { APPOINTMENTS_QUERY } from '@/src/shared/appointments/useAppointmentRecords';
 import { BABIES_QUERY } from '@/src/shared/babies/useBabies';
@@ -6,27 +6,36 @@ import {
   BLOOD_PRESSURES_QUERY,
   createLatestBloodPressureQuery,
 } from '@/src/shared/bloodPressure/useBloodPressures';
+import { CLINIC_CONTACT_QUERY } from '@/src/shared/clinicContact/useClinicContact';
+import { CONTRACTIONS_QUERY, WATER_BREAK_QUERY } from '@/src/shared/contractions/useContractions';
 import type { AppStorage } from '@/src/shared/database/AppStorage';
-import { buildQueryOptions, useStorage, type StorageQuery } from '@/src/shared/database/useStorage';
+import { buildQueryOptions, type StorageQuery } from '@/src/shared/database/useStorage';
 import type { IsoDate } from '@/src/shared/dates/calendarDate';
 import { createLatestSummaryQuery, DRAFTS_QUERY, SUMMARIES_QUERY } from '@/src/shared/diary/useDiary';
 import { FOUND_PHOTOS_QUERY } from '@/src/shared/diary/useFoundPhotos';
+import { BAG_ITEMS_QUERY } from '@/src/shared/hospitalBag/useHospitalBag';
 import { SAVED_DATES_QUERY } from '@/src/shared/keyDates/useSavedDates';
+import { MOVEMENT_SESSIONS_QUERY } from '@/src/shared/movements/useMovementSessions';
 import { findCurrentPregnancy } from '@/src/shared/pregnancy/pregnancyRecord';
-import { PREGNANCIES_QUERY, usePregnancy } from '@/src/shared/pregnancy/usePregnancy';
-import { scopeQuery } from '@/src/shared/pregnancy/usePregnancyQuery';
+import { PREGNANCIES_QUERY } from '@/src/shared/pregnancy/usePregnancy';
+import { scopeQuery, usePregnancyPrefetch } from '@/src/shared/pregnancy/usePregnancyQuery';
 import { SETTINGS_QUERY } from '@/src/shared/settings/useSettings';
 import { createLatestMotherWeightQuery, createWeightsQuery } from '@/src/shared/weights/useWeights';
 
 /** Long enough for Today to be painted first. */
-const TAB_PREFETCH_DELAY_MS = 300;
+const PREFETCH_DELAY_MS = 300;
 
-const TAB_QUERIES = [
+const SCREEN_QUERIES = [
   SUMMARIES_QUERY,
   DRAFTS_QUERY,
   SAVED_DATES_QUERY,
   BLOOD_PRESSURES_QUERY,
   createWeightsQuery('mother'),
+  CLINIC_CONTACT_QUERY,
+  CONTRACTIONS_QUERY,
+  WATER_BREAK_QUERY,
+  MOVEMENT_SESSIONS_QUERY,
+  BAG_ITEMS_QUERY,
 ];
 
 function prefetchQueries(
@@ -63,15 +72,12 @@ export async function prefetchToday(
   );
 }
 
-/** Loads the other tabs' records soon after launch, so that each opens complete in one render. */
-export function useTabPrefetch(): void {
-  const queryClient = useQueryClient();
-  const storage = useStorage();
-  const pregnancyId = usePregnancy().id;
+/** Loads the records of the other tabs and of the tools soon after launch, so that each opens complete in one render. */
+export function useScreenPrefetch(): void {
+  const prefetchQuery = usePregnancyPrefetch();
 
   useEffect(() => {
-    const queries = TAB_QUERIES.map((query) => scopeQuery<unknown>(query, pregnancyId));
-    const timeout = setTimeout(() => prefetchQueries(queryClient, storage, queries), TAB_PREFETCH_DELAY_MS);
+    const timeout = setTimeout(() => SCREEN_QUERIES.forEach(prefetchQuery), PREFETCH_DELAY_MS);
     return () => clearTimeout(timeout);
-  }, [pregnancyId, queryClient, storage]);
+  }, [prefetchQuery]);
 }

@@ -9,6 +9,7 @@ import { PressableView } from './PressableView';
 interface ChipProps extends AccessibilityProps {
   label: string;
   onPress: () => void;
+  onPressIn?: () => void;
   /** The filled look. Pass the matching role and state, such as `role="radio"` with `aria-checked`. */
   isActive?: boolean;
   style?: StyleProp<ViewStyle>;
@@ -19,7 +20,7 @@ export function Chip({
   onPress,
   isActive = false,
   style,
-  ...accessibilityProps
+  ...pressableProps
 }: ChipProps): ReactElement {
   const { colors } = useTheme();
   return (
@@ -35,7 +36,7 @@ export function Chip({
           : { borderColor: colors.progressTrack },
         style,
       ]}
-      {...accessibilityProps}
+      {...pressableProps}
     >
       <AppText variant="captionLabel" color={isActive ? 'onAccent' : 'textPrimary'} maxScale={1.5}>
         {label}

@@ -11,6 +11,7 @@ interface IconButtonProps {
   label: string;
   onPress: () => void;
   onLongPress?: () => void;
+  onPressIn?: () => void;
   onPressOut?: () => void;
   isDisabled?: boolean;
   /** For a button on the night panel. */
@@ -23,7 +24,7 @@ export function IconButton({
   onPress,
   isDisabled,
   isOnPanel = false,
-  ...holdProps
+  ...pressProps
 }: IconButtonProps): ReactElement {
   const { colors } = useTheme();
   return (
@@ -32,7 +33,7 @@ export function IconButton({
       disabled={isDisabled}
       onPress={onPress}
       style={[styles.button, { backgroundColor: isOnPanel ? colors.panelTrack : colors.background }]}
-      {...holdProps}
+      {...pressProps}
     >
       <Icon name={icon} color={isOnPanel ? 'onPanel' : 'textPrimary'} />
     </PressableView>

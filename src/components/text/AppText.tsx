@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
-import { Text, type TextProps, type TextStyle } from 'react-native';
+import { StyleSheet, Text, type TextProps } from 'react-native';
 import type { ColorName } from '@/src/shared/theme/palette';
 import { getFontStyle, type TextVariant } from '@/src/shared/theme/typography';
 import { useTheme } from '@/src/shared/theme/useTheme';
+import { useTextColorStyle } from './useTextColorStyle';
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
   color?: ColorName;
-  align?: TextStyle['textAlign'];
+  align?: keyof typeof alignments;
   /** Lowers the variant's limit on the system text size, for text in a fixed space. */
   maxScale?: number;
 }
@@ -20,13 +21,20 @@ export function AppText({
   style,
   ...textProps
 }: AppTextProps): ReactElement {
-  const { colors, fontScale } = useTheme();
+  const { fontScale } = useTheme();
+  const colorStyle = useTextColorStyle(color);
   const fontStyle = getFontStyle(variant, Math.min(fontScale, maxScale));
   return (
     <Text
       allowFontScaling={false}
-      style={[{ ...fontStyle, color: colors[color], textAlign: align }, style]}
+      style={[fontStyle, colorStyle, align && alignments[align], style]}
       {...textProps}
     />
   );
 }
+
+const alignments = StyleSheet.create({
+  left: { textAlign: 'left' },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+});

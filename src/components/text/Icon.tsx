@@ -2,7 +2,7 @@ import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import type { ReactElement } from 'react';
 import { StyleSheet, Text } from 'react-native';
 import type { ColorName } from '@/src/shared/theme/palette';
-import { useTheme } from '@/src/shared/theme/useTheme';
+import { useTextColorStyle } from './useTextColorStyle';
 
 export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
 
@@ -17,14 +17,14 @@ interface IconProps {
  * this is plain text: the icon set's own component adds two class components and a font lookup to each icon.
  */
 export function Icon({ name, size = 24, color = 'accent' }: IconProps): ReactElement {
-  const { colors } = useTheme();
+  const colorStyle = useTextColorStyle(color);
 
   return (
     <Text
       aria-hidden
       selectable={false}
       allowFontScaling={false}
-      style={[styles.icon, { fontSize: size, color: colors[color] }]}
+      style={[styles.icon, colorStyle, { fontSize: size }]}
     >
       {String.fromCodePoint(Number(MaterialCommunityIcons.glyphMap[name]))}
     </Text>

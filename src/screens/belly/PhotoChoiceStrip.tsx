@@ -56,6 +56,7 @@ export function PhotoChoiceStrip({
         data={photos}
         getItemLayout={(_photos, index) => ({ length: CHOICE_WIDTH, offset: CHOICE_WIDTH * index, index })}
         initialScrollIndex={initialIndex}
+        initialNumToRender={visibleCount + 1}
         windowSize={3}
         renderItem={({ item: { id, fileName, pregnancy, date }, index }) => (
           <PressableView

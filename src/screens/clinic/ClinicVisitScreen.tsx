@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { StatisticCard } from '@/src/components/cards/StatisticCard';
 import { CallButton } from '@/src/components/care/CallButton';
 import { ScreenHeader } from '@/src/components/headers/ScreenHeader';
+import { AfterFirstFrame } from '@/src/components/layout/AfterFirstFrame';
 import { ScrollContent } from '@/src/components/layout/ScrollContent';
 import { useActiveBabies } from '@/src/shared/babies/useBabies';
 import { countDaysBetween } from '@/src/shared/dates/calendarDate';
@@ -62,8 +63,10 @@ export function ClinicVisitScreen({ navigation }: RootScreenProps<'ClinicVisit'>
         </View>
         {babyCards.length > 1 && <View style={styles.statistics}>{babyCards}</View>}
         <ClinicRecordsCard />
-        <QuestionsCard />
-        <ReturnDatesCard />
+        <AfterFirstFrame>
+          <QuestionsCard />
+          <ReturnDatesCard />
+        </AfterFirstFrame>
       </ScrollContent>
     </>
   );

@@ -11,10 +11,12 @@ import { formatShortDate } from '@/src/shared/dates/dateText';
 import { formatDiaryTitle, formatOwnTitle, formatSpokenEntryDate } from '@/src/shared/diary/diaryLabels';
 import { PHOTO_TYPE } from '@/src/shared/diary/diaryRecords';
 import type { DiarySummary } from '@/src/shared/diary/diarySummary';
+import { createEntryQuery } from '@/src/shared/diary/useDiary';
 import { joinLabels } from '@/src/shared/i18n/textFormat';
 import { useRootNavigation } from '@/src/shared/navigation/useRootNavigation';
 import { formatWeekLabel } from '@/src/shared/pregnancy/gestationLabels';
 import { usePregnancy, usePregnancyPolicy } from '@/src/shared/pregnancy/usePregnancy';
+import { usePregnancyPrefetch } from '@/src/shared/pregnancy/usePregnancyQuery';
 import { SPACING } from '@/src/shared/theme/metrics';
 import { useTheme } from '@/src/shared/theme/useTheme';
 import { DirectionalText } from './DirectionalText';
@@ -53,6 +55,7 @@ export function DiaryEntryCard({ summary }: DiaryEntryCardProps): ReactElement {
   const pregnancy = usePregnancy();
   const { arePhotosVisible } = usePregnancyPolicy();
   const navigation = useRootNavigation();
+  const prefetchQuery = usePregnancyPrefetch();
   const isTextOnly = photos.length === 0;
   const hasMosaic = !isTextOnly && arePhotosVisible;
   // A title derived from hidden photos would say what they show.
@@ -68,6 +71,7 @@ export function DiaryEntryCard({ summary }: DiaryEntryCardProps): ReactElement {
         !isTextOnly && PHOTO_TYPE.formatCount(photos.length),
         isExcludedFromBook === 1 && t`Left out of the book`,
       )}
+      onPressIn={() => prefetchQuery(createEntryQuery(id))}
       onPress={() => navigation.navigate('DiaryEntry', { entryId: id })}
     >
       <Card style={[styles.card, isTextOnly && { backgroundColor: colors.surfaceTint }]}>

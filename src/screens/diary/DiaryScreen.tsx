@@ -8,13 +8,15 @@ import { SearchField } from '@/src/components/fields/SearchField';
 import { ScreenHeader } from '@/src/components/headers/ScreenHeader';
 import { Row } from '@/src/components/layout/Row';
 import { canComparePhotos, useBellyPhotos } from '@/src/shared/belly/useBellyPhotos';
+import { BOOK_QUERY } from '@/src/shared/book/useBook';
 import type { GalleryKind } from '@/src/shared/diary/diaryPhotos';
 import type { DiarySummary } from '@/src/shared/diary/diarySummary';
 import { useAddedItem } from '@/src/shared/diary/useAddedItem';
-import { useDiarySummaries } from '@/src/shared/diary/useDiary';
+import { createDatedPhotosQuery, useDiarySummaries } from '@/src/shared/diary/useDiary';
 import { useBackButton } from '@/src/shared/hooks/useBackButton';
 import { useRootNavigation } from '@/src/shared/navigation/useRootNavigation';
 import { usePregnancyPolicy } from '@/src/shared/pregnancy/usePregnancy';
+import { usePregnancyPrefetch } from '@/src/shared/pregnancy/usePregnancyQuery';
 import { DiaryEntriesSection } from './DiaryEntriesSection';
 import { DiarySearchResults } from './DiarySearchResults';
 import { PhotoGallery } from './PhotoGallery';
@@ -51,6 +53,7 @@ function CompareButton(): ReactElement | null {
 
 export function DiaryScreen(): ReactElement {
   const navigation = useRootNavigation();
+  const prefetchQuery = usePregnancyPrefetch();
   const summaries = useDiarySummaries().data;
   const hasEntries = Boolean(summaries?.length);
   const views = useAvailableViews(summaries);
@@ -102,6 +105,7 @@ export function DiaryScreen(): ReactElement {
               <IconButton
                 icon="book-open-page-variant-outline"
                 label={t`Your book`}
+                onPressIn={() => prefetchQuery(BOOK_QUERY)}
                 onPress={() => navigation.navigate('Book')}
               />
             </>
@@ -117,6 +121,9 @@ export function DiaryScreen(): ReactElement {
                 aria-checked={option === view}
                 label={t(VIEW_LABELS[option])}
                 isActive={option === view}
+                onPressIn={() =>
+                  option !== 'entries' && prefetchQuery(createDatedPhotosQuery({ kind: option }))
+                }
                 onPress={() => setSelectedView(option)}
               />
             ))}

@@ -1,5 +1,5 @@
 import { t } from '@lingui/core/macro';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
 import { FLOATING_ACTIONS_CLEARANCE } from '@/src/components/buttons/FloatingActions';
 import { PressableView } from '@/src/components/buttons/PressableView';
@@ -17,12 +17,12 @@ import { BagProgressPanel } from './BagProgressPanel';
 /** It counts each section's heading and end as a row too. */
 const INITIAL_ROW_COUNT = 14;
 
-interface BagRowProps {
-  item: BagItemFields;
+interface BagRowProps extends BagItemFields {
   onChange: (item: BagItemFields) => void;
 }
 
-function BagRow({ item, onChange }: BagRowProps): ReactElement {
+/** The item's fields are separate props, so that a tap renders only its own row again. */
+const BagRow = memo(function BagRow({ onChange, ...item }: BagRowProps): ReactElement {
   const navigation = useRootNavigation();
   const itemTitle = formatBagItemTitle(item);
 
@@ -44,7 +44,7 @@ function BagRow({ item, onChange }: BagRowProps): ReactElement {
       </PressableView>
     </View>
   );
-}
+});
 
 interface BagListProps extends Pick<BagRowProps, 'onChange'> {
   items: BagItemFields[];
@@ -68,7 +68,7 @@ export function BagList({ items, onChange }: BagListProps): ReactElement {
       )}
       renderItem={({ item, index, section }) => (
         <CardSlice isFirst={index === 0} isLast={index === section.data.length - 1}>
-          <BagRow item={item} onChange={onChange} />
+          <BagRow {...item} onChange={onChange} />
         </CardSlice>
       )}
       stickySectionHeadersEnabled={false}

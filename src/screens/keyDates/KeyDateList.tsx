@@ -14,7 +14,7 @@ import { SPACING } from '@/src/shared/theme/metrics';
 import { KeyDateHeading } from './KeyDateHeading';
 import { KeyDateRow } from './KeyDateRow';
 
-const ROWS_PER_SCREEN = 14;
+const ROWS_PER_SCREEN = 12;
 
 /** Rows vary in height, so those above the opening row must be rendered first. With more, the list opens at its top. */
 const MAX_OPENING_INDEX = 60;

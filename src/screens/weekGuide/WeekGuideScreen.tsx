@@ -34,7 +34,7 @@ function WeekPages({ initialWeek }: WeekPagesProps): ReactElement {
   const dragOffset = useSharedValue(0);
 
   function selectWeek(newWeek: number): void {
-    if (newWeek === week || !isGuideWeek(newWeek)) return;
+    if (!isGuideWeek(newWeek)) return;
     playSelectionHaptic();
     setWeek(newWeek);
   }

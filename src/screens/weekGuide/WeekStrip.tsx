@@ -1,5 +1,5 @@
 import { t } from '@lingui/core/macro';
-import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
+import { useDeferredValue, useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { PressableView } from '@/src/components/buttons/PressableView';
@@ -11,23 +11,29 @@ import { WEEK_TEXTS } from '@/src/shared/weekGuide/weekTexts';
 
 /** An odd number, so that one is in the middle. */
 const VISIBLE_WEEK_COUNT = 7;
+const ALL_WEEKS = WEEK_TEXTS.map(({ week }) => week);
+
+function getFirstVisibleWeek(centeredWeek: number): number {
+  const lastStart = ALL_WEEKS.length - VISIBLE_WEEK_COUNT;
+  return Math.min(Math.max(centeredWeek - (VISIBLE_WEEK_COUNT - 1) / 2, 0), lastStart);
+}
 
 interface WeekButtonProps {
   week: number;
   width: number;
   isSelected: boolean;
   isCurrent: boolean;
-  onPress: () => void;
+  onSelect: (week: number) => void;
 }
 
-function WeekButton({ week, width, isSelected, isCurrent, onPress }: WeekButtonProps): ReactElement {
+function WeekButton({ week, width, isSelected, isCurrent, onSelect }: WeekButtonProps): ReactElement {
   const { colors } = useTheme();
   return (
     <PressableView
       role="radio"
       aria-checked={isSelected}
       aria-label={isCurrent ? t`Week ${week}, this week` : t`Week ${week}`}
-      onPress={onPress}
+      onPress={() => onSelect(week)}
       style={[styles.button, { width }]}
     >
       <View
@@ -58,10 +64,12 @@ export function WeekStrip({ selectedWeek, currentWeek, onSelect }: WeekStripProp
   const isMotionReduced = useReducedMotion();
   const scrollView = useRef<ScrollView>(null);
   const isLaidOut = useRef(false);
+  const isAfterFirstFrame = useDeferredValue(true, false);
+  const firstWeek = isAfterFirstFrame ? 0 : getFirstVisibleWeek(selectedWeek);
+  const weeks = isAfterFirstFrame ? ALL_WEEKS : ALL_WEEKS.slice(firstWeek, firstWeek + VISIBLE_WEEK_COUNT);
 
   function centerWeek(week: number, animated: boolean): void {
-    const firstVisibleWeek = Math.max(week - (VISIBLE_WEEK_COUNT - 1) / 2, 0);
-    scrollView.current?.scrollTo({ x: firstVisibleWeek * buttonWidth, animated });
+    scrollView.current?.scrollTo({ x: getFirstVisibleWeek(week) * buttonWidth, animated });
   }
 
   const followSelection = useEffectEvent((week: number) => {
@@ -77,19 +85,20 @@ export function WeekStrip({ selectedWeek, currentWeek, onSelect }: WeekStripProp
       horizontal
       showsHorizontalScrollIndicator={false}
       snapToInterval={buttonWidth}
+      contentContainerStyle={{ width: ALL_WEEKS.length * buttonWidth, paddingLeft: firstWeek * buttonWidth }}
       onContentSizeChange={() => {
         isLaidOut.current = true;
         centerWeek(selectedWeek, false);
       }}
     >
-      {WEEK_TEXTS.map(({ week }) => (
+      {weeks.map((week) => (
         <WeekButton
           key={week}
           week={week}
           width={buttonWidth}
           isSelected={week === selectedWeek}
           isCurrent={week === currentWeek}
-          onPress={() => onSelect(week)}
+          onSelect={onSelect}
         />
       ))}
     </ScrollView>

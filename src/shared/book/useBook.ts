@@ -1,13 +1,13 @@
 import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
 import { useAllBabies } from '@/src/shared/babies/useBabies';
-import type { BookDesignFields } from '@/src/shared/bookDesign/bookDesignRecord';
+import type { BookDesign, BookDesignFields } from '@/src/shared/bookDesign/bookDesignRecord';
 import { useStorageMutation } from '@/src/shared/database/useStorage';
 import { useLocalClock } from '@/src/shared/dates/useToday';
 import type { DatedPhoto } from '@/src/shared/diary/diaryPhotos';
 import { getPhotoUri } from '@/src/shared/diary/photoFiles';
 import { DIARY_KEY } from '@/src/shared/diary/useDiary';
 import { usePregnancy, usePregnancyPolicy } from '@/src/shared/pregnancy/usePregnancy';
-import { usePregnancyQuery } from '@/src/shared/pregnancy/usePregnancyQuery';
+import { usePregnancyQuery, type PregnancyQuery } from '@/src/shared/pregnancy/usePregnancyQuery';
 import { useServices } from '@/src/shared/services/useServices';
 import { useSettings } from '@/src/shared/settings/useSettings';
 import type { BookFront, BookPreferences } from './Book';
@@ -18,12 +18,21 @@ import {
   selectBookDiary,
   updateBookDesign,
   updateEntryExclusion,
+  type BookDiary,
   type EntryExclusion,
 } from './bookRepository';
 import { buildBookFront } from './buildBook';
 
 /** Under the diary's key, so that every change to an entry refreshes it. */
 const BOOK_KEY = [...DIARY_KEY, 'book'];
+
+export const BOOK_QUERY: PregnancyQuery<BookDiary & { bookDesigns: BookDesign[] }> = {
+  queryKey: BOOK_KEY,
+  selectData: async (database, pregnancyId) => ({
+    ...(await selectBookDiary(database, pregnancyId)),
+    bookDesigns: await selectBookDesigns(database, pregnancyId),
+  }),
+};
 
 export interface OpenBook {
   /** Only the screens that show sections build them. */
@@ -43,13 +52,7 @@ export function useBook(): Pick<UseQueryResult, 'error' | 'refetch'> & { data: O
   const babies = useAllBabies();
   const { weightUnit, babyDrawingVisible } = useSettings();
   const { uses24HourClock } = useLocalClock();
-  const { data, error, refetch } = usePregnancyQuery({
-    queryKey: BOOK_KEY,
-    selectData: async (database, pregnancyId) => ({
-      ...(await selectBookDiary(database, pregnancyId)),
-      bookDesigns: await selectBookDesigns(database, pregnancyId),
-    }),
-  });
+  const { data, error, refetch } = usePregnancyQuery(BOOK_QUERY);
   if (!data) return { data, error, refetch };
 
   const records = selectBookRecords({ ...data, pregnancies: [pregnancy], babies }, pregnancy.id);

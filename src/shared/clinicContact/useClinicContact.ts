@@ -17,8 +17,10 @@ function selectClinicContact(database: SqlConnection, pregnancyId: string): Prom
   return selectFirstRow(database, 'SELECT * FROM clinic_contact WHERE pregnancyId = ?', [pregnancyId]);
 }
 
+export const CLINIC_CONTACT_QUERY = { queryKey: CLINIC_CONTACT_KEY, selectData: selectClinicContact };
+
 export function useClinicContact(): UseQueryResult<ClinicContact | null> {
-  return usePregnancyQuery({ queryKey: CLINIC_CONTACT_KEY, selectData: selectClinicContact });
+  return usePregnancyQuery(CLINIC_CONTACT_QUERY);
 }
 
 export function useSaveClinicContact(): UseMutationResult<void, Error, RowFields<ClinicContact>> {

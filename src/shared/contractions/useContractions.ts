@@ -4,7 +4,11 @@ import { selectFirstRow } from '@/src/shared/database/sql';
 import { useSaveRecord } from '@/src/shared/database/useSaveRecord';
 import { useUndoableDelete } from '@/src/shared/database/useUndoableDelete';
 import type { RowFields } from '@/src/shared/database/versionedRows';
-import { useOptimisticRecords, type OptimisticRecords } from '@/src/shared/pregnancy/useOptimisticRecords';
+import {
+  createRecordsQuery,
+  useOptimisticRecords,
+  type OptimisticRecords,
+} from '@/src/shared/pregnancy/useOptimisticRecords';
 import { usePregnancyQuery } from '@/src/shared/pregnancy/usePregnancyQuery';
 import type { SqlConnection } from '@/src/shared/services/Sqlite';
 import { CONTRACTION_TYPE, type Contraction } from './contractionRecord';
@@ -13,8 +17,10 @@ import { WATER_BREAK_TYPE, type WaterBreak } from './waterBreakRecord';
 const CONTRACTIONS_KEY = ['contractions'];
 const WATER_BREAK_KEY = ['waterBreak'];
 
+export const CONTRACTIONS_QUERY = createRecordsQuery(CONTRACTIONS_KEY, CONTRACTION_TYPE);
+
 export function useContractions(): OptimisticRecords<Contraction> {
-  return useOptimisticRecords(CONTRACTIONS_KEY, CONTRACTION_TYPE);
+  return useOptimisticRecords(CONTRACTIONS_QUERY, CONTRACTION_TYPE);
 }
 
 export function useSaveContraction(): UseMutationResult<void, Error, RowFields<Contraction>> {
@@ -33,8 +39,10 @@ function selectWaterBreak(database: SqlConnection, pregnancyId: string): Promise
   return selectFirstRow(database, 'SELECT * FROM water_break WHERE pregnancyId = ?', [pregnancyId]);
 }
 
+export const WATER_BREAK_QUERY = { queryKey: WATER_BREAK_KEY, selectData: selectWaterBreak };
+
 export function useWaterBreak(): UseQueryResult<WaterBreak | null> {
-  return usePregnancyQuery({ queryKey: WATER_BREAK_KEY, selectData: selectWaterBreak });
+  return usePregnancyQuery(WATER_BREAK_QUERY);
 }
 
 export function useSaveWaterBreak(): UseMutationResult<void, Error, RowFields<WaterBreak>> {

@@ -34,6 +34,13 @@ export function useStorageQuery<Data>(query: StorageQuery<Data>): UseQueryResult
   return useQuery(buildQueryOptions(useStorage(), query));
 }
 
+/** Returns a function that starts to load a query. Call it as a finger touches the control that opens the query's screen. */
+export function usePrefetch(): (query: StorageQuery<unknown>) => void {
+  const storage = useStorage();
+  const queryClient = useQueryClient();
+  return (query) => void queryClient.prefetchQuery(buildQueryOptions(storage, query));
+}
+
 /** The mutation settles only after the mounted queries under `invalidatedKeys` hold the new data. */
 export function useStorageMutation<Input, Result = void>(
   invalidatedKeys: QueryKey[],

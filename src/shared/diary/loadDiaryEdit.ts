@@ -34,7 +34,7 @@ function getRevision({ updatedAt, photos }: DiaryEntryWithPhotos): string {
   return JSON.stringify([updatedAt, ...photos.map(({ id }) => id)]);
 }
 
-function startNewEdit(pregnancyId: string, date: IsoDate | null, entryId = createUuid()): DiaryEdit {
+export function startNewEdit(pregnancyId: string, date: IsoDate | null, entryId = createUuid()): DiaryEdit {
   const values = { ...BLANK_ENTRY_FIELDS, date, photos: [] };
   return {
     pregnancyId,

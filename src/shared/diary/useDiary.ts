@@ -11,7 +11,7 @@ import type { DatedPhoto, DiaryEntryWithPhotos, PhotoFilter } from './diaryPhoto
 import { selectDatedPhotos, selectDiarySummaries, selectEntry, selectEntryTexts } from './diaryRepository';
 import { buildSearchIndex, type SearchIndex } from './diarySearch';
 import type { DiarySummary } from './diarySummary';
-import { loadDiaryEdit, type DiaryEdit } from './loadDiaryEdit';
+import { loadDiaryEdit, startNewEdit, type DiaryEdit } from './loadDiaryEdit';
 
 export const DIARY_KEY = ['diary'];
 export const DRAFTS_KEY = [...DIARY_KEY, 'drafts'];
@@ -41,20 +41,28 @@ export function useLatestDiarySummary(): UseQueryResult<DiarySummary | null> {
   return usePregnancyQuery(createLatestSummaryQuery(useToday()));
 }
 
-/** The data is null for a missing entry. */
-export function useDiaryEntry(entryId: string): UseQueryResult<DiaryEntryWithPhotos | null> {
-  return usePregnancyQuery({
+export function createEntryQuery(entryId: string): PregnancyQuery<DiaryEntryWithPhotos | null> {
+  return {
     queryKey: [...DIARY_KEY, 'entry', entryId],
     selectData: (database) => selectEntry(database, entryId),
-  });
+  };
+}
+
+/** The data is null for a missing entry. */
+export function useDiaryEntry(entryId: string): UseQueryResult<DiaryEntryWithPhotos | null> {
+  return usePregnancyQuery(createEntryQuery(entryId));
+}
+
+export function createDatedPhotosQuery(filter: PhotoFilter): PregnancyQuery<DatedPhoto[]> {
+  return {
+    queryKey: [...DIARY_KEY, 'photos', filter],
+    selectData: (database, pregnancyId) => selectDatedPhotos(database, pregnancyId, filter),
+  };
 }
 
 /** Oldest first. */
 export function useDatedPhotos(filter: PhotoFilter): UseQueryResult<DatedPhoto[]> {
-  return usePregnancyQuery({
-    queryKey: [...DIARY_KEY, 'photos', filter],
-    selectData: (database, pregnancyId) => selectDatedPhotos(database, pregnancyId, filter),
-  });
+  return usePregnancyQuery(createDatedPhotosQuery(filter));
 }
 
 export function useDiarySearchIndex(): UseQueryResult<SearchIndex> {
@@ -81,6 +89,8 @@ export function useDiaryEdit(entryId?: string, date?: IsoDate): UseQueryResult<D
       storage.runOperation((database) =>
         loadDiaryEdit(database, { pregnancyId, entryId, date, defaultDate }),
       ),
+    // A new entry needs nothing from the database.
+    initialData: () => (entryId ? undefined : startNewEdit(pregnancyId, date ?? defaultDate)),
     gcTime: 0,
   });
 }

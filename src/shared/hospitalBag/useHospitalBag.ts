@@ -1,13 +1,19 @@
 import { plural } from '@lingui/core/macro';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useSaveRecord } from '@/src/shared/database/useSaveRecord';
-import { useOptimisticRecords, type OptimisticRecords } from '@/src/shared/pregnancy/useOptimisticRecords';
+import {
+  createRecordsQuery,
+  useOptimisticRecords,
+  type OptimisticRecords,
+} from '@/src/shared/pregnancy/useOptimisticRecords';
 import { usePregnancy } from '@/src/shared/pregnancy/usePregnancy';
 import { offerUndo } from '@/src/shared/stores/undoRun';
 import { BAG_ITEM_TYPE, type BagItem } from './bagItemRecord';
 import { listBagItems, type BagItemFields } from './bagList';
 
 const BAG_ITEMS_KEY = ['bagItems'];
+
+export const BAG_ITEMS_QUERY = createRecordsQuery(BAG_ITEMS_KEY, BAG_ITEM_TYPE);
 
 interface HospitalBag extends OptimisticRecords<BagItem> {
   /** Undefined while loading. */
@@ -16,7 +22,7 @@ interface HospitalBag extends OptimisticRecords<BagItem> {
 
 export function useHospitalBag(): HospitalBag {
   const { id } = usePregnancy();
-  const records = useOptimisticRecords(BAG_ITEMS_KEY, BAG_ITEM_TYPE);
+  const records = useOptimisticRecords(BAG_ITEMS_QUERY, BAG_ITEM_TYPE);
   return { ...records, items: records.query.data && listBagItems(records.query.data, id) };
 }
 

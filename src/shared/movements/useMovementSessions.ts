@@ -1,13 +1,19 @@
 import { plural } from '@lingui/core/macro';
 import type { UseMutationResult } from '@tanstack/react-query';
 import { useUndoableDelete } from '@/src/shared/database/useUndoableDelete';
-import { useOptimisticRecords, type OptimisticRecords } from '@/src/shared/pregnancy/useOptimisticRecords';
+import {
+  createRecordsQuery,
+  useOptimisticRecords,
+  type OptimisticRecords,
+} from '@/src/shared/pregnancy/useOptimisticRecords';
 import { MOVEMENT_SESSION_TYPE, type MovementSession } from './movementSessionRecord';
 
 const MOVEMENT_SESSIONS_KEY = ['movementSessions'];
 
+export const MOVEMENT_SESSIONS_QUERY = createRecordsQuery(MOVEMENT_SESSIONS_KEY, MOVEMENT_SESSION_TYPE);
+
 export function useMovementSessions(): OptimisticRecords<MovementSession> {
-  return useOptimisticRecords(MOVEMENT_SESSIONS_KEY, MOVEMENT_SESSION_TYPE);
+  return useOptimisticRecords(MOVEMENT_SESSIONS_QUERY, MOVEMENT_SESSION_TYPE);
 }
 
 export function useDeleteMovementSession(): UseMutationResult<void, Error, MovementSession> {

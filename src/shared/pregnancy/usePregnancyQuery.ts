@@ -1,5 +1,5 @@
 import type { QueryKey, UseQueryResult } from '@tanstack/react-query';
-import { useStorageQuery, type StorageQuery } from '@/src/shared/database/useStorage';
+import { usePrefetch, useStorageQuery, type StorageQuery } from '@/src/shared/database/useStorage';
 import type { SqlConnection } from '@/src/shared/services/Sqlite';
 import { usePregnancy } from './usePregnancy';
 
@@ -22,4 +22,11 @@ export function scopeQuery<Data>(
 /** Runs `query` for the open pregnancy. */
 export function usePregnancyQuery<Data>(query: PregnancyQuery<Data>): UseQueryResult<Data> {
   return useStorageQuery(scopeQuery(query, usePregnancy().id));
+}
+
+/** Like `usePrefetch`, for the open pregnancy. */
+export function usePregnancyPrefetch(): (query: PregnancyQuery<unknown>) => void {
+  const prefetchQuery = usePrefetch();
+  const { id } = usePregnancy();
+  return (query) => prefetchQuery(scopeQuery(query, id));
 }
