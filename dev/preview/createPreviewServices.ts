@@ -18,28 +18,34 @@ function measureFakeOverhead<Result>(operation: () => Result): Result {
 }
 
 /** Returns fakes whose files and database are mirrored to IndexedDB, with one store for each scenario. */
-async function loadPersistedServices({ scenario, fontScale }: PreviewOptions): Promise<FakeServices> {
+async function loadPersistedServices({
+  scenario,
+  fontScale,
+  persist,
+}: PreviewOptions): Promise<FakeServices> {
   const store = createStore(`tenmoon-${scenario ?? 'setup'}`, 'files');
   const storedEntries = await entries<string, Uint8Array>(store);
   const isFileUri = (key: string): boolean => key.startsWith('file:');
 
-  function mirrorBytes(key: string, bytes: Uint8Array | null): Promise<void> {
-    return bytes ? set(key, bytes, store) : del(key, store);
+  function mirrorFile(key: string, readBytes: () => Uint8Array | null): void {
+    if (persist === 'off') return;
+    measureFakeOverhead(() => {
+      const bytes = readBytes();
+      void (bytes ? set(key, bytes, store) : del(key, store));
+    });
   }
 
   const services = await createFakeServices({
     fontScale,
     fileSystemOptions: {
       initialFiles: storedEntries.filter(([key]) => isFileUri(key)),
-      onFileChange: (uri, bytes) => void measureFakeOverhead(() => mirrorBytes(uri, bytes)),
+      onFileChange: (uri, bytes) => mirrorFile(uri, () => bytes),
     },
     sqliteOptions: {
       initialDatabases: Object.fromEntries(storedEntries.filter(([key]) => !isFileUri(key))),
       onChange(name) {
         const { sqlite } = services;
-        void measureFakeOverhead(() =>
-          mirrorBytes(name, sqlite.listDatabases().includes(name) ? sqlite.exportDatabase(name) : null),
-        );
+        mirrorFile(name, () => (sqlite.listDatabases().includes(name) ? sqlite.exportDatabase(name) : null));
       },
     },
   });

@@ -16,6 +16,8 @@ const previewOptionsSchema = z.object({
   today: z.iso.date().optional(),
   scenario: z.enum(SCENARIOS).optional(),
   fault: z.enum(FAULTS).optional(),
+  /** `off` leaves the stored scenario unchanged, so a reload discards every change. */
+  persist: z.literal('off').optional(),
   fontScale: z.coerce.number().positive().optional(),
 });
 

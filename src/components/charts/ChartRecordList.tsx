@@ -28,7 +28,7 @@ export function ChartRecordList<Item extends { id: string }>({
       ref={listRef}
       data={[...records].reverse()}
       initialNumToRender={INITIAL_ROW_COUNT}
-      windowSize={5}
+      windowSize={3}
       ListHeaderComponent={<View style={styles.header}>{children}</View>}
       renderItem={({ item, index }) => (
         <CardSlice isFirst={index === 0} isLast={index === records.length - 1}>

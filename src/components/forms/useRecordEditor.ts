@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { UseMutationResult } from '@tanstack/react-query';
+import { notifyManager, type UseMutationResult } from '@tanstack/react-query';
 import { useState, type ComponentProps } from 'react';
 import {
   useForm,
@@ -79,7 +79,8 @@ export function useRecordEditor<Row extends RecordRow, Input extends FieldValues
   return {
     form,
     footerProps: {
-      onSave: () => submitForm(closeScreen),
+      // The queries notify first, so the screen behind is uncovered with the record already in it.
+      onSave: () => submitForm(() => notifyManager.schedule(closeScreen)),
       isBusy: saveMutation.isPending,
       saveError: saveMutation.error,
       deleteError: deleteMutation.error,

@@ -45,6 +45,11 @@ function TargetAwareRow(
   );
 }
 
+/** As a hook's result, the array is memoized apart from the target that is looked up in it. */
+function useCalendarItems(): CalendarItem[] {
+  return buildCalendarItems(usePregnancy());
+}
+
 interface CalendarListProps {
   /** The row that stays centered when the list's height changes. Null leaves the scroll position alone. */
   target: CalendarTarget | null;
@@ -55,7 +60,7 @@ interface CalendarListProps {
 /** Half a list of space before and after the rows makes `index × rowHeight` the offset that centers a row. */
 export function CalendarList({ target, onPressDate, onCenterDateChange }: CalendarListProps): ReactElement {
   const theme = useTheme();
-  const pregnancy = usePregnancy();
+  const { dueDate } = usePregnancy();
   const region = useRegion();
   const systemRegionCode = useSystemRegionCode();
   const marksByDate = useDayMarks();
@@ -65,11 +70,11 @@ export function CalendarList({ target, onPressDate, onCenterDateChange }: Calend
   const [listHeight, setListHeight] = useState(window.height * ESTIMATED_HEIGHT_SHARE);
   const [hasContent, setHasContent] = useState(false);
 
-  const items = buildCalendarItems(pregnancy);
+  const items = useCalendarItems();
   const rowHeight = getCalendarRowHeight(theme);
   const visibleRowCount = Math.ceil(listHeight / rowHeight);
   const boundaryHeight = Math.max(Math.round((listHeight - rowHeight) / 2), 0);
-  const targetDate = target && clampDate(target.date, getCalendarRange(pregnancy.dueDate));
+  const targetDate = target && clampDate(target.date, getCalendarRange(dueDate));
   const targetIndex = items.findIndex((item) => item.key === targetDate);
   const [initialScrollIndex] = useState(Math.max(targetIndex - Math.ceil(boundaryHeight / rowHeight), 0));
 

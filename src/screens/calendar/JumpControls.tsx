@@ -24,6 +24,25 @@ interface JumpControlsProps {
   onChange: (jump: CalendarJump) => void;
 }
 
+interface MonthChipProps extends Pick<JumpControlsProps, 'onChange'> {
+  month: number;
+  isSelected: boolean;
+}
+
+function MonthChip({ month, isSelected, onChange }: MonthChipProps): ReactElement {
+  return (
+    <Chip
+      role="radio"
+      aria-label={formatMonthTitle(month)}
+      aria-checked={isSelected}
+      label={formatInteger(month)}
+      isActive={isSelected}
+      onPress={() => onChange({ type: 'month', month })}
+      style={styles.month}
+    />
+  );
+}
+
 /** The controls that adjust the open jump. A date jump has none: its chip reopens the picker. */
 export function JumpControls({ jump, onChange }: JumpControlsProps): ReactElement | null {
   switch (jump.type) {
@@ -44,16 +63,7 @@ export function JumpControls({ jump, onChange }: JumpControlsProps): ReactElemen
       return (
         <View role="radiogroup" aria-label={t`Pregnancy month`} style={styles.months}>
           {MONTH_NUMBERS.map((month) => (
-            <Chip
-              key={month}
-              role="radio"
-              aria-label={formatMonthTitle(month)}
-              aria-checked={month === jump.month}
-              label={formatInteger(month)}
-              isActive={month === jump.month}
-              onPress={() => onChange({ ...jump, month })}
-              style={styles.month}
-            />
+            <MonthChip key={month} month={month} isSelected={month === jump.month} onChange={onChange} />
           ))}
         </View>
       );
