@@ -9,8 +9,14 @@ import { PhoneFrame } from './preview/PhoneFrame';
 import { parsePreviewOptions } from './preview/previewOptions';
 
 const MAX_PHONE_WIDTH = 500;
-/** On a phone, a multiline input grows with its text, and SVG text defaults to the system font. */
-const PHONE_STYLESHEET = 'textarea { field-sizing: content } svg { font-family: sans-serif }';
+/**
+ * On a phone, a multiline input grows with its text, SVG text defaults to the system font, and a covered screen keeps
+ * its layout.
+ */
+const PHONE_STYLESHEET = `
+  textarea { field-sizing: content }
+  svg { font-family: sans-serif }
+  [aria-hidden='true'][style*='display: none'] { display: flex !important; content-visibility: hidden }`;
 
 async function startPreview(): Promise<void> {
   if (window.innerWidth > MAX_PHONE_WIDTH) return registerRootComponent(PhoneFrame);

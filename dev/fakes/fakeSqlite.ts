@@ -31,9 +31,9 @@ function queryRows<Row>(database: Database, source: string, parameters: SqlValue
     // `getAsObject` would decode the column names again for each row.
     const columnNames = statement.getColumnNames();
     while (statement.step()) {
-      rows.push(
-        Object.fromEntries(statement.get().map((value, index) => [columnNames[index], value])) as Row,
-      );
+      const row: Record<string, unknown> = {};
+ statement.get().forEach((value, index) => (row[columnNames[index]!] = value));
+ rows.push(row as Row);
     }
     return rows;
   } finally {

@@ -44,16 +44,16 @@ export function RootNavigator({ destination, onReady }: RootNavigatorProps): Rea
   // Null before Setup. A new id closes every screen of the previous pregnancy.
   const pregnancy = useContext(PregnancyContext);
 
-  function finishLaunch(): void {
-    trackFocusedRoute();
-    hideSplashScreen();
-    onReady();
-  }
-
   function trackFocusedRoute(): void {
     const routeKey = container.getCurrentRoute()?.key;
     if (routeKey !== focusedRouteKey.current) updateToastForNewRoute();
     focusedRouteKey.current = routeKey;
+  }
+
+  function finishLaunch(): void {
+    trackFocusedRoute();
+    hideSplashScreen();
+    onReady();
   }
 
   const baseTheme = isDark ? DarkTheme : DefaultTheme;

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { AfterFirstFrame } from '@/src/components/layout/AfterFirstFrame';
 import { Icon } from '@/src/components/text/Icon';
 import { RADIUS } from '@/src/shared/theme/metrics';
 import { useTheme } from '@/src/shared/theme/useTheme';
@@ -19,7 +20,9 @@ export function PhotoThumbnail({ fileName, size }: PhotoThumbnailProps): ReactEl
       {fileName === null ? (
         <Icon name="format-quote-open" size={size * 0.6} />
       ) : (
-        <StoredPhoto fileName={fileName} contentFit="cover" />
+        <AfterFirstFrame>
+          <StoredPhoto fileName={fileName} contentFit="cover" />
+        </AfterFirstFrame>
       )}
     </View>
   );

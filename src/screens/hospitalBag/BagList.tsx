@@ -15,7 +15,7 @@ import { MIN_TOUCH_SIZE, SPACING } from '@/src/shared/theme/metrics';
 import { BagProgressPanel } from './BagProgressPanel';
 
 /** It counts each section's heading and end as a row too. */
-const INITIAL_ROW_COUNT = 14;
+const INITIAL_ROW_COUNT = 11;
 
 interface BagRowProps extends BagItemFields {
   onChange: (item: BagItemFields) => void;

@@ -37,15 +37,16 @@ export function DatingSection({ form, formatPreview }: DatingSectionProps): Reac
   const { method } = input;
   const preview = dating && formatPreview(dating.dueDate);
   useAnnouncement(preview);
+  const dateKey = getDateKey(method);
   return (
     <>
       <DatingMethodField value={method} onChange={(value) => updateInput({ method: value })} />
       <Card>
         <DateField
           label={t(DATE_LABELS[method])}
-          value={input.dates[getDateKey(method)] ?? null}
+          value={input.dates[dateKey] ?? null}
           range={range.firstDate <= range.lastDate ? range : undefined}
-          onChange={(date) => updateInput({ dates: { ...input.dates, [getDateKey(method)]: date } })}
+          onChange={(date) => updateInput({ dates: { ...input.dates, [dateKey]: date } })}
           error={error}
         />
         {method === 'transfer' && (

@@ -5,6 +5,8 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { PressableView } from '@/src/components/buttons/PressableView';
 import { AppText } from '@/src/components/text/AppText';
 import { Icon, type IconName } from '@/src/components/text/Icon';
+import { useBellyPhotosQuery } from '@/src/shared/belly/useBellyPhotos';
+import { usePrefetch } from '@/src/shared/database/useStorage';
 import { useRootNavigation } from '@/src/shared/navigation/useRootNavigation';
 import { RADIUS, SPACING } from '@/src/shared/theme/metrics';
 import { useTheme } from '@/src/shared/theme/useTheme';
@@ -18,9 +20,10 @@ interface QuickActionButtonProps {
   icon: IconName;
   label: string;
   onPress: () => void;
+  onPressIn?: () => void;
 }
 
-function QuickActionButton({ icon, label, onPress }: QuickActionButtonProps): ReactElement {
+function QuickActionButton({ icon, label, ...pressProps }: QuickActionButtonProps): ReactElement {
   const { colors, isLargeText, isNarrow } = useTheme();
   const { width } = useWindowDimensions();
   const labelProps =
@@ -30,7 +33,7 @@ function QuickActionButton({ icon, label, onPress }: QuickActionButtonProps): Re
   return (
     <PressableView
       aria-label={label}
-      onPress={onPress}
+      {...pressProps}
       style={[styles.button, isLargeText && styles.wideButton]}
     >
       <View
@@ -52,6 +55,8 @@ interface QuickActionsProps {
 /** The actions, then More: in one row, or in two when text is large. */
 export function QuickActions({ actionIds }: QuickActionsProps): ReactElement {
   const navigation = useRootNavigation();
+  const prefetchQuery = usePrefetch();
+  const bellyPhotosQuery = useBellyPhotosQuery();
   return (
     <View style={styles.row}>
       {actionIds.map((actionId) => {
@@ -61,6 +66,7 @@ export function QuickActions({ actionIds }: QuickActionsProps): ReactElement {
             key={actionId}
             icon={icon}
             label={t(label)}
+            onPressIn={() => actionId === 'bellyPhoto' && prefetchQuery(bellyPhotosQuery)}
             onPress={() => navigation.dispatch(CommonActions.navigate(destination.name, destination.params))}
           />
         );

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { ChartCard } from '@/src/components/charts/ChartCard';
 import { LineChart } from '@/src/components/charts/LineChart';
 import { hasTwins } from '@/src/shared/babies/babyRecord';
@@ -25,7 +25,9 @@ interface WeightChartCardProps {
   weights: ShownWeight[];
 }
 
-export function WeightChartCard({ weights }: WeightChartCardProps): ReactElement | null {
+export function WeightChartCard(props: WeightChartCardProps): ReactElement | null {
+ // A saved weight's row does not wait for the graph.
+ const weights = useDeferredValue(props.weights);
   const timeline = usePregnancy();
   const { areReferencesVisible } = usePregnancyPolicy();
   const settings = useSettings();

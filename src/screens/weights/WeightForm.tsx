@@ -46,7 +46,7 @@ export function WeightForm({ initialWeight, initialBabyNumber, defaultDate }: We
   const pregnancy = usePregnancy();
   // The field must change its unit in the same render as its text, before the setting is stored.
   const [weightUnit, setWeightUnit] = useState(useSettings().weightUnit);
-  const settingsMutation = useSaveSettings();
+  const { mutate: saveSettings, error: settingsError } = useSaveSettings();
   const [storedRow] = useState(initialWeight);
   const [babyNumber, setBabyNumber] = useState(storedRow ? storedRow.babyNumber : initialBabyNumber);
   const subject: WeightSubject = babyNumber === null ? 'mother' : 'baby';
@@ -87,7 +87,7 @@ export function WeightForm({ initialWeight, initialBabyNumber, defaultDate }: We
     resetField('value', { defaultValue: createMeasureInput(nextMeasure, storedRow?.value) });
     if (keepsTypedText) value.field.onChange(value.field.value);
     setWeightUnit(nextUnit);
-    settingsMutation.mutate({ weightUnit: nextUnit });
+    saveSettings({ weightUnit: nextUnit });
   }
 
   function startNextWeight(saved: Pick<WeightRecord, 'date' | 'value'>): void {
@@ -114,7 +114,7 @@ export function WeightForm({ initialWeight, initialBabyNumber, defaultDate }: We
             autoFocus={!storedRow}
           />
           <WeightUnitSwitch subject={subject} value={weightUnit} onChange={changeUnit} />
-          <SaveError error={settingsMutation.error} />
+          <SaveError error={settingsError} />
           <RecordDateField
             weekLabel={date.field.value && formatWeightWeek(pregnancy, { subject, date: date.field.value })}
             value={date.field.value}

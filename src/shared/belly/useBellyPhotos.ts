@@ -1,5 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useStorageQuery } from '@/src/shared/database/useStorage';
+import { useStorageQuery, type StorageQuery } from '@/src/shared/database/useStorage';
 import { selectDatedPhotos } from '@/src/shared/diary/diaryRepository';
 import { DIARY_KEY } from '@/src/shared/diary/useDiary';
 import type { Pregnancy } from '@/src/shared/pregnancy/pregnancyRecord';
@@ -30,12 +30,12 @@ async function selectBellyPhotos(database: SqlConnection, pregnancy: Pregnancy):
   return photos.map((photo) => ({ ...photo, pregnancy }));
 }
 
-export function useBellyPhotos(): UseQueryResult<BellyPhotos> {
+export function useBellyPhotosQuery(): StorageQuery<BellyPhotos> {
   const openPregnancy = usePregnancy();
   const { revealedPregnancyIds } = useSettings();
   const pregnancies = usePregnancies().data ?? [];
   const earlierPregnancies = listComparablePregnancies(pregnancies, openPregnancy, revealedPregnancyIds);
-  return useStorageQuery({
+  return {
     queryKey: [...DIARY_KEY, 'belly', openPregnancy, earlierPregnancies],
     async selectData(database) {
       const earlierSeries: BellySeries[] = [];
@@ -45,5 +45,9 @@ export function useBellyPhotos(): UseQueryResult<BellyPhotos> {
       }
       return { photos: await selectBellyPhotos(database, openPregnancy), earlierSeries };
     },
-  });
+  };
+}
+
+export function useBellyPhotos(): UseQueryResult<BellyPhotos> {
+  return useStorageQuery(useBellyPhotosQuery());
 }

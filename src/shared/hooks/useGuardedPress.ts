@@ -35,7 +35,8 @@ export function useGuardedPress(onPress: () => void): (event?: GestureResponderE
   return (event) => {
     if (!event?.nativeEvent.pageY) return onPress();
     // The native timestamp is that of the touch, even if a render delayed its delivery. The web has only the other.
-    const { pageX: x, pageY: y, timestamp = event.timeStamp } = event.nativeEvent;
+    const { pageX: x, pageY: y } = event.nativeEvent;
+    const timestamp = event.nativeEvent.timestamp ?? event.timeStamp;
     if (acceptTap({ controlId, timestamp, x, y })) onPress();
   };
 }

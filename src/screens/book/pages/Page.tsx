@@ -88,11 +88,11 @@ interface PagePhotoProps {
   aspectRatio?: number;
 }
 
-export function PagePhoto({ photo, aspectRatio = photo.width / photo.height }: PagePhotoProps): ReactElement {
+export function PagePhoto({ photo, aspectRatio }: PagePhotoProps): ReactElement {
   const scale = usePageScale();
   const size = {
     width: photo.widthFraction * TEXT_WIDTH * scale,
-    aspectRatio,
+    aspectRatio: aspectRatio ?? photo.width / photo.height,
     borderRadius: PHOTO_RADIUS * scale,
   };
   return (
