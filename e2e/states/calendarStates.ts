@@ -43,6 +43,7 @@ export const CALENDAR_STATES = [
   defineState('day-due-date', { ...EMPTY, today: '2025-10-09' }, openCalendar, /^Fri, Oct 10/),
   defineState('counting-guide', { ...EMPTY, today: '2025-06-20' }, openCalendar, /^Weeks 24–27/),
   defineState('key-dates', SAMPLE, openKeyDates),
+  defineState('key-dates-all', SAMPLE, openKeyDates, 'Show earlier dates'),
   defineState('key-dates-early', { ...EMPTY, today: '2025-02-10' }, openKeyDates),
   defineState('key-dates-uk', { ...EMPTY, today: '2025-07-20' }, createRegionStep('GB'), openKeyDates),
   defineState('key-dates-japan', { ...EMPTY, today: '2025-04-20' }, createRegionStep('JP'), openKeyDates),

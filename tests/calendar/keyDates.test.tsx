@@ -44,6 +44,21 @@ describe('the timeline', () => {
     }
   });
 
+  it('starts at the current trimester', async () => {
+    await openKeyDates();
+
+    await screen.findByRole('heading', { name: '2nd trimester' });
+    expect(screen.queryByText('1st trimester')).toBeNull();
+  });
+
+  it('shows the earlier dates on request', async () => {
+    await openKeyDates();
+
+    await pressButton('Show earlier dates');
+
+    expect(await screen.findByRole('heading', { name: '1st trimester' })).toBeOnTheScreen();
+  });
+
   it('centers the Calendar row of a pressed date', async () => {
     await openKeyDates();
 

@@ -12,3 +12,6 @@ configure({ asyncUtilTimeout: 20_000 });
 
 // React captures a stack for each element that it creates, and Jest's depth of 100 makes that slow.
 Error.stackTraceLimit = 10;
+
+// React Native's preset makes this a mock, which records each of React's many calls.
+performance.now = Date.now;

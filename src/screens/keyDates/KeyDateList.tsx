@@ -1,12 +1,13 @@
 import { t } from '@lingui/core/macro';
-import { useRef, type ReactElement } from 'react';
-import { FlatList, StyleSheet, View, type ListRenderItemInfo } from 'react-native';
+import { useState, type ReactElement } from 'react';
+import { FlatList, StyleSheet, type ListRenderItemInfo } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button } from '@/src/components/buttons/Button';
 import { CardSlice } from '@/src/components/cards/CardSlice';
 import { Footnote } from '@/src/components/text/Footnote';
 import type { IsoDate } from '@/src/shared/dates/calendarDate';
 import type { KeyDate } from '@/src/shared/keyDates/keyDates';
-import type { KeyDateSection } from '@/src/shared/keyDates/keyDateSections';
+import { dropEarlierDates, type KeyDateSection } from '@/src/shared/keyDates/keyDateSections';
 import { usePregnancyPolicy } from '@/src/shared/pregnancy/usePregnancy';
 import type { Region } from '@/src/shared/settings/settings';
 import { useRegion } from '@/src/shared/settings/useRegion';
@@ -14,19 +15,13 @@ import { SPACING } from '@/src/shared/theme/metrics';
 import { KeyDateHeading } from './KeyDateHeading';
 import { KeyDateRow } from './KeyDateRow';
 
-const ROWS_PER_SCREEN = 12;
-
-/** Rows vary in height, so those above the opening row must be rendered first. With more, the list opens at its top. */
-const MAX_OPENING_INDEX = 60;
-
-/** Today's row opens at most this many rows from the top, and with its section's heading if that is as near. */
-const MAX_ROWS_ABOVE_TODAY = 6;
+const ROWS_PER_SCREEN = 11;
 
 type ListItem =
   | { key: string; section: KeyDateSection }
   | { key: string; keyDate: KeyDate; isFirst: boolean; isLast: boolean };
 
-function buildItems(sections: KeyDateSection[]): ListItem[] {
+function buildItems(sections: readonly KeyDateSection[]): ListItem[] {
   return sections.flatMap((section, sectionIndex): ListItem[] => [
     { key: `section:${sectionIndex}`, section },
     ...section.keyDates.map((keyDate, index) => ({
@@ -36,16 +31,6 @@ function buildItems(sections: KeyDateSection[]): ListItem[] {
       isLast: index === section.keyDates.length - 1,
     })),
   ]);
-}
-
-function getOpeningIndex(items: ListItem[]): number {
-  const todayIndex = items.findIndex((item) => 'keyDate' in item && item.keyDate.type === 'today');
-  if (todayIndex === -1 || todayIndex > MAX_OPENING_INDEX) return 0;
-  const headingIndex = items
-    .slice(0, todayIndex)
-    .map((item) => 'section' in item)
-    .lastIndexOf(true);
-  return Math.max(headingIndex, todayIndex - MAX_ROWS_ABOVE_TODAY);
 }
 
 function formatScheduleNote(region: Region): string {
@@ -59,47 +44,42 @@ interface KeyDateListProps {
   onPressDate: (date: IsoDate) => void;
 }
 
+/** It starts shortly before today, since rows of varying height cannot be scrolled past without rendering them. */
 export function KeyDateList({ sections, onPressDate }: KeyDateListProps): ReactElement {
   const insets = useSafeAreaInsets();
   const { isCountdownVisible } = usePregnancyPolicy();
   const region = useRegion();
-  const list = useRef<FlatList<ListItem>>(null);
-  const isPositioned = useRef(false);
-  const items = buildItems(sections);
-  const openingIndex = getOpeningIndex(items);
-
-  /** Runs after each layout event until the list has measured the opening row. Their order differs by platform. */
-  function scrollToOpeningRow(): void {
-    if (isPositioned.current || openingIndex === 0) return;
-    isPositioned.current = true;
-    list.current?.scrollToIndex({ index: openingIndex, animated: false });
-  }
+  const [areAllDatesShown, setAreAllDatesShown] = useState(false);
+  const allItems = buildItems(sections);
+  const items = areAllDatesShown ? allItems : buildItems(dropEarlierDates(sections));
 
   function renderItem({ item }: ListRenderItemInfo<ListItem>): ReactElement {
+    if ('section' in item) return <KeyDateHeading section={item.section} onPressDate={onPressDate} />;
     return (
-      <View onLayout={scrollToOpeningRow}>
-        {'section' in item ? (
-          <KeyDateHeading section={item.section} onPressDate={onPressDate} />
-        ) : (
-          <CardSlice isFirst={item.isFirst} isLast={item.isLast} isDivided={false}>
-            <KeyDateRow keyDate={item.keyDate} onPress={onPressDate} />
-          </CardSlice>
-        )}
-      </View>
+      <CardSlice isFirst={item.isFirst} isLast={item.isLast} isDivided={false}>
+        <KeyDateRow keyDate={item.keyDate} onPress={onPressDate} />
+      </CardSlice>
     );
   }
 
   return (
     <FlatList
-      ref={list}
       data={items}
       renderItem={renderItem}
-      initialNumToRender={openingIndex + ROWS_PER_SCREEN}
+      initialNumToRender={ROWS_PER_SCREEN}
       windowSize={7}
-      onContentSizeChange={scrollToOpeningRow}
-      onScrollToIndexFailed={() => {
-        isPositioned.current = false;
-      }}
+      ListHeaderComponent={
+        items.length < allItems.length ? (
+          <Button
+            label={t`Show earlier dates`}
+            icon="chevron-up"
+            variant="text"
+            isCompact
+            onPress={() => setAreAllDatesShown(true)}
+            style={styles.earlierButton}
+          />
+        ) : null
+      }
       ListFooterComponent={isCountdownVisible ? <Footnote text={formatScheduleNote(region)} /> : null}
       ListFooterComponentStyle={styles.footer}
       contentContainerStyle={[styles.content, { paddingBottom: insets.bottom }]}
@@ -108,6 +88,7 @@ export function KeyDateList({ sections, onPressDate }: KeyDateListProps): ReactE
 }
 
 const styles = StyleSheet.create({
+  earlierButton: { marginTop: SPACING.xs, marginBottom: -SPACING.sm },
   content: { paddingHorizontal: SPACING.lg },
   footer: { padding: SPACING.lg },
 });

@@ -1,6 +1,6 @@
 import { buildAppointment, buildPregnancy } from '@/tests/support/builders';
 import { listKeyDates } from './keyDates';
-import { buildKeyDateSections } from './keyDateSections';
+import { buildKeyDateSections, dropEarlierDates } from './keyDateSections';
 
 function buildSections(pregnancyFields, appointments = []) {
   const pregnancy = buildPregnancy(pregnancyFields);
@@ -55,4 +55,20 @@ it('holds only stored records after a loss', () => {
   expect(
     buildSections({ outcome: 'ended', endDate: '2025-06-24' }, [buildAppointment({ id: 'visit' })]),
   ).toMatchObject([{ type: 'allDates', keyDates: [{ id: 'visit' }] }]);
+});
+
+describe('dropEarlierDates', () => {
+  it('keeps five dates before today', () => {
+    const appointments = ['a', 'b', 'c', 'd'].map((id) => buildAppointment({ id, date: '2025-06-24' }));
+
+    const [firstIds] = listIds(dropEarlierDates(buildSections({}, appointments)));
+
+    expect(firstIds).toEqual(['glucoseTest', 'a', 'b', 'c', 'd', 'today']);
+  });
+
+  it('keeps every date after a birth', () => {
+    const sections = buildSections({ outcome: 'birth', endDate: '2025-06-20' });
+
+    expect(dropEarlierDates(sections)).toEqual(sections);
+  });
 });

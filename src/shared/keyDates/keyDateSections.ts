@@ -10,6 +10,8 @@ import type { PregnancyTimeline } from '@/src/shared/pregnancy/pregnancyPeriod';
 import { getPregnancyPolicy } from '@/src/shared/pregnancy/pregnancyPolicy';
 import type { KeyDate } from './keyDates';
 
+const MAX_DATES_BEFORE_TODAY = 5;
+
 type SectionPeriod =
   | { type: 'beforePregnancy' | 'afterBirth' | 'afterCalendar' | 'allDates' }
   /** The last trimester has no `lastDate`. */
@@ -67,4 +69,16 @@ export function buildKeyDateSections(
       };
     })
     .filter((section) => section.keyDates.length > 0);
+}
+
+/** Returns `sections` from today's on, with only the last few dates before today. Without a row for today, returns all. */
+export function dropEarlierDates(sections: readonly KeyDateSection[]): readonly KeyDateSection[] {
+  const isToday = ({ type }: KeyDate): boolean => type === 'today';
+  const current = sections.find(({ keyDates }) => keyDates.some(isToday));
+  if (!current) return sections;
+  const firstIndex = Math.max(current.keyDates.findIndex(isToday) - MAX_DATES_BEFORE_TODAY, 0);
+  return [
+    { ...current, keyDates: current.keyDates.slice(firstIndex) },
+    ...sections.slice(sections.indexOf(current) + 1),
+  ];
 }

@@ -1,4 +1,5 @@
-const MAX_BUSY_MS = 25;
+/** One frame. */
+const MAX_BUSY_MS = 16;
 
 let lastYieldMs = 0;
 
