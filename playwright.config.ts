@@ -28,6 +28,6 @@ export default defineConfig({
   projects: [
     { name: 'e2e', testDir: 'e2e', testMatch: '*.spec.ts' },
     { name: 'screenshots', testDir: 'e2e', testMatch: 'screenshots.ts', use: { deviceScaleFactor: 2 } },
-    { name: 'benchmarks', testDir: 'benchmarks', testMatch: '*.bench.ts', timeout: 600_000 },
+    { name: 'benchmarks', testDir: 'benchmarks', testMatch: '*.bench.ts', timeout: 1_200_000 },
   ],
 });

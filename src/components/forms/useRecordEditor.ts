@@ -57,6 +57,8 @@ export function useRecordEditor<Row extends RecordRow, Input extends FieldValues
     onSaved,
     onInvalid,
   } = options;
+  // `useMutation` returns a new object on every render, but the same functions.
+  const { mutate: saveRow } = saveMutation;
   // A second tap on Save must update the row of the first.
   const [id, setId] = useState(() => storedRow?.id ?? createUuid());
   const form = useForm<Input, unknown, Output>({ mode, resolver: zodResolver(schema), defaultValues });
@@ -66,7 +68,7 @@ export function useRecordEditor<Row extends RecordRow, Input extends FieldValues
     async function saveValues(values: Output): Promise<void> {
       const fields = buildFields(values, id);
       if (confirmSave && !(await confirmSave(fields))) return;
-      saveMutation.mutate(fields, {
+      saveRow(fields, {
         onSuccess() {
           onSaved?.(fields);
           onFinished(values);
