@@ -37,7 +37,7 @@ export function PickerField({
     >
       <View style={styles.content}>
         <View style={styles.text}>
-          <AppText variant="caption" color="textSecondary">
+          <AppText variant="captionLabel" color="textSecondary">
             {label}
           </AppText>
           <AppText variant="heading" color={valueText === null ? 'accent' : 'textPrimary'}>

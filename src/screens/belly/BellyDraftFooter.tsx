@@ -45,7 +45,7 @@ export function BellyDraftFooter({ draft }: BellyDraftFooterProps): ReactElement
         )}
         <Button
           label={hasPhoto ? t`Library` : t`Choose from library`}
-          icon="image-outline"
+          icon="image-multiple-outline"
           {...secondaryProps}
           onPress={() => addPhoto('library')}
         />

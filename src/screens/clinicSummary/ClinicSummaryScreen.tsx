@@ -62,7 +62,7 @@ function SummaryPreview({ summary }: SummaryPreviewProps): ReactElement {
         <FieldError message={error && formatFailure(t`The summary couldn’t be shared.`, error)} />
         <Button
           label={t`Share PDF`}
-          icon="share-variant"
+          icon="export-variant"
           isBusy={isPending}
           onPress={() => shareSummary(sharedSummary)}
         />

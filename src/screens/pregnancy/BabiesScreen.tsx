@@ -79,7 +79,7 @@ export function BabiesScreen(): ReactElement {
           />
           <RadioCard
             label={t`Twins`}
-            description={t`Each gets a line of their own on the weight graph`}
+            description={t`Each has a line on the weight graph`}
             isChecked={isTwins}
             onPress={() => setActiveBabies('both')}
           />

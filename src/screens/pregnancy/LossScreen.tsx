@@ -69,7 +69,7 @@ export function LossScreen({ navigation }: RootScreenProps<'Loss'>): ReactElemen
           <Card style={styles.appointments}>
             <AppText role="heading" variant="heading">{t`Appointments still to come`}</AppText>
             <AppText variant="caption" color="textSecondary">
-              {t`The ticked ones stay. Removing one here doesn’t tell your clinic.`}
+              {t`The checked ones stay. Removing one here doesn’t tell your clinic.`}
             </AppText>
             <DividedList>
               {appointments.map((appointment) => (

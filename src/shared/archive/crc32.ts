@@ -1,45 +1,41 @@
 const POLYNOMIAL = 0xedb88320;
 
 interface CrcTables {
-  /** Each 8-bit value, advanced by one byte. */
-  byteTable: Int32Array;
-  /** Each value of a word's high and low 16 bits, advanced to the end of the word. */
-  highTable: Int32Array;
-  lowTable: Int32Array;
+  /** Each value of a word's low 11, middle 11 and high 10 bits, advanced to the end of the word. */
+  lowTable: number[];
+  middleTable: number[];
+  highTable: number[];
 }
 
 let cachedTables: CrcTables | undefined;
 
-function advanceByte(byteTable: Int32Array, crc: number): number {
-  return (crc >>> 8) ^ byteTable[crc & 0xff]!;
+function advanceBits(initialCrc: number, bitCount: number): number {
+  let crc = initialCrc;
+  for (let bit = 0; bit < bitCount; bit++) crc = crc & 1 ? (crc >>> 1) ^ POLYNOMIAL : crc >>> 1;
+  return crc;
 }
 
-function createTables(): CrcTables {
-  const byteTable = new Int32Array(0x100).map((_, byte) => {
-    let crc = byte;
-    for (let bit = 0; bit < 8; bit++) crc = crc & 1 ? (crc >>> 1) ^ POLYNOMIAL : crc >>> 1;
-    return crc;
-  });
-  const advanceTwoBytes = (crc: number): number => advanceByte(byteTable, advanceByte(byteTable, crc));
-  const highTable = new Int32Array(0x10000).map((_, value) => advanceTwoBytes(value));
-  return { byteTable, highTable, lowTable: highTable.map(advanceTwoBytes) };
+function createTable(firstBit: number): number[] {
+  return Array.from({ length: 0x800 }, (_, value) => advanceBits(value, 32 - firstBit));
 }
 
 /**
  * Returns the ZIP CRC-32 of `bytes`, whose `byteOffset` must be a multiple of 4.
  *
- * The checksum is most of the time of an export and of a restore, because Hermes interprets it. This loop consumes one little-endian
- * 32-bit word an iteration, where jszip's `checkCRC32` consumes one byte.
+ * The checksum is most of the time of an export and of a restore, because Hermes interprets it. This loop consumes one
+ * little-endian 32-bit word an iteration, where jszip's `checkCRC32` consumes one byte. Two 16-bit tables would save a
+ * lookup, but do not fit the processor's cache.
  */
 export function calculateCrc32(bytes: Uint8Array): number {
-  const { byteTable, highTable, lowTable } = (cachedTables ??= createTables());
+  cachedTables ??= { lowTable: createTable(0), middleTable: createTable(11), highTable: createTable(22) };
+  const { lowTable, middleTable, highTable } = cachedTables;
   const wordCount = bytes.length >>> 2;
   const words = new Int32Array(bytes.buffer, bytes.byteOffset, wordCount);
   let crc = -1;
   for (let index = 0; index < wordCount; index++) {
     crc ^= words[index]!;
-    crc = lowTable[crc & 0xffff]! ^ highTable[crc >>> 16]!;
+    crc = lowTable[crc & 0x7ff]! ^ middleTable[(crc >>> 11) & 0x7ff]! ^ highTable[crc >>> 22]!;
   }
-  for (const byte of bytes.subarray(wordCount * 4)) crc = advanceByte(byteTable, crc ^ byte);
+  for (const byte of bytes.subarray(wordCount * 4)) crc = advanceBits(crc ^ byte, 8);
   return ~crc >>> 0;
 }
