@@ -2,7 +2,7 @@ import JSZip from 'jszip';
 import type { FileReadHandle } from '@/src/shared/services/FileSystem';
 import { ArchiveError } from './archiveErrors';
 import { concatenateBytes } from './bytes';
-import { calculateCrc32 } from './crc32';
+import { calculateCrc32InChunks } from './crc32';
 import { assertWithinLimit } from './limits';
 import { checkInChunks, type StructureCheck } from './structureCheck';
 import { buildHeader, readExactBytes, readLocalHeader, type ZipEntry } from './zipHeaders';
@@ -89,7 +89,7 @@ export async function readZipEntry(
   // Uncompressed data is already the content. jszip would loop over each byte, at three times the CRC's cost.
   if (entry.method === METHODS.store && checkChunk) await checkInChunks(data, checkChunk);
   const bytes = entry.method === METHODS.store ? data : await inflateEntry(entry, data, checkChunk);
-  if (bytes.length !== entry.byteCount || calculateCrc32(bytes) !== entry.crc32) {
+  if (bytes.length !== entry.byteCount || (await calculateCrc32InChunks(bytes)) !== entry.crc32) {
     throw new ArchiveError('damaged', `Size or CRC mismatch at offset ${entry.localHeaderOffset}`);
   }
   return bytes;

@@ -66,8 +66,9 @@ export async function checkInChunks(bytes: Uint8Array, checkChunk: StructureChec
 }
 
 /** Passes the UTF-8 bytes of `text` to `checkChunk`. Several texts count together if they share it. */
-export function checkText(text: string, checkChunk: StructureCheck): void {
+export async function checkText(text: string, checkChunk: StructureCheck): Promise<void> {
   for (let offset = 0; offset < text.length;) {
+    await yieldIfBusy();
     const { read, written } = new TextEncoder().encodeInto(
       text.slice(offset, offset + CHUNK_LENGTH),
       CHUNK_BUFFER,

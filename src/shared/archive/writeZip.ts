@@ -3,7 +3,7 @@ import type { FileWriteHandle } from '@/src/shared/services/FileSystem';
 import { reportProgress, type TaskControl } from '@/src/shared/tasks/taskControl';
 import { yieldIfBusy } from '@/src/shared/tasks/yieldIfBusy';
 import { concatenateBytes, createDataView } from './bytes';
-import { calculateCrc32 } from './crc32';
+import { calculateCrc32InChunks } from './crc32';
 import { buildEndRecord, CENTRAL_HEADER, END_RECORD, LOCAL_HEADER } from './zipLayout';
 
 /** An entry whose content is loaded only when it is written. */
@@ -34,7 +34,7 @@ async function buildEntryHeaders(
 ): Promise<{ localHeader: Uint8Array; centralHeader: Uint8Array }> {
   const zip = new JSZip().file(name, new Uint8Array(), { createFolders: false, date });
   const bytes = await zip.generateAsync({ type: 'uint8array', compression: 'STORE' });
-  const crc32 = calculateCrc32(content);
+  const crc32 = await calculateCrc32InChunks(content);
 
   function completeHeader(layout: typeof LOCAL_HEADER, offset: number): Uint8Array {
     const header = bytes.subarray(offset, offset + layout.length + name.length);

@@ -16,14 +16,24 @@ import {
 } from '@/src/shared/records/recordTypes';
 import { upgradeVersion1 } from '@/src/shared/records/upgradeVersion1';
 import { preferencesSchema } from '@/src/shared/settings/settings';
+import { yieldIfBusy } from '@/src/shared/tasks/yieldIfBusy';
 
 export const exportedAtSchema = diaryEntrySchema.shape.createdAt;
 
 /** Stops at the first invalid row. `z.array` would keep an issue for every field of every row. */
+async function parseRows<Row>(rowSchema: z.ZodType<Row>, values: unknown[]): Promise<Row[]> {
+  const rows: Row[] = [];
+  for (const value of values) {
+    await yieldIfBusy();
+    rows.push(rowSchema.parse(value));
+  }
+  return rows;
+}
+
 function createListSchema<Row extends RecordRow>(rowSchema: z.ZodType<Row>): z.ZodType<Row[]> {
   return z
     .array(z.unknown())
-    .transform((rows) => rows.map((row) => rowSchema.parse(row)))
+    .transform((values) => parseRows(rowSchema, values))
     .refine((rows) => new Set(rows.map((row) => row.id)).size === rows.length, { error: 'duplicateId' })
     .default([]);
 }
@@ -45,8 +55,8 @@ const archiveRecordsSchema = z
   );
 
 /** Validates the `data` of a file of either type, and returns it as records of the current version. */
-export function parseArchiveRecords(version: number, data: unknown): RecordSet {
-  return archiveRecordsSchema.parse(version === 1 ? upgradeVersion1(data) : data);
+export function parseArchiveRecords(version: number, data: unknown): Promise<RecordSet> {
+  return archiveRecordsSchema.parseAsync(version === 1 ? upgradeVersion1(data) : data);
 }
 
 export type ArchiveType = 'fullBackup' | 'epub';
@@ -66,9 +76,13 @@ export interface ParsedArchive extends ArchiveContent {
 export type EntryTextReader = (name: string, checkChunk: StructureCheck) => Promise<string>;
 
 /** Returns the result of `parse`, and reports any syntax or schema error that it throws as a damaged file. */
-export function parseOrReject<Value>(description: string, parse: () => Value): Value {
+export async function parseOrReject<Value>(
+  description: string,
+  parse: () => Value | Promise<Value>,
+): Promise<Value> {
+  await yieldIfBusy();
   try {
-    return parse();
+    return await parse();
   } catch (error) {
     if (error instanceof ArchiveError) throw error;
     throw new ArchiveError('damaged', `Invalid ${description}: ${String(error)}`);
@@ -76,8 +90,8 @@ export function parseOrReject<Value>(description: string, parse: () => Value): V
 }
 
 /** Call this before reading any other field, because a newer version may have changed them all. */
-export function parseVersion(value: unknown): number {
-  const version = parseOrReject('version', () => z.int().positive().parse(value));
+export async function parseVersion(value: unknown): Promise<number> {
+  const version = await parseOrReject('version', () => z.int().positive().parse(value));
   if (version > FORMAT_VERSION) {
     throw new ArchiveError('newerVersion', `version ${version} exceeds supported version ${FORMAT_VERSION}`);
   }

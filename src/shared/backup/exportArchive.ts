@@ -10,6 +10,7 @@ import { selectRecordSet } from '@/src/shared/records/recordSetRepository';
 import { assertFreeSpace } from '@/src/shared/services/assertFreeSpace';
 import type { FileSystem } from '@/src/shared/services/FileSystem';
 import type { TaskControl } from '@/src/shared/tasks/taskControl';
+import { yieldIfBusy } from '@/src/shared/tasks/yieldIfBusy';
 import type { BackupContext } from './BackupContext';
 import { dropMissingPhotos, type PhotoFiles } from './dropMissingPhotos';
 import {
@@ -37,7 +38,7 @@ async function prepareArchive(
   const localDateTime = getLocalDateTime(now, context.clock.getTimeZone());
   if (request.type === 'epub') {
     const loadedBook = await loadBook(context, request.pregnancyId);
-    const layout = buildEpub(loadedBook, request.assets, now.toISOString());
+    const layout = await buildEpub(loadedBook, request.assets, now.toISOString());
     return { ...loadedBook.photoFiles, layout, fileName: formatBookFileName(localDateTime, '.epub') };
   }
   const storedRecords = await context.storage.runOperation(selectRecordSet);
@@ -87,6 +88,7 @@ export async function exportArchive(
   const { fileSystem, clock } = context;
   const now = clock.getNow();
   const archive = await prepareArchive(context, request, now);
+  await yieldIfBusy();
   const sources = createZipSources(fileSystem, archive);
   const byteCount = calculateZipByteCount(sources);
   assertWithinLimit('maxEntryCount', sources.length);

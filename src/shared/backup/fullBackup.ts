@@ -7,7 +7,6 @@ import type { IsoDateTime } from '@/src/shared/dates/calendarDate';
 import { countRecords } from '@/src/shared/records/recordCounts';
 import type { RecordSet } from '@/src/shared/records/recordTypes';
 import { preferencesSchema } from '@/src/shared/settings/settings';
-import { yieldIfBusy } from '@/src/shared/tasks/yieldIfBusy';
 import {
   exportedAtSchema,
   parseArchiveRecords,
@@ -50,19 +49,22 @@ export async function buildFullBackup(records: RecordSet, exportedAt: IsoDateTim
 /** Reads the full backup whose entry names start with `rootPrefix`. */
 export async function parseFullBackup(readText: EntryTextReader, rootPrefix: string): Promise<ParsedArchive> {
   const manifestText = await readText(rootPrefix + MANIFEST_NAME, createJsonCheck());
-  const identity = parseOrReject(MANIFEST_NAME, () => identitySchema.safeParse(JSON.parse(manifestText)));
+  const identity = await parseOrReject(MANIFEST_NAME, () =>
+    identitySchema.safeParse(JSON.parse(manifestText)),
+  );
   if (!identity.success) throw new ArchiveError('unrecognized', `format is not ${FORMAT_IDENTIFIER}`);
-  const version = parseVersion(identity.data.version);
-  const { exportedAt, counts } = parseOrReject(MANIFEST_NAME, () => manifestSchema.parse(identity.data));
+  const version = await parseVersion(identity.data.version);
+  const { exportedAt, counts } = await parseOrReject(MANIFEST_NAME, () =>
+    manifestSchema.parse(identity.data),
+  );
 
   const dataText = await readText(rootPrefix + DATA_NAME, createJsonCheck());
-  const data = parseOrReject(DATA_NAME, () => dataSchema.parse(JSON.parse(dataText)));
+  const data = await parseOrReject(DATA_NAME, () => dataSchema.parse(JSON.parse(dataText)));
   for (const [key, count] of Object.entries(counts)) {
     const rows = data[key] ?? [];
     if (!Array.isArray(rows) || rows.length !== count)
       throw new ArchiveError('damaged', `counts.${key} is not the length of ${key}`);
   }
-  await yieldIfBusy();
-  const records = parseOrReject(DATA_NAME, () => parseArchiveRecords(version, data));
+  const records = await parseOrReject(DATA_NAME, () => parseArchiveRecords(version, data));
   return { type: 'fullBackup', exportedAt, records, photoNamePrefix: rootPrefix + PHOTO_NAME_PREFIX };
 }

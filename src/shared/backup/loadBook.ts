@@ -3,6 +3,7 @@ import { selectBookRecords, type BookRecords } from '@/src/shared/book/BookRecor
 import { buildBook } from '@/src/shared/book/buildBook';
 import { selectRecordSet } from '@/src/shared/records/recordSetRepository';
 import { DEFAULT_SETTINGS } from '@/src/shared/settings/settings';
+import { yieldIfBusy } from '@/src/shared/tasks/yieldIfBusy';
 import type { BackupContext } from './BackupContext';
 import { dropMissingPhotos, type PhotoFiles } from './dropMissingPhotos';
 
@@ -26,5 +27,6 @@ export async function loadBook(
     ...recordSet.settings,
     uses24HourClock: clock.uses24HourClock(),
   };
+  await yieldIfBusy();
   return { book: buildBook(records, preferences), records, photoFiles };
 }

@@ -97,11 +97,11 @@ it('stores Japanese text in the metadata without escapes', async () => {
   expect(opf).toContain('"body":"赤ちゃん"');
 });
 
-it('refuses a diary that restore would refuse, before it builds a page', () => {
+it('refuses a diary that restore would refuse, before it builds a page', async () => {
   const entries = Array(65).fill(buildDiaryEntry({ body: 'a'.repeat(1e6) }));
   const records = selectBookRecords(buildRecordSet({ entries }), 'pregnancy');
 
-  expect(() => buildEpub({ book: null, records }, BOOK_REQUEST.assets, EXPORTED_AT)).toThrow(
+  await expect(buildEpub({ book: null, records }, BOOK_REQUEST.assets, EXPORTED_AT)).rejects.toThrow(
     'exceeds maxTextByteCount',
   );
 });

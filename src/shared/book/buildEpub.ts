@@ -1,6 +1,7 @@
 import type { ArchiveLayout } from '@/src/shared/archive/archiveFormat';
 import type { IsoDateTime } from '@/src/shared/dates/calendarDate';
 import { SHARE_OPTIONS } from '@/src/shared/services/shareOptions';
+import { yieldIfBusy } from '@/src/shared/tasks/yieldIfBusy';
 import type { Book, BookAssets, Illustration } from './Book';
 import type { BookRecords } from './BookRecords';
 import { CONTAINER_NAME, COVER_IMAGE_PATH, FONT_PATH, PHOTO_DIRECTORY, STYLESHEET_PATH } from './epubNames';
@@ -27,17 +28,18 @@ function collectIllustrations({ emblem, sections }: Book): Record<string, string
   return Object.fromEntries([emblem, ...illustrations].map((item) => [getIllustrationPath(item), item.svg]));
 }
 
-export function buildEpub(
+export async function buildEpub(
   { book, records }: { book: Book; records: BookRecords },
   assets: BookAssets,
   exportedAt: IsoDateTime,
-): ArchiveLayout {
-  const restoreMetadata = buildRestoreMetadata(records, exportedAt);
+): Promise<ArchiveLayout> {
+  const restoreMetadata = await buildRestoreMetadata(records, exportedAt);
   const illustrations = collectIllustrations(book);
-  const pages = buildEpubPages(book, {
+  const pages = await buildEpubPages(book, {
     getIllustrationSource: getIllustrationPath,
     getPhotoSource: ({ fileName }) => PHOTO_DIRECTORY + fileName,
   });
+  await yieldIfBusy();
   const contentByPath = {
     [PACKAGE_PATH]: buildPackageDocument({
       pregnancyId: records.pregnancy.id,

@@ -1,5 +1,6 @@
 import { i18n } from '@lingui/core';
 import { t } from '@lingui/core/macro';
+import { yieldIfBusy } from '@/src/shared/tasks/yieldIfBusy';
 import type { Book } from './Book';
 import { COVER_IMAGE_PATH, STYLESHEET_PATH } from './epubNames';
 import {
@@ -41,15 +42,17 @@ ${content}
 }
 
 /** Returns the book's pages in reading order. */
-export function buildEpubPages(book: Book, sources: ImageSources): EpubPage[] {
+export async function buildEpubPages(book: Book, sources: ImageSources): Promise<EpubPage[]> {
   const dedication = buildDedicationMarkup(book);
-  return [
+  const pages = [
     buildPage('cover', t`Cover`, buildCoverMarkup(book, COVER_IMAGE_PATH)),
     buildPage('title', book.title, buildTitleMarkup(book, sources, null)),
     ...(dedication ? [buildPage('dedication', t`Dedication`, dedication)] : []),
     buildPage(CONTENTS_PAGE_ID, t`Contents`, buildContentsMarkup(book.sections, getPagePath)),
-    ...book.sections.map((section) =>
-      buildPage(section.id, section.title, buildSectionMarkup(section, sources)),
-    ),
   ];
+  for (const section of book.sections) {
+    await yieldIfBusy();
+    pages.push(buildPage(section.id, section.title, buildSectionMarkup(section, sources)));
+  }
+  return pages;
 }

@@ -35,19 +35,20 @@ function buildMeta(name: string, text: Markup | string | number): Markup {
 }
 
 /**
- * Returns the elements from which the app restores the diary. Throws at the first value that exceeds a limit of
+ * Returns the elements from which the app restores the diary. Rejects at the first value that exceeds a limit of
  * restore, so call it before building anything else.
  */
-export function buildRestoreMetadata(records: BookRecords, exportedAt: IsoDateTime): Markup[] {
+export async function buildRestoreMetadata(records: BookRecords, exportedAt: IsoDateTime): Promise<Markup[]> {
   const checkSize = createSizeCheck();
-  const values = listJsonValues(records).map(([name, value]) => {
+  const values: { name: string; json: string }[] = [];
+  for (const [name, value] of listJsonValues(records)) {
     const json = serializeJson(value);
-    checkText(json, checkSize);
-    return { name, json };
-  });
+    await checkText(json, checkSize);
+    values.push({ name, json });
+  }
   // This check is the slow one, so it follows the size check of every value.
   const checkJson = createJsonCheck();
-  for (const { json } of values) checkText(json, checkJson);
+  for (const { json } of values) await checkText(json, checkJson);
   return [
     buildMeta('format', FORMAT_IDENTIFIER),
     buildMeta('version', FORMAT_VERSION),

@@ -1,5 +1,4 @@
-/** One frame. */
-const MAX_BUSY_MS = 16;
+const MAX_BUSY_MS = 25;
 
 let lastYieldMs = 0;
 
