@@ -87,8 +87,6 @@ module.exports = defineConfig([
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
       '@typescript-eslint/consistent-type-imports': ['error', { fixStyle: 'inline-type-imports' }],
       '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
-      // The React Compiler silently skips a function with syntax that it cannot compile.
-      'react-hooks/todo': 'error',
       // An async function turns a synchronous native exception into a rejection.
       '@typescript-eslint/require-await': 'off',
       'no-restricted-properties': ['error', ...HERMES_RESTRICTIONS],

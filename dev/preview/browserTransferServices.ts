@@ -1,8 +1,8 @@
 import { Asset } from 'expo-asset';
 import type { FakeServices } from '@/dev/fakes/createFakeServices';
+import { FONT_ASSETS } from '@/src/components/text/typography';
 import { getPickedDocumentDirectoryUri } from '@/src/shared/backup/temporaryFiles';
 import type { TransferServices } from '@/src/shared/services/transferServices';
-import { FONT_ASSETS } from '@/src/shared/theme/typography';
 import { chooseFiles, downloadFile } from './browserFiles';
 
 export function createBrowserTransferServices({ fileSystem }: FakeServices): Partial<TransferServices> {

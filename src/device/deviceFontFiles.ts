@@ -1,7 +1,7 @@
 import { Asset } from 'expo-asset';
 import { File } from 'expo-file-system';
+import { FONT_ASSETS } from '@/src/components/text/typography';
 import type { FontFiles } from '@/src/shared/services/transferServices';
-import { FONT_ASSETS } from '@/src/shared/theme/typography';
 
 export const deviceFontFiles: FontFiles = {
   async readHeadingFont() {

@@ -1,9 +1,9 @@
 import { t } from '@lingui/core/macro';
 import type { ReactElement } from 'react';
 import { G, Line, Text } from 'react-native-svg';
+import type { FontStyle } from '@/src/components/text/typography';
 import type { ChartAxesData } from '@/src/shared/charts/chartData';
 import { formatDecimal } from '@/src/shared/measures/measureText';
-import type { FontStyle } from '@/src/shared/theme/typography';
 import { useTheme } from '@/src/shared/theme/useTheme';
 import { LABEL_GAP, type ChartGeometry } from './chartGeometry';
 

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 import { AppText } from '@/src/components/text/AppText';
+import type { TextVariant } from '@/src/components/text/typography';
 import type { LineStyle } from '@/src/shared/charts/chartData';
 import { SPACING } from '@/src/shared/theme/metrics';
-import type { TextVariant } from '@/src/shared/theme/typography';
 import { useTheme } from '@/src/shared/theme/useTheme';
 
 interface LineKeyProps extends LineStyle {

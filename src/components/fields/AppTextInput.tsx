@@ -1,6 +1,6 @@
 import type { ReactElement, Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
-import { getFontStyle, type TextVariant } from '@/src/shared/theme/typography';
+import { getFontStyle, type TextVariant } from '@/src/components/text/typography';
 import { useTheme } from '@/src/shared/theme/useTheme';
 
 export interface AppTextInputProps extends TextInputProps {

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import type { ColorName } from '@/src/shared/theme/palette';
-import { getFontStyle, type TextVariant } from '@/src/shared/theme/typography';
 import { useTheme } from '@/src/shared/theme/useTheme';
+import { getFontStyle, type TextVariant } from './typography';
 import { useTextColorStyle } from './useTextColorStyle';
 
 interface AppTextProps extends TextProps {

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { G, Line, Text } from 'react-native-svg';
 import type { ChartGeometry } from '@/src/components/charts/chartGeometry';
+import { getFontStyle } from '@/src/components/text/typography';
 import { PRESSURE_LINE_STYLES, PRESSURE_NAMES } from '@/src/shared/bloodPressure/bloodPressureChart';
 import { PRESSURE_THRESHOLDS } from '@/src/shared/bloodPressure/bloodPressureLevel';
 import { formatInteger } from '@/src/shared/i18n/numbers';
-import { getFontStyle } from '@/src/shared/theme/typography';
 import { useTheme } from '@/src/shared/theme/useTheme';
 
 const LABEL_OFFSET = 4;

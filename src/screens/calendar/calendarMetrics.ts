@@ -1,5 +1,5 @@
+import { getFontStyle } from '@/src/components/text/typography';
 import { SPACING } from '@/src/shared/theme/metrics';
-import { getFontStyle } from '@/src/shared/theme/typography';
 import type { Theme } from '@/src/shared/theme/useTheme';
 
 const MIN_ROW_HEIGHT = 58;

@@ -23,14 +23,6 @@ export interface StagedArchive extends ArchiveContent {
   damage: { reason: 'damaged' | 'missingPhoto'; skippedPhotoCount: number } | null;
 }
 
-async function writeStagedPhoto(fileSystem: FileSystem, fileName: string, bytes: Uint8Array): Promise<void> {
-  const uri = `${getStagingDirectoryUri(fileSystem)}/${fileName}`;
-  fileSystem.writeFile(`${uri}.partial`, bytes);
-  // The move is each photo's only asynchronous native call. Without it, React Native would neither paint
-  // progress nor deliver a tap on Cancel.
-  await fileSystem.moveFile(`${uri}.partial`, uri);
-}
-
 /** Extracts each of `photoEntries` that verifies, and returns its new file name. */
 async function stagePhotos(
   fileSystem: FileSystem,
@@ -39,11 +31,13 @@ async function stagePhotos(
   control: TaskControl,
 ): Promise<Map<ZipEntry | undefined, string>> {
   const stagedFileNames = new Map<ZipEntry | undefined, string>();
-  fileSystem.createDirectory(getStagingDirectoryUri(fileSystem));
+  const stagingUri = getStagingDirectoryUri(fileSystem);
+  fileSystem.createDirectory(stagingUri);
   for (const [index, entry] of photoEntries.entries()) {
+    await yieldIfBusy();
     try {
       const fileName = createPhotoFileName();
-      await writeStagedPhoto(fileSystem, fileName, await readZipEntry(handle, entry));
+      fileSystem.writeFile(`${stagingUri}/${fileName}`, await readZipEntry(handle, entry));
       stagedFileNames.set(entry, fileName);
     } catch (error) {
       if (!isDamageError(error)) throw error;

@@ -3,10 +3,10 @@ import { createContext, useContext, useId, type ReactElement, type ReactNode } f
 import { StyleSheet, Text, View, type TextProps } from 'react-native';
 import { SvgXml } from 'react-native-svg';
 import { StoredPhoto } from '@/src/components/diary/StoredPhoto';
+import { getFontStyle, type TextVariant } from '@/src/components/text/typography';
 import type { BookPhoto } from '@/src/shared/book/Book';
 import { PAGE_FORMAT, TEXT_WIDTH } from '@/src/shared/book/pageFormat';
 import { LIGHT_PALETTE, type ColorName } from '@/src/shared/theme/palette';
-import { getFontStyle, type TextVariant } from '@/src/shared/theme/typography';
 
 const PHOTO_RADIUS = 4;
 
