@@ -32,8 +32,8 @@ function queryRows<Row>(database: Database, source: string, parameters: SqlValue
     const columnNames = statement.getColumnNames();
     while (statement.step()) {
       const row: Record<string, unknown> = {};
- statement.get().forEach((value, index) => (row[columnNames[index]!] = value));
- rows.push(row as Row);
+      statement.get().forEach((value, index) => (row[columnNames[index]!] = value));
+      rows.push(row as Row);
     }
     return rows;
   } finally {

@@ -26,8 +26,8 @@ interface WeightChartCardProps {
 }
 
 export function WeightChartCard(props: WeightChartCardProps): ReactElement | null {
- // A saved weight's row does not wait for the graph.
- const weights = useDeferredValue(props.weights);
+  // A saved weight's row does not wait for the graph.
+  const weights = useDeferredValue(props.weights);
   const timeline = usePregnancy();
   const { areReferencesVisible } = usePregnancyPolicy();
   const settings = useSettings();
