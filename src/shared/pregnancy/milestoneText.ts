@@ -8,7 +8,7 @@ const MILESTONE_TEXTS: Record<
   Milestone['name'],
   { title: MessageDescriptor; description?: MessageDescriptor }
 > = {
-  conception: { title: msg`Around conception`, description: msg`Roughly two weeks after counting starts.` },
+  conception: { title: msg`Conception, about`, description: msg`Roughly two weeks after counting starts.` },
   nuchalScan: { title: msg`Nuchal scan window` },
   secondTrimester: { title: msg`2nd trimester`, description: msg`Begins at 14w0d.` },
   anatomyScan: { title: msg`Anatomy scan window` },

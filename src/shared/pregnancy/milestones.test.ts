@@ -8,7 +8,7 @@ function listTitles(pregnancy, date, region = 'other') {
 }
 
 it.each([
-  ['2025-01-17', 'Around conception'],
+  ['2025-01-17', 'Conception, about'],
   ['2025-03-21', 'Nuchal scan window'],
   ['2025-04-11', '2nd trimester'],
   ['2025-05-09', 'Anatomy scan window'],
@@ -58,7 +58,7 @@ it('has no US or UK test window or term category in Japan', () => {
   const dates = Array.from({ length: 301 }, (_value, gestDay) => addCalendarDays('2025-01-03', gestDay));
 
   expect(dates.flatMap((date) => listTitles(buildPregnancy(), date, 'JP'))).toEqual([
-    'Around conception',
+    'Conception, about',
     '2nd trimester',
     '3rd trimester',
     'Term',
