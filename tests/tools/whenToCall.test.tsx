@@ -1,6 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
+import { CLINIC_CONTACT_QUERY } from '@/src/shared/clinicContact/useClinicContact';
 import { buildRecordSet } from '@/tests/support/buildRecordSet';
-import { pressButton, renderApp, typeText } from '@/tests/support/renderApp';
+import { createSeededServices, launchApp, pressButton, renderApp, typeText } from '@/tests/support/renderApp';
 import { buildClinicContact, openRoute } from '@/tests/support/tools';
 
 async function openScreen(name, clinicContacts = []) {
@@ -49,7 +50,23 @@ it.each(['Contractions', 'Movements', 'HospitalBag'])('dials from the header of 
 
   await pressButton('Call');
 
-  expect(dialer.dialedNumbers).toEqual(['2025550143']);
+  await waitFor(() => expect(dialer.dialedNumbers).toEqual(['2025550143']));
+});
+
+it('dials after a tap that comes before the number is read', async () => {
+  const services = await createSeededServices({
+    records: buildRecordSet({ clinicContacts: [buildClinicContact()] }),
+  });
+  const { storage, queryClient } = await launchApp(services);
+  let unblockStorage;
+  void storage.runOperation(() => new Promise((resolve) => (unblockStorage = resolve)));
+  queryClient.removeQueries({ queryKey: CLINIC_CONTACT_QUERY.queryKey });
+  await openRoute('HospitalBag');
+
+  await pressButton('Call');
+  unblockStorage();
+
+  await waitFor(() => expect(services.dialer.dialedNumbers).toEqual(['2025550143']));
 });
 
 it('opens When to call from the header when no number is stored', async () => {

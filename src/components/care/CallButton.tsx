@@ -7,15 +7,16 @@ import { useRootNavigation } from '@/src/shared/navigation/useRootNavigation';
 /** The header action of every screen that records a health value. Without a stored number it opens When to call. */
 export function CallButton(): ReactElement {
   const navigation = useRootNavigation();
-  const { data: contact } = useClinicContact();
+  const { data, isPending, refetch } = useClinicContact();
   const dialNumber = useDialNumber();
+
+  async function callClinic(): Promise<void> {
+    const contact = isPending ? (await refetch()).data : data;
+    if (contact) dialNumber(contact.phoneNumber);
+    else navigation.navigate('WhenToCall');
+  }
+
   return (
-    <Button
-      label={t`Call`}
-      icon="phone"
-      variant="secondary"
-      isCompact
-      onPress={() => (contact ? dialNumber(contact.phoneNumber) : navigation.navigate('WhenToCall'))}
-    />
+    <Button label={t`Call`} icon="phone" variant="secondary" isCompact onPress={() => void callClinic()} />
   );
 }
