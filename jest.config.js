@@ -2,6 +2,8 @@ const SCRIPT_PATTERN = '\\.[jt]sx?$';
 
 const SHARED_OPTIONS = {
   testEnvironment: '<rootDir>/tests/support/TestEnvironment.js',
+  resolver: '<rootDir>/tests/support/resolveModule.js',
+  moduleNameMapper: {},
   transformIgnorePatterns: [
     '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|uuid|@formatjs))',
   ],
@@ -15,7 +17,9 @@ function createSwcTransform(parser, platform) {
     optimizer: { globals, simplify: false },
     useDefineForClassFields: false,
   };
-  return ['@swc/jest', { swcrc: false, jsc: { parser, transform } }];
+  // Each test file loads its modules anew, so a dependency's module loads on first use.
+  const module = { type: 'commonjs', lazy: { patterns: ['.'] } };
+  return ['@swc/jest', { swcrc: false, jsc: { parser, transform }, module }];
 }
 
 const FLOW_PARSER = { syntax: 'flow', jsx: true, components: true, enums: true, patternMatching: true };
@@ -36,7 +40,7 @@ const PLATFORM_TESTS = [
   '<rootDir>/tests/app/{accessibility,launch}.test.tsx',
 ];
 
-function createPlatformProject(platform, testMatch) {
+function createPlatformProject(platform, testMatch, setupFiles = []) {
   const { watchPlugins: _watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
   const [transformer, { caller }] = preset.transform[SCRIPT_PATTERN];
   return {
@@ -46,6 +50,7 @@ function createPlatformProject(platform, testMatch) {
     setupFilesAfterEnv: [
       '<rootDir>/tests/support/setupLanguage.js',
       '<rootDir>/tests/support/setupRendering.js',
+      ...setupFiles,
     ],
     // The first matching pattern applies.
     transform: {
@@ -65,14 +70,17 @@ const LOGIC_PROJECT = {
   displayName: 'Logic',
   testMatch: ['<rootDir>/{src,tests}/**/*.test.ts', '!**/src/device/*'],
   setupFilesAfterEnv: ['<rootDir>/tests/support/setupLanguage.js'],
-  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
   transform: { [SCRIPT_PATTERN]: PLAIN_BABEL_TRANSFORM },
 };
 
 module.exports = {
   projects: [
     LOGIC_PROJECT,
-    createPlatformProject('ios', [...PLATFORM_TESTS, '<rootDir>/{src,tests}/**/*.test.tsx']),
+    createPlatformProject(
+      'ios',
+      [...PLATFORM_TESTS, '<rootDir>/{src,tests}/**/*.test.tsx'],
+      ['<rootDir>/tests/support/setupSvg.js'],
+    ),
     createPlatformProject('android', PLATFORM_TESTS),
   ],
   maxWorkers: '100%',

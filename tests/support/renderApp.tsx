@@ -13,12 +13,13 @@ import { dismissToast } from '@/src/shared/stores/toastStore';
 import { endUndoRun } from '@/src/shared/stores/undoRun';
 import { selectWeightSubject } from '@/src/shared/weights/weightSubjectStore';
 import { buildRecordSet } from './buildRecordSet';
-import { seedStorage } from './testStorage';
+import { importEmptyDatabase, seedStorage } from './testStorage';
 
 /** Returns fakes that hold `records`, with the clock at noon of `today`. */
 export async function createSeededServices({ today = '2025-06-25', records = buildRecordSet() } = {}) {
   const services = await createFakeServices();
   services.clock.setNow(getLocalInstant(today, '12:00', services.clock.getTimeZone()));
+  await importEmptyDatabase(services.sqlite);
   await seedStorage(services, records);
   return services;
 }

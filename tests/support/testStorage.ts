@@ -3,11 +3,14 @@ import { createFakeFileSystem } from '@/dev/fakes/fakeFileSystem';
 import { createFakeSqlite } from '@/dev/fakes/fakeSqlite';
 import { loadSqlJs } from '@/dev/fakes/loadSqlJs';
 import { createStorage } from '@/src/shared/database/AppStorage';
+import { DATABASE_NAME } from '@/src/shared/database/databaseFiles';
 import { deleteUnreferencedPhotos, getPhotoUri } from '@/src/shared/diary/photoFiles';
 import { upsertRecordSet } from '@/src/shared/records/recordSetRepository';
 import { EMPTY_RECORD_SET } from '@/src/shared/records/recordTypes';
 import { deleteTemporaryFiles } from '@/src/shared/recovery/deleteTemporaryFiles';
 import { openAppDatabase } from '@/src/shared/recovery/openAppDatabase';
+
+let emptyDatabaseBytes;
 
 /** Returns bytes with JPEG start and end markers around `label`, so that each photo has distinct content. */
 function createPhotoBytes(label) {
@@ -34,13 +37,27 @@ export async function seedStorage(services, records) {
   return storage;
 }
 
-export async function createTestStorage(records = EMPTY_RECORD_SET) {
+async function createStorageServices() {
   const disk = createFakeDisk();
-  const services = {
-    fileSystem: createFakeFileSystem(disk),
-    sqlite: createFakeSqlite(await loadSqlJs(), disk),
-  };
-  return { ...services, disk, storage: await seedStorage(services, records) };
+  return { disk, fileSystem: createFakeFileSystem(disk), sqlite: createFakeSqlite(await loadSqlJs(), disk) };
+}
+
+async function createEmptyDatabaseBytes() {
+  const services = await createStorageServices();
+  await openAppDatabase(services);
+  return services.sqlite.exportDatabase(DATABASE_NAME);
+}
+
+/** Gives `sqlite` an empty database with the current schema. The migrations run once for each test file. */
+export async function importEmptyDatabase(sqlite) {
+  emptyDatabaseBytes ??= await createEmptyDatabaseBytes();
+  sqlite.importDatabase(DATABASE_NAME, emptyDatabaseBytes);
+}
+
+export async function createTestStorage(records = EMPTY_RECORD_SET) {
+  const services = await createStorageServices();
+  await importEmptyDatabase(services.sqlite);
+  return { ...services, storage: await seedStorage(services, records) };
 }
 
 /** Kills the process, starts another, and runs the cleanup of its launch. */
