@@ -84,7 +84,5 @@ module.exports = {
     createPlatformProject('android', PLATFORM_TESTS),
   ],
   maxWorkers: '100%',
-  // With `--expose-gc` this collects garbage after each file. A worker with a full heap exits too slowly for Jest.
-  logHeapUsage: true,
   testTimeout: 240_000,
 };

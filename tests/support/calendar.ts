@@ -25,17 +25,14 @@ export async function renderCalendar(options) {
   return services;
 }
 
-function getItemLayout(index) {
-  return screen.UNSAFE_getByType(FlatList).props.getItemLayout(null, index);
-}
-
 /** Reports a scroll position as the native list would, after which the list renders the rows there. */
 export function scrollCalendarTo(offset) {
   const list = screen.getByTestId('calendar-list');
   const layout = { width: LIST_WIDTH, height: LIST_HEIGHT };
   fireEvent(list, 'layout', { nativeEvent: { layout } });
-  const { offset: endOffset } = getItemLayout(screen.UNSAFE_getByType(FlatList).props.data.length);
-  const contentSize = { width: LIST_WIDTH, height: endOffset + getItemLayout(0).offset };
+  const { data, getItemLayout } = screen.UNSAFE_getByType(FlatList).props;
+  const { offset: endOffset } = getItemLayout(data, data.length);
+  const contentSize = { width: LIST_WIDTH, height: endOffset + getItemLayout(data, 0).offset };
   fireEvent(list, 'contentSizeChange', contentSize.width, contentSize.height);
   fireEvent.scroll(list, {
     nativeEvent: { contentOffset: { x: 0, y: offset }, contentSize, layoutMeasurement: layout },
@@ -47,8 +44,9 @@ export function getCenteredDate() {
   const list = screen.UNSAFE_getByType(FlatList);
   const [{ y: offset }] = list.instance.getNativeScrollRef().scrollTo.mock.lastCall;
   scrollCalendarTo(offset);
-  const centerItem = list.props.data.find((_item, index) => {
-    const layout = getItemLayout(index);
+  const { data, getItemLayout } = list.props;
+  const centerItem = data.find((_item, index) => {
+    const layout = getItemLayout(data, index);
     return layout.offset + layout.length / 2 === offset + LIST_HEIGHT / 2;
   });
   return centerItem?.key;
