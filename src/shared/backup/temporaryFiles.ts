@@ -1,7 +1,7 @@
 import type { StorageServices } from '@/src/shared/database/AppStorage';
 import { STAGING_DATABASE_NAME } from '@/src/shared/database/databaseFiles';
-import { deletePathIfPresent } from '@/src/shared/services/deletePathIfPresent';
 import type { FileSystem } from '@/src/shared/services/FileSystem';
+import { emptyTrash, moveToTrash } from '@/src/shared/services/trash';
 
 /** It is outside the cache directory, which the system may empty while the restore preview is open. */
 export function getStagingDirectoryUri(fileSystem: FileSystem): string {
@@ -24,5 +24,7 @@ export function getPrintDirectoryUri(fileSystem: FileSystem): string {
 
 export async function deleteStagingFiles({ fileSystem, sqlite }: StorageServices): Promise<void> {
   await sqlite.deleteDatabase(STAGING_DATABASE_NAME);
-  deletePathIfPresent(fileSystem, getStagingDirectoryUri(fileSystem));
+  if (!fileSystem.hasPath(getStagingDirectoryUri(fileSystem))) return;
+  await moveToTrash(fileSystem, getStagingDirectoryUri(fileSystem));
+  await emptyTrash(fileSystem);
 }

@@ -1,4 +1,3 @@
-import { v4 as createUuid } from 'uuid';
 import { getStagingDirectoryUri } from '@/src/shared/backup/temporaryFiles';
 import { getCrashReportDirectoryUri } from '@/src/shared/crashReporting/CrashReporter';
 import type { AppStorage, StorageServices } from '@/src/shared/database/AppStorage';
@@ -6,42 +5,31 @@ import { getPhotoDirectoryUri } from '@/src/shared/diary/photoFiles';
 import { runCleanupSteps } from '@/src/shared/errors/runCleanupSteps';
 import { deletePathIfPresent } from '@/src/shared/services/deletePathIfPresent';
 import type { FileSystem } from '@/src/shared/services/FileSystem';
+import { emptyTrash, moveToTrash } from '@/src/shared/services/trash';
 
 /**
  * Delete all removes whole files and reads none, so it works on a damaged database and on a full disk. Its commit
  * point renames the photo directory. While that marker exists, no database is opened without being deleted first.
  */
 
-const TRASH_NAME_PREFIX = 'trash-';
-
 function getMarkerUri(fileSystem: FileSystem): string {
   return `${fileSystem.documentDirectoryUri}/delete-all-pending`;
-}
-
-function createDeletionSteps(fileSystem: FileSystem, directoryUri: string, namePrefix = ''): (() => void)[] {
-  return fileSystem
-    .listDirectory(directoryUri)
-    .filter((name) => name.startsWith(namePrefix))
-    .map((name) => () => deletePathIfPresent(fileSystem, `${directoryUri}/${name}`));
-}
-
-/** Deletes the photos that a Delete all has left, and returns the errors. */
-export function emptyTrash(fileSystem: FileSystem): Promise<unknown[]> {
-  return runCleanupSteps(createDeletionSteps(fileSystem, fileSystem.documentDirectoryUri, TRASH_NAME_PREFIX));
 }
 
 /** Rejects while a database or the marker remains. Resolves with the errors of the files that could not be deleted. */
 export async function finishPendingDeletion({ fileSystem, sqlite }: StorageServices): Promise<unknown[]> {
   if (!fileSystem.hasPath(getMarkerUri(fileSystem))) return [];
   for (const name of sqlite.listDatabases()) await sqlite.deleteDatabase(name);
+  const { cacheDirectoryUri } = fileSystem;
   const errors = await runCleanupSteps([
     () => deletePathIfPresent(fileSystem, getStagingDirectoryUri(fileSystem)),
     () => deletePathIfPresent(fileSystem, getCrashReportDirectoryUri(fileSystem)),
-    ...createDeletionSteps(fileSystem, fileSystem.cacheDirectoryUri),
+    ...fileSystem
+      .listDirectory(cacheDirectoryUri)
+      .map((name) => () => deletePathIfPresent(fileSystem, `${cacheDirectoryUri}/${name}`)),
   ]);
   // The marker is renamed before it is deleted, so that one undeletable photo cannot keep it.
-  const trashUri = `${fileSystem.documentDirectoryUri}/${TRASH_NAME_PREFIX}${createUuid()}`;
-  await fileSystem.moveDirectory(getMarkerUri(fileSystem), trashUri);
+  await moveToTrash(fileSystem, getMarkerUri(fileSystem));
   return [...errors, ...(await emptyTrash(fileSystem))];
 }
 

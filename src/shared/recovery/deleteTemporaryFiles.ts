@@ -7,8 +7,8 @@ import {
 import type { StorageServices } from '@/src/shared/database/AppStorage';
 import { runCleanupSteps } from '@/src/shared/errors/runCleanupSteps';
 import { deletePathIfPresent } from '@/src/shared/services/deletePathIfPresent';
+import { emptyTrash } from '@/src/shared/services/trash';
 import { getCaptureDirectoryUri } from '@/src/shared/services/ViewCapture';
-import { emptyTrash } from './deleteAllData';
 
 /**
  * Deletes what an earlier run left: restore staging, shared exports, picked documents, PDFs, captures and trash. Call
