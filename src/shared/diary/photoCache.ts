@@ -2,6 +2,7 @@
 import { deletePathIfPresent } from '@/src/shared/services/deletePathIfPresent';
 import type { FileSystem } from '@/src/shared/services/FileSystem';
 import type { PhotoPicker } from '@/src/shared/services/photoServices';
+import { yieldIfBusy } from '@/src/shared/tasks/yieldIfBusy';
 import { getPendingPickUri } from './pendingPick';
 import { readPhotoFingerprint } from './photoFingerprint';
 
@@ -49,6 +50,10 @@ export async function findInterruptedPhotoUris(
   photoPicker: PhotoPicker,
 ): Promise<string[]> {
   const pendingUris = await photoPicker.getPendingPhotoUris().catch(() => []);
-  const uris = [...pendingUris, ...listPickedUris(fileSystem)];
-  return [...new Map(uris.map((uri) => [readPhotoFingerprint(fileSystem, uri) ?? uri, uri])).values()];
+  const urisByFingerprint = new Map<string, string>();
+  for (const uri of [...pendingUris, ...listPickedUris(fileSystem)]) {
+    await yieldIfBusy();
+    urisByFingerprint.set(readPhotoFingerprint(fileSystem, uri) ?? uri, uri);
+  }
+  return [...urisByFingerprint.values()];
 }

@@ -3,6 +3,7 @@ import type { PhotoKind } from '@/src/shared/diary/diaryRecords';
 import { readPhotoFingerprint } from '@/src/shared/diary/photoFingerprint';
 import type { FileSystem } from '@/src/shared/services/FileSystem';
 import type { PickedPhoto } from '@/src/shared/services/photoServices';
+import { yieldIfBusy } from '@/src/shared/tasks/yieldIfBusy';
 
 /** A picked photo that the diary does not have yet. */
 export interface ImportCandidate extends PickedPhoto {
@@ -21,15 +22,16 @@ export interface ImportDay extends DayChoices {
 }
 
 /** Leaves out each photo whose fingerprint is in `storedFingerprints`, or that `photos` holds twice. */
-export function listCandidates(
+export async function listCandidates(
   fileSystem: FileSystem,
   photos: PickedPhoto[],
   storedFingerprints: string[],
   range: DateRange,
-): ImportCandidate[] {
+): Promise<ImportCandidate[]> {
   const seenFingerprints = new Set(storedFingerprints);
   const candidates: ImportCandidate[] = [];
   for (const { uri, takenDate } of photos) {
+    await yieldIfBusy();
     const fingerprint = readPhotoFingerprint(fileSystem, uri) ?? uri;
     if (seenFingerprints.has(fingerprint)) continue;
     seenFingerprints.add(fingerprint);

@@ -46,7 +46,7 @@ export function usePickedPhotos(): UseMutationResult<PickedPhotos | null, Error,
       const fingerprints = await storage.runOperation((database) =>
         selectStoredFingerprints(database, pregnancyId),
       );
-      const candidates = listCandidates(fileSystem, photos, fingerprints, getRecordDateRange(dueDate));
+      const candidates = await listCandidates(fileSystem, photos, fingerprints, getRecordDateRange(dueDate));
       if (candidates.length === 0) clearPhotoCache(fileSystem);
       return photos.length > 0 ? { candidates, skippedCount: photos.length - candidates.length } : null;
     },
