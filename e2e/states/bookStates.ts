@@ -27,7 +27,7 @@ function enlargeScaledPhotos(page) {
     const { files } = window.fakeServices.fileSystem;
     const getFile = files.get.bind(files);
     files.get = (uri) =>
-      uri.includes('/scaled/') && files.has(uri)
+      uri.includes('/sources/') && files.has(uri)
         ? { length: 200_000, slice: () => getFile(uri) }
         : getFile(uri);
   });

@@ -31,7 +31,7 @@ export function writeDecodablePhotos({ fileSystem }, photos) {
 /** Makes each scaled photo count as `byteCount` bytes. */
 export function mockScaledPhotoSize({ fileSystem }, byteCount) {
   const { getFileSize } = fileSystem;
-  fileSystem.getFileSize = (uri) => (uri.includes('/scaled/') ? byteCount : getFileSize(uri));
+  fileSystem.getFileSize = (uri) => (uri.includes('/sources/') ? byteCount : getFileSize(uri));
 }
 
 /** Returns a context for both exports, whose storage holds `records`. */

@@ -1,4 +1,5 @@
 import { i18n } from '@lingui/core';
+import { yieldIfBusy } from '@/src/shared/tasks/yieldIfBusy';
 import type { Book, BookSection } from './Book';
 import {
   buildContentsMarkup,
@@ -6,7 +7,7 @@ import {
   buildDedicationMarkup,
   buildTitleMarkup,
 } from './frontMatter';
-import { xml } from './markup';
+import { xml, type Markup } from './markup';
 import { buildSectionMarkup, type ImageSources } from './sectionMarkup';
 import { buildPrintStylesheet } from './stylesheet';
 
@@ -14,17 +15,22 @@ export interface PrintVolume {
   sections: BookSection[];
   /** Null if the book has no other volume. */
   label: string | null;
-  /** The `data:` URIs of the cover, the heading font and each photo. */
+  /** The file names of the cover, the heading font and each photo. */
   coverSource: string;
   fontSource: string;
   getPhotoSource: ImageSources['getPhotoSource'];
 }
 
-export function buildPrintHtml(book: Book, volume: PrintVolume): string {
+export async function buildPrintHtml(book: Book, volume: PrintVolume): Promise<string> {
   const sources: ImageSources = {
     getPhotoSource: volume.getPhotoSource,
     getIllustrationSource: ({ svg }) => `data:image/svg+xml,${encodeURIComponent(svg)}`,
   };
+  const sections: Markup[] = [];
+  for (const section of volume.sections) {
+    sections.push(buildSectionMarkup(section, sources));
+    await yieldIfBusy();
+  }
   return xml`<!DOCTYPE html>
 <html lang="${i18n.locale}">
 <head>
@@ -37,7 +43,7 @@ ${buildCoverMarkup(book, volume.coverSource)}
 ${buildTitleMarkup(book, sources, volume.label)}
 ${buildDedicationMarkup(book)}
 ${buildContentsMarkup(volume.sections, (sectionId) => `#${sectionId}`)}
-${volume.sections.map((section) => buildSectionMarkup(section, sources))}
+${sections}
 </body>
 </html>`.source;
 }

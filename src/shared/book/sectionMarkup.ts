@@ -11,11 +11,11 @@ import type {
 } from './Book';
 import { xml, type Markup } from './markup';
 
-/** Returns the `src` of an image: a path in the EPUB, and a `data:` URI for the printer. */
+/** Returns the `src` of an image, which differs between the EPUB and the printer. */
 export interface ImageSources {
   getIllustrationSource: (illustration: Illustration) => string;
   /** Null leaves the photo out. */
-  getPhotoSource: (photo: BookPhoto) => string | Markup | null;
+  getPhotoSource: (photo: BookPhoto) => string | null;
 }
 
 /** Each line is its own paragraph, so that each finds its own writing direction. */

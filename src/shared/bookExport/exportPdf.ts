@@ -8,22 +8,26 @@ import {
   type ExportedFile,
 } from '@/src/shared/backup/exportedFile';
 import { loadBook } from '@/src/shared/backup/loadBook';
-import { listSectionPhotos, type BookAssets, type BookPhoto, type BookSection } from '@/src/shared/book/Book';
+import { listSectionPhotos, type BookAssets } from '@/src/shared/book/Book';
 import { buildPrintHtml } from '@/src/shared/book/buildPrintHtml';
-import type { Markup } from '@/src/shared/book/markup';
 import { PAGE_FORMAT } from '@/src/shared/book/pageFormat';
 import { getLocalDateTime } from '@/src/shared/dates/timeZone';
 import { ExpectedError } from '@/src/shared/errors/failureCause';
+import { runCleanupSteps } from '@/src/shared/errors/runCleanupSteps';
 import type { AppServices } from '@/src/shared/services/AppServices';
 import { assertFreeSpace } from '@/src/shared/services/assertFreeSpace';
-import type { FileSystem } from '@/src/shared/services/FileSystem';
+import { deleteDirectory } from '@/src/shared/services/deleteDirectory';
 import { reportProgress, type TaskControl } from '@/src/shared/tasks/taskControl';
-import { encodeDataUri } from './dataUri';
-import { scalePhotos, type ScaledPhoto } from './scalePhotos';
+import { yieldIfBusy } from '@/src/shared/tasks/yieldIfBusy';
+import { inlineFiles } from './inlineFiles';
+import { scalePhotos } from './scalePhotos';
 import { splitIntoVolumes } from './volumes';
 
 /** The share of the progress bar that scaling takes. Printing takes the rest. */
 const SCALING_FRACTION = 0.7;
+
+const COVER_FILE_NAME = 'cover.jpg';
+const FONT_FILE_NAME = 'heading.ttf';
 
 type PdfContext = BackupContext & Pick<AppServices, 'photoResizer' | 'printer'>;
 
@@ -37,18 +41,9 @@ export interface BookVolume extends ExportedFile {
   label: string | null;
 }
 
-/** Base64 needs no escaping, which would scan every photo once more. */
-async function readPhotoSources(
-  fileSystem: FileSystem,
-  sections: BookSection[],
-  scaledPhotos: Map<BookPhoto, ScaledPhoto>,
-): Promise<Map<BookPhoto, Markup>> {
-  const sources = new Map<BookPhoto, Markup>();
-  for (const photo of sections.flatMap(listSectionPhotos)) {
-    const uri = scaledPhotos.get(photo)?.uri;
-    if (uri) sources.set(photo, { source: encodeDataUri('image/jpeg', await fileSystem.readFile(uri)) });
-  }
-  return sources;
+/** Holds the scaled photos, the cover and the font while the volumes are printed. */
+function getSourceDirectoryUri(directoryUri: string): string {
+  return `${directoryUri}/sources`;
 }
 
 async function writeVolumes(
@@ -61,11 +56,13 @@ async function writeVolumes(
   const now = clock.getNow();
   const { book, photoFiles } = await loadBook(context, pregnancyId);
   const photos = book.sections.flatMap(listSectionPhotos);
-  const photoDirectoryUri = `${directoryUri}/scaled`;
-  const scaledPhotos = await scalePhotos(context, photos, photoDirectoryUri, {
+  const sourceDirectoryUri = getSourceDirectoryUri(directoryUri);
+  const scaledPhotos = await scalePhotos(context, photos, sourceDirectoryUri, {
     ...control,
     onProgress: (fraction) => control.onProgress(fraction * SCALING_FRACTION),
   });
+  fileSystem.writeFile(`${sourceDirectoryUri}/${COVER_FILE_NAME}`, assets.coverBytes);
+  fileSystem.writeFile(`${sourceDirectoryUri}/${FONT_FILE_NAME}`, assets.fontBytes);
   const unreadablePhotos = photos.filter((photo) => !scaledPhotos.has(photo));
   const unreadableCount = new Set(unreadablePhotos.map(({ fileName }) => fileName)).size;
   const volumeSections = splitIntoVolumes(book.sections, (section) =>
@@ -78,14 +75,15 @@ async function writeVolumes(
     reportProgress(control, SCALING_FRACTION + ((1 - SCALING_FRACTION) * index) / volumeCount);
     const volumeNumber = index + 1;
     const label = volumeCount > 1 ? t`Volume ${volumeNumber} of ${volumeCount}` : null;
-    const photoSources = await readPhotoSources(fileSystem, sections, scaledPhotos);
-    const html = buildPrintHtml(book, {
+    const linkedHtml = await buildPrintHtml(book, {
       sections,
       label,
-      coverSource: encodeDataUri('image/jpeg', assets.coverBytes),
-      fontSource: encodeDataUri('font/ttf', assets.fontBytes),
-      getPhotoSource: (photo) => photoSources.get(photo) ?? null,
+      coverSource: COVER_FILE_NAME,
+      fontSource: FONT_FILE_NAME,
+      getPhotoSource: (photo) => scaledPhotos.get(photo)?.fileName ?? null,
     });
+    const html = await inlineFiles(fileSystem, sourceDirectoryUri, linkedHtml);
+    await yieldIfBusy();
     const suffix = label ? `-${volumeNumber}.pdf` : '.pdf';
     const fileName = formatBookFileName(getLocalDateTime(now, clock.getTimeZone()), suffix);
     const uri = `${directoryUri}/${fileName}`;
@@ -100,7 +98,7 @@ async function writeVolumes(
       missingPhotoCount: index === 0 ? photoFiles.missingPhotoCount + unreadableCount : 0,
     });
   }
-  fileSystem.deletePath(photoDirectoryUri);
+  await deleteDirectory(fileSystem, sourceDirectoryUri);
   reportProgress(control, 1);
   return volumes;
 }
@@ -118,6 +116,7 @@ export async function exportPdf(
   try {
     return await writeVolumes(context, request, directoryUri, control);
   } catch (error) {
+    await runCleanupSteps([() => deleteDirectory(context.fileSystem, getSourceDirectoryUri(directoryUri))]);
     await deleteExportedFile(context.fileSystem, { directoryUri });
     // The printer's error does not name a full disk.
     if (!(error instanceof ExpectedError)) assertFreeSpace(context.fileSystem, 0);

@@ -11,8 +11,8 @@ const JPEG_QUALITY = 0.8;
 
 type ScaleServices = Pick<AppServices, 'fileSystem' | 'photoResizer'>;
 
-export interface ScaledPhoto {
-  uri: string;
+interface ScaledPhoto {
+  fileName: string;
   byteCount: number;
 }
 
@@ -22,18 +22,18 @@ function getPrintSize({ width, height }: ImageSize, widthFraction: number): Imag
   return { width: Math.ceil(width * scale), height: Math.ceil(height * scale) };
 }
 
-/** Returns null if the stored file is no image. */
+/** Returns the size of the file written to `uri`, or null if the stored file is no image. */
 async function scalePhoto(
   { fileSystem, photoResizer }: ScaleServices,
   photo: BookPhoto,
   uri: string,
-): Promise<ScaledPhoto | null> {
+): Promise<number | null> {
   const image = await photoResizer.decodeImage(getPhotoUri(fileSystem, photo.fileName)).catch(() => null);
   if (!image) return null;
   try {
     const file = await image.saveJpeg(getPrintSize(image, photo.widthFraction), JPEG_QUALITY);
     await fileSystem.moveFile(file.uri, uri);
-    return { uri, byteCount: fileSystem.getFileSize(uri) };
+    return fileSystem.getFileSize(uri);
   } finally {
     image.release();
   }
@@ -50,8 +50,9 @@ export async function scalePhotos(
   services.fileSystem.createDirectory(directoryUri);
   for (const [index, photo] of photos.entries()) {
     reportProgress(control, index / photos.length);
-    const scaledPhoto = await scalePhoto(services, photo, `${directoryUri}/${index}.jpg`);
-    if (scaledPhoto) scaledPhotos.set(photo, scaledPhoto);
+    const fileName = `${index}.jpg`;
+    const byteCount = await scalePhoto(services, photo, `${directoryUri}/${fileName}`);
+    if (byteCount !== null) scaledPhotos.set(photo, { fileName, byteCount });
   }
   return scaledPhotos;
 }
