@@ -39,6 +39,9 @@ function buildMeta(name: string, text: Markup | string | number): Markup {
  * restore, so call it before building anything else.
  */
 export async function buildRestoreMetadata(records: BookRecords, exportedAt: IsoDateTime): Promise<Markup[]> {
+  // The bodies are nearly all of the JSON, so most diaries over the limit are refused before any is serialized.
+  const checkBodySize = createSizeCheck();
+  for (const { body } of records.entries) await checkText(body, checkBodySize);
   const checkSize = createSizeCheck();
   const values: { name: string; json: string }[] = [];
   for (const [name, value] of listJsonValues(records)) {
