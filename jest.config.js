@@ -69,6 +69,7 @@ const LOGIC_PROJECT = {
   ...SHARED_OPTIONS,
   displayName: 'Logic',
   testMatch: ['<rootDir>/{src,tests}/**/*.test.ts', '!**/src/device/*'],
+  setupFiles: ['<rootDir>/tests/support/collectGarbage.js'],
   setupFilesAfterEnv: ['<rootDir>/tests/support/setupLanguage.js'],
   transform: { [SCRIPT_PATTERN]: PLAIN_BABEL_TRANSFORM },
 };
@@ -79,7 +80,7 @@ module.exports = {
     createPlatformProject(
       'ios',
       [...PLATFORM_TESTS, '<rootDir>/{src,tests}/**/*.test.tsx'],
-      ['<rootDir>/tests/support/setupSvg.js'],
+      ['<rootDir>/tests/support/setupHostElements.js'],
     ),
     createPlatformProject('android', PLATFORM_TESTS),
   ],

@@ -1,16 +1,7 @@
 const ReactNativeEnvironment = require('@react-native/jest-preset/jest/react-native-env');
 
-/** Jest gives a worker 500 ms to exit, and the system needs about half of that to free a gigabyte. */
-const MAX_RETAINED_BYTE_COUNT = 450e6;
-
-function collectExcessGarbage() {
-  const { heapUsed, external } = process.memoryUsage();
-  if (heapUsed + external > MAX_RETAINED_BYTE_COUNT) globalThis.gc?.();
-}
-
 module.exports = class TestEnvironment extends ReactNativeEnvironment {
   async setup() {
-    collectExcessGarbage();
     await super.setup();
     process.env.TZ = 'UTC';
     // A test's own `process.env` is a copy, which cannot change the time zone.

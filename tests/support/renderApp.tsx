@@ -1,3 +1,4 @@
+import nativeMethods from '@react-native/jest-preset/jest/MockNativeMethods';
 import { act, fireEvent, fireEventAsync, render, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { createFakeServices } from '@/dev/fakes/createFakeServices';
@@ -42,7 +43,8 @@ export async function launchApp(services) {
 export async function mountApp(runtime) {
   // `resumeApp` must not reach the listeners of an unmounted app.
   AppState.addEventListener.mockClear();
-  render(<App runtime={runtime} />);
+  // Without `createNodeMock`, the ref of a host element is null.
+  render(<App runtime={runtime} />, { createNodeMock: () => ({ ...nativeMethods, _nativeTag: 1 }) });
   await screen.findAllByRole('heading');
 }
 
