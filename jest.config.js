@@ -3,6 +3,7 @@ const SCRIPT_PATTERN = '\\.[jt]sx?$';
 const SHARED_OPTIONS = {
   testEnvironment: '<rootDir>/tests/support/TestEnvironment.js',
   resolver: '<rootDir>/tests/support/resolveModule.js',
+  // Drops the preset's mappings, which would take the alias before the resolver sees it.
   moduleNameMapper: {},
   transformIgnorePatterns: [
     '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|uuid|@formatjs))',
